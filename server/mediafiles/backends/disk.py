@@ -1,0 +1,49 @@
+import os
+import uuid
+from pathlib import Path
+from typing import Any
+
+from django.core.files import File
+from django.core.files.storage import FileSystemStorage
+
+WRITE_BLOCK_BYTES = 1024 * 1024
+
+
+class DurableFileSystemStorage(FileSystemStorage):
+    """Disk storage in which a saved file is complete and survives a power failure."""
+
+    def __init__(self, **options: Any) -> None:
+        super().__init__(allow_overwrite=True, **options)
+
+    def _save(self, name: str, content: "File[bytes]") -> str:
+        path = Path(self.path(name))
+        create_directory(path.parent)
+        temporary_path = path.with_name(f"{uuid.uuid4().hex}.tmp")
+        try:
+            with temporary_path.open("xb") as output_file:
+                output_file.writelines(content.chunks(WRITE_BLOCK_BYTES))
+                output_file.flush()
+                os.fsync(output_file.fileno())
+            temporary_path.replace(path)
+        except BaseException:
+            temporary_path.unlink(missing_ok=True)
+            raise
+        sync_directory(path.parent)
+        return name
+
+
+def create_directory(directory: Path) -> None:
+    if directory.is_dir():
+        return
+    create_directory(directory.parent)
+    directory.mkdir(exist_ok=True)
+    sync_directory(directory.parent)
+
+
+def sync_directory(directory: Path) -> None:
+    """Flush the entries of `directory`; the fsync of a file does not cover its name."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)
