@@ -1,0 +1,36 @@
+// Generates the OpenAPI file from the server's code, and the app's types from that file.
+// With --check it writes neither, and fails if the committed ones are stale.
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { exitWithMessage, runCommand, runPython } from '../stack/commands';
+import { LOCAL_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
+
+const SCHEMA_FILE = 'server/openapi.yaml';
+const TYPES_FILE = 'tools/api/schema.d.ts';
+
+const generateFiles = (outputDirectory) => {
+  const schemaPath = path.join(outputDirectory, SCHEMA_FILE);
+  const typesPath = path.join(outputDirectory, TYPES_FILE);
+  fs.mkdirSync(path.dirname(schemaPath), { recursive: true });
+  runPython(['manage.py', 'spectacular', '--validate', '--fail-on-warn', '--file', schemaPath]);
+  runCommand('openapi-typescript', [schemaPath, '--output', typesPath]);
+};
+
+const readText = (directory, file) => fs.readFileSync(path.join(directory, file), 'utf8');
+
+const checkFiles = () => {
+  const expectedDirectory = path.join(LOCAL_DIRECTORY, 'api');
+  generateFiles(expectedDirectory);
+  for (const file of [SCHEMA_FILE, TYPES_FILE]) {
+    if (readText(ROOT_DIRECTORY, file) !== readText(expectedDirectory, file)) {
+      exitWithMessage(`${file} is stale: run \`npm run api:generate\`.`);
+    }
+  }
+};
+
+if (process.argv.includes('--check')) {
+  checkFiles();
+} else {
+  generateFiles(ROOT_DIRECTORY);
+}

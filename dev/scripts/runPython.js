@@ -1,0 +1,3 @@
+import { runPython } from '../stack/commands';
+
+runPython(process.argv.slice(2));

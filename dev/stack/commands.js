@@ -1,0 +1,47 @@
+import { spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { PYTHON_PATH, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
+import { getDevSettings } from './settings';
+
+export const EXPO_ENVIRONMENT = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+
+export const exitWithMessage = (message) => {
+  console.error(message);
+  process.exit(1);
+};
+
+/** Runs a program to its end. If it fails, this process exits with the same status. */
+export const runCommand = (command, args, options = {}) => {
+  const { status, error } = spawnSync(command, args, {
+    cwd: ROOT_DIRECTORY,
+    stdio: 'inherit',
+    ...options,
+  });
+  if (error) {
+    throw error;
+  }
+  if (status !== 0) {
+    process.exit(status ?? 1);
+  }
+};
+
+export const runPython = (args, { environment } = getDevSettings()) => {
+  if (!fs.existsSync(path.join(path.dirname(PYTHON_PATH), 'django-admin'))) {
+    exitWithMessage("The server's packages are not installed: run `poetry -C server install`.");
+  }
+  runCommand(PYTHON_PATH, args, { cwd: SERVER_DIRECTORY, env: environment });
+};
+
+export const checkRedis = (settings) =>
+  runPython([path.join(__dirname, 'check_redis.py')], settings);
+
+export const createDatabase = (settings, { dropExisting = false } = {}) =>
+  runPython(
+    [path.join(__dirname, 'create_database.py'), ...(dropExisting ? ['--drop-existing'] : [])],
+    settings,
+  );
+
+export const migrateDatabase = (settings) =>
+  runPython(['manage.py', 'migrate', '--verbosity=0'], settings);

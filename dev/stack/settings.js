@@ -1,0 +1,75 @@
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+
+import { LOCAL_DIRECTORY, ROOT_DIRECTORY } from './paths';
+
+const DEFAULT_PORT = 8000;
+const E2E_PORT_OFFSET = 10;
+const REDIS_DATABASE_COUNT = 16;
+const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, '.env');
+
+if (fs.existsSync(ENV_FILE_PATH)) {
+  process.loadEnvFile(ENV_FILE_PATH);
+}
+
+const getPorts = (apiPort) => ({
+  api: apiPort,
+  preview: apiPort + 1,
+  smtp: apiPort + 2,
+  phoneMetro: apiPort + 3,
+  previewMetro: apiPort + 4,
+});
+
+const findLanAddress = () =>
+  Object.values(os.networkInterfaces())
+    .flat()
+    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address ?? '127.0.0.1';
+
+/** The environment and .env, with a local default for each server setting that they leave unset. */
+export const getDevSettings = () => {
+  const ports = getPorts(Number(process.env.PORT || DEFAULT_PORT));
+  const dataDirectory = path.join(LOCAL_DIRECTORY, 'dev');
+  const environment = {
+    DEBUG: 'true',
+    SECRET_KEY: 'local-development-secret-key-that-protects-nothing',
+    DATABASE_URL: 'postgres://localhost:5432/field_job_photo',
+    REDIS_URL: 'redis://localhost:6379/0',
+    EMAIL_URL: `smtp://127.0.0.1:${ports.smtp}`,
+    PUBLIC_URL: `http://${findLanAddress()}:${ports.api}`,
+    MEDIA_ROOT: path.join(dataDirectory, 'media'),
+    ...process.env,
+  };
+  // A phone reaches the API over the LAN.
+  return { apiHost: '0.0.0.0', ports, dataDirectory, environment };
+};
+
+const getE2eDatabaseUrl = (databaseUrl) => {
+  const url = new URL(databaseUrl);
+  url.pathname += '_e2e';
+  return url.href;
+};
+
+const getE2eRedisUrl = (redisUrl) => {
+  const url = new URL(redisUrl);
+  url.pathname = `/${(Number(url.pathname.slice(1)) + 1) % REDIS_DATABASE_COUNT}`;
+  return url.href;
+};
+
+/** Settings that share no port, database, queue or directory with `npm run dev`. */
+export const getE2eSettings = () => {
+  const devSettings = getDevSettings();
+  const ports = getPorts(devSettings.ports.api + E2E_PORT_OFFSET);
+  const dataDirectory = path.join(LOCAL_DIRECTORY, 'e2e');
+  const environment = {
+    ...devSettings.environment,
+    DATABASE_URL: getE2eDatabaseUrl(devSettings.environment.DATABASE_URL),
+    REDIS_URL: getE2eRedisUrl(devSettings.environment.REDIS_URL),
+    EMAIL_URL: `smtp://127.0.0.1:${ports.smtp}`,
+    PUBLIC_URL: `http://127.0.0.1:${ports.api}`,
+    MEDIA_ROOT: path.join(dataDirectory, 'media'),
+  };
+  return { apiHost: '127.0.0.1', ports, dataDirectory, environment };
+};
+
+export const getLoopbackUrl = (port) => `http://127.0.0.1:${port}`;
