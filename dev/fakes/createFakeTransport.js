@@ -1,0 +1,61 @@
+import { getAdapter } from 'axios';
+
+import { subscribeToKey } from './deviceState';
+
+const ABNORMAL_CLOSE_CODE = 1006;
+
+const createOfflineError = () => new TypeError('Failed to fetch: connectionType is "none"');
+
+const createRefusedSocket = () => {
+  const socket = Object.assign(new EventTarget(), { send: () => {}, close: () => {} });
+  Promise.resolve().then(() => {
+    const event = Object.assign(new Event('close'), { code: ABNORMAL_CLOSE_CODE });
+    socket.onclose?.(event);
+    socket.dispatchEvent(event);
+  });
+  return socket;
+};
+
+/** Wraps `fetch` and `createSocket` so that both fail, also in flight, while the device is offline. */
+export const createFakeTransport = ({ deviceState, fetch, createSocket }) => {
+  let connectionController = new AbortController();
+  const isOffline = () => deviceState.getState().connectionType === 'none';
+
+  const closeConnections = () => {
+    connectionController.abort(createOfflineError());
+    connectionController = new AbortController();
+  };
+
+  subscribeToKey(deviceState, 'connectionType', () => {
+    if (isOffline()) closeConnections();
+  });
+
+  const sendRequest = async (url, options = {}) => {
+    if (isOffline()) throw createOfflineError();
+    const signal = AbortSignal.any([connectionController.signal, options.signal].filter(Boolean));
+    signal.throwIfAborted();
+    // An injected `fetch` may ignore `signal`, so the abort also settles the promise here.
+    return new Promise((resolve, reject) => {
+      const rejectWithReason = () => reject(signal.reason);
+      signal.addEventListener('abort', rejectWithReason);
+      Promise.resolve(fetch(url, { ...options, signal }))
+        .then(resolve, reject)
+        .finally(() => signal.removeEventListener('abort', rejectWithReason));
+    });
+  };
+
+  return {
+    sendRequest,
+    closeConnections,
+    // Without a Request constructor, axios calls `fetch(url, options)`.
+    httpAdapter: getAdapter('fetch', {
+      env: { fetch: sendRequest, Request: null, Response: null },
+    }),
+    createSocket: (url) => {
+      if (isOffline() || !createSocket) return createRefusedSocket();
+      const socket = createSocket(url);
+      connectionController.signal.addEventListener('abort', () => socket.close());
+      return socket;
+    },
+  };
+};

@@ -1,0 +1,50 @@
+export const DEFAULT_DEVICE_STATE = {
+  connectionType: 'wifi',
+  position: null,
+  tilt: { rollDegrees: 0, pitchDegrees: 0 },
+  permissions: { camera: 'granted', microphone: 'granted', location: 'granted' },
+  permissionAnswer: 'granted',
+  isForeground: true,
+  isSecureStorageLocked: false,
+  freeBytes: 32_000_000_000,
+  languageTag: 'en-US',
+  clipboardText: '',
+  sharedItems: [],
+  hapticEvents: [],
+  recordedErrors: [],
+};
+
+/** Calls `listener` with the new value of `key` each time that it changes. */
+export const subscribeToKey = (deviceState, key, listener) =>
+  deviceState.subscribe((state, previousState) => {
+    if (state[key] !== previousState[key]) listener(state[key]);
+  });
+
+export const appendToKey = (deviceState, key, item) =>
+  deviceState.setState((state) => ({ [key]: [...state[key], item] }));
+
+/** The switches that tests and the dev panel use to change the fake phone's surroundings. */
+export const createDeviceControls = ({ getState, setState }) => ({
+  setConnectionType: (connectionType) => setState({ connectionType }),
+  setPosition: (position) => setState({ position }),
+  setTilt: (tilt) => setState({ tilt: { ...getState().tilt, ...tilt } }),
+  setPermission: (name, status) =>
+    setState({ permissions: { ...getState().permissions, [name]: status } }),
+  setPermissionAnswer: (permissionAnswer) => setState({ permissionAnswer }),
+  setForeground: (isForeground) => setState({ isForeground }),
+  setSecureStorageLocked: (isSecureStorageLocked) => setState({ isSecureStorageLocked }),
+  setFreeBytes: (freeBytes) => setState({ freeBytes }),
+  setLocale: (languageTag) => setState({ languageTag }),
+  setClipboardText: (clipboardText) => setState({ clipboardText }),
+  getClipboardText: () => getState().clipboardText,
+  getSharedItems: () => getState().sharedItems,
+  getHapticEvents: () => getState().hapticEvents,
+  getRecordedErrors: () => getState().recordedErrors,
+});
+
+export const assertFreeBytes = (deviceState, sizeBytes) => {
+  const { freeBytes } = deviceState.getState();
+  if (sizeBytes > freeBytes) {
+    throw new Error(`ENOSPC: sizeBytes ${sizeBytes} exceeds freeBytes ${freeBytes}`);
+  }
+};

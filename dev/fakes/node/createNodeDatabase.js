@@ -1,0 +1,68 @@
+import { mkdirSync } from 'node:fs';
+import { rm } from 'node:fs/promises';
+import { join } from 'node:path';
+
+import Database from 'better-sqlite3';
+
+// expo-sqlite binds booleans and whole numbers as INTEGER, and undefined as NULL.
+// better-sqlite3 rejects booleans and binds every number as REAL.
+const convertParameter = (value) =>
+  typeof value === 'boolean' || Number.isSafeInteger(value) ? BigInt(value) : (value ?? null);
+
+const executeStatement = (connection, sql, parameters = []) => {
+  const statement = connection.prepare(sql).bind(parameters.map(convertParameter));
+  if (!statement.reader) return { rows: [], ...statement.run() };
+  // Rows come from outside Jest's sandbox; copying gives them the sandbox's Object prototype.
+  const rows = Array.from(statement.all(), (row) => ({ ...row }));
+  return { rows, changes: statement.readonly ? 0 : rows.length };
+};
+
+/** better-sqlite3 behind the part of expo-sqlite's async API that the app uses. */
+export const createNodeDatabase = (databaseDirectory) => {
+  mkdirSync(databaseDirectory, { recursive: true });
+  const connections = new Set();
+
+  const openDatabase = async (name) => {
+    const connection = new Database(join(databaseDirectory, name));
+    // better-sqlite3 enables foreign keys by default and expo-sqlite does not.
+    connection.pragma('foreign_keys = OFF');
+    connections.add(connection);
+
+    // Code of a terminated app must not resume, so its calls never settle.
+    const createMethod =
+      (operation) =>
+      async (...args) =>
+        connections.has(connection) ? operation(...args) : new Promise(() => {});
+    const runStatement = (sql, parameters) => executeStatement(connection, sql, parameters);
+
+    return {
+      execAsync: createMethod((sql) => {
+        connection.exec(sql);
+      }),
+      runAsync: createMethod((sql, parameters) => {
+        const { changes, lastInsertRowid } = runStatement(sql, parameters);
+        return { changes, lastInsertRowId: lastInsertRowid };
+      }),
+      getAllAsync: createMethod((sql, parameters) => runStatement(sql, parameters).rows),
+      getFirstAsync: createMethod(
+        (sql, parameters) => runStatement(sql, parameters).rows[0] ?? null,
+      ),
+      closeAsync: createMethod(() => {
+        connection.close();
+      }),
+    };
+  };
+
+  const deleteDatabase = async (name) => {
+    for (const suffix of ['', '-wal', '-shm']) {
+      await rm(join(databaseDirectory, name + suffix), { force: true });
+    }
+  };
+
+  const terminateConnections = () => {
+    connections.forEach((connection) => connection.close());
+    connections.clear();
+  };
+
+  return { database: { openDatabase, deleteDatabase }, terminateConnections };
+};

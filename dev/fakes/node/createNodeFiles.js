@@ -1,0 +1,103 @@
+import { Buffer } from 'node:buffer';
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+const listDirectory = async (directory) => {
+  if (!existsSync(directory)) return [];
+  const files = [];
+  for (const name of await readdir(directory)) {
+    const stats = await stat(join(directory, name));
+    if (stats.isFile()) {
+      files.push({ name, sizeBytes: stats.size, modifiedAtMs: Math.round(stats.mtimeMs) });
+    }
+  }
+  return files;
+};
+
+const readRange = async (absolutePath, start, length) => {
+  const handle = await open(absolutePath);
+  try {
+    const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafe(length), 0, length, start);
+    return buffer.subarray(0, bytesRead);
+  } finally {
+    await handle.close();
+  }
+};
+
+const moveFile = async (sourcePath, destinationPath) => {
+  await mkdir(dirname(destinationPath), { recursive: true });
+  await rename(sourcePath, destinationPath);
+};
+
+export const createNodeFiles = ({ documentsDirectory, cacheDirectory, sendRequest }) => {
+  const resolvePath = (path) => join(documentsDirectory, path);
+
+  return {
+    getUri: (path) => pathToFileURL(resolvePath(path)).href,
+
+    moveIntoDocuments: async (sourceUri, path) => {
+      if (existsSync(resolvePath(path))) throw new Error(`Destination "${path}" already exists`);
+      await moveFile(fileURLToPath(sourceUri), resolvePath(path));
+    },
+
+    getSizeBytes: async (path) =>
+      existsSync(resolvePath(path)) ? (await stat(resolvePath(path))).size : null,
+
+    computeMd5: async (path) => {
+      const hash = createHash('md5');
+      for await (const chunk of createReadStream(resolvePath(path))) hash.update(chunk);
+      return hash.digest('hex');
+    },
+
+    listFiles: (directoryPath) => listDirectory(resolvePath(directoryPath)),
+
+    listCameraCache: async () => {
+      const cameraDirectory = join(cacheDirectory, 'Camera');
+      return (await listDirectory(cameraDirectory)).map(({ name, ...details }) => ({
+        uri: pathToFileURL(join(cameraDirectory, name)).href,
+        ...details,
+      }));
+    },
+
+    deleteFile: (path) => rm(resolvePath(path), { force: true }),
+
+    deleteDirectory: (path) => rm(resolvePath(path), { force: true, recursive: true }),
+
+    uploadRange: async ({ path, start, length, url, headers, signal, onProgress }) => {
+      const body = await readRange(resolvePath(path), start, length);
+      const response = await sendRequest(url, {
+        method: 'PUT',
+        headers: {
+          'Content-Type': 'application/octet-stream',
+          ...headers,
+          'Content-Length': String(body.length),
+          'X-Content-MD5': createHash('md5').update(body).digest('hex'),
+        },
+        body,
+        signal,
+      });
+      onProgress?.(body.length);
+      return { status: response.status, body: await response.text() };
+    },
+
+    downloadFile: async ({ url, headers, path, signal, onProgress }) => {
+      const response = await sendRequest(url, { method: 'GET', headers, signal });
+      if (!response.ok) {
+        const { status } = response;
+        throw Object.assign(new Error(`Download failed with status ${status}`), { status });
+      }
+      const temporaryPath = join(cacheDirectory, randomUUID());
+      try {
+        await writeFile(temporaryPath, response.body ?? '');
+        const { size } = await stat(temporaryPath);
+        onProgress?.(size, size);
+        await moveFile(temporaryPath, resolvePath(path));
+      } finally {
+        await rm(temporaryPath, { force: true });
+      }
+    },
+  };
+};
