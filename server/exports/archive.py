@@ -1,0 +1,53 @@
+"""A ZIP writer whose memory use does not depend on the size of its files."""
+
+from collections.abc import Iterable, Iterator, Sequence
+from dataclasses import dataclass
+
+from django.core.files.storage import default_storage
+from zipstream import ZipStream
+
+CHUNK_SIZE_BYTES = 256 * 1024
+
+
+@dataclass(frozen=True)
+class ArchiveEntry:
+    path: str
+    chunks: Iterable[bytes]
+    # None forces ZIP64 fields for this entry, since its size could exceed 4 GiB.
+    size_bytes: int | None = None
+
+
+class ArchivePaths:
+    """Allocates paths that stay distinct on a case-insensitive file system."""
+
+    def __init__(self) -> None:
+        self._reserved_paths: set[str] = set()
+
+    def reserve_path(self, directories: Sequence[str], stem: str, extension: str = "") -> str:
+        """Return `directories/stem.ext`, or `stem (2).ext` and so on if that path is taken.
+
+        Each directory and `stem` must already be sanitized. `extension` includes its dot.
+        """
+        base_path = "/".join([*directories, stem])
+        path = f"{base_path}{extension}"
+        copy_number = 1
+        while path.casefold() in self._reserved_paths:
+            copy_number += 1
+            path = f"{base_path} ({copy_number}){extension}"
+        self._reserved_paths.add(path.casefold())
+        return path
+
+
+def read_stored_chunks(storage_key: str) -> Iterator[bytes]:
+    """Yield a stored file. It is opened at the first chunk, so entries can be built ahead."""
+    with default_storage.open(storage_key) as stored_file:
+        yield from stored_file.chunks(CHUNK_SIZE_BYTES)
+
+
+def stream_archive(entries: Iterable[ArchiveEntry]) -> Iterator[bytes]:
+    """Yield an uncompressed ZIP, reading `entries` lazily and using ZIP64 where needed."""
+    archive = ZipStream()
+    for entry in entries:
+        archive.add(iter(entry.chunks), entry.path, size=entry.size_bytes)
+        yield from archive.all_files()
+    yield from archive.footer()
