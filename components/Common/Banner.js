@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import { useTheme } from '../../tools/hooks/useTheme';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+
+const DEFAULT_ICONS = {
+  accent: 'information-circle-outline',
+  success: 'checkmark-circle-outline',
+  warning: 'warning-outline',
+  danger: 'alert-circle-outline',
+};
+
+const Banner = ({
+  tone = 'warning',
+  icon,
+  title,
+  message,
+  actionLabel,
+  onAction,
+  style,
+  children,
+}) => {
+  const { colors } = useTheme();
+  const toneStyle = {
+    backgroundColor: colors[`${tone}Tint`],
+    borderColor: colors[`${tone}Border`],
+  };
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.banner, toneStyle, style]}
+    >
+      <View style={styles.row}>
+        <Icon name={icon ?? DEFAULT_ICONS[tone]} size={title ? 28 : 20} color={tone} />
+        <View style={styles.texts}>
+          {Boolean(title) && <AppText variant="heading">{title}</AppText>}
+          {Boolean(message) && (
+            <AppText variant="subtitle" color={title ? 'body' : 'text'}>
+              {message}
+            </AppText>
+          )}
+        </View>
+        {Boolean(actionLabel) && (
+          <Button variant="text" label={actionLabel} onPress={onAction} style={styles.action} />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banner: { gap: spacing.md, padding: spacing.lg - 2, borderRadius: radius.md, borderWidth: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  action: { maxWidth: '40%', marginVertical: -spacing.md },
+});
+
+export default Banner;

@@ -1,0 +1,69 @@
+import { View } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import AppText from './AppText';
+import Button from './Button';
+import Icon from './Icon';
+
+const EmptyState = ({
+  icon,
+  iconColor = 'accent',
+  title,
+  message,
+  actionLabel,
+  actionIcon,
+  onAction,
+  style,
+  children,
+}) => {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.container, style]}>
+      <View style={styles.iconCircle}>
+        <Icon name={icon} size={40} color={iconColor} />
+      </View>
+      <AppText role="heading" variant="heading" isCentered>
+        {title}
+      </AppText>
+      {Boolean(message) && (
+        <AppText color="muted" isCentered style={styles.message}>
+          {message}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        {Boolean(actionLabel) && (
+          <Button label={actionLabel} icon={actionIcon} onPress={onAction} style={styles.button} />
+        )}
+        {children}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  iconCircle: {
+    width: 88,
+    height: 88,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: spacing.md,
+    backgroundColor: colors.input,
+    borderColor: colors.border,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+  },
+  message: { maxWidth: 340 },
+  actions: { maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },
+  button: { paddingHorizontal: spacing.xl },
+}));
+
+export default EmptyState;

@@ -1,0 +1,19 @@
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Banner from './Banner';
+
+const ErrorBanner = ({ error, area, onRetry, style }) => {
+  const { t, getErrorMessage } = useTranslation();
+
+  if (!error) return null;
+  return (
+    <Banner
+      tone="danger"
+      message={getErrorMessage(error, area)}
+      actionLabel={onRetry && t('common.retry')}
+      onAction={() => onRetry()}
+      style={style}
+    />
+  );
+};
+
+export default ErrorBanner;

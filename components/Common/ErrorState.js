@@ -1,0 +1,29 @@
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Button from './Button';
+import EmptyState from './EmptyState';
+
+const ErrorState = ({ error, area, onRetry, style }) => {
+  const { t, getErrorMessage } = useTranslation();
+  const isUnreachable = error?.code === 'unreachable';
+
+  return (
+    <EmptyState
+      icon={isUnreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
+      iconColor={isUnreachable ? 'warning' : 'danger'}
+      title={t('common.loadFailed')}
+      message={getErrorMessage(error, area)}
+      style={style}
+    >
+      {onRetry && (
+        <Button
+          variant="outline"
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={() => onRetry()}
+        />
+      )}
+    </EmptyState>
+  );
+};
+
+export default ErrorState;

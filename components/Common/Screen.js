@@ -1,0 +1,95 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import ScreenHeader from './ScreenHeader';
+import { useLayoutSize } from './useLayoutSize';
+
+// Space kept between the caret and the keyboard, for the field's error message.
+const CARET_CLEARANCE = 56;
+
+const Screen = ({
+  background,
+  banner,
+  footer,
+  isScrollable = false,
+  keyboardClearance = CARET_CLEARANCE,
+  contentStyle,
+  children,
+  ...headerProps
+}) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerSize, handleFooterLayout] = useLayoutSize();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const contentInset = footer ? 0 : bottomInset;
+  const footerPadding = Math.max(bottomInset, spacing.lg);
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      {background}
+      <View style={styles.column}>
+        {headerProps.title !== undefined && <ScreenHeader {...headerProps} />}
+        {banner}
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={keyboardClearance + (footer ? footerSize.height : 0)}
+            keyboardShouldPersistTaps="handled"
+            style={styles.body}
+            contentContainerStyle={[
+              styles.scrollContent,
+              { paddingBottom: contentInset + spacing.lg },
+              contentStyle,
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          <View style={[styles.body, { paddingBottom: contentInset }, contentStyle]}>
+            {children}
+          </View>
+        )}
+        {footer && (
+          <KeyboardStickyView offset={{ opened: footerPadding - spacing.md }}>
+            <View
+              onLayout={handleFooterLayout}
+              style={[styles.footer, { paddingBottom: footerPadding }]}
+            >
+              {footer}
+            </View>
+          </KeyboardStickyView>
+        )}
+      </View>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+  body: { flex: 1 },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.xs,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.md,
+    backgroundColor: colors.background,
+  },
+}));
+
+export default Screen;

@@ -1,0 +1,96 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { GUTTER, radius, spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import AppText from './AppText';
+import IconButton from './IconButton';
+
+const MAX_SHEET_WIDTH = 560;
+
+const SheetPanel = ({
+  title,
+  subtitle,
+  footer,
+  onClose,
+  isScrollable = true,
+  isTall = false,
+  isPadded = true,
+  children,
+}) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const contentStyle = isPadded && styles.padded;
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[
+        styles.panel,
+        isTall && styles.tall,
+        { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+      ]}
+    >
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          {Boolean(title) && (
+            <AppText role="heading" variant="heading" numberOfLines={3}>
+              {title}
+            </AppText>
+          )}
+          {Boolean(subtitle) && <AppText variant="detail">{subtitle}</AppText>}
+        </View>
+        <IconButton
+          icon="close"
+          label={t('common.close')}
+          color="muted"
+          onPress={() => onClose()}
+        />
+      </View>
+      {isScrollable ? (
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={contentStyle}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.body, contentStyle]}>{children}</View>
+      )}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  panel: {
+    width: '100%',
+    maxWidth: MAX_SHEET_WIDTH,
+    flexShrink: 1,
+    alignSelf: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+  },
+  tall: { height: '94%' },
+  header: {
+    flexDirection: 'row',
+    paddingLeft: GUTTER,
+    paddingRight: spacing.xs,
+    paddingTop: spacing.sm,
+  },
+  titles: { flex: 1, gap: 2, justifyContent: 'center', paddingVertical: spacing.md },
+  body: { flexGrow: 1, flexShrink: 1 },
+  padded: { gap: spacing.md, paddingHorizontal: GUTTER },
+  footer: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingTop: spacing.lg },
+}));
+
+export default SheetPanel;

@@ -1,0 +1,85 @@
+import { useEffect } from 'react';
+import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+
+const TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
+const SLIDE_DISTANCE = 160;
+
+/** The scrim and motion of one sheet. Reanimated skips the timing under reduced motion. */
+const SheetTransition = ({ id, isOpen, isTop, onClose, onExited, children }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const progress = useSharedValue(0);
+
+  useEffect(() => {
+    progress.set(
+      withTiming(isOpen ? 1 : 0, TIMING, (isFinished) => {
+        if (isFinished && !isOpen) scheduleOnRN(onExited, id);
+      }),
+    );
+  }, [id, isOpen, onExited, progress]);
+
+  useEffect(() => {
+    if (!isTop || Platform.OS !== 'android') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isTop, onClose]);
+
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const slideStyle = useAnimatedStyle(() => ({
+    opacity: Math.min(1, 2 * progress.get()),
+    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+
+  return (
+    <View
+      aria-hidden={!isTop}
+      style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closing]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          onPress={() => onClose()}
+          style={styles.scrim}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, isOpen && styles.open]}>
+        <Animated.View
+          style={[
+            styles.frame,
+            isOpen && styles.open,
+            { marginTop: insets.top + spacing.lg },
+            slideStyle,
+          ]}
+        >
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  layer: { overflow: 'hidden' },
+  open: { pointerEvents: 'box-none' },
+  closing: { pointerEvents: 'none' },
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+}));
+
+export default SheetTransition;
