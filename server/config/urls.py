@@ -1,6 +1,11 @@
 from django.urls import include, path
 
+handler400 = "common.error_handlers.handle_bad_request"
+handler404 = "common.error_handlers.handle_not_found"
+handler500 = "common.error_handlers.handle_server_error"
+
 urlpatterns = [
+    path("", include("common.urls")),
     path("", include("accounts.urls")),
     path("", include("teams.urls")),
     path("", include("projects.urls")),

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from projects import views
+
+urlpatterns = [
+    path("projects", views.ProjectListView.as_view()),
+    path("projects/<uuid:project_id>", views.ProjectDetailView.as_view()),
+    path("projects/<uuid:project_id>/restore", views.ProjectRestoreView.as_view()),
+    path("trash/projects", views.DeletedProjectListView.as_view()),
+]

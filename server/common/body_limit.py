@@ -1,0 +1,56 @@
+"""Caps request bodies in front of Django, which reads a whole body before authentication."""
+
+import json
+from collections.abc import Awaitable, Callable
+from typing import Any
+
+from django.conf import settings
+
+Message = dict[str, Any]
+Receive = Callable[[], Awaitable[Message]]
+Send = Callable[[Message], Awaitable[None]]
+
+FILE_ROUTE_SUFFIXES = ("/file", "/logo")
+
+
+class BodyLimitMiddleware:
+    def __init__(self, application: Callable[..., Awaitable[None]]) -> None:
+        self.application = application
+
+    async def __call__(self, scope: Message, receive: Receive, send: Send) -> None:
+        limit_bytes = _get_limit_bytes(scope)
+        if int(dict(scope["headers"]).get(b"content-length", 0)) > limit_bytes:
+            await _send_refusal(send, limit_bytes)
+            return
+
+        received_bytes = 0
+
+        # A body in chunked transfer encoding has no Content-Length, so its bytes are counted.
+        async def receive_within_limit() -> Message:
+            nonlocal received_bytes
+            message = await receive()
+            received_bytes += len(message.get("body", b""))
+            if received_bytes <= limit_bytes:
+                return message
+            await _send_refusal(send, limit_bytes)
+            return {"type": "http.disconnect"}
+
+        await self.application(scope, receive_within_limit, send)
+
+
+def is_file_upload(method: str, path: str) -> bool:
+    return method == "PUT" and path.endswith(FILE_ROUTE_SUFFIXES)
+
+
+def _get_limit_bytes(scope: Message) -> int:
+    if is_file_upload(scope["method"], scope["path"]):
+        return settings.MAX_FILE_BODY_BYTES
+    return settings.MAX_JSON_BODY_BYTES
+
+
+async def _send_refusal(send: Send, limit_bytes: int) -> None:
+    error = {"code": "too_large", "message": f"The request body exceeds {limit_bytes} bytes"}
+    body = json.dumps(error).encode()
+    headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
+    await send({"type": "http.response.start", "status": 413, "headers": headers})
+    await send({"type": "http.response.body", "body": body})

@@ -1,0 +1,40 @@
+import logging
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from datetime import timedelta
+from typing import Any
+
+from celery import Task, current_app
+from django.db import transaction
+
+logger = logging.getLogger(__name__)
+
+SLOW_QUEUE = "slow"
+
+publish_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="publish")
+
+
+def publish_on_commit(publish: Callable[[], object], *, description: str) -> None:
+    """Calls `publish` in a background thread after the commit, and logs its failure.
+
+    A request therefore neither waits for Redis nor fails with it. PostgreSQL holds the state
+    from which periodic tasks and pulls recover a lost message.
+    """
+
+    def publish_or_log() -> None:
+        try:
+            publish()
+        except Exception as error:
+            logger.warning("Publishing %s failed: %r", description, error)
+
+    transaction.on_commit(lambda: publish_executor.submit(publish_or_log))
+
+
+def enqueue_on_commit(task: Task, *args: Any, **kwargs: Any) -> None:
+    publish_on_commit(lambda: task.apply_async(args, kwargs, retry=False), description=task.name)
+
+
+def schedule_periodic_task(task: Task, *, interval: timedelta) -> None:
+    """Adds `task` to the beat schedule. A run that waited a whole `interval` is dropped."""
+    interval_s = interval.total_seconds()
+    current_app.add_periodic_task(interval_s, task.s(), name=task.name, expires=interval_s)

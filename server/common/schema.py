@@ -1,0 +1,53 @@
+"""Adds the conventions that all routes share to the OpenAPI document."""
+
+import re
+from typing import Any
+
+from drf_spectacular.openapi import AutoSchema
+from inflection import camelize
+from rest_framework import serializers
+
+
+class ErrorSerializer(serializers.Serializer):
+    def get_fields(self) -> dict[str, serializers.Field]:
+        # A class attribute named `fields` would hide Serializer.fields.
+        field_codes = serializers.ListField(child=serializers.CharField())
+        return {
+            "code": serializers.CharField(),
+            "message": serializers.CharField(),
+            "fields": serializers.DictField(child=field_codes, required=False),
+        }
+
+
+class ApiSchema(AutoSchema):
+    def get_description(self) -> str:
+        """Uses the handler's docstring only, because a view inherits its base's docstring."""
+        handler = getattr(self.view, self.method.lower())
+        return super().get_description() if handler.__doc__ else ""
+
+    def get_operation(self, *args: Any, **kwargs: Any) -> Any:
+        operation = super().get_operation(*args, **kwargs)
+        if operation is not None:
+            error_schema = self.resolve_serializer(ErrorSerializer(), "response").ref
+            operation["responses"]["default"] = {
+                "description": "Error",
+                "content": {"application/json": {"schema": error_schema}},
+            }
+        return operation
+
+
+def camelize_path_parameters(result: dict[str, Any], **kwargs: Any) -> dict[str, Any]:
+    for operations in result["paths"].values():
+        for operation in operations.values():
+            for parameter in operation.get("parameters", []):
+                if parameter["in"] == "path":
+                    parameter["name"] = _camelize_name(parameter["name"])
+    result["paths"] = {
+        re.sub(r"(?<={)\w+", lambda match: _camelize_name(match[0]), path): operations
+        for path, operations in result["paths"].items()
+    }
+    return result
+
+
+def _camelize_name(name: str) -> str:
+    return camelize(name, uppercase_first_letter=False)

@@ -1,0 +1,14 @@
+from datetime import timedelta
+
+from celery import shared_task
+
+from common import attempts
+from common.jobs import schedule_periodic_task
+
+
+@shared_task
+def delete_expired_counters() -> None:
+    attempts.delete_expired_counters()
+
+
+schedule_periodic_task(delete_expired_counters, interval=timedelta(hours=1))

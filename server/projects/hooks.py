@@ -1,0 +1,14 @@
+"""Apps above `projects` fill this registry in AppConfig.ready()."""
+
+from collections.abc import Callable
+
+from projects.models import Project
+
+ProjectUpdatedHook = Callable[[Project, list[str]], None]
+
+project_updated_hooks: list[ProjectUpdatedHook] = []
+
+
+def register_project_updated_hook(hook: ProjectUpdatedHook) -> None:
+    """`hook(project, changed_fields)` runs after the save; an exception rolls the save back."""
+    project_updated_hooks.append(hook)

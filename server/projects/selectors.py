@@ -1,0 +1,32 @@
+from uuid import UUID
+
+from django.db.models import QuerySet
+from django.shortcuts import get_object_or_404
+
+from common.errors import ApiError
+from projects.models import Project
+
+
+def list_projects(*, team_id: UUID, status: str | None = None) -> QuerySet[Project]:
+    projects = Project.objects.filter(team_id=team_id, deleted_at=None)
+    return projects.filter(status=status) if status else projects
+
+
+def list_deleted_projects(*, team_id: UUID) -> QuerySet[Project]:
+    return Project.objects.filter(team_id=team_id, deleted_at__isnull=False)
+
+
+def get_project(*, team_id: UUID, project_id: UUID) -> Project:
+    return get_object_or_404(list_projects(team_id=team_id), id=project_id)
+
+
+def get_project_including_deleted(*, team_id: UUID, project_id: UUID) -> Project:
+    return get_object_or_404(Project, team_id=team_id, id=project_id)
+
+
+def get_writable_project(*, team_id: UUID, project_id: UUID) -> Project:
+    """Distinguishes a project in the trash, so that the phone can explain the refusal."""
+    project = get_project_including_deleted(team_id=team_id, project_id=project_id)
+    if project.deleted_at is not None:
+        raise ApiError("project_deleted", f"Project {project_id} is deleted", status_code=409)
+    return project

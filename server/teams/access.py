@@ -1,0 +1,68 @@
+"""The one access check of the team routes."""
+
+from collections.abc import Mapping
+from typing import Any, ClassVar
+from uuid import UUID
+
+from drf_spectacular.utils import OpenApiParameter
+from rest_framework.exceptions import MethodNotAllowed, PermissionDenied
+from rest_framework.permissions import SAFE_METHODS
+from rest_framework.request import Request
+
+from accounts.access import AccountView
+from common.body_limit import is_file_upload
+from common.errors import ApiError
+from common.schema import ApiSchema
+from teams.idempotency import IDEMPOTENCY_KEY_HEADER, make_idempotent
+from teams.models import Membership
+from teams.selectors import get_own_membership
+
+TEAM_ID_HEADER = "X-Team-Id"
+
+
+class TeamSchema(ApiSchema):
+    def get_override_parameters(self) -> list[Any]:
+        headers = [OpenApiParameter(TEAM_ID_HEADER, UUID, "header", required=True)]
+        if _accepts_idempotency_key(self.method, self.path):
+            headers.append(OpenApiParameter(IDEMPOTENCY_KEY_HEADER, str, "header"))
+        return [*headers, *super().get_override_parameters()]
+
+
+class TeamView(AccountView):
+    """The base of the team routes. A method that `minimum_roles` omits is denied."""
+
+    schema = TeamSchema()
+    minimum_roles: ClassVar[Mapping[str, str]] = {}
+    membership: Membership
+
+    def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
+        super().initial(request, *args, **kwargs)
+        method = "GET" if request.method == "HEAD" else str(request.method)
+        if method not in self.allowed_methods:
+            raise MethodNotAllowed(method)
+        self.membership = get_own_membership(user=self.user, team_id=_parse_team_id(request))
+        self._check_role(method)
+
+        key = request.headers.get(IDEMPOTENCY_KEY_HEADER)
+        if key and _accepts_idempotency_key(method, request.path):
+            # DRF looks the handler up on this per-request instance after initial() returns.
+            handler = getattr(self, method.lower())
+            idempotent_handler = make_idempotent(handler, membership=self.membership, key=key)
+            setattr(self, method.lower(), idempotent_handler)
+
+    def _check_role(self, method: str) -> None:
+        minimum_role = self.minimum_roles.get(method)
+        if minimum_role is None or not self.membership.has_role(minimum_role):
+            raise PermissionDenied(f"Role {self.membership.role} may not {method} this route")
+
+
+def _parse_team_id(request: Request) -> UUID:
+    try:
+        return UUID(request.headers.get(TEAM_ID_HEADER, ""))
+    except ValueError as error:
+        raise ApiError("validation_error", f"{TEAM_ID_HEADER} must hold a team's UUID") from error
+
+
+def _accepts_idempotency_key(method: str, path: str) -> bool:
+    # An upload is idempotent by its byte range, and must not hold the team lock.
+    return method not in SAFE_METHODS and not is_file_upload(method, path)

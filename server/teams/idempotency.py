@@ -1,0 +1,64 @@
+"""Makes a write that carries an Idempotency-Key take effect once."""
+
+from collections.abc import Callable
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+from django.db.models import TextField
+from django.db.models.functions import Cast
+from django.utils import timezone
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from changes.services import lock_team
+from common.errors import ApiError
+from teams.models import MAX_IDEMPOTENCY_KEY_LENGTH, IdempotencyRecord, Membership
+
+IDEMPOTENCY_KEY_HEADER = "Idempotency-Key"
+RECORD_RETENTION = timedelta(days=90)
+
+Handler = Callable[..., Response]
+
+
+def make_idempotent(handler: Handler, *, membership: Membership, key: str) -> Handler:
+    """Wraps `handler` in a transaction that also stores its reply. A repeat gets that reply."""
+    if len(key) > MAX_IDEMPOTENCY_KEY_LENGTH or not key.isprintable():
+        message = f"Idempotency-Key takes up to {MAX_IDEMPOTENCY_KEY_LENGTH} printable characters"
+        raise ApiError("validation_error", message)
+
+    def handle_once(request: Request, *args: Any, **kwargs: Any) -> Response:
+        request_line = f"{request.method} {request.path}"
+        with lock_team(membership.team_id):
+            record = IdempotencyRecord.objects.filter(membership=membership, key=key).first()
+            if record is not None:
+                return _replay_response(record, request_line)
+            response = handler(request, *args, **kwargs)
+            IdempotencyRecord.objects.create(
+                membership=membership,
+                key=key,
+                request_line=request_line,
+                status_code=response.status_code,
+                response_body=response.data,
+            )
+            return response
+
+    return handle_once
+
+
+def erase_replies_naming_user(*, user_id: UUID) -> None:
+    """Empties the stored replies that mention the user. Their keys then answer 204."""
+    records = IdempotencyRecord.objects.alias(text=Cast("response_body", TextField()))
+    records.filter(text__contains=str(user_id)).update(response_body=None, status_code=204)
+
+
+def delete_expired_records() -> None:
+    IdempotencyRecord.objects.filter(created_at__lt=timezone.now() - RECORD_RETENTION).delete()
+
+
+def _replay_response(record: IdempotencyRecord, request_line: str) -> Response:
+    if record.request_line != request_line:
+        message = f"Idempotency-Key was already used for {record.request_line}"
+        raise ApiError("idempotency_key_reused", message, status_code=422)
+    status_code = 200 if record.status_code == 201 else record.status_code
+    return Response(record.response_body, status=status_code)
