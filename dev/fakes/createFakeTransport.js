@@ -47,6 +47,27 @@ export const createFakeTransport = ({ deviceState, fetch, createSocket }) => {
   return {
     sendRequest,
     closeConnections,
+    uploadBytes: async ({ url, headers, body, md5, signal, onProgress }) => {
+      const response = await sendRequest(url, {
+        method: 'PUT',
+        headers: {
+          'Content-Type': 'application/octet-stream',
+          ...headers,
+          'Content-Length': String(body.length),
+          'X-Content-MD5': md5,
+        },
+        body,
+        signal,
+      });
+      onProgress?.(body.length);
+      return { status: response.status, body: await response.text() };
+    },
+    startDownload: async ({ url, headers, signal }) => {
+      const response = await sendRequest(url, { method: 'GET', headers, signal });
+      const { ok, status } = response;
+      if (!ok) throw Object.assign(new Error(`Download failed with status ${status}`), { status });
+      return response;
+    },
     // Without a Request constructor, axios calls `fetch(url, options)`.
     httpAdapter: getAdapter('fetch', {
       env: { fetch: sendRequest, Request: null, Response: null },

@@ -64,7 +64,6 @@ export const createNodeDevice = ({
   const baseClock = injectedClock ?? manualClock.clock;
   const clock = { ...baseClock, scheduleCallback: trackSubscriptions(baseClock.scheduleCallback) };
   const transport = createFakeTransport({ deviceState: store, fetch, createSocket });
-  const { sendRequest } = transport;
   const { database, terminateConnections } = createNodeDatabase(join(rootDirectory, 'databases'));
 
   const writeCacheFile = async (directoryName, extension, content) => {
@@ -90,7 +89,7 @@ export const createNodeDevice = ({
       ...createNodeMedia({ deviceState, clock, writeCacheFile }),
       database,
       files: {
-        ...createNodeFiles({ documentsDirectory, cacheDirectory, sendRequest }),
+        ...createNodeFiles({ documentsDirectory, cacheDirectory, transport }),
         getFreeBytes: async () => store.getState().freeBytes,
       },
     },

@@ -32,7 +32,7 @@ const moveFile = async (sourcePath, destinationPath) => {
   await rename(sourcePath, destinationPath);
 };
 
-export const createNodeFiles = ({ documentsDirectory, cacheDirectory, sendRequest }) => {
+export const createNodeFiles = ({ documentsDirectory, cacheDirectory, transport }) => {
   const resolvePath = (path) => join(documentsDirectory, path);
 
   return {
@@ -66,29 +66,14 @@ export const createNodeFiles = ({ documentsDirectory, cacheDirectory, sendReques
 
     deleteDirectory: (path) => rm(resolvePath(path), { force: true, recursive: true }),
 
-    uploadRange: async ({ path, start, length, url, headers, signal, onProgress }) => {
+    uploadRange: async ({ path, start, length, ...request }) => {
       const body = await readRange(resolvePath(path), start, length);
-      const response = await sendRequest(url, {
-        method: 'PUT',
-        headers: {
-          'Content-Type': 'application/octet-stream',
-          ...headers,
-          'Content-Length': String(body.length),
-          'X-Content-MD5': createHash('md5').update(body).digest('hex'),
-        },
-        body,
-        signal,
-      });
-      onProgress?.(body.length);
-      return { status: response.status, body: await response.text() };
+      const md5 = createHash('md5').update(body).digest('hex');
+      return transport.uploadBytes({ ...request, body, md5 });
     },
 
-    downloadFile: async ({ url, headers, path, signal, onProgress }) => {
-      const response = await sendRequest(url, { method: 'GET', headers, signal });
-      if (!response.ok) {
-        const { status } = response;
-        throw Object.assign(new Error(`Download failed with status ${status}`), { status });
-      }
+    downloadFile: async ({ path, onProgress, ...request }) => {
+      const response = await transport.startDownload(request);
       const temporaryPath = join(cacheDirectory, randomUUID());
       try {
         await writeFile(temporaryPath, response.body ?? '');

@@ -1,0 +1,21 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { createPortal } from 'react-dom';
+import { useStore } from 'zustand';
+
+import './phoneStatusBar.css';
+
+const CONNECTION_ICONS = { wifi: 'wifi', cellular: 'cellular', none: 'airplane' };
+
+const PhoneStatusBar = ({ deviceState }) => {
+  const connectionType = useStore(deviceState, (state) => state.connectionType);
+
+  return createPortal(
+    <div className="status-bar" aria-hidden>
+      <Ionicons name={CONNECTION_ICONS[connectionType]} size={17} color="white" />
+      <Ionicons name="battery-full" size={24} color="white" />
+    </div>,
+    document.body,
+  );
+};
+
+export default PhoneStatusBar;
