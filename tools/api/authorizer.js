@@ -1,0 +1,54 @@
+import { createUnreachableError } from './errors';
+
+export const buildAuthorizationHeaders = (accessToken) => ({
+  Authorization: `Bearer ${accessToken}`,
+});
+
+export const buildTeamHeaders = (teamId) => (teamId ? { 'X-Team-Id': teamId } : {});
+
+const requestTokens = async (publicClient, refreshToken) => {
+  const { data } = await publicClient.post('/auth/refresh', { refreshToken });
+  if (!data?.accessToken) throw createUnreachableError('Refresh response has no accessToken');
+  return { accessToken: data.accessToken, refreshToken: data.refreshToken };
+};
+
+/**
+ * Holds one account's tokens. Concurrent 401s share one refresh, and onRefreshRejected is called
+ * only when our server answers that refresh with 401.
+ */
+export const createAuthorizer = ({ publicClient, tokens, onRefreshed, onRefreshRejected }) => {
+  let currentTokens = tokens;
+  let activeRefresh = null;
+
+  const runRefresh = async () => {
+    try {
+      currentTokens = await requestTokens(publicClient, currentTokens.refreshToken);
+      await onRefreshed(currentTokens);
+    } catch (error) {
+      if (error.status === 401) onRefreshRejected();
+      throw error;
+    } finally {
+      activeRefresh = null;
+    }
+  };
+
+  const replaceAccessToken = async (rejectedToken) => {
+    if (rejectedToken !== currentTokens.accessToken) return;
+    activeRefresh ??= runRefresh();
+    await activeRefresh;
+  };
+
+  /** Calls sendRequest with the Authorization header, and once more after a 401 and a refresh. */
+  const sendAuthorized = async (sendRequest) => {
+    const { accessToken } = currentTokens;
+    try {
+      return await sendRequest(buildAuthorizationHeaders(accessToken));
+    } catch (error) {
+      if (error.status !== 401) throw error;
+      await replaceAccessToken(accessToken);
+      return sendRequest(buildAuthorizationHeaders(currentTokens.accessToken));
+    }
+  };
+
+  return { getAccessToken: () => currentTokens.accessToken, replaceAccessToken, sendAuthorized };
+};

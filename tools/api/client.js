@@ -1,0 +1,46 @@
+import axios, { AxiosError, getAdapter } from 'axios';
+
+import { ApiError } from './errors';
+import { parseResponse } from './parseResponse';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export const createTransportError = (error) =>
+  new ApiError({
+    code: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'unreachable',
+    message: error.message,
+  });
+
+const sendWithoutToken = (sendRequest) => sendRequest({});
+
+/**
+ * Creates an axios client that reaches only apiUrl and rejects with ApiError.
+ * sendAuthorized comes from createAuthorizer; without it the client is anonymous.
+ */
+export const createHttpClient = (
+  { apiUrl, httpAdapter },
+  { sendAuthorized = sendWithoutToken, headers, signal } = {},
+) => {
+  const sendRequest = async (config, authorizationHeaders) => {
+    config.headers.set(authorizationHeaders);
+    const sendThroughAdapter = getAdapter(httpAdapter, config);
+    const response = await sendThroughAdapter(config).catch((error) => {
+      throw createTransportError(error);
+    });
+    return { ...response, data: parseResponse({ status: response.status, body: response.data }) };
+  };
+
+  return axios.create({
+    baseURL: apiUrl,
+    allowAbsoluteUrls: false,
+    headers,
+    signal,
+    timeout: REQUEST_TIMEOUT_MS,
+    transitional: { clarifyTimeoutError: true },
+    responseType: 'text',
+    transformResponse: [],
+    validateStatus: null,
+    adapter: (config) =>
+      sendAuthorized((authorizationHeaders) => sendRequest(config, authorizationHeaders)),
+  });
+};

@@ -1,0 +1,108 @@
+import { CLEAR_BACK_OFF_SQL, IS_DUE_SQL } from './backOff';
+
+const ENTRY_COLUMNS = `id, idempotency_key AS idempotencyKey, team_id AS teamId,
+  entity_type AS entityType, entity_id AS entityId, operation, payload,
+  refusal_code AS refusalCode, failure_count AS failureCount`;
+
+const selectEntries = async (database, clauses, params) => {
+  const rows = await database.selectRows(`SELECT ${ENTRY_COLUMNS} FROM outbox ${clauses}`, params);
+  return rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) }));
+};
+
+export const insertOutboxEntry = (database, entry) =>
+  database.runStatement(
+    `INSERT INTO outbox
+       (idempotency_key, team_id, entity_type, entity_id, operation, is_create, parent_ids, payload)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+    [
+      entry.idempotencyKey,
+      entry.teamId,
+      entry.entityType,
+      entry.entityId,
+      entry.operation,
+      Number(entry.isCreate),
+      JSON.stringify(entry.parentIds),
+      JSON.stringify(entry.payload),
+    ],
+  );
+
+/** Lists entries in sending order: a create that was queued again still precedes the edits. */
+export const listEntityEntries = (database, { teamId, entityType, entityIds }) =>
+  selectEntries(
+    database,
+    `WHERE entity_id IN (SELECT value FROM json_each(?)) AND team_id = ? AND entity_type = ?
+     ORDER BY is_create DESC, id`,
+    [JSON.stringify(entityIds), teamId, entityType],
+  );
+
+export const listTeamEntries = (database, { teamId }) =>
+  selectEntries(database, 'WHERE team_id = ? ORDER BY id', [teamId]);
+
+export const getCreateEntry = async (database, { entityId }) => {
+  const entries = await selectEntries(database, 'WHERE entity_id = ? AND is_create', [entityId]);
+  return entries[0] ?? null;
+};
+
+/** Lists the refused creates that have no file, and so no row in the upload queue. */
+export const listRefusedCreates = (database) =>
+  selectEntries(
+    database,
+    `WHERE refusal_code IS NOT NULL
+       AND NOT EXISTS (SELECT 1 FROM uploads WHERE uploads.id = outbox.entity_id)
+     ORDER BY id`,
+  );
+
+/**
+ * Returns the oldest due entry that waits for no other entry on its entity, for no create that it
+ * refers to, and for no Wi-Fi rule on its entity's file.
+ */
+export const findSendableEntry = async (database, { nowMs, isMediaAllowed, excludedIds }) => {
+  const entries = await selectEntries(
+    database,
+    `WHERE ${IS_DUE_SQL}
+       AND id NOT IN (SELECT value FROM json_each(?3))
+       AND id = (
+         SELECT first.id FROM outbox AS first WHERE first.entity_id = outbox.entity_id
+         ORDER BY first.is_create DESC, first.id LIMIT 1
+       )
+       AND NOT EXISTS (
+         SELECT 1 FROM json_each(outbox.parent_ids) AS parent_id
+         JOIN outbox AS parent ON parent.entity_id = parent_id.value AND parent.is_create
+       )
+       AND (?2 OR NOT EXISTS (
+         SELECT 1 FROM uploads
+         WHERE uploads.id = outbox.entity_id AND state != 'uploaded' AND NOT is_cellular_allowed
+       ))
+     ORDER BY id LIMIT 1`,
+    [nowMs, Number(isMediaAllowed), JSON.stringify(excludedIds)],
+  );
+  return entries[0] ?? null;
+};
+
+export const deleteOutboxEntry = (database, { id }) =>
+  database.runStatement('DELETE FROM outbox WHERE id = ?', [id]);
+
+/** Deletes the entries on the entity with this id, and the entry that creates a child with it. */
+export const deleteEntriesOfRecord = (database, { id }) =>
+  database.runStatement(`DELETE FROM outbox WHERE entity_id = ?1 OR payload ->> 'id' = ?1`, [id]);
+
+export const markEntryRefused = (database, { id, refusalCode }) =>
+  database.runStatement('UPDATE outbox SET refusal_code = ? WHERE id = ?', [refusalCode, id]);
+
+export const markEntryFailed = (database, { id, failureCount, failedAtMs, retryAtMs }) =>
+  database.runStatement(
+    'UPDATE outbox SET failure_count = ?, failed_at_ms = ?, retry_at_ms = ? WHERE id = ?',
+    [failureCount, failedAtMs, retryAtMs, id],
+  );
+
+export const replaceEntryPayload = (database, { id, payload, parentIds }) =>
+  database.runStatement(
+    `UPDATE outbox SET payload = ?, parent_ids = ?, ${CLEAR_BACK_OFF_SQL} WHERE id = ?`,
+    [JSON.stringify(payload), JSON.stringify(parentIds), id],
+  );
+
+export const clearEntryBackOff = (database, { entityIds }) =>
+  database.runStatement(
+    `UPDATE outbox SET ${CLEAR_BACK_OFF_SQL} WHERE entity_id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(entityIds)],
+  );

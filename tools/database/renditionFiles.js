@@ -1,0 +1,28 @@
+export const upsertRenditionFile = (database, file) =>
+  database.runStatement(
+    `INSERT OR REPLACE INTO rendition_files
+       (capture_id, variant, team_id, rendition_key, path, size_bytes)
+     VALUES (?, ?, ?, ?, ?, ?)`,
+    [file.captureId, file.variant, file.teamId, file.renditionKey, file.path, file.sizeBytes],
+  );
+
+export const getRenditionFile = (database, { captureId, variant }) =>
+  database.selectRow(
+    `SELECT path, rendition_key AS renditionKey FROM rendition_files
+     WHERE capture_id = ? AND variant = ?`,
+    [captureId, variant],
+  );
+
+/** Lists the files of captures that have left the phone, together with their originals. */
+export const listOrphanedRenditionFiles = (database) =>
+  database.selectRows(
+    `SELECT capture_id AS captureId, variant, path FROM rendition_files AS file
+     WHERE NOT EXISTS (SELECT 1 FROM captures WHERE team_id = file.team_id AND id = capture_id)
+       AND NOT EXISTS (SELECT 1 FROM uploads WHERE id = capture_id)`,
+  );
+
+export const deleteRenditionFile = (database, { captureId, variant }) =>
+  database.runStatement('DELETE FROM rendition_files WHERE capture_id = ? AND variant = ?', [
+    captureId,
+    variant,
+  ]);
