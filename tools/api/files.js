@@ -11,7 +11,9 @@ export const uploadFileRange = (
   { route, path, sizeBytes, start = 0, length = sizeBytes, ...transferOptions },
 ) => {
   const rangeHeaders =
-    length < sizeBytes ? { 'Content-Range': `bytes ${start}-${start + length - 1}/${sizeBytes}` } : {};
+    length < sizeBytes
+      ? { 'Content-Range': `bytes ${start}-${start + length - 1}/${sizeBytes}` }
+      : {};
   return authorizer.sendAuthorized(async (authorizationHeaders) => {
     const response = await services.files
       .uploadRange({

@@ -46,7 +46,8 @@ export const openDatabase = async (databaseService, name) => {
 
   const database = {
     selectRows: (sql, params = []) => mutex.runExclusive(() => connection.getAllAsync(sql, params)),
-    selectRow: (sql, params = []) => mutex.runExclusive(() => connection.getFirstAsync(sql, params)),
+    selectRow: (sql, params = []) =>
+      mutex.runExclusive(() => connection.getFirstAsync(sql, params)),
     runStatement: (sql, params) =>
       runTransaction((transaction) => transaction.runStatement(sql, params)),
     runTransaction,

@@ -106,3 +106,11 @@ export const clearEntryBackOff = (database, { entityIds }) =>
     `UPDATE outbox SET ${CLEAR_BACK_OFF_SQL} WHERE entity_id IN (SELECT value FROM json_each(?))`,
     [JSON.stringify(entityIds)],
   );
+
+export const hasEntryCreatingRecord = async (database, { id, entityId, operation }) => {
+  const row = await database.selectRow(
+    `SELECT 1 FROM outbox WHERE entity_id = ? AND operation = ? AND payload ->> 'id' = ?`,
+    [entityId, operation, id],
+  );
+  return Boolean(row);
+};

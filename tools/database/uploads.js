@@ -4,10 +4,14 @@ import { CLEAR_BACK_OFF_SQL, IS_DUE_SQL } from './backOff';
 const UPLOAD_COLUMNS = `id, team_id AS teamId, kind, entity_id AS entityId, path, state,
   size_bytes AS sizeBytes, received_bytes AS receivedBytes, chunk_size_bytes AS chunkSizeBytes,
   is_cellular_allowed AS isCellularAllowed, refusal_code AS refusalCode,
-  failure_count AS failureCount, created_at_ms AS createdAtMs, operation, payload`;
+  failure_count AS failureCount, created_at_ms AS createdAtMs, deleted_at_ms AS deletedAtMs,
+  operation, payload`;
 
 const selectUploads = async (database, clauses, params) => {
-  const rows = await database.selectRows(`SELECT ${UPLOAD_COLUMNS} FROM uploads ${clauses}`, params);
+  const rows = await database.selectRows(
+    `SELECT ${UPLOAD_COLUMNS} FROM uploads ${clauses}`,
+    params,
+  );
   return rows.map((row) => ({
     ...row,
     isCellularAllowed: Boolean(row.isCellularAllowed),
@@ -25,7 +29,10 @@ export const listUploadsInState = (database, { state }) =>
 
 /** Lists the files that the server of this epoch has confirmed: the only ones safe to delete. */
 export const listConfirmedUploads = (database, { teamId, epoch }) =>
-  selectUploads(database, `WHERE state = 'uploaded' AND team_id = ? AND epoch = ?`, [teamId, epoch]);
+  selectUploads(database, `WHERE state = 'uploaded' AND team_id = ? AND epoch = ?`, [
+    teamId,
+    epoch,
+  ]);
 
 /** Lists the saved files that the server of this epoch has not confirmed. */
 export const listUnconfirmedUploads = (database, { teamId, epoch }) =>

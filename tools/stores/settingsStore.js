@@ -15,7 +15,9 @@ export const loadSettingsStore = async ({ settingsStorage, createId, crashReport
   const savedSettings = JSON.parse(await settingsStorage.getItem(SETTINGS_KEY));
   const store = createStore(() => ({ ...DEFAULT_SETTINGS, ...savedSettings }));
   store.subscribe((settings) =>
-    settingsStorage.setItem(SETTINGS_KEY, JSON.stringify(settings)).catch(crashReporter.recordError),
+    settingsStorage
+      .setItem(SETTINGS_KEY, JSON.stringify(settings))
+      .catch(crashReporter.recordError),
   );
   if (!savedSettings?.deviceId) store.setState({ deviceId: createId() });
   return store;

@@ -1,0 +1,58 @@
+import { getCreateEntry, replaceEntryPayload } from '../database/outbox';
+import { clearUploadBackOff, setUploadsDeletedAt } from '../database/uploads';
+import { commitEdits, enqueueEdits } from '../sync/enqueueEdits';
+import { getOperation } from '../sync/operations/getOperation';
+
+const buildUpdates = (captureIds, payload) =>
+  captureIds.map((entityId) => ({ operation: 'updateCapture', entityId, payload }));
+
+/** Pass only the changed fields, so that a teammate's edits to the others survive. */
+export const updateCaptures = (session, { captureIds, fields }) =>
+  commitEdits(session, buildUpdates(captureIds, fields));
+
+export const updateCapture = (session, { captureId, fields }) =>
+  updateCaptures(session, { captureIds: [captureId], fields });
+
+// The old project may be why the server refuses the create, so an unsent create moves too.
+const redirectPendingCreate = async (transaction, captureId, projectId) => {
+  const entry = await getCreateEntry(transaction, { entityId: captureId });
+  if (!entry || entry.payload.projectId === projectId) return;
+  const payload = { ...entry.payload, projectId, checklistItemId: null };
+  const parentIds = getOperation(entry.operation).getParentIds(payload);
+  await replaceEntryPayload(transaction, { id: entry.id, payload, parentIds });
+};
+
+export const moveCaptures = (session, { captureIds, projectId }) =>
+  session.database.runTransaction(async (transaction) => {
+    for (const captureId of captureIds) {
+      await redirectPendingCreate(transaction, captureId, projectId);
+      await clearUploadBackOff(transaction, { id: captureId });
+    }
+    // The update follows even a redirected create, whose first attempt may have reached the server.
+    await enqueueEdits(transaction, session, buildUpdates(captureIds, { projectId }));
+  });
+
+/** Moves captures to the trash. An unsent file stays on the phone, unsent, for 30 days. */
+export const deleteCaptures = (session, { captureIds }) =>
+  session.database.runTransaction(async (transaction) => {
+    const deletedAtMs = session.services.clock.getNowMs();
+    for (const entityId of captureIds) {
+      await setUploadsDeletedAt(transaction, { entityId, deletedAtMs });
+    }
+    const edits = captureIds.map((entityId) => ({ operation: 'deleteCapture', entityId }));
+    await enqueueEdits(transaction, session, edits);
+  });
+
+/** Takes whole captures, because the phone keeps no copy of a deleted one. */
+export const restoreCaptures = (session, { captures }) =>
+  session.database.runTransaction(async (transaction) => {
+    for (const { id } of captures) {
+      await setUploadsDeletedAt(transaction, { entityId: id, deletedAtMs: null });
+    }
+    const edits = captures.map((deletedCapture) => ({
+      operation: 'restoreCapture',
+      entityId: deletedCapture.id,
+      payload: { deletedCapture },
+    }));
+    await enqueueEdits(transaction, session, edits);
+  });

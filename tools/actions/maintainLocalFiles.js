@@ -1,0 +1,27 @@
+import { getRenditionFile } from '../database/renditionFiles';
+import { listUploadsDeletedBefore, listUploadsInState } from '../database/uploads';
+import { deleteOrphanedRenditionFiles, deleteUploadFiles } from '../sync/deleteLocalFiles';
+import { getDownloadsDirectory } from '../sync/removeTeamData';
+import { createLocalThumbnail } from './createLocalThumbnail';
+
+const TRASH_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+
+const createMissingThumbnails = async (account) => {
+  const uploads = await listUploadsInState(account.database, { state: 'pending' });
+  for (const upload of uploads.filter(({ operation }) => operation === 'createCapture')) {
+    const key = { captureId: upload.id, variant: 'thumbnail' };
+    if (await getRenditionFile(account.database, key)) continue;
+    // A file that can't be decoded keeps its placeholder, and must not stop the others.
+    await Promise.allSettled([createLocalThumbnail(account, upload)]);
+  }
+};
+
+/** Start-up housekeeping: temporary downloads, expired trash, and stale or missing thumbnails. */
+export const maintainLocalFiles = async (account) => {
+  const { database, services } = account;
+  const timestampMs = services.clock.getNowMs() - TRASH_RETENTION_MS;
+  await services.files.deleteDirectory(getDownloadsDirectory(account));
+  await deleteUploadFiles(account, await listUploadsDeletedBefore(database, { timestampMs }));
+  await deleteOrphanedRenditionFiles(account);
+  await createMissingThumbnails(account);
+};

@@ -1,0 +1,79 @@
+import { buildTeamHeaders, createAuthorizer } from '../api/authorizer';
+import { createHttpClient } from '../api/client';
+import { openDatabase } from '../database/connection';
+import { createSyncEngine } from '../sync/createSyncEngine';
+import { startSyncTriggers } from '../sync/startSyncTriggers';
+import { closeAccount } from './closeAccount';
+import { maintainLocalFiles } from './maintainLocalFiles';
+import { recoverInterruptedSaves } from './recoverInterruptedSaves';
+import { saveProfile, saveTokens } from './savedAccount';
+import { buildProfileState, refreshAccount } from './updateAccount';
+
+const createAccountAuthorizer = (runtime, { tokens, user, signal }) =>
+  createAuthorizer({
+    publicClient: runtime.publicClient,
+    tokens,
+    onRefreshed: async (refreshedTokens) => {
+      if (signal.aborted) return;
+      runtime.stores.account.setState({ accessToken: refreshedTokens.accessToken });
+      await saveTokens(runtime.services, { userId: user.id, ...refreshedTokens });
+    },
+    onRefreshRejected: () => {
+      if (!signal.aborted) closeAccount(runtime, { expiredEmail: user.email });
+    },
+  });
+
+// Everything that belongs to one user hangs off this object, so that work in flight at sign-out
+// can't reach the next user's token, database or directory.
+const createAccount = async (runtime, { tokens, user }) => {
+  const { services, stores } = runtime;
+  const controller = new AbortController();
+  const { signal } = controller;
+  const authorizer = createAccountAuthorizer(runtime, { tokens, user, signal });
+  const databaseName = `account-${user.id}.db`;
+  const account = {
+    userId: user.id,
+    services,
+    stores,
+    signal,
+    abortWork: () => controller.abort(),
+    authorizer,
+    createClient: (teamId, headers) =>
+      createHttpClient(services, {
+        sendAuthorized: authorizer.sendAuthorized,
+        headers: { ...buildTeamHeaders(teamId), ...headers },
+        signal,
+      }),
+    databaseName,
+    database: await openDatabase(services.database, databaseName),
+    directory: `accounts/${user.id}`,
+  };
+  const sync = createSyncEngine(account, { refreshAccount: () => refreshAccount(runtime) });
+  return { ...account, sync };
+};
+
+/** Opens an account's local data and starts its sync. Nothing here waits for the network. */
+export const openAccount = async (runtime, { tokens, user, teamId }) => {
+  const account = await createAccount(runtime, { tokens, user });
+  const reportError = (error) => {
+    if (!account.signal.aborted) runtime.services.crashReporter.recordError(error);
+  };
+
+  await recoverInterruptedSaves(account).catch(reportError);
+  runtime.stores.account.setState({
+    status: 'signedIn',
+    accessToken: tokens.accessToken,
+    expiredEmail: null,
+    ...buildProfileState(account, user, teamId),
+  });
+  startSyncTriggers(account);
+  maintainLocalFiles(account).catch(reportError);
+};
+
+/** Takes the reply of a sign-in route. */
+export const completeSignIn = async (runtime, { accessToken, refreshToken, user }) => {
+  const tokens = { accessToken, refreshToken };
+  await saveTokens(runtime.services, { userId: user.id, ...tokens });
+  await saveProfile(runtime.services, { user, teamId: null });
+  await openAccount(runtime, { tokens, user, teamId: null });
+};

@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { buildAuthorizationHeaders, buildTeamHeaders } from '../api/authorizer';
+import { getCaptureFileRoute } from '../api/captures';
+import { chooseCaptureFile } from '../domain/chooseCaptureFile';
+import { useConnectivity } from './useConnectivity';
+import { useSession } from './useSession';
+import { useAccount } from './useStores';
+
+/** Returns {uri, headers} for a file on the phone at path, or else on the server at route. */
+export const useMediaSource = ({ path, route }) => {
+  const { services, teamId } = useSession();
+  const accessToken = useAccount((state) => state.accessToken);
+
+  return useMemo(() => {
+    if (path) return { uri: services.files.getUri(path) };
+    if (!route) return null;
+    const headers = { ...buildAuthorizationHeaders(accessToken), ...buildTeamHeaders(teamId) };
+    return { uri: services.apiUrl + route, headers };
+  }, [accessToken, path, route, services, teamId]);
+};
+
+/**
+ * Returns the best source for a capture's 'thumbnail', 'preview' or 'playback', or null when there
+ * is none yet.
+ */
+export const useCaptureSource = (capture, variant) => {
+  const { isOnline } = useConnectivity();
+  const { path, isRemote } = capture ? chooseCaptureFile(capture, { variant, isOnline }) : {};
+  // The server ignores renditionKey, which gives each annotation its own image cache entry.
+  const route =
+    isRemote && `${getCaptureFileRoute(capture.id, variant)}&renditionKey=${capture.renditionKey}`;
+  return useMediaSource({ path, route });
+};

@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+export const RuntimeContext = createContext(null);
+
+export const useRuntime = () => useContext(RuntimeContext);
+
+export const useServices = () => useRuntime().services;

@@ -1,0 +1,85 @@
+import { findStaleProject, listUnfollowedProjectIds } from '../database/syncScopes';
+import { coalesceCalls } from '../domain/coalesceCalls';
+import { canReachServer, classifyFailure } from './connectivity';
+import { dropProjectScope } from './dropScopes';
+import { pullProjectPage, pullTeamPage } from './pullPage';
+
+const isAccountChange = ({ entityType, entityId }, userId) =>
+  entityType === 'team' || (entityType === 'membership' && entityId === userId);
+
+/**
+ * Returns pullChanges, which brings the active team up to date. It works a page at a time, so that
+ * a new signal or a project that was just opened doesn't wait behind a long first pull.
+ */
+export const createChangePuller = (account, { refreshAccount, onError }) => {
+  const { database, services, stores, userId } = account;
+  let isTeamScopeStale = true;
+  // Stays true until a refresh succeeds, because the change that set it is not pulled twice.
+  let isAccountStale = true;
+
+  const refreshStaleAccount = async () => {
+    if (!isAccountStale || !canReachServer(account)) return;
+    await refreshAccount();
+    isAccountStale = false;
+  };
+
+  const pullTeamScope = async (teamId) => {
+    isTeamScopeStale = false;
+    const { changes, hasMore } = await pullTeamPage(account, teamId);
+    if (hasMore) isTeamScopeStale = true;
+    if (changes.some((change) => isAccountChange(change, userId))) isAccountStale = true;
+    await refreshStaleAccount();
+  };
+
+  const dropUnfollowedProjects = async (teamId) => {
+    const nowMs = services.clock.getNowMs();
+    for (const projectId of await listUnfollowedProjectIds(database, { teamId, nowMs })) {
+      await database.runTransaction((transaction) =>
+        dropProjectScope(transaction, { teamId, projectId }),
+      );
+    }
+  };
+
+  const pullStaleScopes = async (teamId) => {
+    while (canReachServer(account) && stores.account.getState().teamId === teamId) {
+      if (isTeamScopeStale) {
+        await pullTeamScope(teamId);
+        continue;
+      }
+      const project = await findStaleProject(database, {
+        teamId,
+        nowMs: services.clock.getNowMs(),
+      });
+      if (!project) {
+        await dropUnfollowedProjects(teamId);
+        return;
+      }
+      const isStored = await pullProjectPage(account, { teamId, ...project });
+      if (!isStored) isTeamScopeStale = true;
+    }
+  };
+
+  const pullActiveTeam = async () => {
+    try {
+      await refreshStaleAccount();
+      const { teamId } = stores.account.getState();
+      if (teamId) await pullStaleScopes(teamId);
+      stores.sync.setState({ pullError: null });
+    } catch (error) {
+      if (account.signal.aborted) return;
+      stores.sync.setState({ pullError: error });
+      const outcome = await classifyFailure(account, error);
+      if (outcome === 'refused' && error.code === 'not_a_member' && !isAccountStale) {
+        isAccountStale = true;
+        runPull();
+      }
+    }
+  };
+
+  const runPull = coalesceCalls(() => pullActiveTeam().catch(onError));
+
+  return () => {
+    isTeamScopeStale = true;
+    return runPull();
+  };
+};

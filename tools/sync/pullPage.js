@@ -1,0 +1,66 @@
+import { fetchChanges } from '../api/sync';
+import { ENTITY_TYPES } from '../database/entities';
+import { upsertServerCopies } from '../database/serverCopies';
+import { getSyncScope, upsertSyncScope } from '../database/syncScopes';
+import { listUnconfirmedUploads } from '../database/uploads';
+import { dropTeamScopes } from './dropScopes';
+import { refreshEntities } from './refreshEntities';
+import { requeueUpload } from './requeueUpload';
+
+const TEAM_CONTENT_VERSION = 0;
+
+const storePage = async (transaction, { teamId, scopeId, contentVersion }, page) => {
+  for (const entityType of ENTITY_TYPES) {
+    const copies = page.changes
+      .filter((change) => change.entityType === entityType)
+      .map((change) => ({ ...change, scopeId, entity: change.isDeleted ? null : change.entity }));
+    if (copies.length > 0) await upsertServerCopies(transaction, { teamId, entityType, copies });
+  }
+  await refreshEntities(transaction, teamId, page.changes);
+  await upsertSyncScope(transaction, {
+    teamId,
+    scopeId,
+    epoch: page.epoch,
+    cursor: page.cursor,
+    contentVersion: page.hasMore ? null : contentVersion,
+  });
+};
+
+// A new epoch means a restored backup: earlier versions and acknowledgements no longer hold.
+const adoptEpoch = async (transaction, services, { teamId, epoch, isFirstPull }) => {
+  for (const upload of await listUnconfirmedUploads(transaction, { teamId, epoch })) {
+    if (!isFirstPull || upload.state === 'uploaded') {
+      await requeueUpload(transaction, services, upload);
+    }
+  }
+  if (!isFirstPull) await dropTeamScopes(transaction, { teamId });
+};
+
+/** Pulls one page of the team scope, commits it with its cursor, and returns it. */
+export const pullTeamPage = async ({ createClient, database, services }, teamId) => {
+  const scope = await getSyncScope(database, { scopeId: teamId });
+  const page = await fetchChanges(createClient(teamId), { cursor: scope?.cursor });
+  await database.runTransaction(async (transaction) => {
+    if (page.epoch !== scope?.epoch) {
+      await adoptEpoch(transaction, services, { teamId, epoch: page.epoch, isFirstPull: !scope });
+    }
+    const contentVersion = TEAM_CONTENT_VERSION;
+    await storePage(transaction, { teamId, scopeId: teamId, contentVersion }, page);
+  });
+  return page;
+};
+
+/** Pulls one page of a project scope. Returns false, storing nothing, if the epoch has changed. */
+export const pullProjectPage = async (
+  { createClient, database },
+  { teamId, projectId, contentVersion },
+) => {
+  const scope = await getSyncScope(database, { scopeId: projectId });
+  const page = await fetchChanges(createClient(teamId), { cursor: scope?.cursor, projectId });
+  return database.runTransaction(async (transaction) => {
+    const teamScope = await getSyncScope(transaction, { scopeId: teamId });
+    if (page.epoch !== teamScope?.epoch) return false;
+    await storePage(transaction, { teamId, scopeId: projectId, contentVersion }, page);
+    return true;
+  });
+};

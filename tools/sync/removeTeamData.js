@@ -1,0 +1,22 @@
+import { listConfirmedUploads, listUnconfirmedUploads } from '../database/uploads';
+import { deleteOrphanedRenditionFiles, deleteUploadFiles } from './deleteLocalFiles';
+import { dropTeamScopes } from './dropScopes';
+import { requeueUpload } from './requeueUpload';
+
+/** Files that were downloaded to be opened or shared, and that nothing else refers to. */
+export const getDownloadsDirectory = ({ directory }) => `${directory}/downloads`;
+
+/** Removes a former team from the phone, except the files that its server doesn't hold. */
+export const removeTeamData = async (account, { teamId, epoch }) => {
+  const { database, services } = account;
+  await deleteUploadFiles(account, await listConfirmedUploads(database, { teamId, epoch }));
+  await services.files.deleteDirectory(getDownloadsDirectory(account));
+  await services.images.clearCache();
+  await database.runTransaction(async (transaction) => {
+    for (const upload of await listUnconfirmedUploads(transaction, { teamId, epoch })) {
+      if (upload.state === 'uploaded') await requeueUpload(transaction, services, upload);
+    }
+    await dropTeamScopes(transaction, { teamId });
+  });
+  await deleteOrphanedRenditionFiles(account);
+};

@@ -1,0 +1,60 @@
+import { canReachServer } from './connectivity';
+import { openChangeSocket } from './openChangeSocket';
+
+// Each tick starts the items whose back-off has ended, and retries a failed pull or probe.
+const TICK_INTERVAL_MS = 5_000;
+// Without a socket signal, the phone still pulls once in this many ticks.
+const TICKS_PER_PULL = 60;
+
+/** Runs the sync tasks of an account whenever they may have work, until its signal aborts. */
+export const startSyncTriggers = (account) => {
+  const { database, services, signal, stores, sync } = account;
+  let closeSocket = null;
+  let cancelTick = null;
+
+  const resumeSync = () => {
+    const { teamId } = stores.account.getState();
+    const shouldListen = teamId && canReachServer(account) && services.appState.isForeground();
+    closeSocket?.();
+    closeSocket = shouldListen ? openChangeSocket(account, teamId, sync.pullChanges) : null;
+    if (shouldListen) sync.pullChanges();
+    sync.startDueItems();
+    sync.reportUnsentCaptures();
+  };
+
+  const scheduleTick = (tickIndex) => {
+    cancelTick = services.clock.scheduleCallback(() => {
+      const { connectionType, isServerReachable } = stores.network.getState();
+      if (connectionType !== 'none' && !isServerReachable) sync.probeServer();
+      if (stores.sync.getState().pullError || tickIndex % TICKS_PER_PULL === 0) sync.pullChanges();
+      sync.startDueItems();
+      sync.reportUnsentCaptures();
+      scheduleTick(tickIndex + 1);
+    }, TICK_INTERVAL_MS);
+  };
+
+  const subscriptions = [
+    database.subscribe((changedTables) => {
+      if (changedTables.has('outbox') || changedTables.has('uploads')) sync.startDueItems();
+    }),
+    stores.settings.subscribe(sync.startDueItems),
+    stores.network.subscribe((network, previous) => {
+      const hasChanged =
+        network.connectionType !== previous.connectionType ||
+        network.isServerReachable !== previous.isServerReachable;
+      if (hasChanged) resumeSync();
+    }),
+    stores.account.subscribe((state, previous) => {
+      if (state.teamId !== previous.teamId) resumeSync();
+    }),
+    services.appState.subscribe(resumeSync),
+  ];
+  signal.addEventListener('abort', () => {
+    subscriptions.forEach((unsubscribe) => unsubscribe());
+    closeSocket?.();
+    cancelTick();
+  });
+
+  scheduleTick(1);
+  resumeSync();
+};

@@ -1,0 +1,115 @@
+import { createUnreachableError } from '../api/errors';
+import { uploadFileRange } from '../api/files';
+import {
+  getUpload,
+  markChunkReceived,
+  markUploadAcknowledged,
+  markUploadFailed,
+  markUploadRefused,
+} from '../database/uploads';
+import { computeBackOff } from '../domain/retryPolicy';
+import { clearUploadProgress, setUploadProgress } from '../stores/uploadsStore';
+import { classifyFailure, isMediaAllowed } from './connectivity';
+
+const RESOURCES_BY_KIND = {
+  photo: 'captures',
+  video: 'captures',
+  voiceCaption: 'voice-captions',
+  annotation: 'annotations',
+  attachment: 'attachments',
+};
+
+const isAcknowledgement = (reply, upload) =>
+  reply?.id === upload.id &&
+  reply.uploadState === 'uploaded' &&
+  reply.receivedBytes === upload.sizeBytes;
+
+const isChunkReceipt = (reply, upload, start) =>
+  reply?.id === upload.id && reply.receivedBytes > start && reply.receivedBytes < upload.sizeBytes;
+
+/** Returns a signal that aborts when the account closes or the Wi-Fi rule forbids the upload. */
+const watchTransferRules = (account, upload) => {
+  const controller = new AbortController();
+  const checkRules = () => {
+    const isAllowed = upload.isCellularAllowed || isMediaAllowed(account);
+    if (account.signal.aborted || !isAllowed) controller.abort();
+  };
+  const { network, settings, account: accountStore } = account.stores;
+  const subscriptions = [network, settings, accountStore].map((store) =>
+    store.subscribe(checkRules),
+  );
+  checkRules();
+  return {
+    signal: controller.signal,
+    stopWatching: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+  };
+};
+
+const putChunk = (account, upload, signal) => {
+  const { id, path, sizeBytes, receivedBytes: start } = upload;
+  const reportProgress = (sentBytes) => {
+    if (!signal.aborted) setUploadProgress(account.stores.uploads, id, start + sentBytes);
+  };
+  reportProgress(0);
+  return uploadFileRange(
+    { ...account, teamId: upload.teamId },
+    {
+      route: `/${RESOURCES_BY_KIND[upload.kind]}/${id}/file`,
+      path,
+      sizeBytes,
+      start,
+      length: Math.min(upload.chunkSizeBytes, sizeBytes - start),
+      signal,
+      onProgress: reportProgress,
+      isCellularAllowed: upload.isCellularAllowed || !account.stores.settings.getState().wifiOnly,
+    },
+  );
+};
+
+const sendNextChunk = async (account, upload, signal) => {
+  const { database, services } = account;
+  const { id, receivedBytes: start } = upload;
+  try {
+    const reply = await putChunk(account, upload, signal);
+    if (isAcknowledgement(reply, upload)) {
+      const nowMs = services.clock.getNowMs();
+      await markUploadAcknowledged(database, { id, epoch: reply.epoch, nowMs });
+    } else if (isChunkReceipt(reply, upload, start)) {
+      await markChunkReceived(database, { id, receivedBytes: reply.receivedBytes });
+    } else {
+      throw createUnreachableError(`Reply does not acknowledge upload ${id} from byte ${start}`);
+    }
+  } catch (error) {
+    const hasServerLostChunks =
+      error.code === 'range_mismatch' && error.details.receivedBytes < start;
+    if (!hasServerLostChunks) throw error;
+    await markChunkReceived(database, { id, receivedBytes: error.details.receivedBytes });
+  }
+};
+
+const recordFailure = async (account, { id, failureCount }, error) => {
+  const { database, services } = account;
+  const outcome = await classifyFailure(account, error);
+  if (outcome === 'refused') await markUploadRefused(database, { id, refusalCode: error.code });
+  if (outcome === 'failed') {
+    const backOff = computeBackOff(failureCount, services.clock.getNowMs());
+    await markUploadFailed(database, { id, ...backOff });
+  }
+};
+
+/** Sends the rest of a queued file of any kind, chunk by chunk. */
+export const transferUpload = async (account, queuedUpload) => {
+  const { signal, stopWatching } = watchTransferRules(account, queuedUpload);
+  let upload = queuedUpload;
+  try {
+    while (upload?.state === 'pending' && !upload.deletedAtMs && !signal.aborted) {
+      await sendNextChunk(account, upload, signal);
+      upload = await getUpload(account.database, upload);
+    }
+  } catch (error) {
+    if (!signal.aborted) await recordFailure(account, upload, error);
+  } finally {
+    stopWatching();
+    clearUploadProgress(account.stores.uploads, queuedUpload.id);
+  }
+};
