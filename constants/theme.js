@@ -37,6 +37,7 @@ export const MAX_CONTENT_WIDTH = 720;
 export const MAX_FONT_MULTIPLIER = 1.6;
 
 export const typography = {
+  display: createTextStyle(34, 40, '700', -0.8),
   title: createTextStyle(28, 34, '700', -0.5),
   heading: createTextStyle(18, 23, '700', -0.2),
   body: createTextStyle(16, 21, '400'),

@@ -35,5 +35,5 @@ export const useAsyncAction = (action, { errorArea, hasErrorToast = true } = {})
     }
   };
 
-  return { runAction, isPending, error };
+  return { runAction, isPending, error, clearError: () => setError(null) };
 };

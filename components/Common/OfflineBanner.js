@@ -1,0 +1,40 @@
+import { View } from 'react-native';
+
+import { GUTTER, spacing } from '../../constants/theme';
+import { useConnectivity } from '../../tools/hooks/useConnectivity';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import AppText from './AppText';
+import Icon from './Icon';
+
+const OfflineBanner = ({ message, style }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { isOnline } = useConnectivity();
+
+  if (isOnline) return null;
+  return (
+    <View role="status" aria-live="polite" style={[styles.banner, style]}>
+      <Icon name="cloud-offline-outline" size={18} color="warning" />
+      <AppText variant="subtitle" color="text" style={styles.message}>
+        {message ?? t('common.offline')}
+      </AppText>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  banner: {
+    minHeight: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.warningTint,
+  },
+  message: { flex: 1 },
+}));
+
+export default OfflineBanner;

@@ -1,0 +1,26 @@
+import { View } from 'react-native';
+
+import RadioRow from './RadioRow';
+import Sheet from './Sheet';
+
+const OptionSheet = ({ options, value, onChange, onClose, ...sheetProps }) => (
+  <Sheet isPadded={false} onClose={onClose} {...sheetProps}>
+    <View role="radiogroup">
+      {options.map((option) => (
+        <RadioRow
+          key={option.value}
+          title={option.label}
+          subtitle={option.subtitle}
+          icon={option.icon}
+          isSelected={option.value === value}
+          onPress={() => {
+            onClose();
+            onChange(option.value);
+          }}
+        />
+      ))}
+    </View>
+  </Sheet>
+);
+
+export default OptionSheet;
