@@ -1,4 +1,4 @@
-import axios, { AxiosError, getAdapter } from 'axios';
+import { AxiosError, create, getAdapter } from 'axios';
 
 import { ApiError } from './errors';
 import { parseResponse } from './parseResponse';
@@ -30,7 +30,7 @@ export const createHttpClient = (
     return { ...response, data: parseResponse({ status: response.status, body: response.data }) };
   };
 
-  return axios.create({
+  return create({
     baseURL: apiUrl,
     allowAbsoluteUrls: false,
     headers,

@@ -68,10 +68,11 @@ export const createChangePuller = (account, { refreshAccount, onError }) => {
     } catch (error) {
       if (account.signal.aborted) return;
       stores.sync.setState({ pullError: error });
-      const outcome = await classifyFailure(account, error);
-      if (outcome === 'refused' && error.code === 'not_a_member' && !isAccountStale) {
+      await classifyFailure(account, error);
+      if (error.code === 'not_a_member') {
         isAccountStale = true;
-        runPull();
+        // If this refresh fails, the next pull begins with it.
+        await Promise.allSettled([refreshStaleAccount()]);
       }
     }
   };
