@@ -1,0 +1,135 @@
+import io
+import struct
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from typing import IO
+
+import pillow_heif
+from PIL import ExifTags, Image, ImageCms
+
+from mediafiles.errors import InvalidMediaError, check_limit
+from mediafiles.media_info import JPEG_CONTENT_TYPE, MediaInfo
+from mediafiles.truncation import has_jpeg_end_marker, has_truncated_box
+
+MAX_PIXEL_COUNT = 210_000_000
+# The largest edge that a JPEG rendition can have.
+MAX_EDGE_PX = 65_500
+
+DECODERS = ["JPEG", "PNG", "WEBP", "HEIF"]
+CONTENT_TYPES: dict[str | None, str] = {
+    "JPEG": JPEG_CONTENT_TYPE,
+    "MPO": JPEG_CONTENT_TYPE,
+    "PNG": "image/png",
+    "WEBP": "image/webp",
+    "HEIF": "image/heic",
+}
+DECODER_ERRORS = (OSError, EOFError, SyntaxError, ValueError, RuntimeError, struct.error)
+
+TRANSPOSITIONS = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
+UPRIGHT_ORIENTATION = 1
+SIDEWAYS_ORIENTATIONS = {5, 6, 7, 8}
+
+pillow_heif.register_heif_opener(thumbnails=False)
+# open_image enforces MAX_PIXEL_COUNT; Pillow's own limit would refuse 200-megapixel cameras.
+Image.MAX_IMAGE_PIXELS = None
+
+
+@contextmanager
+def open_image(file: IO[bytes]) -> Iterator[Image.Image]:
+    """Open an untrusted image. A decoding error inside the block raises InvalidMediaError."""
+    try:
+        with Image.open(file, formats=DECODERS) as image:
+            check_limit("Pixel count", image.width * image.height, MAX_PIXEL_COUNT)
+            check_limit("Image edge in pixels", max(image.size), MAX_EDGE_PX)
+            yield image
+    except Image.UnidentifiedImageError as error:
+        raise InvalidMediaError("The file is not a JPEG, PNG, WebP or HEIC image") from error
+    except DECODER_ERRORS as error:
+        if isinstance(error, OSError) and error.errno is not None:
+            # Only the operating system sets errno, so the storage failed and not the image.
+            raise
+        raise InvalidMediaError(f"The image cannot be decoded: {error}") from error
+
+
+def inspect_image(file: IO[bytes]) -> MediaInfo:
+    """Check that `file` is a complete image, normally without decoding its pixels."""
+    with open_image(file) as image:
+        content_type = CONTENT_TYPES[image.format]
+        width, height = image.size
+        if get_orientation(image) in SIDEWAYS_ORIENTATIONS:
+            width, height = height, width
+        if content_type == JPEG_CONTENT_TYPE and not has_jpeg_end_marker(file):
+            # Some encoders omit the marker; decoding tells those files from truncated ones.
+            image.draft(None, (1, 1))
+            image.load()
+        elif image.format == "HEIF" and has_truncated_box(file):
+            raise InvalidMediaError("The HEIC file is truncated")
+        elif image.format == "PNG":
+            image.verify()
+    return MediaInfo(content_type, width, height)
+
+
+def decode_image(file: IO[bytes], min_short_edge_px: int | None = None) -> Image.Image:
+    """Return the upright RGB pixels of `file`, with an ICC profile as the only metadata.
+
+    A JPEG is decoded at the smallest DCT scale that keeps `min_short_edge_px`.
+    """
+    with open_image(file) as source:
+        if min_short_edge_px is not None:
+            source.draft(None, (min_short_edge_px, min_short_edge_px))
+        transposition = TRANSPOSITIONS.get(get_orientation(source))
+        source.load()
+        image = convert_to_rgb(source)
+    return image if transposition is None else image.transpose(transposition)
+
+
+def get_orientation(image: Image.Image) -> int:
+    # Image.getexif decodes a whole PNG to look for EXIF data after the pixels.
+    exif = Image.Exif()
+    with suppress(*DECODER_ERRORS):
+        exif.load(image.info.get("exif") or b"")
+    orientation = exif.get(ExifTags.Base.Orientation)
+    return orientation if isinstance(orientation, int) else UPRIGHT_ORIENTATION
+
+
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA", "P") else None
+    if image.mode.startswith("I"):
+        # Image.convert clips 16-bit samples instead of scaling them.
+        image = image.point(lambda sample: sample / 256).convert("L")
+    if image.has_transparency_data:
+        foreground = image.convert("RGBA")
+        image = Image.new("RGB", image.size, "white")
+        image.paste(foreground, mask=foreground)
+    elif image.mode != "RGB":
+        image = convert_to_srgb(image)
+    image.info = {"icc_profile": icc_profile}
+    return image
+
+
+def convert_to_srgb(image: Image.Image) -> Image.Image:
+    """Apply the ICC profile of `image`. A missing or unusable profile is taken to be sRGB."""
+    if icc_profile := image.info.get("icc_profile"):
+        with suppress(ImageCms.PyCMSError):
+            srgb_profile = ImageCms.createProfile("sRGB")
+            converted_image = ImageCms.profileToProfile(
+                image, io.BytesIO(icc_profile), srgb_profile, outputMode="RGB"
+            )
+            image = converted_image or image
+    srgb_image = image.convert("RGB")
+    srgb_image.info = {}
+    return srgb_image
+
+
+def encode_jpeg(image: Image.Image, *, quality: int) -> bytes:
+    output = io.BytesIO()
+    image.save(output, "JPEG", quality=quality, icc_profile=image.info.get("icc_profile"))
+    return output.getvalue()

@@ -1,0 +1,55 @@
+"""Detects truncated files from their structure, at a fraction of the cost of decoding them."""
+
+import io
+import struct
+from typing import IO
+
+from mediafiles.storage import iterate_blocks
+
+JPEG_START_OF_IMAGE = b"\xff\xd8"
+JPEG_START_OF_SCAN = b"\xff\xda"
+JPEG_END_OF_IMAGE = b"\xff\xd9"
+JPEG_SEGMENT_HEADER = struct.Struct(">2sH")
+
+BOX_HEADER = struct.Struct(">I4s")
+BOX_SIZE_IS_64_BIT = 1
+REQUIRED_BOX_TYPES = {b"mdat", b"moov", b"meta"}
+
+
+def has_jpeg_end_marker(file: IO[bytes]) -> bool:
+    # The segments before the scan can hold an EXIF thumbnail, which has its own end marker.
+    seek_to_jpeg_scan(file)
+    previous_byte = b""
+    for block in iterate_blocks(file):
+        if previous_byte + block[:1] == JPEG_END_OF_IMAGE or JPEG_END_OF_IMAGE in block:
+            return True
+        previous_byte = block[-1:]
+    return False
+
+
+def seek_to_jpeg_scan(file: IO[bytes]) -> None:
+    offset = file.seek(len(JPEG_START_OF_IMAGE))
+    while len(header := file.read(JPEG_SEGMENT_HEADER.size)) == JPEG_SEGMENT_HEADER.size:
+        marker, segment_length = JPEG_SEGMENT_HEADER.unpack(header)
+        if marker == JPEG_START_OF_SCAN:
+            return
+        offset = file.seek(offset + len(marker) + segment_length)
+
+
+def has_truncated_box(file: IO[bytes]) -> bool:
+    """Return whether an ISO base media file (MP4, MOV, M4A, HEIC) ends inside a required box."""
+    size_bytes = file.seek(0, io.SEEK_END)
+    offset = 0
+    while offset + BOX_HEADER.size <= size_bytes:
+        file.seek(offset)
+        box_size, box_type = BOX_HEADER.unpack(file.read(BOX_HEADER.size))
+        if box_size == BOX_SIZE_IS_64_BIT:
+            box_size = int.from_bytes(file.read(8))
+        if box_size < BOX_HEADER.size:
+            # Size 0 means that the box extends to the end of the file.
+            return False
+        offset += box_size
+        if offset > size_bytes:
+            # Some phones append a trailer that is not a box.
+            return box_type in REQUIRED_BOX_TYPES
+    return False

@@ -1,0 +1,15 @@
+MINIMUM_ACCESS = {
+    "createCapture": "member",
+    "getCapture": "viewer",
+    "updateCapture": "member",
+    "deleteCapture": "member",
+    "restoreCapture": "member",
+    "uploadCaptureFile": "member",
+    "downloadCaptureFile": "viewer",
+    "createAnnotation": "member",
+    "clearAnnotation": "member",
+    "uploadAnnotationFile": "member",
+    "addComment": "member",
+    "deleteComment": "member",
+    "listTrash": "member",
+}
