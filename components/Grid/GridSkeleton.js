@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GUTTER, spacing } from '../../constants/theme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Skeleton from '../Common/Skeleton';
+import { GRID_GAP, useGridColumnCount } from './CaptureGrid';
+
+const ROW_COUNT = 3;
+
+const GridSkeleton = () => {
+  const { t } = useTranslation();
+  const columnCount = useGridColumnCount();
+
+  return (
+    <View role="progressbar" aria-label={t('common.loading')} style={styles.grid}>
+      <Skeleton width={120} height={16} style={styles.heading} />
+      {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
+            <Skeleton key={columnIndex} height="auto" borderRadius={0} style={styles.cell} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flex: 1, gap: GRID_GAP, overflow: 'hidden' },
+  heading: { marginHorizontal: GUTTER, marginVertical: spacing.md },
+  row: { flexDirection: 'row', gap: GRID_GAP },
+  cell: { flex: 1, aspectRatio: 1 },
+});
+
+export default GridSkeleton;
