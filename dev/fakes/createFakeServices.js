@@ -41,7 +41,13 @@ export const createFakeServices = ({ deviceState, clock, transport, createStorag
     },
     appState: {
       isForeground: () => deviceState.getState().isForeground,
-      subscribe: (listener) => subscribeToKey(deviceState, 'isForeground', listener),
+      // A phone's language is changed in its settings, from which the user returns to the app.
+      subscribe: (listener) =>
+        deviceState.subscribe(({ isForeground, languageTag }, previous) => {
+          if (isForeground !== previous.isForeground || languageTag !== previous.languageTag) {
+            listener(isForeground);
+          }
+        }),
     },
     permissions: createFakePermissions(deviceState),
     location: createFakeLocation(deviceState, clock),

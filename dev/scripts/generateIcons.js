@@ -13,8 +13,7 @@ const ICONS = [
   { fileName: 'splash-icon.png', markSizePx: 1024, fill: BRAND_COLOR, cornerRadiusPx: 228 },
 ];
 
-const getAssetPath = (fileName) =>
-  path.join(__dirname, '../../assets', fileName);
+const getAssetPath = (fileName) => path.join(__dirname, '../../assets', fileName);
 
 const renderIcon = async ({ fileName, markSizePx, fill, cornerRadiusPx }) => {
   const mark = await sharp(getAssetPath('mark.svg')).resize(markSizePx).png().toBuffer();

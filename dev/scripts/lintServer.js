@@ -6,7 +6,7 @@ const RUFF_ARGUMENTS = ['--config', 'pyproject.toml', ROOT_DIRECTORY];
 
 runPython(['-m', 'ruff', 'check', ...RUFF_ARGUMENTS]);
 runPython(['-m', 'ruff', 'format', '--check', ...RUFF_ARGUMENTS]);
-runPython(['-m', 'mypy', '--exclude', '^tests/', '.']);
+runPython(['-m', 'mypy']);
 runPython(['.venv/bin/lint-imports']);
 
 // makemigrations reads the history of applied migrations, so it needs a database.

@@ -34,14 +34,10 @@ export const runPython = (args, { environment } = getDevSettings()) => {
   runCommand(PYTHON_PATH, args, { cwd: SERVER_DIRECTORY, env: environment });
 };
 
-export const checkRedis = (settings) =>
-  runPython([path.join(__dirname, 'check_redis.py')], settings);
+/** Exits with one line that names the variable if PostgreSQL or Redis does not answer. */
+export const createDatabase = (settings) => runPython(['manage.py', 'create_database'], settings);
 
-export const createDatabase = (settings, { dropExisting = false } = {}) =>
-  runPython(
-    [path.join(__dirname, 'create_database.py'), ...(dropExisting ? ['--drop-existing'] : [])],
-    settings,
-  );
-
-export const migrateDatabase = (settings) =>
+export const prepareDatabase = (settings) => {
+  createDatabase(settings);
   runPython(['manage.py', 'migrate', '--verbosity=0'], settings);
+};

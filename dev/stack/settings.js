@@ -31,17 +31,18 @@ export const getDevSettings = () => {
   const ports = getPorts(Number(process.env.PORT || DEFAULT_PORT));
   const dataDirectory = path.join(LOCAL_DIRECTORY, 'dev');
   const environment = {
-    DEBUG: 'true',
-    SECRET_KEY: 'local-development-secret-key-that-protects-nothing',
-    DATABASE_URL: 'postgres://localhost:5432/field_job_photo',
-    REDIS_URL: 'redis://localhost:6379/0',
+    APP_ENV: 'development',
+    LOG_LEVEL: 'WARNING',
+    DATABASE_URL: 'postgres://127.0.0.1:5432/field_job_photo',
+    REDIS_URL: 'redis://127.0.0.1:6379/0',
     EMAIL_URL: `smtp://127.0.0.1:${ports.smtp}`,
     PUBLIC_URL: `http://${findLanAddress()}:${ports.api}`,
     MEDIA_ROOT: path.join(dataDirectory, 'media'),
     ...process.env,
   };
+  const usesFakeSmtp = !process.env.EMAIL_URL;
   // A phone reaches the API over the LAN.
-  return { apiHost: '0.0.0.0', ports, dataDirectory, environment };
+  return { apiHost: '0.0.0.0', ports, dataDirectory, environment, usesFakeSmtp };
 };
 
 const getE2eDatabaseUrl = (databaseUrl) => {
@@ -69,7 +70,7 @@ export const getE2eSettings = () => {
     PUBLIC_URL: `http://127.0.0.1:${ports.api}`,
     MEDIA_ROOT: path.join(dataDirectory, 'media'),
   };
-  return { apiHost: '127.0.0.1', ports, dataDirectory, environment };
+  return { apiHost: '127.0.0.1', ports, dataDirectory, environment, usesFakeSmtp: true };
 };
 
 export const getLoopbackUrl = (port) => `http://127.0.0.1:${port}`;

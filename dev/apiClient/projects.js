@@ -1,0 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
+export const createProject = (account, fields = {}) =>
+  account.api.post('/projects', {
+    id: randomUUID(),
+    name: 'Hartley re-roof',
+    address: '12 Oak St',
+    ...fields,
+  });

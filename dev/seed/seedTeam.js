@@ -1,0 +1,19 @@
+import { seedCaptures } from './steps/seedCaptures';
+import { seedCompany } from './steps/seedCompany';
+import { seedProjects } from './steps/seedProjects';
+
+const STEPS = [
+  // Each step receives {admin, member, viewer} and whatever the steps before it returned.
+  seedCompany,
+  seedProjects,
+  seedCaptures,
+];
+
+/** Fills a team with a company's work, through the API. */
+export const seedTeam = async (team) => {
+  const context = { ...team };
+  for (const runStep of STEPS) {
+    Object.assign(context, await runStep(context));
+  }
+  return context;
+};

@@ -1,0 +1,75 @@
+import { once } from 'node:events';
+import fs from 'node:fs';
+import net from 'node:net';
+import path from 'node:path';
+
+import { concurrently } from 'concurrently';
+
+import { EXPO_ENVIRONMENT, exitWithMessage } from './commands';
+import { DEV_DIRECTORY, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
+
+const WORKER_COMMAND = '.venv/bin/celery --app config --quiet worker';
+
+export const checkPortsAreFree = async (ports) => {
+  for (const port of ports) {
+    const server = net.createServer().listen(port, '127.0.0.1');
+    try {
+      await once(server, 'listening');
+    } catch {
+      exitWithMessage(`Port ${port} is in use: stop the program on it, or set PORT in .env.`);
+    }
+    await once(server.close(), 'close');
+  }
+};
+
+/** The API, and one worker per queue so that thumbnails never wait behind an export. */
+export const getServerProcesses = ({ apiHost, ports, dataDirectory, environment }) => {
+  fs.mkdirSync(dataDirectory, { recursive: true });
+  const schedulePath = path.relative(SERVER_DIRECTORY, path.join(dataDirectory, 'beat-schedule'));
+  const commands = {
+    api: `.venv/bin/uvicorn config.asgi:application --host ${apiHost} --port ${ports.api} --log-level warning --timeout-keep-alive 75 --timeout-graceful-shutdown 2`,
+    worker: `${WORKER_COMMAND} --queues default --hostname default@%h --concurrency 2 --beat --schedule ${schedulePath}`,
+    'slow-worker': `${WORKER_COMMAND} --queues slow --hostname slow@%h --concurrency 1`,
+  };
+  return Object.entries(commands).map(([name, command]) => ({
+    name,
+    command,
+    cwd: SERVER_DIRECTORY,
+    env: environment,
+  }));
+};
+
+export const getPhoneMetroProcess = ({ ports, environment }) => ({
+  name: 'phone',
+  command: `expo start --dev-client --port ${ports.phoneMetro}`,
+  cwd: ROOT_DIRECTORY,
+  env: {
+    ...EXPO_ENVIRONMENT,
+    EXPO_PUBLIC_API_URL: environment.PUBLIC_URL,
+    REACT_NATIVE_PACKAGER_HOSTNAME: new URL(environment.PUBLIC_URL).hostname,
+    ...process.env,
+  },
+});
+
+export const getPreviewMetroProcess = ({ ports }) => ({
+  name: 'preview',
+  command: `expo start --port ${ports.previewMetro}`,
+  cwd: DEV_DIRECTORY,
+  env: EXPO_ENVIRONMENT,
+});
+
+/** Starts the processes. Ctrl-C, an uncaught error or the end of any one of them ends them all. */
+export const startProcesses = (processes) => {
+  const { commands, result } = concurrently(processes, {
+    killOthersOn: ['failure', 'success'],
+    prefixColors: ['auto'],
+  });
+  process.on('uncaughtException', (error) => {
+    console.error(error);
+    commands.forEach((command) => command.kill());
+  });
+  result.then(
+    () => process.exit(0),
+    () => process.exit(1),
+  );
+};

@@ -1,0 +1,1 @@
+export { updateWebExport as default } from '../../dev/stack/webExport';

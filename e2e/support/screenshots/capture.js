@@ -1,0 +1,52 @@
+import path from 'node:path';
+
+import { test } from '../fixtures';
+import { DESKTOP_VIEWPORT, LANGUAGE_TAGS, VIEWPORTS } from '../variants';
+import { checkAppAccessibility, checkPageAccessibility } from './accessibility';
+import { saveScreenshot } from './screenshotFiles';
+import { takeStableScreenshot } from './takeStableScreenshot';
+
+const VARIANTS = JSON.parse(process.env.SCREENSHOT_VARIANTS);
+
+const applyAppearance = async (phone, { theme, language, viewport }) => {
+  await phone.page.emulateMedia({ colorScheme: theme });
+  await phone.page.setViewportSize(viewport);
+  await phone.setLocale(LANGUAGE_TAGS[language]);
+};
+
+// Labels and contrast don't depend on language or size, so axe runs once per theme.
+const isFirstOfTheme = (variant) =>
+  variant === VARIANTS.find(({ theme }) => theme === variant.theme);
+
+const getArea = () => path.parse(test.info().file).name;
+
+/** Saves what the phone shows now in each selected variant, then restores its appearance. */
+export const captureState = async (phone, state) => {
+  const { page, theme, language } = phone;
+  const originalAppearance = { theme, language, viewport: page.viewportSize() };
+  for (const variant of VARIANTS) {
+    const group = `${variant.theme}-${variant.language}-${variant.size}`;
+    await applyAppearance(phone, { ...variant, viewport: VIEWPORTS[variant.size] });
+    saveScreenshot({ area: getArea(), group, state }, await takeStableScreenshot(page));
+    if (isFirstOfTheme(variant)) {
+      await checkAppAccessibility(page, `${state} (${group})`);
+    }
+  }
+  await applyAppearance(phone, originalAppearance);
+};
+
+/** Saves a web page, such as the gallery or an email, at phone and desktop widths. */
+export const capturePage = async (page, state) => {
+  const originalViewport = page.viewportSize();
+  const viewportsByGroup = { 'web-phone': VIEWPORTS.phone, 'web-desktop': DESKTOP_VIEWPORT };
+  for (const [group, viewport] of Object.entries(viewportsByGroup)) {
+    await page.setViewportSize(viewport);
+    saveScreenshot({ area: getArea(), group, state }, await takeStableScreenshot(page));
+  }
+  await checkPageAccessibility(page, state);
+  await page.setViewportSize(originalViewport);
+};
+
+/** Saves a PNG that was rendered outside the browser, such as a page of a PDF. */
+export const captureImage = (png, state) =>
+  saveScreenshot({ area: getArea(), group: 'images', state }, png);

@@ -1,0 +1,11 @@
+export const THEMES = ['dark', 'light'];
+
+export const LANGUAGE_TAGS = { en: 'en-US', es: 'es-MX', fr: 'fr-CA' };
+
+export const VIEWPORTS = {
+  phone: { width: 390, height: 844 },
+  small: { width: 320, height: 568 },
+  tablet: { width: 820, height: 1180 },
+};
+
+export const DESKTOP_VIEWPORT = { width: 1280, height: 844 };

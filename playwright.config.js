@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './e2e/support/findChromium';
+import { PREVIEW_URL } from './e2e/support/server';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: require.resolve('./e2e/support/globalSetup'),
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  use: {
+    actionTimeout: 20_000,
+    launchOptions: { executablePath: findChromium() },
+  },
+  webServer: {
+    name: 'stack',
+    command: 'npm run --silent e2e:stack',
+    url: `${PREVIEW_URL}/api/health`,
+    reuseExistingServer: !process.env.CI,
+    timeout: 300_000,
+    gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
+  },
+  projects: [{ name: 'acceptance', testMatch: 'e2e/*.spec.js' }],
+});
