@@ -19,7 +19,7 @@ def render_video(scene_path: Path, output_path: Path) -> None:
     scene = Image.open(scene_path)
     with av.open(output_path, "w", options={"movflags": "faststart"}) as container:
         stream = container.add_stream("libx264", rate=FRAME_RATE, options={"crf": "30"})
-        stream.width, stream.height = FRAME_SIZE
+        stream.codec_context.width, stream.codec_context.height = FRAME_SIZE
         for index in range(FRAME_COUNT):
             left, top = (edge * FINAL_MARGIN * index / FRAME_COUNT for edge in scene.size)
             box = (left, top, scene.width - left, scene.height - top)
