@@ -55,6 +55,148 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /auth/code:
+    post:
+      operationId: sendCode
+      description: Emails a 6-digit code. Known and unknown addresses get the same
+        reply.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/password:
+    post:
+      operationId: signInWithPassword
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PasswordSignInRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/refresh:
+    post:
+      operationId: refreshTokens
+      description: A refresh token stays valid until the one that replaces it is used.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TokenPair'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RefreshTokenRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/sign-out-others:
+    post:
+      operationId: signOutOtherDevices
+      tags:
+      - auth
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /auth/verify:
+    post:
+      operationId: verifyCode
+      description: Signs in, and creates the account if the address is new.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      security:
+      - {}
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/SignIn'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /captures:
     post:
       operationId: createCapture
@@ -554,6 +696,402 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /invites:
+    get:
+      operationId: listInvites
+      description: Lists the invites that are neither revoked nor used, expired ones
+        included.
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - invites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createInvite
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invites/{inviteId}/resend:
+    post:
+      operationId: resendInvite
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invites/{inviteId}/revoke:
+    post:
+      operationId: revokeInvite
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: inviteId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - invites
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Invite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /invites/accept:
+    post:
+      operationId: acceptInvite
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteTokenRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AcceptedInvite'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me:
+    get:
+      operationId: getMe
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateMe
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAccountUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Account'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/password:
+    put:
+      operationId: setPassword
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SetPasswordRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /me/unsent-captures:
+    put:
+      operationId: reportUnsentCaptures
+      description: Replaces the counts that this device reported before.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - me
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/UnsentCapturesRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members:
+    get:
+      operationId: listMembers
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - members
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MembershipPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /members/{userId}:
+    patch:
+      operationId: updateMember
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedMemberUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Membership'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeMember
+      description: With one's own id, leaves the team. Removing someone else needs
+        an admin.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - members
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /projects:
     get:
       operationId: listProjects
@@ -787,6 +1325,141 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /sync:
+    get:
+      operationId: pullChanges
+      description: |-
+        Lists the changes after `cursor` in the team scope, or in the scope of `projectId`.
+
+        A cursor from another epoch starts again from the beginning.
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - sync
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ChangePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /team:
+    get:
+      operationId: getTeam
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateTeam
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTeamUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /teams:
+    post:
+      operationId: createTeam
+      tags:
+      - teams
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TeamCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /trash:
     get:
       operationId: listTrash
@@ -869,6 +1542,101 @@ paths:
                 $ref: '#/components/schemas/Error'
 components:
   schemas:
+    AcceptedInvite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        userId:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+          format: email
+        role:
+          enum:
+          - admin
+          - member
+          - viewer
+          type: string
+        joinedAt:
+          type: string
+          format: date-time
+        unsentCaptures:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsentCaptureCount'
+          readOnly: true
+        teamName:
+          type: string
+      required:
+      - displayName
+      - email
+      - id
+      - joinedAt
+      - role
+      - teamId
+      - teamName
+      - unsentCaptures
+      - userId
+      - version
+    Account:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        email:
+          type: string
+          format: email
+        displayName:
+          type: string
+        locale:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
+        hasPassword:
+          type: boolean
+        memberships:
+          type: array
+          items:
+            $ref: '#/components/schemas/AccountMembership'
+          readOnly: true
+        epoch:
+          type: string
+          readOnly: true
+      required:
+      - displayName
+      - email
+      - epoch
+      - hasPassword
+      - id
+      - locale
+      - memberships
+    AccountMembership:
+      type: object
+      properties:
+        teamId:
+          type: string
+          format: uuid
+        teamName:
+          type: string
+        role:
+          type: string
+      required:
+      - role
+      - teamId
+      - teamName
     Acknowledgement:
       type: object
       properties:
@@ -893,6 +1661,54 @@ components:
       - id
       - receivedBytes
       - uploadState
+    Activity:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        projectId:
+          type: string
+          format: uuid
+        actorId:
+          type: string
+          format: uuid
+          nullable: true
+        actorName:
+          type: string
+          nullable: true
+        type:
+          enum:
+          - capture_added
+          - caption_added
+          - item_done
+          - link_created
+          - report_made
+          - tag_added
+          - comment_added
+          - file_added
+          type: string
+        refId:
+          type: string
+          format: uuid
+        at:
+          type: string
+          format: date-time
+        details:
+          type: object
+          additionalProperties: {}
+      required:
+      - actorId
+      - actorName
+      - at
+      - details
+      - id
+      - projectId
+      - refId
+      - type
+      - version
     Annotation:
       type: object
       properties:
@@ -1336,6 +2152,55 @@ components:
       - projectId
       - sizeBytes
       - takenAt
+    Change:
+      type: object
+      properties:
+        entityType:
+          type: string
+        entityId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        isDeleted:
+          type: boolean
+        entity:
+          type: object
+          anyOf:
+          - $ref: '#/components/schemas/Team'
+          - $ref: '#/components/schemas/Membership'
+          - $ref: '#/components/schemas/Project'
+          - $ref: '#/components/schemas/Activity'
+          - $ref: '#/components/schemas/Capture'
+          - type: object
+            nullable: true
+            enum:
+            - null
+          nullable: true
+      required:
+      - entity
+      - entityId
+      - entityType
+      - isDeleted
+      - version
+    ChangePage:
+      type: object
+      properties:
+        changes:
+          type: array
+          items:
+            $ref: '#/components/schemas/Change'
+        cursor:
+          type: string
+        hasMore:
+          type: boolean
+        epoch:
+          type: string
+      required:
+      - changes
+      - cursor
+      - epoch
+      - hasMore
     Comment:
       type: object
       properties:
@@ -1517,6 +2382,180 @@ components:
           type: string
       required:
       - status
+    Invite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - email
+          - link
+          type: string
+        role:
+          enum:
+          - member
+          - viewer
+          type: string
+        email:
+          type: string
+          nullable: true
+          readOnly: true
+        token:
+          type: string
+        url:
+          type: string
+          format: uri
+        expiresAt:
+          type: string
+          format: date-time
+        revoked:
+          type: boolean
+        usedCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - createdAt
+      - email
+      - expiresAt
+      - id
+      - kind
+      - revoked
+      - role
+      - token
+      - url
+      - usedCount
+    InviteCreateRequest:
+      type: object
+      properties:
+        kind:
+          enum:
+          - email
+          - link
+          type: string
+        role:
+          enum:
+          - member
+          - viewer
+          type: string
+        email:
+          type: string
+          format: email
+          nullable: true
+          minLength: 1
+          maxLength: 254
+      required:
+      - kind
+      - role
+    InvitePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Invite'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    InviteTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 128
+      required:
+      - token
+    Membership:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        userId:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        email:
+          type: string
+          format: email
+        role:
+          enum:
+          - admin
+          - member
+          - viewer
+          type: string
+        joinedAt:
+          type: string
+          format: date-time
+        unsentCaptures:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsentCaptureCount'
+          readOnly: true
+      required:
+      - displayName
+      - email
+      - id
+      - joinedAt
+      - role
+      - teamId
+      - unsentCaptures
+      - userId
+      - version
+    MembershipPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Membership'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PasswordSignInRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - email
+      - password
+    PatchedAccountUpdateRequest:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 80
+        locale:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
     PatchedCaptureUpdateRequest:
       type: object
       description: After creation, only the author can set the location, and only
@@ -1564,6 +2603,15 @@ components:
           nullable: true
         isLocationMocked:
           type: boolean
+    PatchedMemberUpdateRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - member
+          - viewer
+          type: string
     PatchedProjectUpdateRequest:
       type: object
       properties:
@@ -1611,6 +2659,19 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedTeamUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        phone:
+          type: string
+          maxLength: 40
+        licenceNumber:
+          type: string
+          maxLength: 60
     Project:
       type: object
       properties:
@@ -1783,6 +2844,104 @@ components:
       required:
       - nextCursor
       - results
+    RefreshTokenRequest:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+          minLength: 1
+      required:
+      - refreshToken
+    SendCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
+      required:
+      - email
+    SetPasswordRequest:
+      type: object
+      properties:
+        password:
+          type: string
+          minLength: 1
+          maxLength: 256
+      required:
+      - password
+    SignIn:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+        accessToken:
+          type: string
+        user:
+          $ref: '#/components/schemas/Account'
+      required:
+      - accessToken
+      - refreshToken
+      - user
+    Team:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        name:
+          type: string
+        ownerId:
+          type: string
+          format: uuid
+          nullable: true
+        logoId:
+          type: string
+          format: uuid
+          nullable: true
+        phone:
+          type: string
+        licenceNumber:
+          type: string
+      required:
+      - id
+      - licenceNumber
+      - logoId
+      - name
+      - ownerId
+      - phone
+      - version
+    TeamCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+      required:
+      - name
+    TokenPair:
+      type: object
+      properties:
+        refreshToken:
+          type: string
+        accessToken:
+          type: string
+      required:
+      - accessToken
+      - refreshToken
     Trash:
       type: object
       properties:
@@ -1831,6 +2990,76 @@ components:
       - deletedAt
       - id
       - name
+    UnsentCaptureCount:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        count:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        since:
+          type: string
+          format: date-time
+      required:
+      - count
+      - projectId
+      - since
+    UnsentCaptureCountRequest:
+      type: object
+      properties:
+        projectId:
+          type: string
+          format: uuid
+        count:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+        since:
+          type: string
+          format: date-time
+      required:
+      - count
+      - projectId
+      - since
+    UnsentCapturesRequest:
+      type: object
+      properties:
+        deviceId:
+          type: string
+          minLength: 1
+          maxLength: 64
+        projects:
+          type: array
+          items:
+            $ref: '#/components/schemas/UnsentCaptureCountRequest'
+          maxItems: 1000
+      required:
+      - deviceId
+      - projects
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        locale:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
+        code:
+          type: string
+          minLength: 1
+          maxLength: 32
+      required:
+      - code
+      - email
   securitySchemes:
     bearerAuth:
       type: http

@@ -21,6 +21,7 @@ class ActivityType(models.TextChoices):
 class Activity(SyncedModel):
     entity_type = "activity"
     is_project_scoped = True
+    user_lookups = ("actor",)
 
     team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="+")
     project = models.ForeignKey(Project, on_delete=models.CASCADE, related_name="activities")

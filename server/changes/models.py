@@ -12,6 +12,8 @@ class SyncedModel(UuidModel):
     entity_type: ClassVar[str]
     entity_id_field: ClassVar[str] = "id"
     is_project_scoped: ClassVar[bool] = False
+    # Lookups to the users whom the entity names. Renaming or deleting one resends the entity.
+    user_lookups: ClassVar[tuple[str, ...]] = ()
 
     version = models.BigIntegerField(default=0, editable=False)
 

@@ -19,6 +19,7 @@ class ProjectStatus(models.TextChoices):
 
 class Project(SyncedModel):
     entity_type = "project"
+    user_lookups = ("created_by",)
 
     team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="projects")
     name = models.CharField(max_length=MAX_NAME_LENGTH)

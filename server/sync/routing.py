@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-websocket_urlpatterns: list[URLPattern] = []
+from sync.consumers import ChangeSignalConsumer
+
+websocket_urlpatterns = [path("socket", ChangeSignalConsumer.as_asgi())]

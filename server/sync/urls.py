@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from sync.views import SyncView
+
+urlpatterns = [path("sync", SyncView.as_view())]

@@ -1,4 +1,5 @@
 import secrets
+from enum import StrEnum
 from uuid import UUID
 
 from django.conf import settings
@@ -9,10 +10,12 @@ from rest_framework.utils.encoders import JSONEncoder
 from accounts.models import User
 from changes.models import SyncedModel
 from common.models import UuidModel
+from mediafiles.fields import StorageKeyField
 
 MAX_TEAM_NAME_LENGTH = 80
 MAX_PHONE_LENGTH = 40
 MAX_LICENCE_NUMBER_LENGTH = 60
+MAX_DEVICE_ID_LENGTH = 64
 MAX_IDEMPOTENCY_KEY_LENGTH = 128
 
 
@@ -31,7 +34,7 @@ class Team(SyncedModel):
     name = models.CharField(max_length=MAX_TEAM_NAME_LENGTH)
     owner = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
     logo_id = models.UUIDField(null=True)
-    logo_key = models.CharField(max_length=255, blank=True)
+    logo_key = StorageKeyField()
     phone = models.CharField(max_length=MAX_PHONE_LENGTH, blank=True)
     licence_number = models.CharField(max_length=MAX_LICENCE_NUMBER_LENGTH, blank=True)
     created_at = models.DateTimeField(default=timezone.now)
@@ -44,6 +47,7 @@ class Team(SyncedModel):
 class Membership(SyncedModel):
     entity_type = "membership"
     entity_id_field = "user_id"
+    user_lookups = ("user",)
 
     team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="memberships")
     user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="memberships")
@@ -63,10 +67,11 @@ class UnsentCaptureCount(models.Model):
     membership = models.ForeignKey(
         Membership, on_delete=models.CASCADE, related_name="unsent_capture_counts"
     )
-    device_id = models.CharField(max_length=64)
+    device_id = models.CharField(max_length=MAX_DEVICE_ID_LENGTH)
     project_id = models.UUIDField()
     count = models.PositiveIntegerField()
     since = models.DateTimeField()
+    reported_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
         constraints = [
@@ -79,6 +84,13 @@ class UnsentCaptureCount(models.Model):
 class InviteKind(models.TextChoices):
     EMAIL = "email"
     LINK = "link"
+
+
+class InviteState(StrEnum):
+    OPEN = "open"
+    EXPIRED = "expired"
+    REVOKED = "revoked"
+    USED = "used"
 
 
 def generate_invite_token() -> str:
@@ -96,7 +108,8 @@ class Invite(UuidModel):
     expires_at = models.DateTimeField()
     created_by = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
-    accepted_by = models.ManyToManyField(User, related_name="+")
+    # People who were removed or made viewers while this invite was open, and may know its token.
+    blocked_users = models.ManyToManyField(User, related_name="blocked_invites")
 
     class Meta:
         constraints = [
@@ -110,6 +123,16 @@ class Invite(UuidModel):
     @property
     def url(self) -> str:
         return f"{settings.PUBLIC_URL}/join/{self.token}"
+
+    @property
+    def state(self) -> InviteState:
+        if self.revoked:
+            return InviteState.REVOKED
+        if self.kind == InviteKind.EMAIL and self.used_count > 0:
+            return InviteState.USED
+        if self.expires_at <= timezone.now():
+            return InviteState.EXPIRED
+        return InviteState.OPEN
 
 
 class IdempotencyRecord(models.Model):

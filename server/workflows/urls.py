@@ -1,3 +1,7 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from workflows.account_views import AccountDetailView
+
+urlpatterns = [
+    path("me", AccountDetailView.as_view()),
+]

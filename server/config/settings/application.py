@@ -68,6 +68,7 @@ TIME_ZONE = "UTC"
 
 STATIC_URL = "/static/"
 STATIC_ROOT = None if IS_DEVELOPMENT else BASE_DIR / "staticfiles"
+STATICFILES_DIRS = [("photoswipe", BASE_DIR.parent / "node_modules/photoswipe/dist")]
 WHITENOISE_AUTOREFRESH = IS_DEVELOPMENT
 WHITENOISE_USE_FINDERS = IS_DEVELOPMENT
 

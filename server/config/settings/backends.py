@@ -48,7 +48,7 @@ CELERY_WORKER_PREFETCH_MULTIPLIER = 1
 MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 S3_BUCKET = env.str("S3_BUCKET", default="")
 
-DISK_STORAGE = {"BACKEND": "django.core.files.storage.FileSystemStorage"}
+DISK_STORAGE = {"BACKEND": "mediafiles.backends.disk.DurableFileSystemStorage"}
 
 STORAGES: dict[str, dict[str, Any]] = {
     "default": DISK_STORAGE,
@@ -58,15 +58,13 @@ if IS_DEVELOPMENT:
     STORAGES["staticfiles"] = {"BACKEND": "django.contrib.staticfiles.storage.StaticFilesStorage"}
 if S3_BUCKET:
     STORAGES["default"] = {
-        "BACKEND": "storages.backends.s3.S3Storage",
+        "BACKEND": "mediafiles.backends.s3.StreamingS3Storage",
         "OPTIONS": {
             "bucket_name": S3_BUCKET,
             "endpoint_url": env.str("S3_ENDPOINT_URL", default=None),
             "region_name": env.str("S3_REGION", default=None),
             "access_key": env.str("S3_ACCESS_KEY_ID", default=None),
             "secret_key": env.str("S3_SECRET_ACCESS_KEY", default=None),
-            # The default of 0 keeps a whole object in memory.
-            "max_memory_size": 4 * 1024 * 1024,
         },
     }
 
