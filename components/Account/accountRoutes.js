@@ -1,1 +1,7 @@
-export const accountRoutes = [];
+import DeleteAccountScreen from './DeleteAccountScreen';
+import SettingsScreen from './SettingsScreen';
+
+export const accountRoutes = [
+  { name: 'Settings', component: SettingsScreen },
+  { name: 'DeleteAccount', component: DeleteAccountScreen },
+];

@@ -1,22 +1,22 @@
 import { Component } from 'react';
 
+import { useTheme } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import EmptyState from './EmptyState';
-import Screen from './Screen';
 
 const CrashScreen = ({ onRetry }) => {
+  const { colors } = useTheme();
   const { t } = useTranslation();
 
   return (
-    <Screen>
-      <EmptyState
-        icon="construct-outline"
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}
-        actionLabel={t('common.retry')}
-        onAction={onRetry}
-      />
-    </Screen>
+    <EmptyState
+      icon="construct-outline"
+      title={t('common.crash.title')}
+      message={t('common.crash.message')}
+      actionLabel={t('common.retry')}
+      onAction={onRetry}
+      style={{ backgroundColor: colors.background }}
+    />
   );
 };
 

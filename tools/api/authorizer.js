@@ -50,5 +50,10 @@ export const createAuthorizer = ({ publicClient, tokens, onRefreshed, onRefreshR
     }
   };
 
-  return { getAccessToken: () => currentTokens.accessToken, replaceAccessToken, sendAuthorized };
+  return {
+    getAccessToken: () => currentTokens.accessToken,
+    getRefreshToken: () => currentTokens.refreshToken,
+    replaceAccessToken,
+    sendAuthorized,
+  };
 };

@@ -34,9 +34,9 @@ export const createTranslator = ({ languageSetting, deviceLocale, timeZone, cloc
 
   const getErrorMessage = (errorOrCode, area) => {
     const code = typeof errorOrCode === 'string' ? errorOrCode : errorOrCode?.code;
-    return t(`${area}.errors.${code}`, {
-      defaults: [{ scope: `errors.${code}` }, { scope: 'errors.unknown' }],
-    });
+    const [fieldCode] = Object.values(errorOrCode?.fields ?? {}).flat();
+    const fallbackKeys = [`${area}.errors.${code}`, `errors.${code}`, 'errors.unknown'];
+    return t(`${area}.errors.${fieldCode}`, { defaults: fallbackKeys.map((scope) => ({ scope })) });
   };
 
   return {

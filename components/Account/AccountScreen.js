@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { hasPermission } from '../../tools/domain/permissions';
+import { useAccount } from '../../tools/hooks/useStores';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import { selectMembership } from '../../tools/stores/accountStore';
+import AppText from '../Common/AppText';
+import Avatar from '../Common/Avatar';
+import Chip from '../Common/Chip';
+import Screen from '../Common/Screen';
+import TeamSwitcherSheet from '../Team/TeamSwitcherSheet';
+import AccountTile from './AccountTile';
+import { accountTiles } from './accountTiles';
+
+const AccountScreen = () => {
+  const { t } = useTranslation();
+  const user = useAccount((account) => account.user);
+  const { teamName, role } = useAccount(selectMembership);
+  const [isSwitchingTeam, setIsSwitchingTeam] = useState(false);
+  const tiles = accountTiles.filter(
+    ({ permission }) => !permission || hasPermission(role, permission),
+  );
+
+  return (
+    <Screen isScrollable>
+      <View style={styles.profile}>
+        <Avatar name={user.displayName} size={72} style={styles.avatar} />
+        <AppText role="heading" variant="heading" isCentered numberOfLines={2}>
+          {user.displayName || t('navigation.account')}
+        </AppText>
+        <AppText variant="detail" numberOfLines={1}>
+          {user.email}
+        </AppText>
+        <Chip
+          label={`${teamName} · ${t(`team.roles.${role}`)}`}
+          accessibilityHint={t('team.switcher.hint')}
+          trailingIcon="chevron-down"
+          onPress={() => setIsSwitchingTeam(true)}
+        />
+      </View>
+      <View style={styles.tiles}>
+        {tiles.map((tile) => (
+          <AccountTile key={tile.route} {...tile} />
+        ))}
+      </View>
+      <TeamSwitcherSheet isVisible={isSwitchingTeam} onClose={() => setIsSwitchingTeam(false)} />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  profile: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.lg },
+  avatar: { marginBottom: spacing.sm },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+});
+
+export default AccountScreen;

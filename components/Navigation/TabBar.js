@@ -1,0 +1,53 @@
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH, darkTheme, spacing } from '../../constants/theme';
+import { ThemeContext, useTheme } from '../../tools/hooks/useTheme';
+import TabButton from './TabButton';
+import { TAB_APPEARANCES } from './tabs';
+
+const TabBar = ({ state, navigation, insets, unsentCount }) => {
+  const appTheme = useTheme();
+  const theme = TAB_APPEARANCES[state.routes[state.index].name].isAlwaysDark ? darkTheme : appTheme;
+
+  if (state.routes.length === 1) return <View style={{ height: insets.bottom }} />;
+
+  const selectTab = (route) => {
+    const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(route.name, route.params);
+  };
+
+  const barStyle = {
+    backgroundColor: theme.colors.surface,
+    borderColor: theme.colors.border,
+    paddingBottom: Math.max(insets.bottom - spacing.sm, 0),
+  };
+
+  return (
+    <ThemeContext value={theme}>
+      <View style={[styles.bar, barStyle]}>
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map((route, index) => {
+            const { icon, labelKey, hasUnsentBadge } = TAB_APPEARANCES[route.name];
+            return (
+              <TabButton
+                key={route.key}
+                icon={icon}
+                labelKey={labelKey}
+                badgeCount={hasUnsentBadge ? unsentCount : 0}
+                isSelected={index === state.index}
+                onPress={() => selectTab(route)}
+              />
+            );
+          })}
+        </View>
+      </View>
+    </ThemeContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'center', borderTopWidth: 1 },
+  tabs: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row' },
+});
+
+export default TabBar;

@@ -1,0 +1,9 @@
+import JoinTeamScreen from './JoinTeamScreen';
+import ScanJoinLinkScreen from './ScanJoinLinkScreen';
+import TeamScreen from './TeamScreen';
+
+export const teamRoutes = [
+  { name: 'Team', component: TeamScreen },
+  { name: 'JoinTeam', component: JoinTeamScreen },
+  { name: 'ScanJoinLink', component: ScanJoinLinkScreen },
+];

@@ -1,0 +1,22 @@
+import { fetchAllPages } from './fetchAllPages';
+
+/** @typedef {import('./schema').components['schemas']['Invite']} Invite */
+
+/** @returns {Promise<Invite[]>} */
+export const fetchInvites = (client) => fetchAllPages(client, '/invites');
+
+/** @returns {Promise<Invite>} */
+export const postInvite = async (client, { kind, role, email }) => {
+  const { data } = await client.post('/invites', { kind, role, email });
+  return data;
+};
+
+export const postInviteResend = (client, { id }) => client.post(`/invites/${id}/resend`);
+
+export const postInviteRevocation = (client, { id }) => client.post(`/invites/${id}/revoke`);
+
+/** @returns {Promise<import('./schema').components['schemas']['AcceptedInvite']>} */
+export const postInviteAcceptance = async (client, { token }) => {
+  const { data } = await client.post('/invites/accept', { token });
+  return data;
+};
