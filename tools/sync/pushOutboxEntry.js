@@ -8,10 +8,10 @@ import { refreshEntities } from './refreshEntities';
 
 const sendEntry = async (account, entry) => {
   const client = account.createClient(entry.teamId, { 'Idempotency-Key': entry.idempotencyKey });
-  const { sendRequest, isCreate } = getOperation(entry.operation);
+  const { sendRequest, isDelete } = getOperation(entry.operation);
   const entity = await sendRequest(client, entry);
-  const isConfirmed = entity === null ? !isCreate : Number.isInteger(entity?.version);
-  if (!isConfirmed) throw createUnreachableError(`Reply to ${entry.operation} has no version`);
+  const isConfirmed = isDelete ? entity === null : Number.isInteger(entity?.version);
+  if (!isConfirmed) throw createUnreachableError(`Reply does not confirm ${entry.operation}`);
   return entity;
 };
 

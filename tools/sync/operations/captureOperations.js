@@ -62,6 +62,7 @@ export const captureOperations = {
   },
   deleteCapture: {
     entityType: 'capture',
+    isDelete: true,
     applyPayload: () => null,
     sendRequest: (client, { entityId }) => requestCaptureDeletion(client, entityId),
     onRefused: (transaction, { entityId }) =>

@@ -44,6 +44,7 @@ export const projectOperations = {
   },
   deleteProject: {
     entityType: 'project',
+    isDelete: true,
     applyPayload: () => null,
     sendRequest: (client, { entityId }) => requestProjectDeletion(client, entityId),
   },
