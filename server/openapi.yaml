@@ -873,6 +873,203 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /links:
+    get:
+      operationId: listLinks
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - links
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLinkSummaryPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createLink
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShareLinkCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /links/{id}:
+    get:
+      operationId: getLink
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    patch:
+      operationId: updateLink
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedShareLinkUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /links/{id}/revoke:
+    post:
+      operationId: revokeLink
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - links
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ShareLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me:
     get:
       operationId: getMe
@@ -2659,6 +2856,32 @@ components:
           type: string
           format: uuid
           nullable: true
+    PatchedShareLinkUpdateRequest:
+      type: object
+      properties:
+        all:
+          type: boolean
+          description: Share the whole project, including later captures.
+        captureIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+        label:
+          type: string
+          maxLength: 80
+        password:
+          type: string
+          nullable: true
+          minLength: 6
+          maxLength: 128
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        withCaptions:
+          type: boolean
     PatchedTeamUpdateRequest:
       type: object
       properties:
@@ -2877,6 +3100,234 @@ components:
           maxLength: 256
       required:
       - password
+    ShareLink:
+      type: object
+      description: Needs the requester's `membership` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null for a viewer.
+        label:
+          type: string
+        state:
+          enum:
+          - active
+          - expired
+          - revoked
+          type: string
+        all:
+          type: boolean
+        captureCount:
+          type: integer
+          description: Captures that the gallery shows now.
+        coverCaptureId:
+          type: string
+          format: uuid
+          nullable: true
+        withCaptions:
+          type: boolean
+        hasPassword:
+          type: boolean
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        revokedAt:
+          type: string
+          format: date-time
+          nullable: true
+        viewCount:
+          type: integer
+        downloadCount:
+          type: integer
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        captureIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+          description: Selected captures that are still in the project. Empty when
+            `all` is true.
+        previewCaptureIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        excludedCounts:
+          allOf:
+          - $ref: '#/components/schemas/ShareLinkExcludedCounts'
+          readOnly: true
+      required:
+      - all
+      - captureCount
+      - captureIds
+      - coverCaptureId
+      - createdAt
+      - createdBy
+      - downloadCount
+      - excludedCounts
+      - expiresAt
+      - hasPassword
+      - id
+      - label
+      - previewCaptureIds
+      - projectId
+      - revokedAt
+      - state
+      - url
+      - viewCount
+      - withCaptions
+    ShareLinkCreateRequest:
+      type: object
+      properties:
+        all:
+          type: boolean
+          description: Share the whole project, including later captures.
+        captureIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 5000
+        label:
+          type: string
+          maxLength: 80
+        password:
+          type: string
+          nullable: true
+          minLength: 6
+          maxLength: 128
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        withCaptions:
+          type: boolean
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+      required:
+      - projectId
+    ShareLinkExcludedCounts:
+      type: object
+      properties:
+        deleted:
+          type: integer
+        moved:
+          type: integer
+        internal:
+          type: integer
+        pending:
+          type: integer
+      required:
+      - deleted
+      - internal
+      - moved
+      - pending
+    ShareLinkSummary:
+      type: object
+      description: Needs the requester's `membership` in its context.
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        url:
+          type: string
+          nullable: true
+          readOnly: true
+          description: Null for a viewer.
+        label:
+          type: string
+        state:
+          enum:
+          - active
+          - expired
+          - revoked
+          type: string
+        all:
+          type: boolean
+        captureCount:
+          type: integer
+          description: Captures that the gallery shows now.
+        coverCaptureId:
+          type: string
+          format: uuid
+          nullable: true
+        withCaptions:
+          type: boolean
+        hasPassword:
+          type: boolean
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+        revokedAt:
+          type: string
+          format: date-time
+          nullable: true
+        viewCount:
+          type: integer
+        downloadCount:
+          type: integer
+        createdBy:
+          type: string
+          format: uuid
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - all
+      - captureCount
+      - coverCaptureId
+      - createdAt
+      - createdBy
+      - downloadCount
+      - expiresAt
+      - hasPassword
+      - id
+      - label
+      - projectId
+      - revokedAt
+      - state
+      - url
+      - viewCount
+      - withCaptions
+    ShareLinkSummaryPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ShareLinkSummary'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     SignIn:
       type: object
       properties:

@@ -76,8 +76,12 @@ def encode_cursor(row: Model, ordering_field: str) -> str:
     return urlsafe_base64_encode(f"{getattr(row, ordering_field).isoformat()} {row.pk}".encode())
 
 
-def build_page_response(page: Page, serializer_class: type[serializers.Serializer]) -> Response:
-    results = serializer_class(page.results, many=True).data
+def build_page_response(
+    page: Page,
+    serializer_class: type[serializers.Serializer],
+    context: dict[str, Any] | None = None,
+) -> Response:
+    results = serializer_class(page.results, many=True, context=context or {}).data
     return Response({"results": results, "next_cursor": page.next_cursor})
 
 

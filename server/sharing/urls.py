@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import include, path
 
-urlpatterns: list[URLPattern] = []
+from sharing.views import ShareLinkDetailView, ShareLinkListView, ShareLinkRevokeView
+
+urlpatterns = [
+    path("links", ShareLinkListView.as_view()),
+    path("links/<uuid:pk>", ShareLinkDetailView.as_view()),
+    path("links/<uuid:pk>/revoke", ShareLinkRevokeView.as_view()),
+    path("g/", include("sharing.gallery.urls")),
+]

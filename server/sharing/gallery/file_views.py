@@ -1,0 +1,79 @@
+from collections.abc import Container
+from http import HTTPStatus
+from uuid import UUID
+
+from django.http import Http404, HttpRequest, HttpResponseBase
+from django.shortcuts import get_object_or_404
+
+from captures.models import Capture
+from captures.variants import Variant, VariantFile, get_variant_file
+from common.filenames import sanitize_file_name
+from exports.archive import stream_archive
+from mediafiles.media_info import get_extension
+from mediafiles.responses import build_file_response, build_stream_response
+from sharing.gallery.access import GalleryView
+from sharing.gallery.downloads import DOWNLOAD_LABELS, build_download_stem, list_archive_entries
+from sharing.gallery.visitors import is_human_request
+from sharing.models import ShareLink
+from sharing.services import increment_download_count
+
+RENDITION_VARIANTS = (Variant.THUMBNAIL, Variant.PREVIEW, Variant.PLAYBACK)
+
+
+class LogoView(GalleryView):
+    def get(self, request: HttpRequest) -> HttpResponseBase:
+        logo_key = self.link.project.team.logo_key
+        if not logo_key:
+            raise Http404("The team has no logo.")
+        return build_file_response(request, key=logo_key, content_type="image/png")
+
+
+class RenditionView(GalleryView):
+    def get(self, request: HttpRequest, capture_id: UUID, variant: str) -> HttpResponseBase:
+        capture = get_object_or_404(self.captures, id=capture_id)
+        file = _get_file_or_404(capture, variant, RENDITION_VARIANTS)
+        return build_file_response(request, key=file.key, content_type=file.content_type)
+
+
+class DownloadView(GalleryView):
+    def get(self, request: HttpRequest, capture_id: UUID, variant: str) -> HttpResponseBase:
+        capture = get_object_or_404(self.captures, id=capture_id)
+        file = _get_file_or_404(capture, variant, DOWNLOAD_LABELS)
+        stem = build_download_stem(self.link, capture, Variant(variant))
+        response = build_file_response(
+            request,
+            key=file.key,
+            content_type=file.content_type,
+            filename=stem + get_extension(file.content_type),
+            as_attachment=True,
+        )
+        _count_download(request, response, self.link)
+        return response
+
+
+class ZipView(GalleryView):
+    def get(self, request: HttpRequest) -> HttpResponseBase:
+        response = build_stream_response(
+            stream_archive(list_archive_entries(self.link, self.captures)),
+            content_type="application/zip",
+            filename=f"{sanitize_file_name(self.link.title)}.zip",
+        )
+        _count_download(request, response, self.link)
+        return response
+
+
+def _get_file_or_404(
+    capture: Capture, variant: str, allowed_variants: Container[Variant]
+) -> VariantFile:
+    file = get_variant_file(capture, Variant(variant)) if variant in allowed_variants else None
+    if file is None:
+        raise Http404(f"Capture {capture.id} has no variant {variant!r} on this route.")
+    return file
+
+
+def _count_download(request: HttpRequest, response: HttpResponseBase, link: ShareLink) -> None:
+    """Count `response` unless it resumes a download. On a 304, the browser saves its own copy."""
+    is_whole_file = response.status_code in (HTTPStatus.OK, HTTPStatus.NOT_MODIFIED)
+    is_first_range = response.headers.get("Content-Range", "").startswith("bytes 0-")
+    if is_human_request(request) and (is_whole_file or is_first_range):
+        increment_download_count(link=link)

@@ -1,0 +1,86 @@
+import secrets
+from datetime import datetime
+
+from django.conf import settings
+from django.db import models
+from django.urls import reverse
+from django.utils import timezone
+
+from captures.models import Capture
+from common.models import UuidModel
+from projects.models import Project
+
+SLUG_SIZE_BYTES = 16
+SLUG_LENGTH = 22
+MAX_LABEL_LENGTH = 80
+
+
+class ShareLinkState(models.TextChoices):
+    ACTIVE = "active"
+    EXPIRED = "expired"
+    REVOKED = "revoked"
+
+
+def generate_slug() -> str:
+    return secrets.token_urlsafe(SLUG_SIZE_BYTES)
+
+
+class ShareLink(UuidModel):
+    project = models.ForeignKey(Project, on_delete=models.CASCADE, related_name="share_links")
+    slug = models.CharField(max_length=SLUG_LENGTH, unique=True, default=generate_slug)
+    # For the team's own use; the gallery does not show it.
+    label = models.CharField(max_length=MAX_LABEL_LENGTH, blank=True)
+    is_whole_project = models.BooleanField(default=False)
+    selected_captures = models.ManyToManyField(Capture, related_name="share_links")
+    with_captions = models.BooleanField(default=True)
+    password_hash = models.TextField(blank=True)
+    expires_at = models.DateTimeField(null=True)
+    expiry_utc_offset_minutes = models.SmallIntegerField(default=0)
+    revoked_at = models.DateTimeField(null=True)
+    # Set when a merge moves the link, so that the gallery does not name the target project.
+    original_project_name = models.TextField(blank=True)
+    original_project_address = models.TextField(blank=True)
+    view_count = models.PositiveIntegerField(default=0)
+    download_count = models.PositiveIntegerField(default=0)
+    created_by = models.ForeignKey(
+        settings.AUTH_USER_MODEL, on_delete=models.SET_NULL, null=True, related_name="+"
+    )
+    created_at = models.DateTimeField(default=timezone.now)
+
+    def __str__(self) -> str:
+        return str(self.id)
+
+    @property
+    def state(self) -> ShareLinkState:
+        if self.revoked_at is not None:
+            return ShareLinkState.REVOKED
+        if self.expires_at is not None and self.expires_at <= timezone.now():
+            return ShareLinkState.EXPIRED
+        return ShareLinkState.ACTIVE
+
+    @property
+    def url(self) -> str:
+        return f"{settings.PUBLIC_URL}{reverse('gallery', args=[self.slug])}"
+
+    @property
+    def has_password(self) -> bool:
+        return bool(self.password_hash)
+
+    @property
+    def local_expires_at(self) -> datetime | None:
+        if self.expires_at is None:
+            return None
+        return self.expires_at.astimezone(
+            timezone.get_fixed_timezone(self.expiry_utc_offset_minutes)
+        )
+
+    @property
+    def title(self) -> str:
+        return self.original_project_name or self.project.name
+
+    @property
+    def address(self) -> str:
+        return self.original_project_address if self.original_project_name else self.project.address
+
+    def get_visible_caption(self, capture: Capture) -> str:
+        return capture.caption if self.with_captions else ""

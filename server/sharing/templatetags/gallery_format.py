@@ -1,0 +1,52 @@
+"""Formats in the active language. A datetime is shown in its own offset, not the server's zone."""
+
+from datetime import datetime
+
+from babel import dates, numbers
+from django import template
+from django.utils.text import capfirst
+from django.utils.translation import get_language
+
+MAX_INITIAL_COUNT = 2
+
+register = template.Library()
+
+
+@register.filter
+def format_time(value: datetime) -> str:
+    return dates.format_time(value.time(), "short", locale=get_language())
+
+
+@register.filter
+def format_date_time(value: datetime) -> str:
+    formatted_date = dates.format_date(value.date(), "medium", locale=get_language())
+    return f"{formatted_date}, {format_time(value)}"
+
+
+@register.filter
+def format_long_date(value: datetime) -> str:
+    return dates.format_date(value.date(), "long", locale=get_language())
+
+
+@register.filter
+def format_duration(duration_s: float) -> str:
+    minutes, seconds = divmod(round(duration_s), 60)
+    return f"{minutes}:{seconds:02}"
+
+
+@register.filter
+def format_initials(name: str) -> str:
+    initials = [word[0] for word in name.split() if word[0].isalnum()]
+    return "".join(initials[:MAX_INITIAL_COUNT]).upper()
+
+
+def format_full_date(value: datetime) -> str:
+    return str(capfirst(dates.format_date(value.date(), "full", locale=get_language())))
+
+
+def format_date_range(start: datetime, end: datetime) -> str:
+    return dates.format_interval(start.date(), end.date(), "yMMMd", locale=get_language())
+
+
+def format_count(count: int) -> str:
+    return numbers.format_decimal(count, locale=get_language())
