@@ -1114,6 +1114,30 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteMe
+      description: Deletes the account. A 409, `last_admin` or `confirmation_required`,
+        lists `teams`.
+      parameters:
+      - in: query
+        name: deleteTeams
+        schema:
+          type: boolean
+          default: false
+        description: Confirms deleting the teams that have no other member
+      tags:
+      - me
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /me/password:
     put:
       operationId: setPassword
@@ -1610,6 +1634,118 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedTeamUpdateRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /team/logo:
+    get:
+      operationId: downloadTeamLogo
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: v
+        schema:
+          type: string
+        description: The team's logoId, as a cache key
+      tags:
+      - team
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: The bytes that Range names
+        '304':
+          description: If-None-Match names the current ETag
+        '416':
+          description: Range starts beyond the end of the file
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: uploadTeamLogo
+      description: Takes a PNG, JPEG, WebP or HEIC image of up to 10 MB, in one request.
+      parameters:
+      - in: header
+        name: X-Content-MD5
+        schema:
+          type: string
+        required: true
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Team'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteTeamLogo
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - team
       security:
       - bearerAuth: []
       responses:

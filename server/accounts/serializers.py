@@ -42,6 +42,12 @@ class AccountUpdateSerializer(serializers.Serializer):
     locale = serializers.ChoiceField(Locale.choices)
 
 
+class AccountDeletionQuerySerializer(serializers.Serializer):
+    delete_teams = serializers.BooleanField(
+        default=False, help_text="Confirms deleting the teams that have no other member"
+    )
+
+
 class SendCodeSerializer(serializers.Serializer):
     email = NormalizedEmailField()
     locale = serializers.ChoiceField(Locale.choices, required=False)

@@ -13,7 +13,7 @@ from changes.registry import project_content_hooks
 BATCH_SIZE = 500
 PROJECT_ENTITY_TYPE = "project"
 
-_locked_counter: ContextVar[ChangeCounter | None] = ContextVar("locked_counter", default=None)
+_locked_counters: ContextVar[dict[str, ChangeCounter]] = ContextVar("locked_counters")
 
 
 @contextmanager
@@ -22,20 +22,20 @@ def lock_team(team_id: UUID) -> Iterator[ChangeCounter]:
 
     Blocks may nest. The outermost one saves the counter and notifies the team's sockets.
     """
-    outer_counter = _locked_counter.get()
-    if outer_counter is not None and str(outer_counter.team_id) == str(team_id):
+    locked_counters = _locked_counters.get({})
+    if str(team_id) in locked_counters:
         with transaction.atomic():
-            yield outer_counter
+            yield locked_counters[str(team_id)]
         return
 
     with transaction.atomic():
         counter, _ = ChangeCounter.objects.select_for_update().get_or_create(team_id=team_id)
         initial_version = counter.version
-        reset_token = _locked_counter.set(counter)
+        reset_token = _locked_counters.set({**locked_counters, str(team_id): counter})
         try:
             yield counter
         finally:
-            _locked_counter.reset(reset_token)
+            _locked_counters.reset(reset_token)
         if counter.version != initial_version:
             counter.save(update_fields=["version"])
             notify_team_changed(team_id)

@@ -1,16 +1,17 @@
 """Makes a write that carries an Idempotency-Key take effect once."""
 
+import json
 from collections.abc import Callable
 from datetime import timedelta
 from typing import Any
-from uuid import UUID
 
-from django.db.models import TextField
+from django.db.models import Q, TextField
 from django.db.models.functions import Cast
 from django.utils import timezone
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from accounts.models import User
 from changes.services import lock_team
 from common.errors import ApiError
 from teams.models import MAX_IDEMPOTENCY_KEY_LENGTH, IdempotencyRecord, Membership
@@ -46,10 +47,13 @@ def make_idempotent(handler: Handler, *, membership: Membership, key: str) -> Ha
     return handle_once
 
 
-def erase_replies_naming_user(*, user_id: UUID) -> None:
+def erase_replies_naming_user(*, user: User) -> None:
     """Empties the stored replies that mention the user. Their keys then answer 204."""
     records = IdempotencyRecord.objects.alias(text=Cast("response_body", TextField()))
-    records.filter(text__contains=str(user_id)).update(response_body=None, status_code=204)
+    naming_condition = Q()
+    for value in (str(user.id), user.email, user.public_name):
+        naming_condition |= Q(text__contains=f": {json.dumps(value, ensure_ascii=False)}")
+    records.filter(naming_condition).update(response_body=None, status_code=204)
 
 
 def delete_expired_records() -> None:

@@ -1,10 +1,11 @@
 from django.urls import path
 
-from teams.views import invites, join_page, members, teams
+from teams.views import invites, join_page, logo, members, teams
 
 urlpatterns = [
     path("teams", teams.TeamListView.as_view()),
     path("team", teams.TeamDetailView.as_view()),
+    path("team/logo", logo.TeamLogoView.as_view()),
     path("members", members.MemberListView.as_view()),
     path("members/<uuid:user_id>", members.MemberDetailView.as_view()),
     path("me/unsent-captures", members.UnsentCapturesView.as_view()),

@@ -3,8 +3,13 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from accounts.access import AccountView
-from accounts.serializers import AccountSerializer, AccountUpdateSerializer
+from accounts.serializers import (
+    AccountDeletionQuerySerializer,
+    AccountSerializer,
+    AccountUpdateSerializer,
+)
 from common.validation import parse_input
+from workflows.account_deletion import delete_account
 from workflows.account_update import update_account
 
 
@@ -20,3 +25,12 @@ class AccountDetailView(AccountView):
         fields = parse_input(AccountUpdateSerializer, request.data, partial=True)
         update_account(user=self.user, fields=fields)
         return Response(AccountSerializer(self.user).data)
+
+    @extend_schema(
+        operation_id="deleteMe", parameters=[AccountDeletionQuerySerializer], responses={204: None}
+    )
+    def delete(self, request: Request) -> Response:
+        """Deletes the account. A 409, `last_admin` or `confirmation_required`, lists `teams`."""
+        query = parse_input(AccountDeletionQuerySerializer, request.query_params)
+        delete_account(user=self.user, **query)
+        return Response(status=204)

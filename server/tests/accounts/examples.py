@@ -1,0 +1,34 @@
+from django.core import mail
+
+from accounts.services.codes import CODE_LENGTH, send_code
+from accounts.services.passwords import set_password
+from tests.clients import create_tokens
+from tests.routes import ExampleRequest
+
+PASSWORD = "ridge cap 42"
+
+
+def build_code_sign_in(actor):
+    email = actor.user.email
+    send_code(email=email, locale="en", client_address="127.0.0.1")
+    code = mail.outbox[-1].subject[:CODE_LENGTH]
+    return ExampleRequest("/auth/verify", {"email": email, "code": code})
+
+
+def build_password_sign_in(actor):
+    set_password(user=actor.user, password=PASSWORD)
+    return ExampleRequest("/auth/password", {"email": actor.user.email, "password": PASSWORD})
+
+
+def build_token_body(actor):
+    return {"refreshToken": create_tokens(actor.user).refresh_token}
+
+
+EXAMPLES = {
+    "sendCode": lambda actor: ExampleRequest("/auth/code", {"email": actor.user.email}),
+    "verifyCode": build_code_sign_in,
+    "signInWithPassword": build_password_sign_in,
+    "refreshTokens": lambda actor: ExampleRequest("/auth/refresh", build_token_body(actor)),
+    "signOut": lambda actor: ExampleRequest("/auth/sign-out", build_token_body(actor)),
+    "setPassword": lambda actor: ExampleRequest("/me/password", {"password": PASSWORD}),
+}

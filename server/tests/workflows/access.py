@@ -1,0 +1,5 @@
+MINIMUM_ACCESS = {
+    "getMe": "account",
+    "updateMe": "account",
+    "deleteMe": "account",
+}
