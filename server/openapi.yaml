@@ -55,6 +55,179 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /attachments:
+    post:
+      operationId: createAttachment
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttachmentCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Attachment'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attachments/{id}:
+    delete:
+      operationId: deleteAttachment
+      description: A member who is not an admin must be the author.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /attachments/{id}/file:
+    get:
+      operationId: downloadAttachmentFile
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: The bytes that Range names
+        '304':
+          description: If-None-Match names the current ETag
+        '416':
+          description: Range starts beyond the end of the file
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: uploadAttachmentFile
+      description: Upload the file, or a part of it. Bytes that the server holds are
+        never replaced.
+      parameters:
+      - in: header
+        name: Content-Range
+        schema:
+          type: string
+        description: '`bytes START-END/TOTAL`, if the body is a part of the file'
+      - in: header
+        name: X-Content-MD5
+        schema:
+          type: string
+        description: Hexadecimal MD5 of this request's body
+        required: true
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - attachments
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Acknowledgement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /auth/code:
     post:
       operationId: sendCode
@@ -1834,45 +2007,6 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /trash/projects:
-    get:
-      operationId: listDeletedProjects
-      parameters:
-      - in: header
-        name: X-Team-Id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      - in: query
-        name: cursor
-        schema:
-          type: string
-          minLength: 1
-      - in: query
-        name: limit
-        schema:
-          type: integer
-          maximum: 200
-          minimum: 1
-          default: 50
-      tags:
-      - trash
-      security:
-      - bearerAuth: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/DeletedProjectPage'
-          description: ''
-        default:
-          description: Error
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptedInvite:
@@ -2226,6 +2360,80 @@ components:
       - points
       - strokeWidth
       - type
+    Attachment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        projectId:
+          type: string
+          format: uuid
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        name:
+          type: string
+          readOnly: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        contentType:
+          type: string
+          readOnly: true
+        uploadState:
+          enum:
+          - pending
+          - uploading
+          - uploaded
+          type: string
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        deletedAt:
+          type: string
+          format: date-time
+          readOnly: true
+          nullable: true
+      required:
+      - authorId
+      - contentType
+      - createdAt
+      - deletedAt
+      - id
+      - name
+      - projectId
+      - sizeBytes
+      - uploadState
+      - version
+    AttachmentCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        projectId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 1
+          maxLength: 255
+        sizeBytes:
+          type: integer
+          minimum: 0
+      required:
+      - id
+      - name
+      - projectId
+      - sizeBytes
     Capture:
       type: object
       properties:
@@ -2505,6 +2713,7 @@ components:
           - $ref: '#/components/schemas/Project'
           - $ref: '#/components/schemas/Activity'
           - $ref: '#/components/schemas/Capture'
+          - $ref: '#/components/schemas/Attachment'
           - type: object
             nullable: true
             enum:
@@ -2679,19 +2888,6 @@ components:
       - notes
       - status
       - version
-    DeletedProjectPage:
-      type: object
-      properties:
-        results:
-          type: array
-          items:
-            $ref: '#/components/schemas/DeletedProject'
-        nextCursor:
-          type: string
-          nullable: true
-      required:
-      - nextCursor
-      - results
     Error:
       type: object
       properties:
@@ -3542,7 +3738,7 @@ components:
         projects:
           type: array
           items:
-            $ref: '#/components/schemas/TrashedProject'
+            $ref: '#/components/schemas/DeletedProject'
         retentionDays:
           type: integer
       required:
@@ -3550,33 +3746,6 @@ components:
       - projects
       - results
       - retentionDays
-    TrashedProject:
-      type: object
-      properties:
-        id:
-          type: string
-          format: uuid
-          readOnly: true
-        name:
-          type: string
-          readOnly: true
-        address:
-          type: string
-          readOnly: true
-        captureCount:
-          type: integer
-          readOnly: true
-        deletedAt:
-          type: string
-          format: date-time
-          readOnly: true
-          nullable: true
-      required:
-      - address
-      - captureCount
-      - deletedAt
-      - id
-      - name
     UnsentCaptureCount:
       type: object
       properties:

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from attachments.views import AttachmentDetailView, AttachmentFileView, AttachmentListView
+
+urlpatterns = [
+    path("attachments", AttachmentListView.as_view()),
+    path("attachments/<uuid:pk>", AttachmentDetailView.as_view()),
+    path("attachments/<uuid:pk>/file", AttachmentFileView.as_view()),
+]

@@ -40,6 +40,7 @@ class CaptureStage(models.TextChoices):
 class Capture(SyncedModel, UploadedFile):
     entity_type = "capture"
     is_project_scoped = True
+    user_lookups = ("author", "comments__author")
 
     team = models.ForeignKey(Team, models.CASCADE, related_name="captures")
     project = models.ForeignKey(Project, models.CASCADE, related_name="captures")

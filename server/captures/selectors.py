@@ -8,6 +8,7 @@ from captures.models import Annotation, Capture, Comment
 from common.errors import ApiError
 from mediafiles.models import UploadState
 from projects.models import Project
+from projects.selectors import list_deleted_projects
 from teams.models import Membership, Role
 
 
@@ -48,8 +49,7 @@ def list_restorable_captures(*, membership: Membership) -> QuerySet[Capture]:
 def list_restorable_projects(*, membership: Membership) -> QuerySet[Project]:
     if not membership.has_role(Role.ADMIN):
         return Project.objects.none()
-    projects = Project.objects.filter(team_id=membership.team_id, deleted_at__isnull=False)
-    return projects.order_by("-deleted_at")
+    return list_deleted_projects(team_id=membership.team_id).order_by("-deleted_at")
 
 
 def get_capture(*, team_id: UUID, capture_id: UUID) -> Capture:

@@ -9,7 +9,7 @@ from captures.fields import OffsetDateTimeField
 from captures.layers import StoredLayerField
 from captures.models import Annotation, Capture, Comment
 from captures.selectors import prefetch_entity_fields
-from projects.models import Project
+from projects.serializers import DeletedProjectSerializer
 
 
 class AnnotationSerializer(serializers.ModelSerializer[Annotation]):
@@ -80,16 +80,10 @@ class CaptureSerializer(serializers.ModelSerializer[Capture]):
         return super().get_fields() | added_fields
 
 
-class TrashedProjectSerializer(serializers.ModelSerializer[Project]):
-    class Meta:
-        model = Project
-        fields = read_only_fields = ["id", "name", "address", "capture_count", "deleted_at"]
-
-
 class TrashSerializer(serializers.Serializer[dict[str, Any]]):
     results = CaptureSerializer(many=True)
     next_cursor = serializers.CharField(allow_null=True)
-    projects = TrashedProjectSerializer(many=True)
+    projects = DeletedProjectSerializer(many=True)
     retention_days = serializers.IntegerField()
 
 

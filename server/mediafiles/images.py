@@ -78,7 +78,7 @@ def inspect_image(file: IO[bytes]) -> MediaInfo:
 
 
 def decode_image(file: IO[bytes], min_short_edge_px: int | None = None) -> Image.Image:
-    """Return the upright RGB pixels of `file`, with an ICC profile as the only metadata.
+    """Return the upright RGB pixels of `file`, with their ICC profile in `info`.
 
     A JPEG is decoded at the smallest DCT scale that keeps `min_short_edge_px`.
     """
@@ -106,12 +106,12 @@ def convert_to_rgb(image: Image.Image) -> Image.Image:
         # Image.convert clips 16-bit samples instead of scaling them.
         image = image.point(lambda sample: sample / 256).convert("L")
     if image.has_transparency_data:
-        foreground = image.convert("RGBA")
+        foreground = image if image.mode == "RGBA" else image.convert("RGBA")
         image = Image.new("RGB", image.size, "white")
         image.paste(foreground, mask=foreground)
     elif image.mode != "RGB":
         image = convert_to_srgb(image)
-    image.info = {"icc_profile": icc_profile}
+    image.info["icc_profile"] = icc_profile
     return image
 
 
@@ -130,6 +130,8 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
 
 
 def encode_jpeg(image: Image.Image, *, quality: int) -> bytes:
+    """Return `image` as a JPEG whose only metadata is the ICC profile."""
     output = io.BytesIO()
-    image.save(output, "JPEG", quality=quality, icc_profile=image.info.get("icc_profile"))
+    icc_profile = image.info.get("icc_profile")
+    image.save(output, "JPEG", quality=quality, icc_profile=icc_profile, comment=None)
     return output.getvalue()

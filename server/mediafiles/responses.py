@@ -9,11 +9,12 @@ from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase, St
 from django.utils.cache import get_conditional_response
 from django.utils.http import content_disposition_header, quote_etag
 
-from mediafiles.connections import release_database_connection
+from common.database import release_connection
+from common.filenames import sanitize_file_name
 from mediafiles.storage import get_file_size, iterate_file
 
 RANGE_PATTERN = re.compile(r"bytes=([0-9]{0,18})-([0-9]{0,18})")
-UNSAFE_FILENAME_PATTERN = re.compile(r'[\x00-\x1f\x7f"/\\]')
+MAX_FILENAME_LENGTH = 255
 DOWNLOAD_HEADERS = {
     # A browser may keep the bytes, but must pass the access check again before each use.
     "Cache-Control": "private, no-cache",
@@ -30,7 +31,7 @@ def build_file_response(
     as_attachment: bool = False,
 ) -> HttpResponseBase:
     """Serve the stored file `key`, answering HEAD, Range and conditional requests."""
-    release_database_connection()
+    release_connection()
     etag = quote_etag(hashlib.sha256(key.encode()).hexdigest()[:32])
     response = get_conditional_response(request, etag=etag) or build_content_response(
         request, key=key, content_type=content_type, etag=etag
@@ -45,7 +46,7 @@ def build_stream_response(
     chunks: Iterable[bytes], *, content_type: str, filename: str, size_bytes: int | None = None
 ) -> StreamingHttpResponse:
     """Serve `chunks` as an attachment, producing each one when the client is ready for it."""
-    release_database_connection()
+    release_connection()
     response = StreamingHttpResponse(
         iterate_async(chunks), content_type=content_type, headers=DOWNLOAD_HEADERS
     )
@@ -94,7 +95,7 @@ def parse_range(header: str, size_bytes: int) -> range | None:
 
 
 def build_content_disposition(filename: str | None, as_attachment: bool) -> str:
-    safe_filename = UNSAFE_FILENAME_PATTERN.sub("_", filename or "")
+    safe_filename = sanitize_file_name(filename, max_length=MAX_FILENAME_LENGTH) if filename else ""
     return content_disposition_header(as_attachment, safe_filename) or "inline"
 
 

@@ -13,9 +13,9 @@ from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
 from changes.services import lock_team
+from common.database import release_connection
 from common.errors import ApiError
 from common.models import apply_changes
-from mediafiles.connections import release_database_connection
 from mediafiles.deletion import delete_with_files, schedule_file_deletion
 from mediafiles.errors import RangeMismatchError, RefusedFileError
 from mediafiles.media_info import get_extension
@@ -32,7 +32,7 @@ def receive_upload(*, record: RecordT, headers: UploadHeaders, blocks: Iterable[
         message = f"File size {headers.total_bytes} does not match sizeBytes {record.size_bytes}"
         raise ApiError("size_mismatch", message, status_code=422)
     check_start(record, headers)
-    release_database_connection()
+    release_connection()
     with spool_blocks(blocks) as body:
         if body.md5 != headers.md5 or body.size_bytes != headers.end - headers.start:
             message = f"X-Content-MD5 {headers.md5} does not match the body's MD5 {body.md5}"
@@ -89,7 +89,7 @@ def store_part(record: RecordT, headers: UploadHeaders, body: SpooledFile) -> Re
 
 def assemble_file(record: RecordT, headers: UploadHeaders, body: SpooledFile) -> RecordT:
     parts = list(list_parts(record).order_by("end"))
-    release_database_connection()
+    release_connection()
     with spool_blocks(concatenate_parts(parts, headers, body)) as complete_file:
         if complete_file.size_bytes == headers.total_bytes:
             return store_file(record, complete_file)

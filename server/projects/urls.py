@@ -6,5 +6,4 @@ urlpatterns = [
     path("projects", views.ProjectListView.as_view()),
     path("projects/<uuid:project_id>", views.ProjectDetailView.as_view()),
     path("projects/<uuid:project_id>/restore", views.ProjectRestoreView.as_view()),
-    path("trash/projects", views.DeletedProjectListView.as_view()),
 ]

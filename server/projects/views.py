@@ -13,7 +13,6 @@ from common.pagination import (
 from common.validation import parse_input
 from projects import selectors, services
 from projects.serializers import (
-    DeletedProjectSerializer,
     ProjectCreateSerializer,
     ProjectQuerySerializer,
     ProjectSerializer,
@@ -81,17 +80,3 @@ class ProjectRestoreView(TeamView):
     def post(self, request: Request, project_id: UUID) -> Response:
         project = services.restore_project(team_id=self.membership.team_id, project_id=project_id)
         return Response(ProjectSerializer(project).data)
-
-
-class DeletedProjectListView(TeamView):
-    minimum_roles = {"GET": Role.ADMIN}
-
-    @extend_schema(
-        operation_id="listDeletedProjects",
-        parameters=[PageQuerySerializer],
-        responses=build_page_serializer(DeletedProjectSerializer),
-    )
-    def get(self, request: Request) -> Response:
-        projects = selectors.list_deleted_projects(team_id=self.membership.team_id)
-        page = paginate_queryset(projects, request, ordering_field="deleted_at")
-        return build_page_response(page, DeletedProjectSerializer)

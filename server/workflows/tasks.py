@@ -3,6 +3,7 @@ from datetime import timedelta
 from celery import shared_task
 
 from common.jobs import schedule_periodic_task
+from workflows.purge import purge_expired_trash
 from workflows.resends import process_pending_resends
 
 
@@ -11,4 +12,10 @@ def resend_entities() -> None:
     process_pending_resends()
 
 
+@shared_task
+def purge_trash() -> None:
+    purge_expired_trash()
+
+
+schedule_periodic_task(purge_trash, interval=timedelta(hours=1))
 schedule_periodic_task(resend_entities, interval=timedelta(minutes=1))

@@ -5,5 +5,4 @@ MINIMUM_ACCESS = {
     "updateProject": "member",
     "deleteProject": "admin",
     "restoreProject": "admin",
-    "listDeletedProjects": "admin",
 }

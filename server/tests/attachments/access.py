@@ -1,0 +1,6 @@
+MINIMUM_ACCESS = {
+    "createAttachment": "member",
+    "deleteAttachment": "member",
+    "uploadAttachmentFile": "member",
+    "downloadAttachmentFile": "viewer",
+}
