@@ -1,1 +1,7 @@
-export const projectRoutes = [];
+import ProjectFormScreen from './ProjectFormScreen';
+import ProjectScreen from './ProjectScreen';
+
+export const projectRoutes = [
+  { name: 'Project', component: ProjectScreen },
+  { name: 'ProjectForm', component: ProjectFormScreen },
+];

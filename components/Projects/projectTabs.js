@@ -1,1 +1,3 @@
-export const projectTabs = [];
+import ProjectsScreen from './ProjectsScreen';
+
+export const projectTabs = [{ name: 'Projects', component: ProjectsScreen }];

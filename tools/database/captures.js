@@ -1,3 +1,5 @@
+import { MAX_USABLE_ACCURACY_M } from '../domain/distance';
+
 // A teammate's capture has nothing to show until its file reaches the server.
 const FROM_VISIBLE_CAPTURES_SQL = `
   FROM captures LEFT JOIN uploads ON uploads.id = captures.id
@@ -93,3 +95,14 @@ export const listProjectAreas = (database, params) => listDistinctValues(databas
 
 export const listProjectStages = (database, params) =>
   listDistinctValues(database, 'stage', params);
+
+/** Returns a project's latest camera capture that has an accurate location, or null. */
+export const findLocatedCapture = async (database, { teamId, projectId }) => {
+  const captures = await selectCaptures(database, {
+    teamId,
+    clauses: `AND project_id = ? AND body ->> 'source' = 'camera' AND body ->> 'accuracyM' < ?
+      ORDER BY taken_at_ms DESC LIMIT 1`,
+    params: [projectId, MAX_USABLE_ACCURACY_M],
+  });
+  return captures[0] ?? null;
+};

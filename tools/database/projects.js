@@ -1,3 +1,4 @@
+import { isSameAddress } from '../domain/isSameAddress';
 import { splitSearchWords } from '../domain/searchText';
 import { UNSENT_CAPTURES_SQL } from './uploadQueue';
 
@@ -109,4 +110,17 @@ export const countProjectsByStatus = async (database, { teamId }) => {
   );
   const counts = Object.fromEntries(rows.map((row) => [row.status, row.count]));
   return { active: 0, archived: 0, ...counts };
+};
+
+export const findProjectAtAddress = async (database, { teamId, address, excludedProjectId }) => {
+  // Words may be abbreviated, but numbers are not, so the numbers narrow the candidates.
+  const numbers = splitSearchWords(address).filter((word) => /^\d/.test(word));
+  const candidates = await database.selectRows(
+    `SELECT id, body ->> 'name' AS name, body ->> 'address' AS address FROM projects
+     WHERE team_id = ?1 AND ${MATCHES_SEARCH_SQL}`,
+    [teamId, JSON.stringify(numbers)],
+  );
+  return candidates.find(
+    (project) => project.id !== excludedProjectId && isSameAddress(project.address, address),
+  );
 };

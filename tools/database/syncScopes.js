@@ -22,10 +22,17 @@ export const getSyncScope = (database, { scopeId }) =>
     [scopeId],
   );
 
-/** Whether the team scope, or the scope of projectId, has been pulled to its end at least once. */
+/**
+ * Whether the team scope, or the scope of projectId, has been pulled to its end at least once. A
+ * project that has never had content needs no pull.
+ */
 export const hasPulledScope = async (database, { teamId, projectId }) => {
-  const scope = await getSyncScope(database, { scopeId: projectId ?? teamId });
-  return Number.isInteger(scope?.contentVersion);
+  const row = await database.selectRow(
+    `SELECT 1 FROM sync_scopes WHERE scope_id = ?2 AND content_version IS NOT NULL
+     UNION SELECT 1 FROM projects WHERE team_id = ?1 AND id = ?2 AND content_version = 0`,
+    [teamId, projectId ?? teamId],
+  );
+  return Boolean(row);
 };
 
 /** A null contentVersion keeps the stored one. */

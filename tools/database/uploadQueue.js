@@ -16,7 +16,8 @@ const QUEUE_ITEMS_SQL = `
     is_cellular_allowed AS isCellularAllowed, created_at_ms AS createdAtMs,
     uploads.payload ->> 'takenAt' AS takenAt, uploads.payload ->> 'durationS' AS durationS,
     uploads.payload ->> 'name' AS name, thumbnail.path AS thumbnailPath,
-    projects.id AS projectId, projects.body ->> 'name' AS projectName,
+    projects.id AS projectId,
+    coalesce(nullif(projects.body ->> 'address', ''), projects.body ->> 'name') AS projectName,
     coalesce(blocker.refusal_code, uploads.refusal_code) AS refusalCode,
     coalesce(blocker.failure_count, uploads.failure_count) AS failureCount,
     coalesce(blocker.retry_at_ms, uploads.retry_at_ms) AS retryAtMs

@@ -1,5 +1,6 @@
 const EARTH_RADIUS_M = 6_371_000;
-const MAX_USABLE_ACCURACY_M = 100;
+
+export const MAX_USABLE_ACCURACY_M = 100;
 
 export const NEARBY_RADIUS_M = 300;
 

@@ -1,0 +1,83 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Button from '../Common/Button';
+import CalendarSheet from '../Common/CalendarSheet';
+import Card from '../Common/Card';
+import FormField from '../Common/FormField';
+import ListRow from '../Common/ListRow';
+import SectionLabel from '../Common/SectionLabel';
+
+/** The optional customer and insurance fields of the project form. */
+const ClaimFields = ({ control }) => {
+  const { t, formatSiteDate } = useTranslation();
+  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+  const {
+    field: { value: lossDate, onChange: setLossDate },
+  } = useController({ control, name: 'lossDate' });
+
+  return (
+    <>
+      <SectionLabel label={t('projects.form.claimSection')} />
+      <FormField
+        control={control}
+        name="customerName"
+        label={t('projects.fields.customerName')}
+        autoCapitalize="words"
+        maxLength={120}
+      />
+      <FormField
+        control={control}
+        name="customerPhone"
+        label={t('projects.fields.customerPhone')}
+        inputMode="tel"
+        maxLength={40}
+      />
+      <FormField
+        control={control}
+        name="claimNumber"
+        label={t('projects.fields.claimNumber')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        maxLength={60}
+      />
+      <Card hasDividers>
+        <ListRow
+          icon="calendar-outline"
+          title={t('projects.fields.lossDate')}
+          value={lossDate && formatSiteDate(lossDate)}
+          onPress={() => setIsCalendarVisible(true)}
+        />
+      </Card>
+      <FormField
+        control={control}
+        name="notes"
+        label={t('projects.fields.notes')}
+        hint={t('projects.form.notesHint')}
+        multiline
+        maxLength={2000}
+      />
+      <CalendarSheet
+        isVisible={isCalendarVisible}
+        onClose={() => setIsCalendarVisible(false)}
+        title={t('projects.fields.lossDate')}
+        value={lossDate}
+        onChange={setLossDate}
+      >
+        {lossDate && (
+          <Button
+            variant="outline"
+            label={t('projects.form.clearDate')}
+            onPress={() => {
+              setLossDate(null);
+              setIsCalendarVisible(false);
+            }}
+          />
+        )}
+      </CalendarSheet>
+    </>
+  );
+};
+
+export default ClaimFields;

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { CONTROL_HEIGHT, GUTTER, radius, spacing } from '../../constants/theme';
+import { countCapturesByDate, listCaptures } from '../../tools/database/captures';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { usePermission } from '../../tools/hooks/usePermission';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Button from '../Common/Button';
+import EmptyState from '../Common/EmptyState';
+import ErrorState from '../Common/ErrorState';
+import FirstPullGate from '../Common/FirstPullGate';
+import { usePullToRefresh } from '../Common/usePullToRefresh';
+import CaptureGrid from '../Grid/CaptureGrid';
+import GridSkeleton from '../Grid/GridSkeleton';
+import { usePageLimit } from '../Grid/usePageLimit';
+import PhotoFilters, { NO_FILTERS } from './PhotoFilters';
+import ProjectNotices from './ProjectNotices';
+
+const PAGE_SIZE = 120;
+
+const PhotosTab = ({ project, onScroll }) => {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const canCapture = usePermission('capture');
+  const refreshProps = usePullToRefresh();
+  const [filters, setFilters] = useState(NO_FILTERS);
+  const { limit, loadMore } = usePageLimit(PAGE_SIZE);
+  const projectId = project.id;
+  const query = useDatabaseQuery(listCaptures, { projectId, ...filters, limit });
+  const { data: countsByDate } = useDatabaseQuery(countCapturesByDate, { projectId, ...filters });
+  const buttonBottom = Math.max(insets.bottom, spacing.lg);
+
+  const openCapture = useCallback(
+    (capture) => navigation.navigate('Capture', { captureId: capture.id, projectId, ...filters }),
+    [filters, navigation, projectId],
+  );
+
+  const renderContent = () => {
+    if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;
+    if (query.isLoading) return <GridSkeleton />;
+    if (query.data.length > 0) {
+      return (
+        <CaptureGrid
+          captures={query.data}
+          countsByDate={countsByDate}
+          onPressCapture={openCapture}
+          ListHeaderComponent={<ProjectNotices project={project} />}
+          onEndReached={() => loadMore(query.data.length)}
+          onScroll={onScroll}
+          contentContainerStyle={{ paddingBottom: buttonBottom + CONTROL_HEIGHT + spacing.lg }}
+          {...refreshProps}
+        />
+      );
+    }
+    if (filters.area || filters.stage) {
+      return <EmptyState icon="funnel-outline" title={t('projects.noFilteredPhotos')} />;
+    }
+    return (
+      <FirstPullGate projectId={projectId} skeleton={<GridSkeleton />}>
+        <ProjectNotices project={project} />
+        <EmptyState
+          icon="camera-outline"
+          title={t('projects.noPhotos')}
+          message={canCapture ? t('projects.noPhotosMessage') : t('projects.noPhotosViewerMessage')}
+        />
+      </FirstPullGate>
+    );
+  };
+
+  return (
+    <View style={styles.tab}>
+      <PhotoFilters projectId={projectId} filters={filters} onChange={setFilters} />
+      {renderContent()}
+      {canCapture && (
+        <Button
+          icon="camera"
+          label={t('projects.takePhoto')}
+          onPress={() => navigation.navigate('ProjectCamera', { projectId })}
+          style={[styles.cameraButton, { bottom: buttonBottom }]}
+        />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tab: { flex: 1 },
+  cameraButton: {
+    position: 'absolute',
+    right: GUTTER,
+    paddingHorizontal: spacing.xl,
+    borderRadius: radius.pill,
+    boxShadow: '0 6px 16px #00000066',
+  },
+});
+
+export default PhotosTab;

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { getProjectSubtitle, getProjectTitle } from '../../tools/domain/projectDisplay';
+import { usePermission } from '../../tools/hooks/usePermission';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import IconButton from '../Common/IconButton';
+import ScreenHeader from '../Common/ScreenHeader';
+import ProjectHero from './ProjectHero';
+import ProjectMenu from './ProjectMenu';
+import ProjectShareSheet from './ProjectShareSheet';
+
+const ProjectHeader = ({ project, isExpanded }) => {
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+  const canShare = usePermission('share');
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const closeSheet = () => setVisibleSheet(null);
+  const variant = isExpanded ? 'overlay' : 'plain';
+
+  const actions = (
+    <>
+      {canShare && (
+        <IconButton
+          icon="share-outline"
+          variant={variant}
+          label={t('projects.share.title')}
+          onPress={() => setVisibleSheet('share')}
+        />
+      )}
+      <IconButton
+        icon="ellipsis-horizontal"
+        variant={variant}
+        label={t('common.more')}
+        onPress={() => setVisibleSheet('menu')}
+      />
+    </>
+  );
+
+  return (
+    <>
+      {isExpanded ? (
+        <ProjectHero project={project} actions={actions} />
+      ) : (
+        <View style={{ paddingTop: insets.top }}>
+          <ScreenHeader
+            title={getProjectTitle(project)}
+            subtitle={getProjectSubtitle(project)}
+            actions={actions}
+          />
+        </View>
+      )}
+      <ProjectShareSheet
+        projectId={project.id}
+        isVisible={visibleSheet === 'share'}
+        onClose={closeSheet}
+      />
+      <ProjectMenu project={project} isVisible={visibleSheet === 'menu'} onClose={closeSheet} />
+    </>
+  );
+};
+
+export default ProjectHeader;

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { getProjectTitle } from '../../tools/domain/projectDisplay';
+import { usePermission } from '../../tools/hooks/usePermission';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import ActionSheet from '../Common/ActionSheet';
+import ProjectDetailsSheet from './ProjectDetailsSheet';
+import { useProjectActions } from './useProjectActions';
+
+const ProjectMenu = ({ project, isVisible, onClose }) => {
+  const navigation = useNavigation();
+  const { t } = useTranslation();
+  const canEdit = usePermission('edit');
+  const canDelete = usePermission('deleteProject');
+  const { archiveProject, reopenProject, moveToTrash, openDirections } = useProjectActions(project);
+  const [areDetailsVisible, setAreDetailsVisible] = useState(false);
+  const isActive = project.status === 'active';
+  const hasLocation = Boolean(project.address) || project.lat !== null;
+  const openRoute = (name) => navigation.navigate(name, { projectId: project.id });
+
+  const actions = [
+    {
+      icon: 'information-circle-outline',
+      label: t('projects.menu.details'),
+      onPress: () => setAreDetailsVisible(true),
+    },
+    canEdit && {
+      icon: 'create-outline',
+      label: t('projects.editProject'),
+      onPress: () => openRoute('ProjectForm'),
+    },
+    hasLocation && {
+      icon: 'navigate-outline',
+      label: t('projects.menu.directions'),
+      onPress: openDirections,
+    },
+    {
+      icon: 'download-outline',
+      label: t('projects.share.export'),
+      needsNetwork: true,
+      onPress: () => openRoute('Exports'),
+    },
+    canEdit && {
+      icon: 'archive-outline',
+      label: isActive ? t('projects.menu.archive') : t('projects.menu.reopen'),
+      onPress: isActive ? archiveProject : reopenProject,
+    },
+    canDelete && {
+      icon: 'trash-outline',
+      label: t('projects.menu.delete'),
+      isDanger: true,
+      onPress: moveToTrash,
+    },
+  ];
+
+  return (
+    <>
+      <ActionSheet
+        isVisible={isVisible}
+        onClose={onClose}
+        title={getProjectTitle(project)}
+        actions={actions}
+      />
+      <ProjectDetailsSheet
+        project={project}
+        isVisible={areDetailsVisible}
+        onClose={() => setAreDetailsVisible(false)}
+      />
+    </>
+  );
+};
+
+export default ProjectMenu;

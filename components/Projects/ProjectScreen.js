@@ -1,0 +1,70 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { MAX_CONTENT_WIDTH } from '../../constants/theme';
+import { followProject } from '../../tools/actions/editProjects';
+import { useSession } from '../../tools/hooks/useSession';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import PhotosTab from './PhotosTab';
+import ProjectHeader from './ProjectHeader';
+import ProjectLoader from './ProjectLoader';
+import ProjectTabBar from './ProjectTabBar';
+import { useCollapsingHero } from './useCollapsingHero';
+
+const Tabs = createBottomTabNavigator();
+
+const OTHER_TABS = [];
+
+const ProjectScreen = ({ route }) => {
+  const { projectId } = route.params;
+  const styles = useStyles();
+  const session = useSession();
+  const { t } = useTranslation();
+  const [activeTabName, setActiveTabName] = useState('Photos');
+  const { isCollapsed, handleScroll } = useCollapsingHero();
+
+  useEffect(() => {
+    followProject(session, { projectId });
+  }, [projectId, session]);
+
+  const renderProject = (project) => (
+    <View style={styles.screen}>
+      <View style={styles.column}>
+        <ProjectHeader
+          project={project}
+          isExpanded={Boolean(project.cover) && activeTabName === 'Photos' && !isCollapsed}
+        />
+        <Tabs.Navigator
+          backBehavior="none"
+          tabBar={(props) => <ProjectTabBar {...props} />}
+          screenListeners={({ route: tab }) => ({ focus: () => setActiveTabName(tab.name) })}
+          screenOptions={({ route: tab }) => ({
+            title: t(`projects.tabs.${tab.name}`),
+            headerShown: false,
+            tabBarPosition: 'top',
+          })}
+        >
+          <Tabs.Screen name="Photos">
+            {() => <PhotosTab project={project} onScroll={handleScroll} />}
+          </Tabs.Screen>
+          {OTHER_TABS.map(({ name, TabComponent }) => (
+            <Tabs.Screen key={name} name={name}>
+              {() => <TabComponent projectId={projectId} />}
+            </Tabs.Screen>
+          ))}
+        </Tabs.Navigator>
+      </View>
+    </View>
+  );
+
+  return <ProjectLoader projectId={projectId} renderProject={renderProject} />;
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
+}));
+
+export default ProjectScreen;

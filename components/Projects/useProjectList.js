@@ -1,0 +1,56 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+
+import {
+  countProjectsByStatus,
+  listProjects,
+  listProjectsAround,
+} from '../../tools/database/projects';
+import { NEARBY_RADIUS_M, listNearbyProjects } from '../../tools/domain/distance';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { usePosition } from '../../tools/hooks/usePosition';
+import { usePageLimit } from '../Grid/usePageLimit';
+
+const PAGE_SIZE = 40;
+
+const findNearestProject = async (database, { teamId, position }) => {
+  if (!position) return null;
+  const projects = await listProjectsAround(database, {
+    teamId,
+    ...position,
+    radiusM: NEARBY_RADIUS_M,
+  });
+  return listNearbyProjects(projects, position)[0];
+};
+
+export const useProjectList = () => {
+  const [search, setSearch] = useState('');
+  const [status, setStatus] = useState('active');
+  const { limit, loadMore } = usePageLimit(PAGE_SIZE);
+  const position = usePosition(useIsFocused());
+
+  const query = useDatabaseQuery(listProjects, { status, search, limit });
+  const { data: counts } = useDatabaseQuery(countProjectsByStatus);
+  const { data: nearestProject } = useDatabaseQuery(findNearestProject, { position });
+
+  const nearbyProject = status === 'active' && !search ? nearestProject : null;
+  const nearbyProjectId = nearbyProject?.id;
+  const projects = useMemo(
+    () => (query.data ?? []).filter(({ id }) => id !== nearbyProjectId),
+    [query.data, nearbyProjectId],
+  );
+
+  return {
+    projects,
+    nearbyProject,
+    counts,
+    isLoading: query.isLoading || (!counts && !query.error),
+    error: query.error,
+    retry: query.retry,
+    loadMore: () => loadMore(query.data.length),
+    search,
+    setSearch,
+    status,
+    setStatus,
+  };
+};
