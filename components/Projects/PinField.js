@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { isAccuratePosition } from '../../tools/domain/distance';
+import { formatCoordinates } from '../../tools/domain/formatCoordinates';
 import { useServices } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Banner from '../Common/Banner';
@@ -11,7 +12,7 @@ import Spinner from '../Common/Spinner';
 
 /** Sets a project's pin, {lat, lng} or null, from the phone's current position. */
 const PinField = ({ value: pin, onChange }) => {
-  const { t, formatCoordinates } = useTranslation();
+  const { t } = useTranslation();
   const { location, permissions } = useServices();
   const [status, setStatus] = useState('idle');
 

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { formatCoordinates } from '../../tools/domain/formatCoordinates';
 import { getProjectSubtitle } from '../../tools/domain/projectDisplay';
 import { useServices } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -10,7 +11,7 @@ import Sheet from '../Common/Sheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 
 const ProjectDetailsSheet = ({ project, isVisible, onClose }) => {
-  const { t, formatCoordinates, formatDate, formatSiteDate } = useTranslation();
+  const { t, formatDate, formatSiteDate } = useTranslation();
   const { sharing } = useServices();
   const { runAction: callCustomer } = useAsyncAction(() =>
     sharing.openUrl(`tel:${encodeURIComponent(project.customerPhone)}`),
