@@ -1,1 +1,3 @@
-export const sharingRoutes = [];
+import ShareLinkScreen from './ShareLinkScreen';
+
+export const sharingRoutes = [{ name: 'ShareLink', component: ShareLinkScreen }];

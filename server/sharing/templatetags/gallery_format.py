@@ -1,13 +1,16 @@
 """Formats in the active language. A datetime is shown in its own offset, not the server's zone."""
 
+import math
 from datetime import datetime
 
-from babel import dates, numbers
+from babel import dates, numbers, units
 from django import template
 from django.utils.text import capfirst
 from django.utils.translation import get_language
 
 MAX_INITIAL_COUNT = 2
+BYTES_PER_MEGABYTE = 10**6
+BYTES_PER_GIGABYTE = 10**9
 
 register = template.Library()
 
@@ -32,6 +35,15 @@ def format_long_date(value: datetime) -> str:
 def format_duration(duration_s: float) -> str:
     minutes, seconds = divmod(round(duration_s), 60)
     return f"{minutes}:{seconds:02}"
+
+
+@register.filter
+def format_size(size_bytes: int) -> str:
+    if size_bytes >= BYTES_PER_GIGABYTE:
+        value, unit = round(size_bytes / BYTES_PER_GIGABYTE, 1), "digital-gigabyte"
+    else:
+        value, unit = math.ceil(size_bytes / BYTES_PER_MEGABYTE), "digital-megabyte"
+    return units.format_unit(value, unit, "short", locale=get_language())
 
 
 @register.filter

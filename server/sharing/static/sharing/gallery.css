@@ -11,16 +11,18 @@
 .overview-actions {
   display: flex;
   flex: 1 1 auto;
-  flex-wrap: wrap-reverse;
   gap: 8px;
 }
-.overview-actions .button {
+.overview-actions .button-primary {
   flex: 1 1 auto;
 }
 .subtitle {
   margin-top: 8px;
   color: var(--muted);
   font-size: clamp(1rem, 2vw, 1.125rem);
+}
+.subtitle span {
+  display: inline-block;
 }
 
 section {
@@ -192,7 +194,10 @@ section h2 {
     font-size: 0.8125rem;
   }
   .overview-actions .button {
-    padding-inline: 12px;
+    padding-inline: 14px;
+  }
+  .check-button span {
+    display: none;
   }
 }
 

@@ -1,5 +1,5 @@
 {% extends "sharing/base.html" %}
-{% load i18n static %}
+{% load i18n static gallery_format %}
 
 {% block title %}{{ link.title }} · {{ team.name }}{% endblock %}
 
@@ -17,17 +17,17 @@
     <div class="overview">
       <div>
         <h1 dir="auto">{{ link.title }}</h1>
-        <p class="subtitle">{{ summary.facts|join:" · " }}</p>
+        <p class="subtitle">{% for fact in summary.facts %}<span>{{ fact }}{% if not forloop.last %} ·{% endif %}</span> {% endfor %}</p>
       </div>
       {% if summary.capture_count %}
         <div class="overview-actions">
-          <a class="button button-secondary" href="{% url 'gallery-check' link.slug %}">
+          <a class="button button-secondary check-button" href="{% url 'gallery-check' link.slug %}" aria-label="{% translate 'Check a file' %}">
             <svg class="icon" aria-hidden="true"><use href="#icon-shield"/></svg>
-            {% translate "Check a file" %}
+            <span>{% translate "Check a file" %}</span>
           </a>
           <a class="button button-primary" href="{% url 'gallery-zip' link.slug %}">
             <svg class="icon" aria-hidden="true"><use href="#icon-download"/></svg>
-            {% blocktranslate with size=summary.size_bytes|filesizeformat %}Download all ({{ size }}){% endblocktranslate %}
+            {% blocktranslate with size=summary.size_bytes|format_size %}Download all ({{ size }}){% endblocktranslate %}
           </a>
         </div>
       {% endif %}

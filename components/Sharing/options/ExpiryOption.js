@@ -1,0 +1,66 @@
+import { addDays } from 'date-fns/addDays';
+import { useState } from 'react';
+
+import { getSiteDate } from '../../../tools/domain/captureTime';
+import { getExpiryTime } from '../../../tools/domain/shareLinks';
+import { useServices } from '../../../tools/hooks/useRuntime';
+import { useTranslation } from '../../../tools/hooks/useTranslation';
+import CalendarSheet from '../../Common/CalendarSheet';
+import Chip from '../../Common/Chip';
+import ChipRow from '../../Common/ChipRow';
+import SwitchRow from '../../Common/SwitchRow';
+import { useAsyncAction } from '../../Common/useAsyncAction';
+
+const PRESET_DAY_COUNTS = [1, 7, 30];
+
+const ExpiryOption = ({ link, needsNetwork, onChange }) => {
+  const { t, formatDayHeading, getLocalDay } = useTranslation();
+  const { clock } = useServices();
+  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+  const { runAction, isPending } = useAsyncAction(onChange, { errorArea: 'sharing' });
+  const expiryDay = link.expiresAt && getSiteDate(link.expiresAt);
+
+  const chooseDay = (day) => {
+    setIsCalendarVisible(false);
+    runAction({ expiresAt: day && getExpiryTime(day) });
+  };
+
+  return (
+    <>
+      <SwitchRow
+        title={t('sharing.expiry.title')}
+        subtitle={
+          expiryDay
+            ? t('sharing.expiry.on', { day: formatDayHeading(expiryDay) })
+            : t('sharing.expiry.off')
+        }
+        value={Boolean(expiryDay)}
+        isLoading={isPending}
+        needsNetwork={needsNetwork}
+        onValueChange={() => setIsCalendarVisible(true)}
+      />
+      <CalendarSheet
+        isVisible={isCalendarVisible}
+        title={t('sharing.expiry.calendarTitle')}
+        subtitle={t('sharing.expiry.calendarMessage')}
+        value={link.state === 'expired' ? null : expiryDay}
+        minDay={getLocalDay(clock.getNowMs())}
+        onChange={chooseDay}
+        onClose={() => setIsCalendarVisible(false)}
+      >
+        <ChipRow>
+          <Chip label={t('sharing.expiry.never')} onPress={() => chooseDay(null)} />
+          {PRESET_DAY_COUNTS.map((count) => (
+            <Chip
+              key={count}
+              label={t('sharing.expiry.preset', { count })}
+              onPress={() => chooseDay(getLocalDay(addDays(clock.getNowMs(), count)))}
+            />
+          ))}
+        </ChipRow>
+      </CalendarSheet>
+    </>
+  );
+};
+
+export default ExpiryOption;

@@ -1,0 +1,77 @@
+import { useState } from 'react';
+
+import {
+  MAX_LINK_PASSWORD_LENGTH,
+  MIN_LINK_PASSWORD_LENGTH,
+} from '../../../tools/domain/shareLinks';
+import { useTranslation } from '../../../tools/hooks/useTranslation';
+import ActionSheet from '../../Common/ActionSheet';
+import PromptSheet from '../../Common/PromptSheet';
+import SwitchRow from '../../Common/SwitchRow';
+import { useAsyncAction } from '../../Common/useAsyncAction';
+
+const PasswordOption = ({ link, needsNetwork, onChange }) => {
+  const { t } = useTranslation();
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  const { runAction, isPending } = useAsyncAction(onChange, { errorArea: 'sharing' });
+
+  const validateLength = (password) =>
+    [...password.trim()].length >= MIN_LINK_PASSWORD_LENGTH ||
+    t('sharing.password.tooShort', { count: MIN_LINK_PASSWORD_LENGTH });
+
+  // Turning the switch off opens this menu, since one stray tap must not expose the gallery.
+  const menuActions = [
+    {
+      label: t('sharing.password.change'),
+      subtitle: t('sharing.password.changeEffect'),
+      icon: 'key-outline',
+      onPress: () => setIsPromptVisible(true),
+    },
+    {
+      label: t('sharing.password.remove'),
+      subtitle: t('sharing.password.off'),
+      icon: 'lock-open-outline',
+      isDanger: true,
+      onPress: () => runAction({ password: null }),
+    },
+  ];
+
+  return (
+    <>
+      <SwitchRow
+        title={t('sharing.password.title')}
+        subtitle={t(link.hasPassword ? 'sharing.password.on' : 'sharing.password.off')}
+        value={link.hasPassword}
+        isLoading={isPending}
+        needsNetwork={needsNetwork}
+        onValueChange={(isOn) => (isOn ? setIsPromptVisible(true) : setIsMenuVisible(true))}
+      />
+      <ActionSheet
+        isVisible={isMenuVisible}
+        title={t('sharing.password.title')}
+        actions={menuActions}
+        onClose={() => setIsMenuVisible(false)}
+      />
+      <PromptSheet
+        isVisible={isPromptVisible}
+        title={t('sharing.password.promptTitle')}
+        subtitle={t('sharing.password.promptMessage')}
+        label={t('sharing.password.field')}
+        hint={t('sharing.password.hint', { count: MIN_LINK_PASSWORD_LENGTH })}
+        submitLabel={t('sharing.password.submit')}
+        rules={{ validate: validateLength }}
+        maxLength={MAX_LINK_PASSWORD_LENGTH}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        needsNetwork={needsNetwork}
+        errorArea="sharing"
+        onSubmit={(password) => onChange({ password })}
+        onClose={() => setIsPromptVisible(false)}
+      />
+    </>
+  );
+};
+
+export default PasswordOption;
