@@ -3,10 +3,9 @@
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
 
-from django.core.files.storage import default_storage
 from zipstream import ZipStream
 
-CHUNK_SIZE_BYTES = 256 * 1024
+from mediafiles.storage import get_file_size, iterate_file
 
 
 @dataclass(frozen=True)
@@ -38,10 +37,13 @@ class ArchivePaths:
         return path
 
 
-def read_stored_chunks(storage_key: str) -> Iterator[bytes]:
-    """Yield a stored file. It is opened at the first chunk, so entries can be built ahead."""
-    with default_storage.open(storage_key) as stored_file:
-        yield from stored_file.chunks(CHUNK_SIZE_BYTES)
+def build_stored_entry(path: str, storage_key: str, size_bytes: int | None = None) -> ArchiveEntry:
+    """Return an entry whose file is opened only when the archive reaches it."""
+    return ArchiveEntry(path, iterate_file(storage_key), size_bytes or get_file_size(storage_key))
+
+
+def build_bytes_entry(path: str, content: bytes) -> ArchiveEntry:
+    return ArchiveEntry(path, [content], len(content))
 
 
 def stream_archive(entries: Iterable[ArchiveEntry]) -> Iterator[bytes]:

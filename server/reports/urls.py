@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from reports import views
+
+urlpatterns = [
+    path("reports", views.ReportListView.as_view()),
+    path("reports/<uuid:report_id>", views.ReportDetailView.as_view()),
+    path("reports/<uuid:report_id>/file", views.ReportFileView.as_view()),
+    path("reports/<uuid:report_id>/retry", views.ReportRetryView.as_view()),
+]

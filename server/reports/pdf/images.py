@@ -16,6 +16,7 @@ MAX_PHOTO_BUDGET_BYTES = 600_000
 EXPECTED_BYTES_PER_PIXEL = 0.3
 JPEG_QUALITIES = (75, 60, 45)
 SHRINK_FACTOR = 0.8
+MAX_LOGO_SIZE_PX = (1040, 304)
 
 
 def get_photo_budget_bytes(photo_count: int) -> int:
@@ -38,6 +39,13 @@ def write_photo_copy(preview: bytes, *, output_path: Path, budget_bytes: int) ->
         image, encoded = _encode_within_budget(image, budget_bytes)
     output_path.write_bytes(encoded)
     return ImageFile(output_path, image.width, image.height)
+
+
+def write_logo_copy(logo: bytes, *, output_path: Path) -> ImageFile:
+    with Image.open(io.BytesIO(logo), formats=["PNG"]) as image:
+        image.thumbnail(MAX_LOGO_SIZE_PX)
+        image.convert("RGBA").save(output_path)
+        return ImageFile(output_path, image.width, image.height)
 
 
 def _encode_within_budget(image: Image.Image, budget_bytes: int) -> tuple[Image.Image, bytes]:

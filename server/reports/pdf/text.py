@@ -75,6 +75,7 @@ class TextBlock(Flowable):
         self.text = text
         self.text_style = style
         self.lines: list[str] = []
+        self.width = 0.0
 
     def wrap(self, available_width: float, available_height: float) -> tuple[float, float]:
         if available_width != self.width:

@@ -1,0 +1,61 @@
+import secrets
+from datetime import datetime, timedelta
+
+from django.conf import settings
+from django.db import models
+from django.utils import timezone
+
+from accounts.models import User
+from common.filenames import sanitize_file_name
+from exports.naming import PROJECT_NAME_MAX_LENGTH
+from projects.models import Project
+from reports.jobs.models import FileJob, JobState
+from teams.models import Membership
+
+EXPORT_RETENTION = timedelta(days=7)
+TOKEN_BYTE_COUNT = 24
+
+
+class ExportScope(models.TextChoices):
+    PROJECT = "project"
+    ALL = "all"
+
+
+def generate_export_token() -> str:
+    return secrets.token_hex(TOKEN_BYTE_COUNT)
+
+
+def compute_expiry() -> datetime:
+    return timezone.now() + EXPORT_RETENTION
+
+
+class ExportJob(FileJob):
+    scope = models.CharField(max_length=7, choices=ExportScope)
+    project = models.ForeignKey(Project, models.CASCADE, null=True, related_name="+")
+    requested_by = models.ForeignKey(User, models.CASCADE, related_name="+")
+    # Null once the requester has left the team, which ends the link even if they join again.
+    membership = models.ForeignKey(Membership, models.SET_NULL, null=True, related_name="+")
+    with_internal = models.BooleanField(default=False)
+    token = models.CharField(
+        max_length=2 * TOKEN_BYTE_COUNT, unique=True, default=generate_export_token
+    )
+    expires_at = models.DateTimeField(default=compute_expiry)
+    capture_count = models.PositiveIntegerField(null=True)
+
+    class Meta:
+        constraints = [
+            models.CheckConstraint(
+                name="export_project_matches_scope",
+                condition=models.Q(scope="all") ^ models.Q(project__isnull=False),
+            )
+        ]
+
+    @property
+    def file_name(self) -> str:
+        name = self.project.name if self.project else self.team.name
+        stem = sanitize_file_name(name, max_length=PROJECT_NAME_MAX_LENGTH)
+        return f"{stem} {self.local_created_at:%Y-%m-%d}.zip"
+
+    @property
+    def url(self) -> str | None:
+        return f"{settings.PUBLIC_URL}/e/{self.token}" if self.state == JobState.READY else None

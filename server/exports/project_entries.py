@@ -1,0 +1,85 @@
+"""Lists the ZIP entries of one project, lazily, so that only a batch of rows is in memory."""
+
+from collections.abc import Iterator
+from dataclasses import replace
+from itertools import chain
+
+from django.utils.translation import gettext
+
+from captures.models import Capture
+from common.filenames import sanitize_file_name
+from exports import selectors
+from exports.archive import ArchiveEntry, ArchivePaths, build_stored_entry
+from exports.capture_files import build_capture_entries
+from exports.index_pages import IndexLink, ProjectIndex, build_index_tile, build_project_index_entry
+from exports.manifest import ExportedCapture, build_manifest_row
+from exports.models import ExportJob
+from exports.spreadsheet import Spreadsheet
+from projects.models import Project
+from reports.formats import get_job_locale
+
+CAPTURE_BATCH_SIZE = 200
+
+
+class ProjectExporter:
+    def __init__(
+        self, *, export: ExportJob, project: Project, prefix: str, manifest: Spreadsheet
+    ) -> None:
+        """`prefix` is the project's directory with a trailing slash, or '' for the ZIP's root."""
+        self._export = export
+        self._project = project
+        self._prefix = prefix
+        self._manifest = manifest
+        self._locale = get_job_locale(export)
+        self._paths = ArchivePaths()
+        self._index = ProjectIndex(project)
+
+    @property
+    def capture_count(self) -> int:
+        return len(self._index.tiles)
+
+    def iterate_entries(self) -> Iterator[ArchiveEntry]:
+        """Yield the project's files and then its index page, adding its rows to the manifest."""
+        for entry in chain(self._iterate_captures(), self._iterate_reports()):
+            yield self._add_prefix(entry)
+        yield self._add_prefix(build_project_index_entry(self._export, self._index))
+
+    def _add_prefix(self, entry: ArchiveEntry) -> ArchiveEntry:
+        return replace(entry, path=self._prefix + entry.path)
+
+    def _iterate_captures(self) -> Iterator[ArchiveEntry]:
+        captures = (
+            selectors.list_exported_captures(export=self._export)
+            .filter(project=self._project)
+            .select_related("author", "annotation")
+            .defer("annotation__layer")
+            .order_by("taken_at", "id")
+        )
+        for capture in captures.iterator(CAPTURE_BATCH_SIZE):
+            yield from self._add_capture(capture)
+
+    def _add_capture(self, capture: Capture) -> list[ArchiveEntry]:
+        caption = capture.caption
+        file_entries = build_capture_entries(
+            capture, caption=caption, paths=self._paths, parent_directories=[gettext("Photos")]
+        )
+        exported_capture = ExportedCapture(
+            capture=capture,
+            project_name=self._project.name,
+            project_prefix=self._prefix,
+            caption=caption,
+            tags=[],
+            file_paths={variant: entry.path for variant, entry in file_entries.items()},
+            audio_paths=[],
+        )
+        self._manifest.write_row(build_manifest_row(exported_capture))
+        self._index.tiles.append(build_index_tile(exported_capture, self._locale))
+        return list(file_entries.values())
+
+    def _iterate_reports(self) -> Iterator[ArchiveEntry]:
+        reports = selectors.list_exported_reports(export=self._export)
+        for report in reports.filter(project=self._project):
+            stem = sanitize_file_name(f"{report.local_created_at:%Y-%m-%d} {report.title}")
+            path = self._paths.reserve_path([gettext("Reports")], stem, ".pdf")
+            self._index.reports.append(IndexLink(report.title, path, "PDF"))
+            yield build_stored_entry(path, report.storage_key, report.size_bytes)

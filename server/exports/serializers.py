@@ -1,0 +1,36 @@
+from typing import Any
+
+from rest_framework import serializers
+
+from common.errors import InvalidFieldError
+from exports.models import ExportScope
+from reports.jobs.models import JobState
+from reports.jobs.serializers import FileJobCreateSerializer, FileJobSerializer
+
+
+class ExportQuerySerializer(serializers.Serializer):
+    project_id = serializers.UUIDField(required=False)
+
+
+class ExportCreateSerializer(FileJobCreateSerializer):
+    scope = serializers.ChoiceField(ExportScope.choices)
+    project_id = serializers.UUIDField(required=False, allow_null=True)
+    with_internal = serializers.BooleanField(default=False, help_text="Add team-only captures.")
+
+    def validate(self, fields: dict[str, Any]) -> dict[str, Any]:
+        if fields["scope"] == ExportScope.PROJECT and not fields.get("project_id"):
+            raise InvalidFieldError("project_id", "required", "Scope 'project' needs a projectId")
+        if fields["scope"] == ExportScope.ALL and fields.get("project_id"):
+            raise InvalidFieldError("project_id", "invalid", "Scope 'all' takes no projectId")
+        return fields
+
+
+class ExportJobSerializer(FileJobSerializer):
+    scope = serializers.ChoiceField(ExportScope.choices)
+    project_id = serializers.UUIDField(allow_null=True)
+    project_name = serializers.CharField(source="project.name", allow_null=True)
+    with_internal = serializers.BooleanField()
+    state = serializers.ChoiceField(JobState.choices)
+    capture_count = serializers.IntegerField(allow_null=True)
+    url = serializers.URLField(allow_null=True, help_text="Downloads the ZIP with no account.")
+    expires_at = serializers.DateTimeField()

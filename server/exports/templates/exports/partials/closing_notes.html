@@ -1,0 +1,29 @@
+{% load i18n %}
+{% if excluded_captures or export.excluded_internal_count %}
+  <h2>{% translate "Excluded from this export" %}</h2>
+{% endif %}
+{% if export.excluded_internal_count %}
+  <p>
+    {% blocktranslate trimmed count count=export.excluded_internal_count %}
+      {{ count }} team-only capture is left out.
+    {% plural %}
+      {{ count }} team-only captures are left out.
+    {% endblocktranslate %}
+  </p>
+{% endif %}
+{% if excluded_captures %}
+  <p>
+    {% blocktranslate trimmed count count=excluded_captures|length %}
+      {{ count }} capture had not been uploaded when this export was made.
+    {% plural %}
+      {{ count }} captures had not been uploaded when this export was made.
+    {% endblocktranslate %}
+  </p>
+  <ul class="rows">
+    {% for description in excluded_captures %}<li>{{ description }}</li>{% endfor %}
+  </ul>
+{% endif %}
+
+<h2>{% translate "Manifest" %}</h2>
+<p><a href="manifest.csv">manifest.csv</a></p>
+<p class="detail">{% translate "A spreadsheet with the time, location, author, caption, tags and SHA-256 of each original." %}</p>

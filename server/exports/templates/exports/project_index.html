@@ -1,0 +1,42 @@
+{% extends "exports/base.html" %}
+{% load i18n %}
+
+{% block title %}{{ index.project.name }}{% endblock %}
+
+{% block content %}
+  {% if not export.project_id %}
+    <p><a href="../index.html">{% translate "All projects" %}</a></p>
+  {% endif %}
+  <h1>{{ index.project.name }}</h1>
+  <p>{{ index.project.address }}</p>
+  {% if facts %}
+    <dl>
+      {% for label, value in facts.items %}
+        <div><dt>{{ label }}</dt><dd>{{ value }}</dd></div>
+      {% endfor %}
+    </dl>
+  {% endif %}
+
+  {% if index.reports %}
+    <h2>{% translate "Reports" %}</h2>
+    {% include "exports/partials/links.html" with links=index.reports %}
+  {% endif %}
+
+  {% if index.files %}
+    <h2>{% translate "Files" %}</h2>
+    {% include "exports/partials/links.html" with links=index.files %}
+  {% endif %}
+
+  {% for section in sections %}
+    <h2>{{ section.title|default:_("Photos") }}</h2>
+    <div class="grid">
+      {% for group in section.groups %}
+        <div{% if group|length == 2 %} class="pair"{% endif %}>
+          {% for tile in group %}{% include "exports/partials/tile.html" %}{% endfor %}
+        </div>
+      {% endfor %}
+    </div>
+  {% endfor %}
+
+  {% if export.project_id %}{% include "exports/partials/closing_notes.html" %}{% endif %}
+{% endblock %}

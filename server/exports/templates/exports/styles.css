@@ -1,0 +1,148 @@
+:root {
+  --text: #06142a;
+  --muted: #52647b;
+  --accent: #0b5fd0;
+  --success: #1e7a35;
+  --warning: #8f5400;
+  --border: #d3ddea;
+  --panel: #f3f6fa;
+  --gutter: max(16px, (100vw - 1120px) / 2);
+}
+
+body {
+  margin: 0;
+  background: #fff;
+  color: var(--text);
+  font:
+    16px/1.45 system-ui,
+    sans-serif;
+  overflow-wrap: anywhere;
+}
+
+header {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 16px;
+  align-items: baseline;
+  justify-content: space-between;
+  padding: 20px var(--gutter);
+  border-bottom: 1px solid var(--border);
+}
+
+main {
+  padding: 32px var(--gutter) 64px;
+}
+
+h1 {
+  margin: 0 0 4px;
+  font-size: clamp(28px, 5vw, 38px);
+  line-height: 1.15;
+}
+
+h2 {
+  margin: 40px 0 12px;
+  font-size: 20px;
+}
+
+p,
+dd,
+figure {
+  margin: 0;
+}
+
+a {
+  color: var(--accent);
+}
+
+dl {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 12px 40px;
+  margin: 20px 0 0;
+}
+
+dd {
+  font-weight: 600;
+}
+
+dt,
+th,
+.detail {
+  color: var(--muted);
+  font-size: 14px;
+  font-weight: 400;
+}
+
+.grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr));
+  gap: 24px 12px;
+}
+
+.pair {
+  display: grid;
+  grid-column: 1 / -1;
+  grid-template-columns: 1fr 1fr;
+  gap: 12px;
+}
+
+img,
+video {
+  display: block;
+  width: 100%;
+  margin-bottom: 8px;
+  aspect-ratio: 4 / 3;
+  border-radius: 12px;
+  background: var(--panel);
+  object-fit: contain;
+}
+
+audio {
+  width: 100%;
+  height: 36px;
+  margin-top: 8px;
+}
+
+.caption {
+  white-space: pre-line;
+}
+
+.rows {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.rows li {
+  padding: 10px 0;
+  border-bottom: 1px solid var(--border);
+}
+
+table {
+  width: 100%;
+  border-collapse: collapse;
+  table-layout: fixed;
+}
+
+th,
+td {
+  padding: 10px 12px 10px 0;
+  border-bottom: 1px solid var(--border);
+  text-align: left;
+  vertical-align: top;
+}
+
+.done {
+  color: var(--success);
+  font-weight: 600;
+}
+
+.internal {
+  color: var(--warning);
+  font-weight: 600;
+}
+
+.notice {
+  margin-top: 24vh;
+  text-align: center;
+}

@@ -1,0 +1,104 @@
+"""Turns a report and its captures into the content of its PDF, in the active language."""
+
+from collections.abc import Mapping, Sequence
+from itertools import count
+from uuid import UUID
+
+from babel import Locale, dates
+from django.utils.translation import gettext, ngettext
+
+from captures.models import Capture, CaptureKind
+from reports import formats
+from reports.models import Report
+from reports.pdf.content import ImageFile, Photo, PhotoSection, ReportContent
+from reports.sections import STAGE_LABELS, CaptureSection, build_sections, pair_captures
+
+PAIR_STAGES = ("before", "after")
+
+
+def compose_report(
+    report: Report,
+    captures: Sequence[Capture],
+    *,
+    images: Mapping[UUID, ImageFile],
+    logo: ImageFile | None,
+) -> ReportContent:
+    project, team = report.project, report.team
+    locale = formats.get_job_locale(report)
+    sections = _compose_sections(report, captures, images, locale)
+    claim = project.claim_number and gettext("No. %(number)s") % {"number": project.claim_number}
+    licence = team.licence_number and gettext("License %(number)s") % {
+        "number": team.licence_number
+    }
+    # Only a photo that the report includes may be on its cover.
+    chosen_cover_image = project.cover_capture_id and images.get(project.cover_capture_id)
+    return ReportContent(
+        title=report.title,
+        project_name=project.name,
+        address=project.address,
+        page_subtitle=" · ".join(filter(None, [project.address or project.name, claim])),
+        company_name=team.name,
+        company_details=" · ".join(filter(None, [team.phone, licence])),
+        logo=logo,
+        cover_image=chosen_cover_image or sections[0].groups[0][0].image,
+        cover_facts=_compose_cover_facts(report, captures, locale),
+        summary=report.summary,
+        sections=sections,
+        excluded_captures=formats.format_excluded_captures(report),
+    )
+
+
+def _compose_cover_facts(
+    report: Report, captures: Sequence[Capture], locale: Locale
+) -> dict[str, str]:
+    days = [capture.local_taken_at.date() for capture in captures]
+    period_label = ngettext("%(count)d photo taken", "%(count)d photos taken", len(days))
+    period = dates.format_interval(min(days), max(days), "yMMMd", locale=locale)
+    if min(days) == max(days):
+        period = dates.format_date(days[0], "long", locale=locale)
+    report_date = dates.format_date(report.local_created_at.date(), "long", locale=locale)
+    return {
+        **formats.format_claim_facts(report.project, locale),
+        period_label % {"count": len(days)}: period,
+        gettext("Prepared by"): formats.format_author(report.author),
+        gettext("Report date"): report_date,
+    }
+
+
+def _compose_sections(
+    report: Report, captures: Sequence[Capture], images: Mapping[UUID, ImageFile], locale: Locale
+) -> list[PhotoSection]:
+    photo_numbers = count(1)
+
+    def compose_photo(capture: Capture, stage: str | None) -> Photo:
+        is_video = capture.kind == CaptureKind.VIDEO
+        video_details = [gettext("Still from a video")] if is_video else []
+        return Photo(
+            number=next(photo_numbers),
+            image=images[capture.id],
+            stage=str(STAGE_LABELS[stage]) if stage else "",
+            caption=capture.caption if report.with_captions else "",
+            details=[*video_details, *formats.format_capture_details(capture, locale)],
+            stamp_lines=_compose_stamp(capture, locale) if report.with_stamp else [],
+        )
+
+    def compose_group(group: tuple[Capture, ...]) -> tuple[Photo, ...]:
+        stages = PAIR_STAGES if len(group) == 2 else (group[0].stage,)
+        return tuple(map(compose_photo, group, stages))
+
+    if report.with_sections:
+        sections = build_sections(captures)
+    else:
+        sections = [CaptureSection("", pair_captures(captures))]
+    return [
+        PhotoSection(section.title, [compose_group(group) for group in section.groups])
+        for section in sections
+    ]
+
+
+def _compose_stamp(capture: Capture, locale: Locale) -> list[str]:
+    site_time = capture.local_taken_at
+    time_line = (
+        f"{formats.format_date_time(site_time, locale)} {formats.format_utc_offset(site_time)}"
+    )
+    return list(filter(None, [time_line, formats.format_coordinates(capture)]))

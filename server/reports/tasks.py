@@ -1,0 +1,21 @@
+from uuid import UUID
+
+from celery import shared_task
+
+from common.jobs import SLOW_QUEUE, schedule_periodic_task
+from reports import services
+from reports.jobs.recovery import RECOVERY_INTERVAL, requeue_stalled_jobs
+from reports.models import Report
+
+
+@shared_task(queue=SLOW_QUEUE)
+def generate_report_task(report_id: str) -> None:
+    services.generate_report(report_id=UUID(report_id))
+
+
+@shared_task
+def requeue_stalled_reports_task() -> None:
+    requeue_stalled_jobs(jobs=Report.objects.all(), task=generate_report_task)
+
+
+schedule_periodic_task(requeue_stalled_reports_task, interval=RECOVERY_INTERVAL)

@@ -1,0 +1,64 @@
+import html
+import posixpath
+import re
+from urllib.parse import unquote
+
+import pytest
+
+from tests.captures.factories import CaptureFactory, UploadedAnnotationFactory
+from tests.exports.archives import create_timed_capture, create_zip
+from tests.projects.factories import ProjectFactory
+from tests.reports.factories import HOSTILE_TEXTS, ReadyReportFactory
+
+
+def read_index(archive):
+    return archive.read("index.html").decode()
+
+
+def list_linked_paths(archive):
+    return {
+        posixpath.normpath(posixpath.join(posixpath.dirname(page_path), unquote(url)))
+        for page_path in archive.namelist()
+        if page_path.endswith("index.html")
+        for url in re.findall(r'(?:href|src)="([^"]+)"', archive.read(page_path).decode())
+    }
+
+
+@pytest.mark.parametrize("text", [*HOSTILE_TEXTS, "👍 #4 100%"])
+def test_pages_link_to_every_file_and_to_nothing_else(viewer_client, team, text):
+    project = ProjectFactory(team=team, name=text)
+    UploadedAnnotationFactory(capture=create_timed_capture(project, caption=text, area=text))
+    ReadyReportFactory(project=project, title=text)
+
+    archive = create_zip(viewer_client)
+
+    assert list_linked_paths(archive) == set(archive.namelist())
+
+
+@pytest.mark.parametrize("text", [*HOSTILE_TEXTS, "👍"])
+def test_caption_stays_text(viewer_client, project, text):
+    create_timed_capture(project, caption=text)
+
+    page = read_index(create_zip(viewer_client, project))
+
+    assert f'<p class="caption">{html.escape(text)}</p>' in page
+
+
+def test_no_name_becomes_markup(viewer_client, team):
+    name = "<script>"
+    project = ProjectFactory(team=team, name=name, address=name, customer_name=name)
+    create_timed_capture(project, caption=name, area=name, author__display_name=name)
+
+    assert name not in read_index(create_zip(viewer_client, project))
+
+
+def test_page_counts_the_team_only_captures_left_out(viewer_client, project):
+    create_timed_capture(project, is_internal=True)
+
+    assert "1 team-only capture is left out." in read_index(create_zip(viewer_client, project))
+
+
+def test_page_counts_the_pending_captures(viewer_client, project):
+    CaptureFactory.create_batch(2, project=project)
+
+    assert "2 captures had not been uploaded" in read_index(create_zip(viewer_client, project))
