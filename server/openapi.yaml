@@ -848,6 +848,243 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /exports:
+    get:
+      operationId: listExports
+      description: Lists the caller's own exports that have not expired.
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportJobPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createExport
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ExportCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportJob'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/{exportId}:
+    get:
+      operationId: getExport
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteExport
+      description: Stops the export if it is running, ends its link and removes its
+        file.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/{exportId}/file:
+    get:
+      operationId: downloadExport
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: The bytes that Range names
+        '304':
+          description: If-None-Match names the current ETag
+        '416':
+          description: Range starts beyond the end of the file
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /exports/{exportId}/retry:
+    post:
+      operationId: retryExport
+      description: Queues a failed export again. An export in any other state is unchanged.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: exportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - exports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ExportJob'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /health:
     get:
       operationId: getHealth
@@ -1712,6 +1949,241 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports:
+    get:
+      operationId: listReports
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    post:
+      operationId: createReport
+      description: Queues a PDF of the chosen captures that are uploaded and not team-only.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{reportId}:
+    get:
+      operationId: getReport
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: reportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteReport
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: reportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{reportId}/file:
+    get:
+      operationId: downloadReport
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: reportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: The bytes that Range names
+        '304':
+          description: If-None-Match names the current ETag
+        '416':
+          description: Range starts beyond the end of the file
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /reports/{reportId}/retry:
+    post:
+      operationId: retryReport
+      description: Queues a failed report again. A report in any other state is unchanged.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: reportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Report'
           description: ''
         default:
           description: Error
@@ -2904,6 +3376,153 @@ components:
       required:
       - code
       - message
+    ExportCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        pendingCaptures:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingCaptureRequest'
+          description: Captures that only the phone knows of, to be listed as excluded.
+          maxItems: 5000
+        language:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
+          description: The default is the user's locale.
+        region:
+          type: string
+          minLength: 1
+          description: An ISO 3166 or UN M49 code. It sets the paper size and the
+            formats.
+          pattern: ^([A-Z]{2}|[0-9]{3})$
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+          description: The requester's offset, for the date that the file carries.
+        scope:
+          enum:
+          - project
+          - all
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        withInternal:
+          type: boolean
+          default: false
+          description: Add team-only captures.
+      required:
+      - scope
+    ExportJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        progress:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        failureReason:
+          enum:
+          - no_photos
+          - file_unreadable
+          - storage_unavailable
+          - interrupted
+          - internal_error
+          - ''
+          type: string
+        fileName:
+          type: string
+        sizeBytes:
+          type: integer
+          nullable: true
+        excludedCaptureIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        excludedCaptures:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingCapture'
+        excludedInternalCount:
+          type: integer
+        scope:
+          enum:
+          - project
+          - all
+          type: string
+        projectId:
+          type: string
+          format: uuid
+          nullable: true
+        projectName:
+          type: string
+          nullable: true
+        withInternal:
+          type: boolean
+        state:
+          enum:
+          - queued
+          - running
+          - ready
+          - failed
+          type: string
+        captureCount:
+          type: integer
+          nullable: true
+        url:
+          type: string
+          format: uri
+          nullable: true
+          description: Downloads the ZIP with no account.
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - captureCount
+      - createdAt
+      - excludedCaptureIds
+      - excludedCaptures
+      - excludedInternalCount
+      - expiresAt
+      - failureReason
+      - fileName
+      - id
+      - progress
+      - projectId
+      - projectName
+      - scope
+      - sizeBytes
+      - state
+      - url
+      - withInternal
+    ExportJobPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/ExportJob'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     Health:
       type: object
       properties:
@@ -3227,6 +3846,30 @@ components:
         licenceNumber:
           type: string
           maxLength: 60
+    PendingCapture:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - takenAt
+    PendingCaptureRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        takenAt:
+          type: string
+          format: date-time
+      required:
+      - id
+      - takenAt
     Project:
       type: object
       properties:
@@ -3407,6 +4050,208 @@ components:
           minLength: 1
       required:
       - refreshToken
+    Report:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        createdAt:
+          type: string
+          format: date-time
+        progress:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        failureReason:
+          enum:
+          - no_photos
+          - file_unreadable
+          - storage_unavailable
+          - interrupted
+          - internal_error
+          - ''
+          type: string
+        fileName:
+          type: string
+        sizeBytes:
+          type: integer
+          nullable: true
+        excludedCaptureIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        excludedCaptures:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingCapture'
+        excludedInternalCount:
+          type: integer
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          maxLength: 120
+        summary:
+          type: string
+          default: ''
+          maxLength: 4000
+        captureIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+          minItems: 1
+        perPage:
+          enum:
+          - 1
+          - 2
+          - 4
+          type: integer
+          default: 2
+        withCaptions:
+          type: boolean
+          default: true
+        withLogo:
+          type: boolean
+          default: true
+        withSections:
+          type: boolean
+          default: true
+          description: Group by area and stage.
+        withStamp:
+          type: boolean
+          default: false
+          description: Print the time and location on each photo's copy.
+        withChecklists:
+          type: boolean
+          default: false
+        state:
+          enum:
+          - generating
+          - ready
+          - failed
+          type: string
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        authorName:
+          type: string
+          nullable: true
+        pageCount:
+          type: integer
+          nullable: true
+      required:
+      - authorId
+      - authorName
+      - captureIds
+      - createdAt
+      - excludedCaptureIds
+      - excludedCaptures
+      - excludedInternalCount
+      - failureReason
+      - fileName
+      - id
+      - pageCount
+      - progress
+      - projectId
+      - sizeBytes
+      - state
+      - title
+    ReportCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        pendingCaptures:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingCaptureRequest'
+          description: Captures that only the phone knows of, to be listed as excluded.
+          maxItems: 5000
+        language:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
+          description: The default is the user's locale.
+        region:
+          type: string
+          minLength: 1
+          description: An ISO 3166 or UN M49 code. It sets the paper size and the
+            formats.
+          pattern: ^([A-Z]{2}|[0-9]{3})$
+        utcOffsetMinutes:
+          type: integer
+          maximum: 840
+          minimum: -840
+          description: The requester's offset, for the date that the file carries.
+        projectId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        summary:
+          type: string
+          default: ''
+          maxLength: 4000
+        captureIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          maxItems: 1000
+          minItems: 1
+        perPage:
+          enum:
+          - 1
+          - 2
+          - 4
+          type: integer
+          default: 2
+        withCaptions:
+          type: boolean
+          default: true
+        withLogo:
+          type: boolean
+          default: true
+        withSections:
+          type: boolean
+          default: true
+          description: Group by area and stage.
+        withStamp:
+          type: boolean
+          default: false
+          description: Print the time and location on each photo's copy.
+        withChecklists:
+          type: boolean
+          default: false
+      required:
+      - captureIds
+      - projectId
+      - title
+    ReportPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Report'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     SendCodeRequest:
       type: object
       properties:

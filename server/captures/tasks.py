@@ -4,7 +4,7 @@ from celery import shared_task
 
 from captures.services.rendition_jobs import requeue_stalled_rendition_jobs
 from captures.services.renditions import generate_renditions
-from common.jobs import schedule_periodic_task
+from common.jobs import SlowTask, schedule_periodic_task
 
 
 @shared_task
@@ -12,7 +12,7 @@ def generate_images_task(job_id: int) -> None:
     generate_renditions(job_id=job_id)
 
 
-@shared_task
+@shared_task(base=SlowTask)
 def generate_playback_task(job_id: int) -> None:
     generate_renditions(job_id=job_id)
 

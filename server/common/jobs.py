@@ -14,6 +14,14 @@ SLOW_QUEUE = "slow"
 publish_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="publish")
 
 
+class SlowTask(Task):
+    """The base of long tasks. They have their own queue, so thumbnails never wait for them."""
+
+
+def route_task(*args: Any, task: Task | None = None, **kwargs: Any) -> dict[str, str] | None:
+    return {"queue": SLOW_QUEUE} if isinstance(task, SlowTask) else None
+
+
 def publish_on_commit(publish: Callable[[], object], *, description: str) -> None:
     """Calls `publish` in a background thread after the commit, and logs its failure.
 

@@ -3,13 +3,13 @@ from uuid import UUID
 
 from celery import shared_task
 
-from common.jobs import SLOW_QUEUE, schedule_periodic_task
+from common.jobs import SlowTask, schedule_periodic_task
 from exports import services
 from exports.models import ExportJob
 from reports.jobs.recovery import RECOVERY_INTERVAL, requeue_stalled_jobs
 
 
-@shared_task(queue=SLOW_QUEUE)
+@shared_task(base=SlowTask)
 def generate_export_task(export_id: str) -> None:
     services.generate_export(export_id=UUID(export_id))
 

@@ -2,13 +2,13 @@ from uuid import UUID
 
 from celery import shared_task
 
-from common.jobs import SLOW_QUEUE, schedule_periodic_task
+from common.jobs import SlowTask, schedule_periodic_task
 from reports import services
 from reports.jobs.recovery import RECOVERY_INTERVAL, requeue_stalled_jobs
 from reports.models import Report
 
 
-@shared_task(queue=SLOW_QUEUE)
+@shared_task(base=SlowTask)
 def generate_report_task(report_id: str) -> None:
     services.generate_report(report_id=UUID(report_id))
 

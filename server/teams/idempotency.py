@@ -5,7 +5,7 @@ from collections.abc import Callable
 from datetime import timedelta
 from typing import Any
 
-from django.db.models import Q, TextField
+from django.db.models import TextField
 from django.db.models.functions import Cast
 from django.utils import timezone
 from rest_framework.request import Request
@@ -18,6 +18,7 @@ from teams.models import MAX_IDEMPOTENCY_KEY_LENGTH, IdempotencyRecord, Membersh
 
 IDEMPOTENCY_KEY_HEADER = "Idempotency-Key"
 RECORD_RETENTION = timedelta(days=90)
+PERSONAL_KEY_SUFFIXES = ("_name", "email")
 
 Handler = Callable[..., Response]
 
@@ -47,13 +48,13 @@ def make_idempotent(handler: Handler, *, membership: Membership, key: str) -> Ha
     return handle_once
 
 
-def erase_replies_naming_user(*, user: User) -> None:
-    """Empties the stored replies that mention the user. Their keys then answer 204."""
+def anonymize_stored_replies(*, user: User) -> None:
+    """Replaces the user's name and email address with null in all stored replies."""
     records = IdempotencyRecord.objects.alias(text=Cast("response_body", TextField()))
-    naming_condition = Q()
-    for value in (str(user.id), user.email, user.public_name):
-        naming_condition |= Q(text__contains=f": {json.dumps(value, ensure_ascii=False)}")
-    records.filter(naming_condition).update(response_body=None, status_code=204)
+    for value in (user.email, user.public_name):
+        for record in records.filter(text__contains=json.dumps(value, ensure_ascii=False)):
+            record.response_body = _remove_value(record.response_body, value)
+            record.save(update_fields=["response_body"])
 
 
 def delete_expired_records() -> None:
@@ -66,3 +67,11 @@ def _replay_response(record: IdempotencyRecord, request_line: str) -> Response:
         raise ApiError("idempotency_key_reused", message, status_code=422)
     status_code = 200 if record.status_code == 201 else record.status_code
     return Response(record.response_body, status=status_code)
+
+
+def _remove_value(node: Any, value: str, key: str = "") -> Any:
+    if isinstance(node, list):
+        return [_remove_value(child, value) for child in node]
+    if isinstance(node, dict):
+        return {name: _remove_value(child, value, name) for name, child in node.items()}
+    return None if node == value and key.endswith(PERSONAL_KEY_SUFFIXES) else node

@@ -9,7 +9,7 @@ from changes.services import delete_change_log, lock_team
 from common.errors import ApiError
 from common.jobs import enqueue_on_commit
 from mediafiles.deletion import delete_with_files
-from teams.idempotency import erase_replies_naming_user
+from teams.idempotency import anonymize_stored_replies
 from teams.models import Invite, Membership, Team
 from teams.selectors import is_last_admin
 from teams.services.members import remove_member
@@ -31,7 +31,7 @@ def delete_account(*, user: User, delete_teams: bool) -> None:
         delete_code(email=user.email)
         create_pending_resends(user=user)
         delete_with_files(User.objects.filter(id=user.id))
-        erase_replies_naming_user(user=user)
+        anonymize_stored_replies(user=user)
         enqueue_on_commit(resend_entities)
 
 

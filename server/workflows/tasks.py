@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from celery import shared_task
 
-from common.jobs import schedule_periodic_task
+from common.jobs import SlowTask, schedule_periodic_task
 from workflows.purge import purge_expired_trash
 from workflows.resends import process_pending_resends
 
@@ -12,7 +12,7 @@ def resend_entities() -> None:
     process_pending_resends()
 
 
-@shared_task
+@shared_task(base=SlowTask)
 def purge_trash() -> None:
     purge_expired_trash()
 

@@ -41,13 +41,7 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_IGNORE_RESULT = True
-# Long tasks have their own queue, so that thumbnails never wait behind them.
-SLOW_TASKS = [
-    "captures.tasks.generate_playback_task",
-    "mediafiles.tasks.*",
-    "workflows.tasks.purge_trash",
-]
-CELERY_TASK_ROUTES = {task_name: {"queue": "slow"} for task_name in SLOW_TASKS}
+CELERY_TASK_ROUTES = ["common.jobs.route_task"]
 CELERY_WORKER_CANCEL_LONG_RUNNING_TASKS_ON_CONNECTION_LOSS = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1
