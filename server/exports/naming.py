@@ -1,5 +1,6 @@
 """Readable names for a capture's files and directories inside a ZIP."""
 
+import re
 import textwrap
 from datetime import datetime
 
@@ -11,6 +12,8 @@ from reports.sections import STAGE_LABELS
 PROJECT_NAME_MAX_LENGTH = 40
 AREA_NAME_MAX_LENGTH = 30
 CAPTION_MAX_LENGTH = 36
+
+EXTENSION_PATTERN = re.compile(r"\.[A-Za-z0-9]{1,10}\Z")
 
 
 def build_capture_stem(*, site_time: datetime, caption: str) -> str:
@@ -28,3 +31,10 @@ def build_section_directories(*, area: str, stage: str | None) -> list[str]:
         stage_number = list(STAGE_LABELS).index(stage) + 1
         directories.append(f"{stage_number} {STAGE_LABELS[stage]}")
     return directories
+
+
+def split_file_name(name: str) -> tuple[str, str]:
+    """Return the sanitized stem of a user's file name, and its extension or ''."""
+    match = EXTENSION_PATTERN.search(name)
+    extension = match.group() if match else ""
+    return sanitize_file_name(name.removesuffix(extension)), extension

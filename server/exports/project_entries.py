@@ -6,6 +6,7 @@ from itertools import chain
 
 from django.utils.translation import gettext
 
+from attachments.selectors import list_uploaded_attachments
 from captures.models import Capture
 from common.filenames import sanitize_file_name
 from exports import selectors
@@ -14,6 +15,7 @@ from exports.capture_files import build_capture_entries
 from exports.index_pages import IndexLink, ProjectIndex, build_index_tile, build_project_index_entry
 from exports.manifest import ExportedCapture, build_manifest_row
 from exports.models import ExportJob
+from exports.naming import split_file_name
 from exports.spreadsheet import Spreadsheet
 from projects.models import Project
 from reports.formats import get_job_locale
@@ -40,7 +42,9 @@ class ProjectExporter:
 
     def iterate_entries(self) -> Iterator[ArchiveEntry]:
         """Yield the project's files and then its index page, adding its rows to the manifest."""
-        for entry in chain(self._iterate_captures(), self._iterate_reports()):
+        for entry in chain(
+            self._iterate_captures(), self._iterate_reports(), self._iterate_files()
+        ):
             yield self._add_prefix(entry)
         yield self._add_prefix(build_project_index_entry(self._export, self._index))
 
@@ -83,3 +87,10 @@ class ProjectExporter:
             path = self._paths.reserve_path([gettext("Reports")], stem, ".pdf")
             self._index.reports.append(IndexLink(report.title, path, "PDF"))
             yield build_stored_entry(path, report.storage_key, report.size_bytes)
+
+    def _iterate_files(self) -> Iterator[ArchiveEntry]:
+        attachments = list_uploaded_attachments(team_id=self._export.team_id)
+        for attachment in attachments.filter(project=self._project).order_by("created_at"):
+            path = self._paths.reserve_path([gettext("Files")], *split_file_name(attachment.name))
+            self._index.files.append(IndexLink(attachment.name, path))
+            yield build_stored_entry(path, attachment.storage_key, attachment.size_bytes)

@@ -1,5 +1,7 @@
+import pytest
 from django.utils import timezone
 
+from tests.attachments.factories import UploadedAttachmentFactory
 from tests.captures.factories import CaptureFactory, CommentFactory, UploadedAnnotationFactory
 from tests.exports.archives import TIME_STEM, create_timed_capture, create_zip, list_paths
 from tests.mediafiles.factories import store_team_file
@@ -72,6 +74,16 @@ def test_report_is_included(viewer_client, project):
     archive = create_zip(viewer_client, project)
 
     assert [archive.read(path) for path in list_paths(archive, "Reports")] == [b"%PDF-report"]
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_path"),
+    [("Permit.pdf", "Files/Permit.pdf"), ("../x", "Files/x"), ("CON.txt", "Files/CON_.txt")],
+)
+def test_project_file_is_included_under_a_safe_name(viewer_client, project, name, expected_path):
+    UploadedAttachmentFactory(project=project, name=name, content=b"permit")
+
+    assert create_zip(viewer_client, project).read(expected_path) == b"permit"
 
 
 def test_report_showing_a_team_only_capture_is_left_out(viewer_client, project):

@@ -5,12 +5,14 @@ from django.db import OperationalError
 from django.utils import timezone
 
 from captures.models import Capture
+from config.celery import app as celery_app
+from exports.tasks import generate_export_task
 from reports.jobs.models import JobState
 from reports.jobs.recovery import MAX_ATTEMPT_COUNT, STALL_TIMEOUT
 from reports.jobs.runner import run_job
 from reports.models import Report
 from reports.services import generate_report
-from reports.tasks import requeue_stalled_reports_task
+from reports.tasks import generate_report_task, requeue_stalled_reports_task
 from tests.mediafiles.factories import store_team_file
 from tests.reports.factories import ReadyReportFactory, ReportFactory
 
@@ -22,6 +24,11 @@ def read_outcome(report):
 
 def create_stalled_report(**fields):
     return ReportFactory(heartbeat_at=timezone.now() - STALL_TIMEOUT, **fields)
+
+
+@pytest.mark.parametrize("task", [generate_report_task, generate_export_task], ids=["pdf", "zip"])
+def test_job_is_routed_to_the_slow_queue(task):
+    assert celery_app.amqp.router.route({}, task.name)["queue"].name == "slow"
 
 
 def test_repeated_task_stores_no_second_file(storage):
