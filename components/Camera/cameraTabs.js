@@ -1,1 +1,3 @@
-export const cameraTabs = [];
+import CameraScreen from './CameraScreen';
+
+export const cameraTabs = [{ name: 'Camera', component: CameraScreen }];

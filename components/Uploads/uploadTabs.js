@@ -1,1 +1,3 @@
-export const uploadTabs = [];
+import UploadsScreen from './UploadsScreen';
+
+export const uploadTabs = [{ name: 'Uploads', component: UploadsScreen }];

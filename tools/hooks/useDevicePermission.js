@@ -1,21 +1,29 @@
 import { useEffect, useState } from 'react';
 
+import { useIsScreenActive } from './useIsScreenActive';
 import { useServices } from './useRuntime';
 
 /**
- * Requests a permission on mount, and returns its status, or null until it is known. The status is
- * read again when the user returns from the system settings.
+ * Returns the status of the 'camera', 'microphone' or 'location' permission, or null until it is
+ * known. An undetermined permission is requested once isNeeded. The status is read again whenever
+ * the screen returns to the front, such as from system settings.
  */
-export const useDevicePermission = (name) => {
-  const { appState, permissions } = useServices();
+export const useDevicePermission = (name, { isNeeded = true } = {}) => {
+  const { permissions, crashReporter } = useServices();
+  const isScreenActive = useIsScreenActive();
   const [status, setStatus] = useState(null);
 
   useEffect(() => {
-    permissions.requestPermission(name).then(setStatus);
-    return appState.subscribe((isForeground) => {
-      if (isForeground) permissions.getStatus(name).then(setStatus);
-    });
-  }, [appState, name, permissions]);
+    if (isNeeded && isScreenActive) {
+      permissions.getStatus(name).then(setStatus, crashReporter.recordError);
+    }
+  }, [crashReporter, isNeeded, isScreenActive, name, permissions]);
 
-  return status;
+  useEffect(() => {
+    if (status === 'undetermined') {
+      permissions.requestPermission(name).then(setStatus, crashReporter.recordError);
+    }
+  }, [crashReporter, name, permissions, status]);
+
+  return status === 'undetermined' ? null : status;
 };

@@ -1,10 +1,14 @@
 import { useEffect, useState } from 'react';
 
+import { MAX_FIX_AGE_MS } from '../domain/captureLocation';
 import { useServices } from './useRuntime';
 
-/** Returns the latest fix while isEnabled, or null. It never asks for the location permission. */
+/**
+ * Watches the GPS while isEnabled, and returns the latest fix of the last 2 minutes, or null. It
+ * never asks for the location permission.
+ */
 export const usePosition = (isEnabled) => {
-  const { location, permissions } = useServices();
+  const { clock, location, permissions } = useServices();
   const [position, setPosition] = useState(null);
 
   useEffect(() => {
@@ -15,5 +19,11 @@ export const usePosition = (isEnabled) => {
     return () => watching.then((stopWatching) => stopWatching?.());
   }, [isEnabled, location, permissions]);
 
-  return position;
+  useEffect(
+    () => (position ? clock.scheduleCallback(() => setPosition(null), MAX_FIX_AGE_MS) : undefined),
+    [clock, position],
+  );
+
+  // The timer does not run while the app is suspended.
+  return position && clock.getNowMs() - position.timestampMs <= MAX_FIX_AGE_MS ? position : null;
 };

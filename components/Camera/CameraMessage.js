@@ -1,0 +1,34 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../../constants/theme';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import EmptyState from '../Common/EmptyState';
+import IconButton from '../Common/IconButton';
+
+/** Replaces the viewfinder when there is nothing to shoot with or for. */
+const CameraMessage = ({ onClose, ...emptyStateProps }) => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { t } = useTranslation();
+
+  return (
+    <View style={[styles.screen, { paddingTop: insets.top }]}>
+      {onClose && (
+        <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
+      )}
+      <ScrollView contentContainerStyle={styles.content}>
+        <EmptyState {...emptyStateProps} />
+      </ScrollView>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  close: { margin: spacing.sm },
+  content: { flexGrow: 1 },
+}));
+
+export default CameraMessage;

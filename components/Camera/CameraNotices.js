@@ -1,0 +1,82 @@
+import { useWindowDimensions, View } from 'react-native';
+
+import { radius, spacing, TOUCH_TARGET } from '../../constants/theme';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import AppText from '../Common/AppText';
+import Icon from '../Common/Icon';
+import IconButton from '../Common/IconButton';
+import Touchable from '../Common/Touchable';
+import OverlayPill from './OverlayPill';
+import { useCameraNotices } from './useCameraNotices';
+
+// Below this height the tool rail reaches up to the notices.
+const SHORT_WINDOW_HEIGHT = 720;
+
+const Notice = ({ tone = 'warning', icon, message, actionLabel, onAction, onDismiss }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const Body = actionLabel ? Touchable : View;
+
+  return (
+    <OverlayPill
+      role={tone === 'danger' ? 'alert' : 'status'}
+      aria-live="polite"
+      style={[styles.notice, tone === 'danger' && styles.danger]}
+    >
+      <Body style={styles.body} {...(actionLabel && { onPress: () => onAction() })}>
+        <Icon name={icon} size={20} color={tone} />
+        <AppText variant="subtitle" color="text" style={styles.message}>
+          {message}
+          {Boolean(actionLabel) && (
+            <AppText variant="label" color="accent">
+              {` ${actionLabel}`}
+            </AppText>
+          )}
+        </AppText>
+      </Body>
+      {onDismiss && (
+        <IconButton
+          icon="close"
+          size={18}
+          color="body"
+          label={t('camera.notices.dismiss')}
+          onPress={onDismiss}
+        />
+      )}
+    </OverlayPill>
+  );
+};
+
+const CameraNotices = ({ camera, onOpenPicker }) => {
+  const styles = useStyles();
+  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const notices = useCameraNotices(camera, onOpenPicker).slice(0, isShortWindow ? 1 : 2);
+
+  return (
+    <View style={[styles.list, isShortWindow && styles.besideRail]}>
+      {notices.map((notice) => (
+        <Notice key={notice.id} {...notice} />
+      ))}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  list: { position: 'absolute', top: spacing.sm, left: 0, right: 0, gap: spacing.sm },
+  besideRail: { right: TOUCH_TARGET + spacing.sm },
+  notice: { gap: 0, paddingHorizontal: 0, borderRadius: radius.lg },
+  danger: { backgroundColor: colors.dangerTint, borderColor: colors.danger, borderWidth: 1 },
+  body: {
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  message: { flex: 1 },
+}));
+
+export default CameraNotices;

@@ -1,0 +1,5 @@
+import CaptureCamera from './CaptureCamera';
+
+const CameraScreen = () => <CaptureCamera />;
+
+export default CameraScreen;

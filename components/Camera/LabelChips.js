@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { spacing, TOUCH_TARGET } from '../../constants/theme';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import AppText from '../Common/AppText';
+import Icon from '../Common/Icon';
+import Touchable from '../Common/Touchable';
+import AreaSheet from './AreaSheet';
+import OverlayPill from './OverlayPill';
+import StageSheet from './StageSheet';
+
+const PickerChip = ({ labelName, value, style, onPress }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const title = t(`camera.${labelName}.title`);
+
+  return (
+    <Touchable
+      aria-label={value ? t(`camera.${labelName}.label`, { name: value }) : title}
+      onPress={onPress}
+      style={[styles.target, style]}
+    >
+      <OverlayPill style={styles.chip}>
+        <AppText
+          variant="label"
+          color={value ? 'text' : 'body'}
+          numberOfLines={1}
+          style={styles.shrinking}
+        >
+          {value || title}
+        </AppText>
+        <Icon name={value ? 'chevron-down' : 'add'} size={15} />
+      </OverlayPill>
+    </Touchable>
+  );
+};
+
+/** With hasPickers false, only the team-only switch shows. */
+const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
+  const { area, stage, isInternal } = labels;
+
+  return (
+    <View style={styles.row}>
+      {hasPickers && (
+        <>
+          <PickerChip
+            labelName="area"
+            value={area}
+            onPress={() => setOpenSheet('area')}
+            style={styles.shrinking}
+          />
+          <PickerChip
+            labelName="stage"
+            value={stage && t(`grid.stages.${stage}`)}
+            onPress={() => setOpenSheet('stage')}
+          />
+        </>
+      )}
+      <Touchable
+        role="switch"
+        aria-label={t('camera.teamOnly')}
+        aria-checked={isInternal}
+        onPress={() => onChange({ isInternal: !isInternal })}
+        style={styles.target}
+      >
+        <OverlayPill style={[styles.chip, isInternal && styles.teamOnly]}>
+          <Icon
+            name={isInternal ? 'lock-closed' : 'lock-open-outline'}
+            size={16}
+            color={isInternal ? 'background' : 'text'}
+          />
+          {isInternal && (
+            <AppText variant="label" color="background">
+              {t('camera.teamOnly')}
+            </AppText>
+          )}
+        </OverlayPill>
+      </Touchable>
+      <AreaSheet
+        isVisible={openSheet === 'area'}
+        subtitle={t('camera.area.subtitle')}
+        projectId={projectId}
+        value={area}
+        onChange={(value) => onChange({ area: value })}
+        onClose={closeSheet}
+      />
+      <StageSheet
+        isVisible={openSheet === 'stage'}
+        value={stage}
+        onChange={(value) => onChange({ stage: value })}
+        onClose={closeSheet}
+      />
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  row: { maxWidth: '100%', flexDirection: 'row', alignSelf: 'center', gap: spacing.sm },
+  target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  chip: {
+    minHeight: 34,
+    minWidth: TOUCH_TARGET,
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+  },
+  teamOnly: { backgroundColor: colors.warning },
+  shrinking: { flexShrink: 1 },
+}));
+
+export default LabelChips;

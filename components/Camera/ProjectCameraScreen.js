@@ -1,0 +1,48 @@
+import { getCapture } from '../../tools/database/captures';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import { useToast } from '../Common/useToast';
+import CaptureCamera from './CaptureCamera';
+
+const AfterPhotoCamera = ({ beforeCaptureId, onClose, ...cameraProps }) => {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const { data: beforeCapture } = useDatabaseQuery(getCapture, { captureId: beforeCaptureId });
+
+  const handleSaved = () => {
+    showToast({ tone: 'success', message: t('camera.after.saved') });
+    onClose();
+  };
+
+  return (
+    <CaptureCamera
+      {...cameraProps}
+      icon="git-compare"
+      title={t('camera.after.title')}
+      beforeCapture={beforeCapture}
+      captureFields={{ beforeCaptureId, stage: 'after', area: beforeCapture?.area ?? '' }}
+      isPhotoOnly
+      onSaved={handleSaved}
+      onClose={onClose}
+    />
+  );
+};
+
+const ProjectCameraScreen = ({ navigation, route }) => {
+  const { projectId, beforeCaptureId } = route.params;
+  const closeScreen = () => {
+    if (navigation.isFocused()) navigation.goBack();
+  };
+
+  return beforeCaptureId ? (
+    <AfterPhotoCamera
+      projectId={projectId}
+      beforeCaptureId={beforeCaptureId}
+      onClose={closeScreen}
+    />
+  ) : (
+    <CaptureCamera projectId={projectId} onClose={closeScreen} />
+  );
+};
+
+export default ProjectCameraScreen;

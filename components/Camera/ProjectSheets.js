@@ -1,0 +1,57 @@
+import { createProject } from '../../tools/actions/editProjects';
+import { isAccuratePosition } from '../../tools/domain/distance';
+import { buildProjectFormValues, parseProjectFormValues } from '../../tools/domain/projectForm';
+import { useSession } from '../../tools/hooks/useSession';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Button from '../Common/Button';
+import PromptSheet from '../Common/PromptSheet';
+import ProjectPickerSheet from './ProjectPickerSheet';
+
+/** openSheet is 'picker', 'address' or null. */
+const ProjectSheets = ({ openSheet, suggestion, position, onChangeSheet }) => {
+  const session = useSession();
+  const { t } = useTranslation();
+  const closeSheet = () => onChangeSheet(null);
+
+  const createProjectAtAddress = async (address) => {
+    const pin = isAccuratePosition(position) ? position : null;
+    const fields = parseProjectFormValues({ ...buildProjectFormValues(), address, pin });
+    suggestion.chooseProject(await createProject(session, fields));
+  };
+
+  return (
+    <>
+      <ProjectPickerSheet
+        isVisible={openSheet === 'picker'}
+        title={t('camera.picker.title')}
+        position={position}
+        selectedProjectId={suggestion.project?.id}
+        footer={
+          <Button
+            variant="outline"
+            icon="add"
+            label={t('camera.newProject.action')}
+            onPress={() => onChangeSheet('address')}
+          />
+        }
+        onSelect={(project) => suggestion.chooseProject(project.id)}
+        onClose={closeSheet}
+      />
+      <PromptSheet
+        isVisible={openSheet === 'address'}
+        title={t('camera.newProject.title')}
+        subtitle={t('camera.newProject.subtitle')}
+        label={t('camera.newProject.address')}
+        submitLabel={t('camera.newProject.submit')}
+        autoCapitalize="words"
+        autoComplete="street-address"
+        enterKeyHint="done"
+        maxLength={200}
+        onSubmit={createProjectAtAddress}
+        onClose={closeSheet}
+      />
+    </>
+  );
+};
+
+export default ProjectSheets;

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+
+import { listCaptures } from '../../tools/database/captures';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { useDevicePermission } from '../../tools/hooks/useDevicePermission';
+import { useIsScreenActive } from '../../tools/hooks/useIsScreenActive';
+import { usePosition } from '../../tools/hooks/usePosition';
+import { useSession } from '../../tools/hooks/useSession';
+import { useCameraDevice } from './useCameraDevice';
+import { useCaptureLabels } from './useCaptureLabels';
+import { useDeferredExit } from './useDeferredExit';
+import { useProjectSuggestion } from './useProjectSuggestion';
+import { useShutter } from './useShutter';
+import { useViewfinderSettings } from './useViewfinderSettings';
+import { useVoiceRecorder } from './useVoiceRecorder';
+
+const getLastCapture = async (database, params) =>
+  params.projectId ? (await listCaptures(database, { ...params, limit: 1 }))[0] : null;
+
+const useCameraPermissions = (kind) => {
+  const camera = useDevicePermission('camera');
+  // The system shows one prompt at a time.
+  const location = useDevicePermission('location', { isNeeded: camera === 'granted' });
+  const microphone = useDevicePermission('microphone', { isNeeded: kind === 'video' });
+  return { camera, location, microphone };
+};
+
+/** All the state of CaptureCamera. */
+export const useCamera = ({ projectId: fixedProjectId, captureFields, onSaved }) => {
+  const { userId } = useSession();
+  const isScreenActive = useIsScreenActive();
+  const [hasMountError, setHasMountError] = useState(false);
+  const settings = useViewfinderSettings();
+  const permissions = useCameraPermissions(settings.kind);
+  const position = usePosition(isScreenActive && permissions.location === 'granted');
+  const suggestion = useProjectSuggestion({ position, fixedProjectId });
+  const projectId = suggestion.project?.id;
+  const { labels, changeLabels } = useCaptureLabels(projectId);
+  const device = useCameraDevice({ isScreenActive });
+  const shutter = useShutter({
+    device,
+    kind: settings.kind,
+    position,
+    fields: { projectId, ...labels, ...captureFields },
+    onSaved,
+  });
+  const { data: lastCapture } = useDatabaseQuery(getLastCapture, { projectId, authorId: userId });
+  const voiceRecorder = useVoiceRecorder(lastCapture?.id);
+
+  // Unmounting the camera would reject a shot that it has not delivered yet. Only a camera with a
+  // fixed project is a stack screen that going back can remove.
+  const isCapturing = shutter.pendingCount > 0;
+  useDeferredExit(isCapturing && Boolean(fixedProjectId), device.stopRecording);
+
+  return {
+    isRunning:
+      permissions.camera === 'granted' && !hasMountError && (isScreenActive || isCapturing),
+    hasMountError,
+    setHasMountError,
+    settings,
+    permissions,
+    position,
+    suggestion,
+    labels,
+    changeLabels,
+    device,
+    shutter,
+    lastCapture,
+    voiceRecorder,
+  };
+};

@@ -1,0 +1,99 @@
+import { View } from 'react-native';
+
+import { radius, spacing } from '../../constants/theme';
+import { isUploadBlocked } from '../../tools/domain/uploadSummary';
+import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import { useSentBytes } from '../../tools/hooks/useUploadQueue';
+import AppText from '../Common/AppText';
+import Icon from '../Common/Icon';
+import IconButton from '../Common/IconButton';
+import ProgressBar from '../Common/ProgressBar';
+import Touchable from '../Common/Touchable';
+import { describeUpload } from './describeUpload';
+import UploadStatusText from './UploadStatusText';
+import UploadThumbnail from './UploadThumbnail';
+
+const RETRYABLE_STATUSES = ['retrying', 'failed'];
+
+const STATUS_ICONS = {
+  sending: { name: 'arrow-up-circle', color: 'accent' },
+  queued: { name: 'time-outline', color: 'muted' },
+  waitingForWifi: { name: 'time-outline', color: 'warning' },
+  offline: { name: 'time-outline', color: 'warning' },
+  refused: { name: 'alert-circle', color: 'danger' },
+};
+
+/** One row of a card. The list is virtualized, so the first and last rows draw the card's ends. */
+const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
+  const styles = useStyles();
+  const translator = useTranslation();
+  const { t } = translator;
+  const sentBytes = useSentBytes(upload);
+  const isBlocked = isUploadBlocked(upload);
+  const canRetry = RETRYABLE_STATUSES.includes(upload.status);
+  const hasProgress = !isBlocked && (upload.status === 'sending' || sentBytes > 0);
+
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+      <Touchable onPress={onPress} style={styles.body}>
+        <UploadThumbnail upload={upload} />
+        <View style={styles.texts}>
+          <AppText variant="strong" numberOfLines={1}>
+            {upload.projectName ?? t('uploads.noProject')}
+          </AppText>
+          <AppText variant="detail" color="body" numberOfLines={1}>
+            {describeUpload(upload, translator)}
+          </AppText>
+          <UploadStatusText
+            upload={upload}
+            sentBytes={sentBytes}
+            color={isBlocked ? 'danger' : 'muted'}
+          />
+          {hasProgress && (
+            <ProgressBar
+              key={upload.id}
+              progress={sentBytes / upload.sizeBytes}
+              style={styles.progress}
+            />
+          )}
+        </View>
+        {!canRetry && <Icon {...STATUS_ICONS[upload.status]} />}
+      </Touchable>
+      {canRetry && (
+        <IconButton
+          variant="outline"
+          icon="refresh"
+          label={t('uploads.retry')}
+          onPress={onRetry}
+          style={styles.retry}
+        />
+      )}
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderWidth: 1,
+    borderTopWidth: 0,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
+  last: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  texts: { flex: 1 },
+  progress: { marginTop: spacing.xs + 2 },
+  retry: { marginRight: spacing.md },
+}));
+
+export default UploadRow;

@@ -1,0 +1,11 @@
+import { splitSearchWords } from './searchText';
+
+export const MAX_AREA_LENGTH = 80;
+
+const getComparisonKey = (name) => splitSearchWords(name).join(' ') || name;
+
+/** Returns the known area that `text` spells, whatever its case, accents or spaces, or a new one. */
+export const resolveAreaName = (text, knownAreas) => {
+  const name = text.trim().replace(/\s+/g, ' ');
+  return knownAreas.find((area) => getComparisonKey(area) === getComparisonKey(name)) ?? name;
+};
