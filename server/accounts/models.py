@@ -1,5 +1,3 @@
-from typing import ClassVar
-
 from django.contrib.auth.base_user import AbstractBaseUser, BaseUserManager
 from django.db import models
 from django.utils import timezone
@@ -17,7 +15,7 @@ class User(UuidModel, AbstractBaseUser):
     locale = models.CharField(max_length=2, choices=Locale, default=Locale.EN)
     created_at = models.DateTimeField(default=timezone.now)
 
-    objects: ClassVar[BaseUserManager["User"]] = BaseUserManager()
+    objects = BaseUserManager()
 
     @property
     def public_name(self) -> str:

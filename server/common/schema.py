@@ -20,19 +20,18 @@ class ErrorSerializer(serializers.Serializer):
 
 
 class ApiSchema(AutoSchema):
-    def get_description(self) -> str:
-        """Uses the handler's docstring only, because a view inherits its base's docstring."""
-        handler = getattr(self.view, self.method.lower())
-        return super().get_description() if handler.__doc__ else ""
-
     def get_operation(self, *args: Any, **kwargs: Any) -> Any:
         operation = super().get_operation(*args, **kwargs)
-        if operation is not None:
-            error_schema = self.resolve_serializer(ErrorSerializer(), "response").ref
-            operation["responses"]["default"] = {
-                "description": "Error",
-                "content": {"application/json": {"schema": error_schema}},
-            }
+        if operation is None:
+            return None
+        if not getattr(self.view, self.method.lower()).__doc__:
+            # The fallback description is the docstring of the view's base class.
+            operation.pop("description", None)
+        error_schema = self.resolve_serializer(ErrorSerializer(), "response").ref
+        operation["responses"]["default"] = {
+            "description": "Error",
+            "content": {"application/json": {"schema": error_schema}},
+        }
         return operation
 
 

@@ -7,6 +7,8 @@ records the changes one batch per transaction.
 from collections import defaultdict
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from accounts.models import User
 from changes.models import SyncedModel
 from changes.registry import entity_types
@@ -40,8 +42,9 @@ def process_pending_resends() -> None:
 
 def _find_row_ids_by_team(model: type[SyncedModel], user: User) -> dict[UUID, list[UUID]]:
     rows: set[tuple[UUID, UUID]] = set()
+    entities: QuerySet = model._base_manager.all()
     for lookup in model.user_lookups:
-        rows.update(model._base_manager.filter(**{lookup: user}).values_list("team_id", "id"))
+        rows.update(entities.filter(**{lookup: user}).values_list("team_id", "id"))
     row_ids_by_team = defaultdict(list)
     for team_id, row_id in sorted(rows):
         row_ids_by_team[team_id].append(row_id)

@@ -1,5 +1,4 @@
 from datetime import timedelta
-from typing import cast
 
 from django.contrib.auth import authenticate
 
@@ -20,7 +19,7 @@ def verify_password(*, email: str, password: str, client_address: str) -> User:
         raise ApiError("wrong_password", "email and password match no account")
     refund_attempt(FAILURES_PER_CLIENT, client_address)
     refund_attempt(FAILURES_PER_EMAIL, email)
-    return cast(User, user)
+    return user
 
 
 def set_password(*, user: User, password: str) -> None:

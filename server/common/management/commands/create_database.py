@@ -9,6 +9,8 @@ from redis import RedisError
 from common.health import check_redis
 
 CONNECT_TIMEOUT_S = 5
+# The change log's unique constraint uses NULLS NOT DISTINCT.
+MIN_SERVER_VERSION = 15_00_00
 
 
 class Command(BaseCommand):
@@ -31,6 +33,8 @@ class Command(BaseCommand):
         name = parameters["dbname"]
         parameters.update(dbname="postgres", autocommit=True, connect_timeout=CONNECT_TIMEOUT_S)
         with psycopg.connect(**parameters) as server:
+            if server.info.server_version < MIN_SERVER_VERSION:
+                raise CommandError("DATABASE_URL must point to PostgreSQL 15 or newer")
             if not server.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
                 server.execute(sql.SQL("CREATE DATABASE {}").format(sql.Identifier(name)))
                 self.stdout.write(f"Created database {name}")
