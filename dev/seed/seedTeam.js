@@ -1,5 +1,6 @@
 import { seedCaptures } from './steps/seedCaptures';
 import { seedCompany } from './steps/seedCompany';
+import { seedLinks } from './steps/seedLinks';
 import { seedProjects } from './steps/seedProjects';
 
 const STEPS = [
@@ -7,6 +8,7 @@ const STEPS = [
   seedCompany,
   seedProjects,
   seedCaptures,
+  seedLinks,
 ];
 
 /** Fills a team with a company's work, through the API. */

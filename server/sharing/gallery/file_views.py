@@ -8,11 +8,12 @@ from django.shortcuts import get_object_or_404
 from captures.models import Capture
 from captures.variants import Variant, VariantFile, get_variant_file
 from common.filenames import sanitize_file_name
-from exports.archive import stream_archive
+from exports.archive import ArchiveEntry, ArchivePaths, stream_archive
+from exports.capture_files import DOWNLOAD_VARIANTS, build_capture_entries, build_variant_stem
+from exports.naming import build_capture_stem
 from mediafiles.media_info import get_extension
 from mediafiles.responses import build_file_response, build_stream_response
 from sharing.gallery.access import GalleryView
-from sharing.gallery.downloads import DOWNLOAD_LABELS, build_download_stem, list_archive_entries
 from sharing.gallery.visitors import is_human_request
 from sharing.models import ShareLink
 from sharing.services import increment_download_count
@@ -38,13 +39,15 @@ class RenditionView(GalleryView):
 class DownloadView(GalleryView):
     def get(self, request: HttpRequest, capture_id: UUID, variant: str) -> HttpResponseBase:
         capture = get_object_or_404(self.captures, id=capture_id)
-        file = _get_file_or_404(capture, variant, DOWNLOAD_LABELS)
-        stem = build_download_stem(self.link, capture, Variant(variant))
+        file = _get_file_or_404(capture, variant, DOWNLOAD_VARIANTS)
+        stem = build_capture_stem(
+            site_time=capture.local_taken_at, caption=self.link.get_visible_caption(capture)
+        )
         response = build_file_response(
             request,
             key=file.key,
             content_type=file.content_type,
-            filename=stem + get_extension(file.content_type),
+            filename=build_variant_stem(stem, Variant(variant)) + get_extension(file.content_type),
             as_attachment=True,
         )
         _count_download(request, response, self.link)
@@ -53,8 +56,14 @@ class DownloadView(GalleryView):
 
 class ZipView(GalleryView):
     def get(self, request: HttpRequest) -> HttpResponseBase:
+        paths = ArchivePaths()
+        # Listed ahead, so that streaming holds no database connection.
+        entries: list[ArchiveEntry] = []
+        for capture in self.captures.order_by("taken_at", "id").iterator():
+            caption = self.link.get_visible_caption(capture)
+            entries.extend(build_capture_entries(capture, caption=caption, paths=paths).values())
         response = build_stream_response(
-            stream_archive(list_archive_entries(self.link, self.captures)),
+            stream_archive(entries),
             content_type="application/zip",
             filename=f"{sanitize_file_name(self.link.title)}.zip",
         )

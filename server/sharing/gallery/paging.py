@@ -7,6 +7,7 @@ first. Within a section, captures are in the order taken.
 from dataclasses import dataclass
 from datetime import timedelta
 from enum import IntEnum
+from itertools import accumulate
 from typing import Any
 from uuid import UUID
 
@@ -32,11 +33,12 @@ from common.pagination import Row
 from reports.sections import PAIR_KEY, STAGE_LABELS, SUBSECTION_LABELS
 
 # Browsers fetch lazy images far below the fold, so the first page bounds the first screen's bytes.
-FIRST_PAGE_SIZE = 12
-NEXT_PAGE_SIZE = 48
+FIRST_PAGE_TILE_COUNT = 9
+NEXT_PAGE_TILE_COUNT = 48
 CURSOR_SALT = "sharing.gallery.cursor"
 SORT_FIELDS = ("sort_group", "sort_area", "sort_stage", "sort_day", "sort_time", "id")
 SUBSECTION_INDEXES = {key: index for index, key in enumerate(SUBSECTION_LABELS)}
+PAIR_INDEX = SUBSECTION_INDEXES[PAIR_KEY]
 # The job site's wall-clock time, expressed as a UTC timestamp.
 LOCAL_TAKEN_AT = ExpressionWrapper(
     F("taken_at") + F("utc_offset_minutes") * timedelta(minutes=1), output_field=DateTimeField()
@@ -74,19 +76,20 @@ class GalleryPage:
 def fetch_gallery_page(*, captures: QuerySet[Capture], cursor: str) -> GalleryPage:
     """Return the page of `captures` after `cursor`, or the first page if `cursor` is invalid."""
     sort_keys = _list_sort_keys(captures)
-    page_size = FIRST_PAGE_SIZE
+    tile_count = FIRST_PAGE_TILE_COUNT
     if last_key := _decode_cursor(cursor):
         sort_keys = sort_keys.filter(GreaterThan(Row(*SORT_FIELDS), Row(*map(Value, last_key))))
-        page_size = NEXT_PAGE_SIZE
-    keys = list(sort_keys[: page_size + 1])
-    page_keys = keys[:page_size]
+        tile_count = NEXT_PAGE_TILE_COUNT
+    keys = list(sort_keys[: tile_count + 1])
+    tile_totals = accumulate(2 if key.sort_stage == PAIR_INDEX else 1 for key in keys)
+    page_keys = [key for key, total in zip(keys, tile_totals, strict=True) if total <= tile_count]
     return GalleryPage(
-        entries=_fetch_entries(captures, [key[-1] for key in page_keys]),
-        next_cursor=_encode_cursor(page_keys[-1]) if len(keys) > page_size else None,
+        entries=_fetch_entries(captures, [key.id for key in page_keys]),
+        next_cursor=_encode_cursor(page_keys[-1]) if len(keys) > len(page_keys) else None,
     )
 
 
-def _list_sort_keys(captures: QuerySet[Capture]) -> QuerySet[Capture, tuple[Any, ...]]:
+def _list_sort_keys(captures: QuerySet[Capture]) -> QuerySet[Capture, Any]:
     """Return one SORT_FIELDS tuple per entry. A pair is represented by its after capture."""
     linked_captures = captures.filter(before_capture_id__isnull=False)
     paired_before_ids = list(
@@ -105,7 +108,7 @@ def _list_sort_keys(captures: QuerySet[Capture]) -> QuerySet[Capture, tuple[Any,
             ),
             sort_area=Lower("area"),
             sort_stage=Case(
-                When(is_pair, then=SUBSECTION_INDEXES[PAIR_KEY]),
+                When(is_pair, then=PAIR_INDEX),
                 *(When(stage=stage, then=SUBSECTION_INDEXES[stage]) for stage in STAGE_LABELS),
                 default=SUBSECTION_INDEXES[""],
             ),
@@ -115,7 +118,7 @@ def _list_sort_keys(captures: QuerySet[Capture]) -> QuerySet[Capture, tuple[Any,
             sort_time=EpochMicroseconds("taken_at"),
         )
         .order_by(*SORT_FIELDS)
-        .values_list(*SORT_FIELDS)
+        .values_list(*SORT_FIELDS, named=True)
     )
 
 

@@ -5,12 +5,19 @@ from datetime import datetime
 
 from django.urls import reverse
 from django.utils.translation import gettext as _
+from django.utils.translation import gettext_lazy
 
 from captures.models import Capture, CaptureKind
 from captures.variants import Variant, get_variant_file
-from sharing.gallery.downloads import DOWNLOAD_LABELS, get_download_files
+from exports.capture_files import get_download_files
 from sharing.models import ShareLink
 from sharing.templatetags.gallery_format import format_date_time
+
+DOWNLOAD_LABELS = {
+    Variant.ORIGINAL: gettext_lazy("Original"),
+    Variant.ANNOTATED: gettext_lazy("With markup"),
+    Variant.JPEG: gettext_lazy("JPEG copy"),
+}
 
 
 @dataclass(frozen=True)

@@ -1,6 +1,7 @@
 import pytest
 from django.test import Client
 
+from sharing.gallery.paging import FIRST_PAGE_TILE_COUNT
 from tests.captures.factories import UploadedCaptureFactory
 from tests.concurrency import run_concurrently
 from tests.sharing.pages import fetch_all_pages, submit_password
@@ -27,7 +28,7 @@ def test_prompt_and_password_attempts_are_not_views(client, locked_link):
 
 
 def test_further_pages_are_not_views(client, project, link):
-    UploadedCaptureFactory.create_batch(13, project=project)
+    UploadedCaptureFactory.create_batch(FIRST_PAGE_TILE_COUNT + 1, project=project)
 
     pages = fetch_all_pages(client, link)
 

@@ -64,7 +64,7 @@ def test_zip_holds_the_annotated_copy(client, link, capture):
 
     assert fetch_archive(client, link).namelist() == [
         "2026-01-08 09.12.05 Water stain.jpg",
-        "2026-01-08 09.12.05 Water stain (with markup).jpg",
+        "2026-01-08 09.12.05 Water stain (annotated).jpg",
     ]
 
 

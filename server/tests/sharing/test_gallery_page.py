@@ -5,6 +5,7 @@ import pytest
 from django.utils.html import escape
 
 from common.models import apply_changes
+from sharing.gallery.paging import FIRST_PAGE_TILE_COUNT
 from tests.captures.factories import CommentFactory, UploadedCaptureFactory
 from tests.sharing.factories import ShareLinkFactory
 from tests.sharing.pages import (
@@ -137,6 +138,13 @@ def test_pair_does_not_reveal_an_internal_before_photo(get_page, project):
     assert list_thumbnail_ids(get_page()) == [str(after.id)]
 
 
+def test_pair_counts_as_two_tiles_of_the_first_page(get_page, project):
+    for before in UploadedCaptureFactory.create_batch(6, project=project):
+        UploadedCaptureFactory(project=project, before_capture_id=before.id)
+
+    assert len(list_thumbnail_ids(get_page())) == 8
+
+
 def test_pages_hold_every_capture_exactly_once(client, project, link):
     captures = [
         UploadedCaptureFactory(
@@ -157,7 +165,7 @@ def test_pages_hold_every_capture_exactly_once(client, project, link):
 def test_deleting_a_shown_capture_does_not_shift_the_next_page(client, get_page, project, link):
     *first_page_captures, last_capture = [
         UploadedCaptureFactory(project=project, taken_at=NOON + timedelta(seconds=index))
-        for index in range(13)
+        for index in range(FIRST_PAGE_TILE_COUNT + 1)
     ]
     next_page_query = get_next_page_query(get_page())
 
