@@ -2479,6 +2479,250 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /voice-captions:
+    post:
+      operationId: createVoiceCaption
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-captions
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoiceCaptionCreateRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceCaption'
+          description: ''
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceCaption'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /voice-captions/{id}:
+    get:
+      operationId: getVoiceCaption
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-captions
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/VoiceCaption'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteVoiceCaption
+      description: Deletes the audio and its transcript. Only its author or an admin
+        may.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-captions
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /voice-captions/{id}/file:
+    get:
+      operationId: downloadVoiceCaptionFile
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-captions
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: The bytes that Range names
+        '304':
+          description: If-None-Match names the current ETag
+        '416':
+          description: Range starts beyond the end of the file
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    put:
+      operationId: uploadVoiceCaptionFile
+      description: Upload the file, or a part of it. Bytes that the server holds are
+        never replaced.
+      parameters:
+      - in: header
+        name: Content-Range
+        schema:
+          type: string
+        description: '`bytes START-END/TOTAL`, if the body is a part of the file'
+      - in: header
+        name: X-Content-MD5
+        schema:
+          type: string
+        description: Hexadecimal MD5 of this request's body
+        required: true
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-captions
+      requestBody:
+        content:
+          application/octet-stream:
+            schema:
+              type: string
+              format: binary
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Acknowledgement'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /voice-captions/{id}/retry:
+    post:
+      operationId: retryVoiceCaption
+      description: Queues a failed transcription again.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - voice-captions
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Capture'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
 components:
   schemas:
     AcceptedInvite:
@@ -3042,6 +3286,11 @@ components:
           format: date-time
           readOnly: true
           nullable: true
+        voiceCaptions:
+          type: array
+          items:
+            $ref: '#/components/schemas/CaptureVoiceCaption'
+          readOnly: true
       required:
       - accuracyM
       - annotation
@@ -3074,6 +3323,7 @@ components:
       - takenAt
       - uploadState
       - version
+      - voiceCaptions
       - width
     CaptureCreateRequest:
       type: object
@@ -3165,6 +3415,77 @@ components:
       - projectId
       - sizeBytes
       - takenAt
+    CaptureVoiceCaption:
+      type: object
+      description: A voice caption inside its capture.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        language:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
+          readOnly: true
+        durationS:
+          type: integer
+          readOnly: true
+          nullable: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        uploadState:
+          enum:
+          - pending
+          - uploading
+          - uploaded
+          type: string
+          readOnly: true
+        transcribeState:
+          enum:
+          - pending
+          - queued
+          - done
+          - failed
+          type: string
+          readOnly: true
+        failureReason:
+          enum:
+          - silence
+          - model_missing
+          - damaged_audio
+          - too_long
+          - server_error
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        text:
+          type: string
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - authorId
+      - createdAt
+      - durationS
+      - failureReason
+      - id
+      - language
+      - sizeBytes
+      - text
+      - transcribeState
+      - uploadState
     Change:
       type: object
       properties:
@@ -4661,6 +4982,117 @@ components:
       required:
       - code
       - email
+    VoiceCaption:
+      type: object
+      description: A voice caption. `version` is that of its capture.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        authorId:
+          type: string
+          format: uuid
+          nullable: true
+        language:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
+          readOnly: true
+        durationS:
+          type: integer
+          readOnly: true
+          nullable: true
+        sizeBytes:
+          type: integer
+          readOnly: true
+        uploadState:
+          enum:
+          - pending
+          - uploading
+          - uploaded
+          type: string
+          readOnly: true
+        transcribeState:
+          enum:
+          - pending
+          - queued
+          - done
+          - failed
+          type: string
+          readOnly: true
+        failureReason:
+          enum:
+          - silence
+          - model_missing
+          - damaged_audio
+          - too_long
+          - server_error
+          - null
+          type: string
+          readOnly: true
+          nullable: true
+        text:
+          type: string
+          readOnly: true
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        captureId:
+          type: string
+          format: uuid
+        receivedBytes:
+          type: integer
+          readOnly: true
+        version:
+          type: integer
+      required:
+      - authorId
+      - captureId
+      - createdAt
+      - durationS
+      - failureReason
+      - id
+      - language
+      - receivedBytes
+      - sizeBytes
+      - text
+      - transcribeState
+      - uploadState
+      - version
+    VoiceCaptionCreateRequest:
+      type: object
+      description: The uploaded file later corrects `durationS`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        captureId:
+          type: string
+          format: uuid
+        language:
+          enum:
+          - en
+          - es
+          - fr
+          type: string
+        sizeBytes:
+          type: integer
+          minimum: 0
+        durationS:
+          type: number
+          format: double
+          minimum: 0
+          nullable: true
+      required:
+      - captureId
+      - id
+      - language
+      - sizeBytes
   securitySchemes:
     bearerAuth:
       type: http

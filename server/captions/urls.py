@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from captions import views
+
+urlpatterns = [
+    path("voice-captions", views.VoiceCaptionListView.as_view()),
+    path("voice-captions/<uuid:pk>", views.VoiceCaptionDetailView.as_view()),
+    path("voice-captions/<uuid:pk>/file", views.VoiceCaptionFileView.as_view()),
+    path("voice-captions/<uuid:pk>/retry", views.VoiceCaptionRetryView.as_view()),
+]

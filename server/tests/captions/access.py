@@ -1,0 +1,8 @@
+MINIMUM_ACCESS = {
+    "createVoiceCaption": "member",
+    "getVoiceCaption": "viewer",
+    "deleteVoiceCaption": "member",
+    "retryVoiceCaption": "member",
+    "uploadVoiceCaptionFile": "member",
+    "downloadVoiceCaptionFile": "viewer",
+}
