@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import { updateProfile } from '../../tools/actions/updateProfile';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { useRuntime } from '../../tools/hooks/useRuntime';
-import { useAccount } from '../../tools/hooks/useStores';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 
 /**
@@ -15,12 +14,13 @@ export const useAccountLocaleSync = () => {
   const runtime = useRuntime();
   const { language } = useTranslation();
   const { isOnline } = useConnectivity();
-  const accountLocale = useAccount((account) => account.user?.locale);
   const { mutate: saveLocale } = useMutation({
     mutationFn: (locale) => updateProfile(runtime, { locale }),
   });
 
   useEffect(() => {
-    if (isOnline && accountLocale && accountLocale !== language) saveLocale(language);
-  }, [accountLocale, isOnline, language, saveLocale]);
+    // Not a subscription: two phones in different languages would overwrite each other forever.
+    const { user } = runtime.stores.account.getState();
+    if (isOnline && user && user.locale !== language) saveLocale(language);
+  }, [isOnline, language, runtime, saveLocale]);
 };

@@ -10,9 +10,6 @@ import { useSession } from '../../tools/hooks/useSession';
 
 const getQueryKey = (teamId) => ['invites', teamId];
 
-const isOpenInvite = ({ kind, revoked, usedCount }) =>
-  !revoked && (kind === 'link' || usedCount === 0);
-
 /** Lists the invites that are neither revoked nor used up. */
 export const useInvites = () => {
   const { client, teamId, services } = useSession();
@@ -21,7 +18,7 @@ export const useInvites = () => {
     queryKey: getQueryKey(teamId),
     queryFn: () => fetchInvites(client),
     select: (invites) =>
-      invites.filter(isOpenInvite).map((invite) => ({
+      invites.map((invite) => ({
         ...invite,
         isExpired: Date.parse(invite.expiresAt) <= services.clock.getNowMs(),
       })),

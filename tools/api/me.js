@@ -1,4 +1,4 @@
-/** @returns {Promise<import('./schema').components['schemas']['User']>} */
+/** @returns {Promise<import('./schema').components['schemas']['Account']>} */
 export const patchCurrentUser = async (client, fields) => {
   const { data } = await client.patch('/me', fields);
   return data;

@@ -1,0 +1,64 @@
+import { requestCodeOnPhone, submitJoinLink, submitPassword } from '../support/accountSteps';
+import { createEmail, createTestAccount } from '../support/accounts';
+import { expect, test } from '../support/fixtures';
+import { captureState } from '../support/screenshots/capture';
+
+test('sign-in', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await captureState(phone, 'sign-in');
+
+  await phone.getButton('Email me a code').click();
+  await captureState(phone, 'invalid email');
+
+  await submitPassword(phone, { email: createEmail(), password: 'not the password' });
+  await expect(phone.getText(phone.t('errors.wrong_password'))).toBeVisible();
+  await captureState(phone, 'wrong password');
+
+  await phone.stallRequests('/auth/password');
+  await phone.getButton('Sign in').click();
+  await captureState(phone, 'slow');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'timeout');
+
+  await phone.openPath(`/join/${'a'.repeat(32)}`);
+  await phone.setConnectionType('none');
+  await captureState(phone, 'offline with invite');
+});
+
+test('sign-up', async ({ openPhone, server }) => {
+  const phone = await openPhone();
+  const code = await requestCodeOnPhone(phone, { server, email: createEmail('sam') });
+  await captureState(phone, 'code');
+
+  await phone.getField('6-digit code').fill(code === '123456' ? '654321' : '123456');
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureState(phone, 'wrong code');
+
+  await phone.getField('6-digit code').fill(code);
+  await phone.getField('Your name').fill('Sam Becker');
+  await captureState(phone, 'profile');
+
+  await phone.getButton('Continue').click();
+  await expect(phone.getButton('Create a team')).toBeVisible();
+  await captureState(phone, 'no team');
+
+  await phone.getButton('Create a team').click();
+  await captureState(phone, 'create team');
+  await phone.getButton('Close').click();
+
+  await submitJoinLink(phone, `https://example.com/join/${'a'.repeat(32)}`);
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureState(phone, 'unknown join link');
+
+  await phone.getButton('Scan a QR code').click();
+  await phone.setCodeToScan('PANEL-4');
+  await expect(phone.getText(phone.t('team.scan.notJoinLink'))).toBeVisible();
+  await captureState(phone, 'scanner');
+});
+
+test('locked phone', async ({ openPhone, server }) => {
+  const phone = await openPhone({ account: await createTestAccount(server) });
+  await phone.setSecureStorageLocked(true);
+  await phone.restartApp();
+  await captureState(phone, 'locked');
+});
