@@ -1,4 +1,11 @@
-import { getRow, openAccountTile, requestCodeOnPhone, submitJoinLink, submitPassword, getSheetButton } from './support/accountSteps';
+import {
+  getRow,
+  openAccountTile,
+  requestCodeOnPhone,
+  submitJoinLink,
+  submitPassword,
+  getSheetButton,
+} from './support/accountSteps';
 import { createEmail, createTestAccount } from './support/accounts';
 import { expect, test } from './support/fixtures';
 
@@ -15,7 +22,10 @@ const createJoinLink = (team) => team.admin.api.post('/invites', { kind: 'link',
 
 const getSelectedTab = (phone) => phone.page.getByRole('tab', { selected: true });
 
-test('a new user signs up by code, creates a team and lands on Camera', async ({ openPhone, server }) => {
+test('a new user signs up by code, creates a team and lands on Camera', async ({
+  openPhone,
+  server,
+}) => {
   const phone = await openPhone();
 
   await signUpOnPhone(phone, { server, email: ` ${createEmail().toUpperCase()} ` });
@@ -68,7 +78,11 @@ test('a server that does not answer offers a retry after 15 seconds', async ({ o
   await expect(phone.getField('6-digit code')).toBeVisible();
 });
 
-test('a join link opened while signed out survives sign-up', async ({ openPhone, server, team }) => {
+test('a join link opened while signed out survives sign-up', async ({
+  openPhone,
+  server,
+  team,
+}) => {
   const { token } = await createJoinLink(team);
   const phone = await openPhone({ path: `/join/${token}` });
 
@@ -87,7 +101,11 @@ test('a join link pasted with other text joins the team', async ({ openPhone, se
   await expect(phone.getText(`You joined ${team.name}.`)).toBeVisible();
 });
 
-test("scanning the QR code on an admin's phone joins the team", async ({ openPhone, server, team }) => {
+test("scanning the QR code on an admin's phone joins the team", async ({
+  openPhone,
+  server,
+  team,
+}) => {
   const adminPhone = await openPhone({ account: team.admin });
   await openAccountTile(adminPhone, 'Team');
   await adminPhone.getButton('Invite people').click();

@@ -64,6 +64,7 @@ const VerifyCodeScreen = ({ route }) => {
         value={code}
         onChangeText={handleChangeText}
         autoComplete="one-time-code"
+        placeholder={'–'.repeat(SIGN_IN_CODE_LENGTH)}
         autoFocus
         inputMode="numeric"
         inputStyle={styles.code}

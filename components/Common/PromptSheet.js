@@ -50,7 +50,7 @@ const PromptForm = ({
 
 /** Asks for one text. Closes once `onSubmit` has resolved, and keeps the text if it rejects. */
 const PromptSheet = ({ isVisible, title, subtitle, onClose, ...formProps }) => (
-  <Sheet isVisible={isVisible} title={title} subtitle={subtitle} onClose={onClose}>
+  <Sheet isVisible={isVisible} title={title} subtitle={subtitle} hasForm onClose={onClose}>
     <PromptForm onClose={onClose} {...formProps} />
   </Sheet>
 );

@@ -6,7 +6,7 @@ import { ThemeContext, useTheme } from '../../tools/hooks/useTheme';
 import SheetPanel from './SheetPanel';
 import { SheetContext } from './SheetProvider';
 
-const SheetPortal = (panelProps) => {
+const SheetPortal = ({ hasForm = false, ...panelProps }) => {
   const id = useId();
   const { showSheet, hideSheet } = useContext(SheetContext);
   const theme = useTheme();
@@ -17,6 +17,8 @@ const SheetPortal = (panelProps) => {
   useLayoutEffect(() => {
     showSheet(id, {
       onClose: panelProps.onClose,
+      // A stray tap beside a form must not discard its text.
+      onScrimPress: () => (hasForm ? Keyboard.dismiss() : panelProps.onClose()),
       panel: (
         <ThemeContext value={theme}>
           <NavigationContext value={navigation}>

@@ -36,14 +36,13 @@ const SheetProvider = ({ children }) => {
         <View aria-hidden={topSheetId !== undefined} collapsable={false} style={styles.container}>
           {children}
         </View>
-        {sheetEntries.map(([id, { isOpen, onClose, panel }]) => (
+        {sheetEntries.map(([id, { panel, ...transitionProps }]) => (
           <SheetTransition
             key={id}
             id={id}
-            isOpen={isOpen}
             isTop={id === topSheetId}
-            onClose={onClose}
             onExited={controller.removeSheet}
+            {...transitionProps}
           >
             {panel}
           </SheetTransition>

@@ -17,7 +17,7 @@ const TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 const SLIDE_DISTANCE = 160;
 
 /** The scrim and motion of one sheet. Reanimated skips the timing under reduced motion. */
-const SheetTransition = ({ id, isOpen, isTop, onClose, onExited, children }) => {
+const SheetTransition = ({ id, isOpen, isTop, onClose, onScrimPress, onExited, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
@@ -51,12 +51,7 @@ const SheetTransition = ({ id, isOpen, isTop, onClose, onExited, children }) => 
       style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closing]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onClose()}
-          style={styles.scrim}
-        />
+        <Pressable accessible={false} tabIndex={-1} onPress={onScrimPress} style={styles.scrim} />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, isOpen && styles.open]}>
         <Animated.View

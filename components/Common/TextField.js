@@ -93,7 +93,11 @@ const TextField = ({
           </AppText>
         </View>
       )}
-      {!error && Boolean(hint) && <AppText variant="detail">{hint}</AppText>}
+      {!error && Boolean(hint) && (
+        <AppText variant="detail" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
     </View>
   );
 };
@@ -123,7 +127,8 @@ const useStyles = createThemedStyles((colors) => ({
   },
   inputAfterIcon: { paddingLeft: spacing.sm },
   multiline: { minHeight: 2 * TOUCH_TARGET, paddingVertical: spacing.md, textAlignVertical: 'top' },
-  error: { flexDirection: 'row', gap: spacing.xs },
+  hint: { marginBottom: spacing.xs },
+  error: { flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.xs },
   errorText: { flex: 1 },
 }));
 

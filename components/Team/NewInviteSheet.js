@@ -80,7 +80,7 @@ const NewInviteSheet = ({ isVisible, onLinkCreated, onClose }) => {
   const { t } = useTranslation();
 
   return (
-    <Sheet isVisible={isVisible} title={t('team.invite.title')} onClose={onClose}>
+    <Sheet isVisible={isVisible} hasForm title={t('team.invite.title')} onClose={onClose}>
       <InviteForm onLinkCreated={onLinkCreated} onClose={onClose} />
     </Sheet>
   );

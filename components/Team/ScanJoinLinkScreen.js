@@ -3,17 +3,15 @@ import { useState } from 'react';
 import { isRefusalError } from '../../tools/api/errors';
 import { parseJoinToken } from '../../tools/domain/accountInput';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import CodeScanner from '../Camera/CodeScanner';
 import Banner from '../Common/Banner';
-import CodeScanner from '../Common/CodeScanner';
-import DarkTheme from '../Common/DarkTheme';
 import ErrorBanner from '../Common/ErrorBanner';
-import Screen from '../Common/Screen';
 import Spinner from '../Common/Spinner';
 import { useJoinTeam } from './useJoinTeam';
 
 const BARCODE_TYPES = ['qr'];
 
-const ScanJoinLinkScreen = () => {
+const ScanJoinLinkScreen = ({ navigation }) => {
   const { t } = useTranslation();
   const { runAction: joinWithToken, isPending, error } = useJoinTeam();
   const [lastScan, setLastScan] = useState(null);
@@ -38,11 +36,16 @@ const ScanJoinLinkScreen = () => {
   };
 
   return (
-    <DarkTheme>
-      <Screen title={t('team.scan.title')} footer={lastScan && renderStatus()}>
-        <CodeScanner barcodeTypes={BARCODE_TYPES} hint={t('team.scan.hint')} onScan={handleScan} />
-      </Screen>
-    </DarkTheme>
+    <CodeScanner
+      title={t('team.scan.title')}
+      hint={t('team.scan.hint')}
+      barcodeTypes={BARCODE_TYPES}
+      isContinuous
+      onScan={handleScan}
+      onClose={() => navigation.goBack()}
+    >
+      {lastScan && renderStatus()}
+    </CodeScanner>
   );
 };
 

@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
 import { getTeam, listMembers } from '../../tools/database/teams';
-import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { usePermission } from '../../tools/hooks/usePermission';
-import { useSession } from '../../tools/hooks/useSession';
-import { useSyncState } from '../../tools/hooks/useStores';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ErrorState from '../Common/ErrorState';
+import FirstPullGate from '../Common/FirstPullGate';
 import OfflineBanner from '../Common/OfflineBanner';
 import OnlineButton from '../Common/OnlineButton';
 import Screen from '../Common/Screen';
@@ -24,15 +22,11 @@ const getTeamWithMembers = async (database, params) => ({
   members: await listMembers(database, params),
 });
 
-/** Stands in for the content until the first pull has stored the team. */
 const TeamFallback = ({ query }) => {
-  const { sync } = useSession();
-  const { isOnline } = useConnectivity();
-  const pullError = useSyncState((state) => state.pullError);
-  const error = query.error ?? (isOnline ? pullError : { code: 'unreachable' });
+  const skeleton = <SkeletonList hasThumbnail />;
 
-  if (query.isLoading || !error) return <SkeletonList hasThumbnail />;
-  return <ErrorState error={error} onRetry={query.error ? query.retry : sync.pullChanges} />;
+  if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;
+  return <FirstPullGate skeleton={skeleton}>{skeleton}</FirstPullGate>;
 };
 
 const TeamScreen = () => {

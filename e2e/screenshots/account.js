@@ -37,7 +37,11 @@ test('team', async ({ openPhone, team }) => {
     projects: [{ projectId: project.id, count: 14, since: new Date(Date.now() - 26 * HOUR_MS) }],
   });
   await team.admin.api.post('/invites', { kind: 'link', role: 'member' });
-  await team.admin.api.post('/invites', { kind: 'email', role: 'viewer', email: 'pat@example.com' });
+  await team.admin.api.post('/invites', {
+    kind: 'email',
+    role: 'viewer',
+    email: 'pat@example.com',
+  });
   const phone = await openPhone({ account: team.admin });
   await openAccountTile(phone, 'Team');
   await expect(getRow(phone, 'Join link')).toBeVisible();
@@ -57,7 +61,10 @@ test('team', async ({ openPhone, team }) => {
 });
 
 test('viewer', async ({ openPhone, team }) => {
-  const phone = await openPhone({ account: team.viewer, beforeLaunch: ({ failRequests }) => failRequests('/sync') });
+  const phone = await openPhone({
+    account: team.viewer,
+    beforeLaunch: ({ failRequests }) => failRequests('/sync'),
+  });
   await phone.openTab('Account');
   await captureState(phone, 'viewer account');
   await phone.getButton('Team').click();
@@ -77,8 +84,15 @@ test('deletion by the last admin', async ({ openPhone, team }) => {
 });
 
 test('long names', async ({ openPhone, server }) => {
-  const account = await createTestAccount(server, { displayName: 'María de los Ángeles Fernández-Villaseñor' });
-  const phone = await openPhone({ account: await createTeam(account, 'Fernández-Villaseñor Roofing, Siding and Storm Restoration') });
+  const account = await createTestAccount(server, {
+    displayName: 'María de los Ángeles Fernández-Villaseñor',
+  });
+  const phone = await openPhone({
+    account: await createTeam(
+      account,
+      'Fernández-Villaseñor Roofing, Siding and Storm Restoration',
+    ),
+  });
   await phone.openTab('Account');
   await captureState(phone, 'long names');
   await confirmAccountDeletion(phone);

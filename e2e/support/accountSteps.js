@@ -1,7 +1,8 @@
 import { expect } from '@playwright/test';
 
 /** A list row, whose accessible name is its title followed by its subtitle. */
-export const getRow = (phone, title) => phone.page.getByRole('button', { name: new RegExp(`^${title}`) });
+export const getRow = (phone, title) =>
+  phone.page.getByRole('button', { name: new RegExp(`^${title}`) });
 
 export const getSheetButton = (phone, name) =>
   phone.page.getByRole('dialog').getByRole('button', { name, exact: true });
