@@ -2191,6 +2191,41 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /reports/{reportId}/view-link:
+    get:
+      operationId: getReportViewLink
+      description: Returns an address at which a browser shows the PDF for the next
+        10 minutes.
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: reportId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - reports
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ReportViewLink'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /sync:
     get:
       operationId: pullChanges
@@ -4573,6 +4608,14 @@ components:
       required:
       - nextCursor
       - results
+    ReportViewLink:
+      type: object
+      properties:
+        url:
+          type: string
+          format: uri
+      required:
+      - url
     SendCodeRequest:
       type: object
       properties:

@@ -12,7 +12,7 @@ logger = logging.getLogger("request")
 current_request_id: ContextVar[str] = ContextVar("current_request_id", default="-")
 
 # The path segment after each of these prefixes is a link slug or a token.
-SECRET_PATH_SEGMENT = re.compile(r"(/(?:g|e|join)/)[^/\s'\"]+")
+SECRET_PATH_SEGMENT = re.compile(r"(/(?:g|e|r|join)/)[^/\s'\"]+")
 
 
 class RequestIdFilter(logging.Filter):

@@ -30,6 +30,8 @@ def compute_expiry() -> datetime:
 
 
 class ExportJob(FileJob):
+    content_type = "application/zip"
+
     scope = models.CharField(max_length=7, choices=ExportScope)
     project = models.ForeignKey(Project, models.CASCADE, null=True, related_name="+")
     requested_by = models.ForeignKey(User, models.CASCADE, related_name="+")

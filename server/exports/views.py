@@ -1,9 +1,8 @@
-from http import HTTPStatus
 from uuid import UUID
 
 from django.http import HttpRequest
 from django.http.response import HttpResponseBase
-from django.shortcuts import render
+from django.utils.translation import gettext
 from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
@@ -17,10 +16,9 @@ from common.pagination import (
 )
 from common.validation import parse_input
 from exports import selectors, services
-from exports.models import ExportJob
 from exports.serializers import ExportCreateSerializer, ExportJobSerializer, ExportQuerySerializer
 from mediafiles.views import FILE_RESPONSES
-from reports.jobs.responses import build_job_file_response
+from reports.jobs.responses import build_job_file_response, build_unavailable_link_response
 from teams.access import TeamView
 from teams.models import Role
 
@@ -87,20 +85,13 @@ class ExportFileView(TeamView):
     @extend_schema(operation_id="downloadExport", responses=FILE_RESPONSES)
     def get(self, request: Request, export_id: UUID) -> HttpResponseBase:
         export = selectors.get_export(membership=self.membership, export_id=export_id)
-        return _build_zip_response(request, export)
+        return build_job_file_response(request, export)
 
 
 @require_safe
 def download_linked_export(request: HttpRequest, token: str) -> HttpResponseBase:
     export = selectors.find_downloadable_export(token=token)
     if export is None:
-        return render(request, "exports/unavailable.html", status=HTTPStatus.GONE)
-    response = _build_zip_response(request, export)
-    response["X-Robots-Tag"] = "noindex"
-    return response
-
-
-def _build_zip_response(request: HttpRequest, export: ExportJob) -> HttpResponseBase:
-    return build_job_file_response(
-        request, export, content_type="application/zip", file_name=export.file_name
-    )
+        hint = gettext("An export is kept for 7 days. Ask the sender for a new one.")
+        return build_unavailable_link_response(request, hint=hint)
+    return build_job_file_response(request, export)

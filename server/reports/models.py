@@ -19,6 +19,8 @@ class ReportState(models.TextChoices):
 
 
 class Report(FileJob):
+    content_type = "application/pdf"
+
     project = models.ForeignKey(Project, models.CASCADE, related_name="reports")
     author = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     title = models.CharField(max_length=MAX_TITLE_LENGTH)

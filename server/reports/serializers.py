@@ -43,3 +43,7 @@ class ReportSerializer(FileJobSerializer, ReportOptionsSerializer):
     author_id = serializers.UUIDField(allow_null=True)
     author_name = serializers.CharField(source="author.public_name", allow_null=True)
     page_count = serializers.IntegerField(allow_null=True)
+
+
+class ReportViewLinkSerializer(serializers.Serializer):
+    url = serializers.URLField()

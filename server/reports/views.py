@@ -1,6 +1,10 @@
 from uuid import UUID
 
+from csp.decorators import csp_exempt
+from django.http import HttpRequest
 from django.http.response import HttpResponseBase
+from django.utils.translation import gettext
+from django.views.decorators.http import require_safe
 from drf_spectacular.utils import extend_schema
 from rest_framework.request import Request
 from rest_framework.response import Response
@@ -14,8 +18,14 @@ from common.pagination import (
 from common.validation import parse_input
 from mediafiles.views import FILE_RESPONSES
 from reports import selectors, services
-from reports.jobs.responses import build_job_file_response
-from reports.serializers import ReportCreateSerializer, ReportQuerySerializer, ReportSerializer
+from reports.jobs.responses import build_job_file_response, build_unavailable_link_response
+from reports.serializers import (
+    ReportCreateSerializer,
+    ReportQuerySerializer,
+    ReportSerializer,
+    ReportViewLinkSerializer,
+)
+from reports.view_links import build_view_url, find_linked_report
 from teams.access import TeamView
 from teams.models import Role
 
@@ -82,6 +92,25 @@ class ReportFileView(TeamView):
     @extend_schema(operation_id="downloadReport", responses=FILE_RESPONSES)
     def get(self, request: Request, report_id: UUID) -> HttpResponseBase:
         report = selectors.get_report(team_id=self.membership.team_id, report_id=report_id)
-        return build_job_file_response(
-            request, report, content_type="application/pdf", file_name=report.file_name
-        )
+        return build_job_file_response(request, report)
+
+
+class ReportViewLinkView(TeamView):
+    minimum_roles = {"GET": Role.VIEWER}
+
+    @extend_schema(operation_id="getReportViewLink", responses=ReportViewLinkSerializer)
+    def get(self, request: Request, report_id: UUID) -> Response:
+        """Returns an address at which a browser shows the PDF for the next 10 minutes."""
+        report = selectors.get_report(team_id=self.membership.team_id, report_id=report_id)
+        return Response({"url": build_view_url(report=report, membership=self.membership)})
+
+
+# Browsers show a PDF through a plug-in, which the site's object-src policy would block.
+@csp_exempt()
+@require_safe
+def show_linked_report(request: HttpRequest, token: str) -> HttpResponseBase:
+    report = find_linked_report(token=token)
+    if report is None:
+        hint = gettext("Open the report again from the app, or ask the sender for the PDF.")
+        return build_unavailable_link_response(request, hint=hint)
+    return build_job_file_response(request, report, as_attachment=False)

@@ -1,4 +1,5 @@
 from datetime import datetime
+from typing import ClassVar
 
 from django.db import models
 from django.utils import timezone
@@ -26,6 +27,8 @@ class JobFailureReason(models.TextChoices):
 class FileJob(UuidModel):
     """A background job that makes one file: the base of Report and ExportJob."""
 
+    content_type: ClassVar[str]
+
     team = models.ForeignKey(Team, models.CASCADE, related_name="+")
     language = models.CharField(max_length=2, choices=Locale)
     region = models.CharField(max_length=3, blank=True)
@@ -49,6 +52,10 @@ class FileJob(UuidModel):
 
     class Meta:
         abstract = True
+
+    @property
+    def file_name(self) -> str:
+        raise NotImplementedError
 
     @property
     def local_created_at(self) -> datetime:

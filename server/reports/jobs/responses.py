@@ -1,5 +1,8 @@
+from http import HTTPStatus
+
 from django.http import HttpRequest
 from django.http.response import HttpResponseBase
+from django.shortcuts import render
 
 from common.errors import ApiError
 from mediafiles.responses import build_file_response
@@ -7,14 +10,20 @@ from reports.jobs.models import FileJob, JobState
 
 
 def build_job_file_response(
-    request: HttpRequest, job: FileJob, *, content_type: str, file_name: str
+    request: HttpRequest, job: FileJob, *, as_attachment: bool = True
 ) -> HttpResponseBase:
     if job.state != JobState.READY:
         raise ApiError("not_found", f"Job {job.id} is {job.state} and has no file", status_code=404)
-    return build_file_response(
+    response = build_file_response(
         request,
         key=job.storage_key,
-        content_type=content_type,
-        filename=file_name,
-        as_attachment=True,
+        content_type=job.content_type,
+        filename=job.file_name,
+        as_attachment=as_attachment,
     )
+    response["X-Robots-Tag"] = "noindex"
+    return response
+
+
+def build_unavailable_link_response(request: HttpRequest, *, hint: str) -> HttpResponseBase:
+    return render(request, "reports/unavailable.html", {"hint": hint}, status=HTTPStatus.GONE)

@@ -5,4 +5,5 @@ MINIMUM_ACCESS = {
     "deleteReport": "member",
     "retryReport": "member",
     "downloadReport": "viewer",
+    "getReportViewLink": "viewer",
 }

@@ -25,4 +25,5 @@ EXAMPLES = {
     "deleteReport": lambda actor: ExampleRequest(create_report_path(actor)),
     "retryReport": build_retry_example,
     "downloadReport": lambda actor: ExampleRequest(f"{create_report_path(actor)}/file"),
+    "getReportViewLink": lambda actor: ExampleRequest(f"{create_report_path(actor)}/view-link"),
 }

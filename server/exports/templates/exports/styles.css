@@ -141,8 +141,3 @@ td {
   color: var(--warning);
   font-weight: 600;
 }
-
-.notice {
-  margin-top: 24vh;
-  text-align: center;
-}
