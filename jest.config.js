@@ -22,7 +22,10 @@ module.exports = {
       displayName: 'native',
       preset: 'jest-expo',
       testMatch: ['<rootDir>/__tests__/{components,tools/hooks,tools/device}/**/*.test.js'],
-      setupFiles: ['react-native-gesture-handler/jestSetup', './__tests__/support/mockNativeViews.js'],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        './__tests__/support/mockNativeViews.js',
+      ],
       // The React Native builds of these packages need globals that Jest's environment lacks.
       moduleNameMapper: { '^axios$': require.resolve('axios'), '^uuid$': require.resolve('uuid') },
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -2,9 +2,11 @@ export const isFileUpload = ({ method, path }) => method === 'PUT' && path.endsW
 
 export const isCaptureCreate = ({ method, path }) => method === 'POST' && path === '/captures';
 
-export const buildJsonResponse = (body, status = 200) => new Response(JSON.stringify(body), { status });
+export const buildJsonResponse = (body, status = 200) =>
+  new Response(JSON.stringify(body), { status });
 
-export const buildErrorResponse = (status, code) => buildJsonResponse({ code, message: code }, status);
+export const buildErrorResponse = (status, code) =>
+  buildJsonResponse({ code, message: code }, status);
 
 /** Returns an interceptor that answers the matching requests itself and forwards the others. */
 export const answerMatching = (isMatch, buildResponse) => (request, forwardRequest) =>

@@ -34,7 +34,10 @@ export const renderScreen = (phone, name, params) => {
   render(
     <RuntimeContext value={phone.runtime}>
       <AppProviders>
-        <NavigationContainer ref={navigation} initialState={{ routes: [...baseRoutes, { name, params }] }}>
+        <NavigationContainer
+          ref={navigation}
+          initialState={{ routes: [...baseRoutes, { name, params }] }}
+        >
           <SheetProvider>
             <RootStack />
           </SheetProvider>

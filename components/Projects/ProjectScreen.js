@@ -1,12 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_CONTENT_WIDTH } from '../../constants/theme';
 import { followProject } from '../../tools/actions/editProjects';
 import { useSession } from '../../tools/hooks/useSession';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import LinksTab from '../Sharing/LinksTab';
 import PhotosTab from './PhotosTab';
 import ProjectHeader from './ProjectHeader';
 import ProjectLoader from './ProjectLoader';
@@ -15,11 +17,12 @@ import { useCollapsingHero } from './useCollapsingHero';
 
 const Tabs = createBottomTabNavigator();
 
-const OTHER_TABS = [];
+const OTHER_TABS = [{ name: 'Links', TabComponent: LinksTab }];
 
 const ProjectScreen = ({ route }) => {
   const { projectId } = route.params;
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const session = useSession();
   const { t } = useTranslation();
   const [activeTabName, setActiveTabName] = useState('Photos');
@@ -50,7 +53,11 @@ const ProjectScreen = ({ route }) => {
             {() => <PhotosTab project={project} onScroll={handleScroll} />}
           </Tabs.Screen>
           {OTHER_TABS.map(({ name, TabComponent }) => (
-            <Tabs.Screen key={name} name={name}>
+            <Tabs.Screen
+              key={name}
+              name={name}
+              options={{ sceneStyle: { paddingBottom: insets.bottom } }}
+            >
               {() => <TabComponent projectId={projectId} />}
             </Tabs.Screen>
           ))}

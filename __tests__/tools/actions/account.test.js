@@ -66,13 +66,18 @@ it('uploads the queue after signing in again from an expired session', async () 
   const captureId = await phone.takePhoto({ projectId });
   phone.interceptRequests(rejectToken);
   phone.controls.setConnectionType('wifi');
-  await waitUntil('the tokens are cleared', async () => !(await loadSavedAccount(phone.runtime.services)));
+  await waitUntil(
+    'the tokens are cleared',
+    async () => !(await loadSavedAccount(phone.runtime.services)),
+  );
   phone.stopIntercepting();
 
   await completeSignIn(phone.runtime, team.member);
   await phone.finishSync();
 
-  expect(await team.admin.api.get(`/captures/${captureId}`)).toMatchObject({ uploadState: 'uploaded' });
+  expect(await team.admin.api.get(`/captures/${captureId}`)).toMatchObject({
+    uploadState: 'uploaded',
+  });
 });
 
 it('keeps one account’s queue from the next account', async () => {

@@ -40,7 +40,9 @@ it('counts an unsent capture in its project', async () => {
 });
 
 it('recovers a shot that was still in the camera’s cache', async () => {
-  await startFailingSave(() => phone.controls.writeCameraFile({ content: 'cached' }).then(crashApp));
+  await startFailingSave(() =>
+    phone.controls.writeCameraFile({ content: 'cached' }).then(crashApp),
+  );
 
   await phone.restartApp();
 
@@ -50,7 +52,9 @@ it('recovers a shot that was still in the camera’s cache', async () => {
 it('recovers a shot whose file was moved before its row was completed', async () => {
   const { services } = phone.session;
   const files = { ...services.files, getSizeBytes: crashApp };
-  const createFile = async () => ({ uri: await phone.controls.writeCameraFile({ content: 'moved' }) });
+  const createFile = async () => ({
+    uri: await phone.controls.writeCameraFile({ content: 'moved' }),
+  });
   await startFailingSave(createFile, { ...phone.session, services: { ...services, files } });
 
   await phone.restartApp();

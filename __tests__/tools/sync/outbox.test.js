@@ -1,4 +1,9 @@
-import { deleteCaptures, moveCaptures, restoreCaptures, updateCapture } from '../../../tools/actions/editCaptures';
+import {
+  deleteCaptures,
+  moveCaptures,
+  restoreCaptures,
+  updateCapture,
+} from '../../../tools/actions/editCaptures';
 import { createProject, updateProject } from '../../../tools/actions/editProjects';
 import { discardUpload } from '../../../tools/actions/manageUploads';
 import { getCapture } from '../../../tools/database/captures';
@@ -53,7 +58,9 @@ it('repeats an edit with the same idempotency key after a lost reply', async () 
   phone.controls.advanceClock(30_000);
   await phone.finishSync();
 
-  const [first, second] = phone.requests.filter(isPatch).map(({ headers }) => headers['Idempotency-Key']);
+  const [first, second] = phone.requests
+    .filter(isPatch)
+    .map(({ headers }) => headers['Idempotency-Key']);
   expect(second).toEqual(expect.stringMatching(first));
 });
 
@@ -68,13 +75,17 @@ it('keeps an edit that something other than the server answered with 204', async
 
 describe('a refused edit', () => {
   beforeEach(async () => {
-    phone.interceptRequests(answerMatching(isPatch, () => buildErrorResponse(403, 'permission_denied')));
+    phone.interceptRequests(
+      answerMatching(isPatch, () => buildErrorResponse(403, 'permission_denied')),
+    );
     await renameProject('Gutters');
     await phone.finishSync();
   });
 
   it('is undone', async () => {
-    expect(await phone.runQuery(getProject, { projectId })).toMatchObject({ name: 'Hartley re-roof' });
+    expect(await phone.runQuery(getProject, { projectId })).toMatchObject({
+      name: 'Hartley re-roof',
+    });
   });
 
   it('is reported', () => {
@@ -90,7 +101,9 @@ it('sends a capture’s edits before its bytes', async () => {
   phone.controls.setConnectionType('wifi');
   await phone.finishSync();
 
-  const writes = phone.requests.filter(({ method, path }) => method !== 'GET' && path.startsWith('/captures'));
+  const writes = phone.requests.filter(
+    ({ method, path }) => method !== 'GET' && path.startsWith('/captures'),
+  );
   expect(writes.map(({ method }) => method)).toEqual(['POST', 'PATCH', 'PUT']);
 });
 
@@ -98,8 +111,11 @@ describe('a capture refused because its project was deleted', () => {
   let captureId;
 
   beforeEach(async () => {
-    const isForDeletedProject = (request) => isCaptureCreate(request) && request.body.includes(projectId);
-    phone.interceptRequests(answerMatching(isForDeletedProject, () => buildErrorResponse(409, 'project_deleted')));
+    const isForDeletedProject = (request) =>
+      isCaptureCreate(request) && request.body.includes(projectId);
+    phone.interceptRequests(
+      answerMatching(isForDeletedProject, () => buildErrorResponse(409, 'project_deleted')),
+    );
     captureId = await phone.takePhoto({ projectId });
     await team.admin.api.delete(`/projects/${projectId}`);
     await phone.finishSync();
@@ -150,6 +166,8 @@ describe('a capture deleted before its upload', () => {
     await restoreCaptures(phone.session, { captures: [capture] });
     await phone.finishSync();
 
-    expect(await team.admin.api.get(`/captures/${capture.id}`)).toMatchObject({ uploadState: 'uploaded' });
+    expect(await team.admin.api.get(`/captures/${capture.id}`)).toMatchObject({
+      uploadState: 'uploaded',
+    });
   });
 });

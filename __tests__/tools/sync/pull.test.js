@@ -24,7 +24,9 @@ const uploadAsTeammate = (fields) =>
 it('pulls a teammate’s capture when the socket signals a change', async () => {
   const { id: captureId } = await uploadAsTeammate({ caption: 'Ridge cap' });
 
-  const capture = await waitUntil('the capture is pulled', () => phone.runQuery(getCapture, { captureId }));
+  const capture = await waitUntil('the capture is pulled', () =>
+    phone.runQuery(getCapture, { captureId }),
+  );
 
   expect(capture.caption).toBe('Ridge cap');
 });
@@ -92,8 +94,14 @@ describe('after the server starts a new epoch', () => {
 
     await restoreBackup();
 
-    const writes = phone.requests.filter((request) => request.method === 'POST' || isFileUpload(request));
-    expect(writes.map(({ path }) => path)).toEqual(['/projects', '/captures', `/captures/${captureId}/file`]);
+    const writes = phone.requests.filter(
+      (request) => request.method === 'POST' || isFileUpload(request),
+    );
+    expect(writes.map(({ path }) => path)).toEqual([
+      '/projects',
+      '/captures',
+      `/captures/${captureId}/file`,
+    ]);
   });
 
   it('creates a capture again as team-only if it was made so after the shot', async () => {
@@ -124,7 +132,8 @@ describe('after the member is removed from the team', () => {
     await phone.finishSync();
   };
 
-  const getOriginalSize = () => phone.session.services.files.getSizeBytes(uploadedCapture.originalPath);
+  const getOriginalSize = () =>
+    phone.session.services.files.getSizeBytes(uploadedCapture.originalPath);
 
   it('removes the team’s projects', async () => {
     await reconnectPhone();
@@ -149,7 +158,9 @@ describe('after the member is removed from the team', () => {
   it('keeps an unsent capture with the reason', async () => {
     await reconnectPhone();
 
-    expect(await phone.runQuery(listUnsentUploads)).toMatchObject([{ id: unsentId, refusalCode: 'not_a_member' }]);
+    expect(await phone.runQuery(listUnsentUploads)).toMatchObject([
+      { id: unsentId, refusalCode: 'not_a_member' },
+    ]);
   });
 });
 
@@ -161,5 +172,7 @@ it('reports only the count of unsent captures on cellular', async () => {
   await phone.session.sync.reportUnsentCaptures();
 
   const report = phone.requests.findLast(({ path }) => path === '/me/unsent-captures');
-  expect(JSON.parse(report.body).projects).toEqual([{ projectId, count: 2, since: expect.any(String) }]);
+  expect(JSON.parse(report.body).projects).toEqual([
+    { projectId, count: 2, since: expect.any(String) },
+  ]);
 });

@@ -29,7 +29,9 @@ const advanceAndSync = async (delayMs) => {
 const countFileUploads = () => phone.requests.filter(isFileUpload).length;
 
 const failFileUploads = () =>
-  phone.interceptRequests(answerMatching(isFileUpload, () => buildErrorResponse(500, 'server_error')));
+  phone.interceptRequests(
+    answerMatching(isFileUpload, () => buildErrorResponse(500, 'server_error')),
+  );
 
 it('uploads a photo byte for byte', async () => {
   const captureId = await phone.takePhoto({ projectId, content: 'original bytes' });
@@ -157,14 +159,21 @@ describe('back-off', () => {
     const laterId = await phone.takePhoto({ projectId });
     await phone.finishSync();
 
-    expect(await team.admin.api.get(`/captures/${laterId}`)).toMatchObject({ uploadState: 'uploaded' });
+    expect(await team.admin.api.get(`/captures/${laterId}`)).toMatchObject({
+      uploadState: 'uploaded',
+    });
   });
 });
 
 describe('acknowledgement', () => {
   const content = 'ten bytes.';
   const buildAcknowledgement = ({ path }, fields) =>
-    buildJsonResponse({ id: path.split('/')[2], uploadState: 'uploaded', receivedBytes: 10, ...fields });
+    buildJsonResponse({
+      id: path.split('/')[2],
+      uploadState: 'uploaded',
+      receivedBytes: 10,
+      ...fields,
+    });
 
   it.each([
     ['an HTML page', () => new Response('<html>Guest Wi-Fi</html>')],
@@ -218,7 +227,9 @@ describe('behind a captive portal', () => {
 });
 
 it('keeps a refused file with the reason', async () => {
-  phone.interceptRequests(answerMatching(isFileUpload, () => buildErrorResponse(422, 'invalid_media')));
+  phone.interceptRequests(
+    answerMatching(isFileUpload, () => buildErrorResponse(422, 'invalid_media')),
+  );
 
   await phone.takePhoto({ projectId });
   await phone.finishSync();
