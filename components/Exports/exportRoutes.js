@@ -1,1 +1,3 @@
-export const exportRoutes = [];
+import ExportsScreen from './ExportsScreen';
+
+export const exportRoutes = [{ name: 'Exports', component: ExportsScreen }];

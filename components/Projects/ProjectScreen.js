@@ -8,6 +8,7 @@ import { followProject } from '../../tools/actions/editProjects';
 import { useSession } from '../../tools/hooks/useSession';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import ReportsTab from '../Reports/ReportsTab';
 import LinksTab from '../Sharing/LinksTab';
 import PhotosTab from './PhotosTab';
 import ProjectHeader from './ProjectHeader';
@@ -17,7 +18,10 @@ import { useCollapsingHero } from './useCollapsingHero';
 
 const Tabs = createBottomTabNavigator();
 
-const OTHER_TABS = [{ name: 'Links', TabComponent: LinksTab }];
+const OTHER_TABS = [
+  { name: 'Links', TabComponent: LinksTab },
+  { name: 'Reports', TabComponent: ReportsTab },
+];
 
 const ProjectScreen = ({ route }) => {
   const { projectId } = route.params;

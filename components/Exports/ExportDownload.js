@@ -1,0 +1,81 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CONTROL_HEIGHT, spacing } from '../../constants/theme';
+import { describeExportFile } from '../../tools/api/exports';
+import { useServices } from '../../tools/hooks/useRuntime';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import AppText from '../Common/AppText';
+import Button from '../Common/Button';
+import OnlineButton from '../Common/OnlineButton';
+import { useAsyncAction } from '../Common/useAsyncAction';
+import { useToast } from '../Common/useToast';
+import JobProgress from '../FileJobs/JobProgress';
+import { useJobFile } from '../FileJobs/useJobFile';
+
+const ExportDownload = ({ exportJob }) => {
+  const { t, formatBytes, formatLongDate } = useTranslation();
+  const { clipboard } = useServices();
+  const showToast = useToast();
+  const { shareFile, cancelDownload, isDownloading, receivedBytes } = useJobFile(
+    describeExportFile(exportJob),
+    { errorArea: 'exports' },
+  );
+  const { runAction: copyLink } = useAsyncAction(async () => {
+    await clipboard.copyText(exportJob.url);
+    showToast({ tone: 'success', message: t('exports.linkCopied') });
+  });
+
+  const progressLabel = t('exports.downloading', {
+    received: formatBytes(receivedBytes),
+    total: formatBytes(exportJob.sizeBytes),
+  });
+
+  return (
+    <>
+      {isDownloading ? (
+        <View style={styles.download}>
+          <JobProgress
+            label={progressLabel}
+            progress={receivedBytes / exportJob.sizeBytes}
+            style={styles.progress}
+          />
+          <Button variant="text" label={t('common.cancel')} onPress={cancelDownload} />
+        </View>
+      ) : (
+        <View style={styles.buttons}>
+          <OnlineButton
+            variant="outline"
+            icon="download-outline"
+            label={t('exports.download')}
+            onPress={shareFile}
+            style={styles.button}
+          />
+          <OnlineButton
+            variant="outline"
+            icon="link-outline"
+            label={t('exports.copyLink')}
+            onPress={copyLink}
+            style={styles.button}
+          />
+        </View>
+      )}
+      <AppText variant="detail">
+        {t('exports.linkHint', { date: formatLongDate(exportJob.expiresAt) })}
+      </AppText>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+  download: {
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+  },
+  progress: { flex: 1 },
+});
+
+export default ExportDownload;

@@ -1,0 +1,61 @@
+import { StyleSheet } from 'react-native';
+
+import { radius } from '../../constants/theme';
+import { countInternalCaptures, listPendingCaptures } from '../../tools/database/fileJobInputs';
+import { getProject } from '../../tools/database/projects';
+import { getProjectTitle } from '../../tools/domain/projectDisplay';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Card from '../Common/Card';
+import ListRow from '../Common/ListRow';
+import SwitchRow from '../Common/SwitchRow';
+import ExclusionBanners from '../FileJobs/ExclusionBanners';
+import CaptureImage from '../Grid/CaptureImage';
+import UnsentCapturesNotice from '../Projects/UnsentCapturesNotice';
+
+/** What the next export will hold: one project, or all of them when there is no projectId. */
+const ExportOptions = ({ projectId = null, withInternal, onChangeWithInternal }) => {
+  const { t } = useTranslation();
+  const { data: project } = useDatabaseQuery(getProject, { projectId });
+  const { data: internalCount } = useDatabaseQuery(countInternalCaptures, { projectId });
+  const { data: pendingCaptures } = useDatabaseQuery(listPendingCaptures, {
+    projectId,
+    withInternal,
+  });
+  const projectTitle = project ? getProjectTitle(project) : '';
+
+  const getInternalHint = () => {
+    if (withInternal) return t('exports.internal.included');
+    if (internalCount > 0) return t('exports.internal.excludedCount', { count: internalCount });
+    return undefined;
+  };
+
+  return (
+    <>
+      <Card hasDividers>
+        <ListRow
+          isStrong
+          title={projectId ? projectTitle : t('exports.allProjects')}
+          subtitle={t('exports.contents')}
+          leading={
+            <CaptureImage capture={project?.cover} icon="albums-outline" style={styles.cover} />
+          }
+        />
+        <SwitchRow
+          title={t('exports.internal.title')}
+          subtitle={getInternalHint()}
+          value={withInternal}
+          onValueChange={onChangeWithInternal}
+        />
+      </Card>
+      <ExclusionBanners pendingCaptures={pendingCaptures ?? []} />
+      {projectId && <UnsentCapturesNotice projectId={projectId} />}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  cover: { width: 56, height: 56, borderRadius: radius.sm },
+});
+
+export default ExportOptions;

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+
+import { radius } from '../../constants/theme';
+import { requestExport } from '../../tools/actions/requestFileJobs';
+import { fetchExports } from '../../tools/api/exports';
+import { isJobRunning } from '../../tools/domain/fileJobs';
+import { useConnectivity } from '../../tools/hooks/useConnectivity';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import EmptyState from '../Common/EmptyState';
+import ErrorBanner from '../Common/ErrorBanner';
+import OnlineButton from '../Common/OnlineButton';
+import QueryFallback from '../Common/QueryFallback';
+import Screen from '../Common/Screen';
+import SectionLabel from '../Common/SectionLabel';
+import Skeleton from '../Common/Skeleton';
+import { useAsyncAction } from '../Common/useAsyncAction';
+import { useJobQuery } from '../FileJobs/useJobQuery';
+import { useJobRequest } from '../FileJobs/useJobRequest';
+import ExportCard from './ExportCard';
+import ExportOptions from './ExportOptions';
+
+const SKELETON_HEIGHT = 160;
+
+const ExportsScreen = ({ route }) => {
+  const projectId = route.params?.projectId;
+  const { t } = useTranslation();
+  const { isOnline } = useConnectivity();
+  const sendRequest = useJobRequest(requestExport);
+  const [withInternal, setWithInternal] = useState(false);
+  const { data: exportJobs, error, refetch } = useJobQuery('exports', fetchExports, { projectId });
+  const creation = useAsyncAction(
+    async () => {
+      await sendRequest({ projectId, withInternal });
+      await refetch();
+    },
+    { hasErrorToast: false },
+  );
+  const isExporting = exportJobs?.some(
+    (exportJob) => isJobRunning(exportJob) && exportJob.projectId === (projectId ?? null),
+  );
+
+  const footer = (
+    <>
+      <ErrorBanner error={creation.error} area="exports" />
+      <OnlineButton
+        label={t(isExporting ? 'exports.creating' : 'exports.create')}
+        icon="archive-outline"
+        isLoading={isOnline && (creation.isPending || isExporting)}
+        onPress={creation.runAction}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('exports.title')} footer={footer} isScrollable>
+      <ExportOptions
+        projectId={projectId}
+        withInternal={withInternal}
+        onChangeWithInternal={setWithInternal}
+      />
+      {!exportJobs && (
+        <QueryFallback
+          area="exports"
+          error={error}
+          onRetry={refetch}
+          skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radius.md} />}
+        />
+      )}
+      {exportJobs && isOnline && <ErrorBanner error={error} onRetry={refetch} />}
+      {exportJobs?.length === 0 && (
+        <EmptyState
+          icon="archive-outline"
+          title={t('exports.empty.title')}
+          message={t('exports.empty.message')}
+        />
+      )}
+      {exportJobs?.length > 0 && <SectionLabel label={t('exports.yours')} />}
+      {exportJobs?.map((exportJob) => (
+        <ExportCard key={exportJob.id} exportJob={exportJob} />
+      ))}
+    </Screen>
+  );
+};
+
+export default ExportsScreen;

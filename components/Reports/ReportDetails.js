@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { postReportRetry } from '../../tools/api/reports';
+import { usePermission } from '../../tools/hooks/usePermission';
+import { useSession } from '../../tools/hooks/useSession';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import AppText from '../Common/AppText';
+import Card from '../Common/Card';
+import IconButton from '../Common/IconButton';
+import OnlineButton from '../Common/OnlineButton';
+import Screen from '../Common/Screen';
+import ExclusionBanners from '../FileJobs/ExclusionBanners';
+import JobFailure from '../FileJobs/JobFailure';
+import JobProgress from '../FileJobs/JobProgress';
+import DeleteReportSheet from './DeleteReportSheet';
+import ReportCover from './ReportCover';
+import { useReportFile } from './useReportFile';
+import { useReportTexts } from './useReportTexts';
+
+// The cover's width is this share of the window height that the texts and buttons leave.
+const COVER_WIDTH_RATIO = 0.45;
+const RESERVED_HEIGHT = 360;
+
+const ReportDetails = ({ report }) => {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { client } = useSession();
+  const { height } = useWindowDimensions();
+  const canReport = usePermission('report');
+  const { contents, byline } = useReportTexts(report);
+  const { openFile, shareFile, isOpening, isDownloading } = useReportFile(report);
+  const [isDeleteVisible, setIsDeleteVisible] = useState(false);
+
+  const footersByState = {
+    generating: (
+      <Card isPadded style={styles.progressCard}>
+        <JobProgress label={t('reports.generating')} progress={report.progress} />
+        <AppText variant="detail">{t('reports.generatingHint')}</AppText>
+      </Card>
+    ),
+    failed: (
+      <JobFailure
+        job={report}
+        area="reports"
+        canRetry={canReport}
+        onRetry={() => postReportRetry(client, { reportId: report.id })}
+      />
+    ),
+    ready: (
+      <>
+        <OnlineButton
+          variant="outline"
+          label={t('reports.open')}
+          icon="open-outline"
+          isLoading={isOpening}
+          onPress={openFile}
+        />
+        <OnlineButton
+          label={t('reports.share')}
+          icon="share-outline"
+          isLoading={isDownloading}
+          onPress={shareFile}
+        />
+      </>
+    ),
+  };
+
+  const deleteButton = canReport && (
+    <IconButton
+      icon="trash-outline"
+      label={t('reports.delete.action')}
+      onPress={() => setIsDeleteVisible(true)}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('reports.report')}
+      actions={deleteButton}
+      footer={footersByState[report.state]}
+      isScrollable
+    >
+      <View style={styles.summary}>
+        <View style={[styles.cover, report.state !== 'ready' && styles.unfinishedCover]}>
+          <ReportCover report={report} width={(height - RESERVED_HEIGHT) * COVER_WIDTH_RATIO} />
+        </View>
+        <AppText role="heading" variant="heading" isCentered>
+          {report.title}
+        </AppText>
+        <AppText variant="subtitle" color="body" isCentered>
+          {contents}
+        </AppText>
+        <AppText variant="detail" isCentered>
+          {byline}
+        </AppText>
+      </View>
+      <ExclusionBanners
+        pendingCaptures={report.excludedCaptures}
+        internalCount={report.excludedInternalCount}
+      />
+      <DeleteReportSheet
+        isVisible={isDeleteVisible}
+        report={report}
+        onDeleted={navigation.goBack}
+        onClose={() => setIsDeleteVisible(false)}
+      />
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  cover: { marginBottom: spacing.lg },
+  unfinishedCover: { opacity: 0.4 },
+  progressCard: { gap: spacing.md },
+});
+
+export default ReportDetails;

@@ -1,0 +1,96 @@
+import { View } from 'react-native';
+
+import { GUTTER, TOUCH_TARGET, radius, spacing } from '../../../constants/theme';
+import { createThemedStyles } from '../../../tools/hooks/useTheme';
+import { useTranslation } from '../../../tools/hooks/useTranslation';
+import AppText from '../../Common/AppText';
+import Icon from '../../Common/Icon';
+import Touchable from '../../Common/Touchable';
+import CaptureImage from '../../Grid/CaptureImage';
+import PhotoBadge from '../../Grid/PhotoBadge';
+
+const DRAG_DELAY_MS = 150;
+
+/** One photo, or a before and after pair. Its handle drags when held and opens a menu on a tap. */
+const PhotoOrderRow = ({
+  group,
+  firstNumber,
+  actions,
+  isDragged,
+  onStartDrag,
+  onOpenMenu,
+  onEditCaption,
+}) => {
+  const styles = useStyles();
+  const { t, formatSiteDateTime } = useTranslation();
+
+  const describePhoto = ({ area, stage, takenAt }) =>
+    [area, stage && t(`grid.stages.${stage}`)].filter(Boolean).join(' · ') ||
+    formatSiteDateTime(takenAt);
+
+  const handleAccessibilityAction = ({ nativeEvent }) =>
+    actions.find(({ label }) => label === nativeEvent.actionName)?.onPress();
+
+  return (
+    <View style={[styles.row, isDragged && styles.dragged]}>
+      <View style={styles.photos}>
+        {group.map((photo, index) => (
+          <Touchable
+            key={photo.id}
+            aria-label={t('reports.photos.captionOf', { number: firstNumber + index })}
+            accessibilityHint={photo.caption}
+            onPress={() => onEditCaption(photo)}
+            onLongPress={onStartDrag}
+            style={styles.photo}
+          >
+            <CaptureImage capture={photo} style={styles.thumbnail}>
+              <PhotoBadge label={String(firstNumber + index)} style={styles.number} />
+            </CaptureImage>
+            <View style={styles.texts}>
+              <AppText
+                variant="subtitle"
+                color={photo.caption ? 'text' : 'accent'}
+                numberOfLines={2}
+              >
+                {photo.caption || t('reports.photos.addCaption')}
+              </AppText>
+              <AppText variant="detail" numberOfLines={1}>
+                {describePhoto(photo)}
+              </AppText>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+      <Touchable
+        aria-label={t('reports.photos.move', { number: firstNumber })}
+        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+        onAccessibilityAction={handleAccessibilityAction}
+        delayLongPress={DRAG_DELAY_MS}
+        onPress={onOpenMenu}
+        onLongPress={onStartDrag}
+        style={styles.handle}
+      >
+        <Icon name="reorder-three" size={28} color="muted" />
+      </Touchable>
+    </View>
+  );
+};
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    paddingLeft: GUTTER,
+    backgroundColor: colors.surface,
+    borderColor: colors.border,
+    borderTopWidth: 1,
+  },
+  dragged: { backgroundColor: colors.accentTint, borderColor: colors.accentBorder },
+  photos: { flex: 1, gap: spacing.xs, paddingVertical: spacing.sm },
+  photo: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  thumbnail: { width: 68, height: 68, borderRadius: radius.sm },
+  number: { position: 'absolute', top: spacing.xs, left: spacing.xs },
+  texts: { flex: 1, gap: 2 },
+  handle: { width: TOUCH_TARGET + spacing.sm, alignItems: 'center', justifyContent: 'center' },
+}));
+
+export default PhotoOrderRow;

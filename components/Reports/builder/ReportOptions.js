@@ -1,0 +1,50 @@
+import { useController } from 'react-hook-form';
+
+import { getEntity } from '../../../tools/database/entities';
+import { countProjectChecklists } from '../../../tools/database/fileJobInputs';
+import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
+import { useSession } from '../../../tools/hooks/useSession';
+import { useTranslation } from '../../../tools/hooks/useTranslation';
+import Card from '../../Common/Card';
+import SwitchRow from '../../Common/SwitchRow';
+
+const OptionRow = ({ control, name, isDisabled = false, ...rowProps }) => {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name });
+
+  return (
+    <SwitchRow
+      title={t(`reports.fields.${name}`)}
+      value={field.value && !isDisabled}
+      isDisabled={isDisabled}
+      onValueChange={field.onChange}
+      {...rowProps}
+    />
+  );
+};
+
+const ReportOptions = ({ control, projectId, photos }) => {
+  const { t } = useTranslation();
+  const { teamId } = useSession();
+  const { data: team } = useDatabaseQuery(getEntity, { entityType: 'team', id: teamId });
+  const { data: checklistCount } = useDatabaseQuery(countProjectChecklists, { projectId });
+  const isLogoMissing = Boolean(team) && !team.logoId;
+  const hasSections = photos.some(({ area, stage }) => area || stage);
+
+  return (
+    <Card hasDividers>
+      <OptionRow control={control} name="withCaptions" />
+      <OptionRow
+        control={control}
+        name="withLogo"
+        subtitle={isLogoMissing ? t('reports.fields.noLogo') : undefined}
+        isDisabled={isLogoMissing}
+      />
+      {hasSections && <OptionRow control={control} name="withSections" />}
+      <OptionRow control={control} name="withStamp" subtitle={t('reports.fields.stampHint')} />
+      {checklistCount > 0 && <OptionRow control={control} name="withChecklists" />}
+    </Card>
+  );
+};
+
+export default ReportOptions;

@@ -1,0 +1,15 @@
+import { describeReportFile, fetchReportViewUrl } from '../../tools/api/reports';
+import { useSession } from '../../tools/hooks/useSession';
+import { useAsyncAction } from '../Common/useAsyncAction';
+import { useJobFile } from '../FileJobs/useJobFile';
+
+export const useReportFile = (report) => {
+  const { client, services } = useSession();
+  const jobFile = useJobFile(describeReportFile(report), { errorArea: 'reports' });
+  const { runAction: openFile, isPending: isOpening } = useAsyncAction(
+    async () => services.sharing.openUrl(await fetchReportViewUrl(client, { reportId: report.id })),
+    { errorArea: 'reports' },
+  );
+
+  return { ...jobFile, openFile, isOpening };
+};

@@ -1,0 +1,16 @@
+import { useTranslation } from '../../tools/hooks/useTranslation';
+
+export const useReportTexts = (report) => {
+  const { t, formatBytes, formatDateTime } = useTranslation();
+  const fileFacts =
+    report.state === 'ready'
+      ? [t('reports.pageCount', { count: report.pageCount }), formatBytes(report.sizeBytes)]
+      : [];
+
+  return {
+    contents: [t('common.photoCount', { count: report.captureIds.length }), ...fileFacts].join(
+      ' · ',
+    ),
+    byline: `${formatDateTime(report.createdAt)} · ${report.authorName ?? t('common.formerMember')}`,
+  };
+};

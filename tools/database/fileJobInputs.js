@@ -1,0 +1,44 @@
+// What a report or an export would leave out. A projectId of null stands for the whole team.
+
+import { UNSENT_CAPTURES_SQL } from './uploadQueue';
+
+const IS_IN_SCOPE_SQL = 'team_id = ?1 AND (?2 IS NULL OR project_id = ?2)';
+const IS_INTERNAL_SQL = `coalesce(body ->> 'isInternal', false)`;
+
+/** Lists the captures whose file is still on this phone or on a teammate's, oldest first. */
+export const listPendingCaptures = (database, { teamId, projectId = null, withInternal = false }) =>
+  database.selectRows(
+    `SELECT id, body ->> 'takenAt' AS takenAt FROM captures
+     WHERE ${IS_IN_SCOPE_SQL}
+       AND (NOT is_uploaded OR id IN (SELECT id FROM (${UNSENT_CAPTURES_SQL})))
+       AND (?3 OR NOT ${IS_INTERNAL_SQL})
+     ORDER BY taken_at_ms`,
+    [teamId, projectId, Number(withInternal)],
+  );
+
+export const countInternalCaptures = async (database, { teamId, projectId = null }) => {
+  const row = await database.selectRow(
+    `SELECT count(*) AS count FROM captures WHERE ${IS_IN_SCOPE_SQL} AND ${IS_INTERNAL_SQL}`,
+    [teamId, projectId],
+  );
+  return row.count;
+};
+
+export const countProjectChecklists = async (database, { teamId, projectId }) => {
+  const row = await database.selectRow(
+    `SELECT count(*) AS count FROM checklists WHERE ${IS_IN_SCOPE_SQL}`,
+    [teamId, projectId],
+  );
+  return row.count;
+};
+
+/** Lists the uploaded captures with an edit that has not reached the server. */
+export const listEditedCaptureIds = async (database, { teamId }) => {
+  const rows = await database.selectRows(
+    `SELECT DISTINCT entity_id AS id FROM outbox
+     WHERE team_id = ? AND entity_type = 'capture' AND refusal_code IS NULL
+       AND entity_id NOT IN (SELECT id FROM uploads WHERE state != 'uploaded')`,
+    [teamId],
+  );
+  return rows.map(({ id }) => id);
+};
