@@ -24,5 +24,9 @@ export default defineConfig({
     timeout: 300_000,
     gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
   },
-  projects: [{ name: 'acceptance', testMatch: 'e2e/*.spec.js' }],
+  projects: [
+    { name: 'acceptance', testMatch: 'e2e/*.spec.js' },
+    { name: 'contract-django', testDir: 'e2e/contract' },
+    { name: 'contract-memory', testDir: 'e2e/contract', use: { usesMemoryServer: true } },
+  ],
 });

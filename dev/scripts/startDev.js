@@ -9,9 +9,8 @@ import {
   getPreviewMetroProcess,
 } from '../stack/processes';
 import { getDevSettings, getLoopbackUrl } from '../stack/settings';
-import { createApiProxy, createMetroProxy, startPreviewServer } from '../stack/startPreviewServer';
+import { createMetroProxy, startPreviewServer } from '../stack/startPreviewServer';
 import { startServer } from '../stack/startServer';
-import { waitForUrl } from '../stack/waitUntil';
 
 const startDev = async () => {
   const settings = getDevSettings();
@@ -30,13 +29,8 @@ const startDev = async () => {
   } else {
     console.log('EMAIL_URL is set, so the seed cannot read its sign-in codes and is skipped.');
   }
-  await waitForUrl(`${getLoopbackUrl(ports.previewMetro)}/status`);
-  await startPreviewServer({
-    port: ports.preview,
-    apiMiddleware: createApiProxy(ports.api),
-    appMiddleware: createMetroProxy(ports.previewMetro),
-    inbox,
-  });
+  const appMiddleware = await createMetroProxy(ports.previewMetro);
+  await startPreviewServer({ ports, appMiddleware, inbox });
 
   printSummary({
     'Browser preview': `http://localhost:${ports.preview}`,

@@ -7,7 +7,7 @@ import { createDatabase, runPython } from '../stack/commands';
 import { DEV_DIRECTORY } from '../stack/paths';
 import { checkPortsAreFree } from '../stack/processes';
 import { getE2eSettings } from '../stack/settings';
-import { createApiProxy, serveWebExport, startPreviewServer } from '../stack/startPreviewServer';
+import { serveWebExport, startPreviewServer } from '../stack/startPreviewServer';
 import { startServer } from '../stack/startServer';
 import { WEB_EXPORT_DIRECTORY } from '../stack/webExport';
 
@@ -27,12 +27,7 @@ const startE2eStack = async () => {
   eraseData(settings);
   await renderScenes();
   await startServer({ settings, inbox });
-  await startPreviewServer({
-    port: ports.preview,
-    apiMiddleware: createApiProxy(ports.api),
-    appMiddleware: serveWebExport(WEB_EXPORT_DIRECTORY),
-    inbox,
-  });
+  await startPreviewServer({ ports, appMiddleware: serveWebExport(WEB_EXPORT_DIRECTORY), inbox });
   console.log(`The test stack is ready on port ${ports.preview}.`);
 };
 

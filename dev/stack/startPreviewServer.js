@@ -7,33 +7,29 @@ import { createSceneRouter } from '../scenes/createSceneRouter';
 import { LOGINS } from '../seed/logins';
 import { SITES } from '../seed/steps/seedProjects';
 import { getLoopbackUrl } from './settings';
+import { waitForUrl } from './waitUntil';
 
 const API_PATH = '/api';
 const PREVIEW_PATH = '/preview';
 
-const isApiPath = (pathname) => pathname.startsWith(`${API_PATH}/`);
-
-export const createApiProxy = (port) =>
+const createApiProxy = (port) =>
   createProxyMiddleware({
     target: getLoopbackUrl(port),
-    pathFilter: isApiPath,
+    pathFilter: `${API_PATH}/`,
     pathRewrite: { [`^${API_PATH}`]: '' },
     changeOrigin: true,
-    ws: true,
+    // An API that is down must look unreachable to the app, as it would without this proxy.
+    on: { error: (error, request, response) => response.destroy() },
   });
 
-export const mountApi = (requestListener) => express.Router().use(API_PATH, requestListener);
-
-export const createMetroProxy = (port) =>
-  createProxyMiddleware({
-    target: getLoopbackUrl(port),
-    // Both proxies see each WebSocket upgrade, and the API proxy has already rewritten its own.
-    pathFilter: (pathname) => !isApiPath(pathname) && pathname !== '/socket',
-    ws: true,
-  });
+/** Resolves once Metro is ready to be proxied. */
+export const createMetroProxy = async (port) => {
+  await waitForUrl(`${getLoopbackUrl(port)}/status`);
+  return createProxyMiddleware({ target: getLoopbackUrl(port) });
+};
 
 export const serveWebExport = (directory) => [
-  express.static(directory, { dotfiles: 'allow' }),
+  express.static(directory),
   (request, response) => response.sendFile('index.html', { root: directory }),
 ];
 
@@ -41,29 +37,24 @@ export const serveWebExport = (directory) => [
  * Serves the browser preview and its API from one origin, so that the server needs no CORS.
  * It also supplies the preview's settings, the fake camera's scenes and the fake SMTP inbox.
  */
-export const startPreviewServer = async ({
-  port,
-  apiMiddleware,
-  appMiddleware,
-  inbox,
-  isDemo = false,
-}) => {
+export const startPreviewServer = async ({ ports, appMiddleware, inbox, isDemo = false }) => {
+  const apiProxy = createApiProxy(ports.api);
   const app = express();
   app.get('/preview-settings.json', (request, response) => {
     const origin = `${request.protocol}://${request.host}`;
-    response.json({
-      apiUrl: origin + API_PATH,
-      sceneUrl: origin + PREVIEW_PATH,
-      isDemo,
-      logins: LOGINS,
-      sites: SITES,
-    });
+    const urls = { apiUrl: origin + API_PATH, sceneUrl: origin + PREVIEW_PATH };
+    response.json({ ...urls, isDemo, logins: LOGINS, sites: SITES });
   });
   app.get(`${PREVIEW_PATH}/inbox`, (request, response) =>
     response.json(inbox.listMessages(request.query.to)),
   );
   app.use(PREVIEW_PATH, createSceneRouter());
-  app.use(apiMiddleware);
-  app.use(appMiddleware);
-  await once(app.listen(port, '127.0.0.1'), 'listening');
+  app.use(apiProxy, appMiddleware);
+
+  const server = app.listen(ports.preview, '127.0.0.1');
+  server.on('upgrade', (request, socket, head) => {
+    const proxy = request.url.startsWith(`${API_PATH}/`) ? apiProxy : appMiddleware;
+    proxy.upgrade?.(request, socket, head);
+  });
+  await once(server, 'listening');
 };
