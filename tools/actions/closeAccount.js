@@ -1,4 +1,5 @@
 import { SIGNED_OUT_STATE } from '../stores/accountStore';
+import { DEFAULT_WORK_SETTINGS } from '../stores/settingsStore';
 import { clearSavedAccount } from './savedAccount';
 
 /** Ends the session on this phone. The account's database, files and queues stay for its return. */
@@ -8,6 +9,7 @@ export const closeAccount = async ({ services, stores }, { expiredEmail = null }
   session.abortWork();
   stores.account.setState({ ...SIGNED_OUT_STATE, expiredEmail });
   stores.network.setState({ isServerReachable: true });
+  stores.settings.setState(DEFAULT_WORK_SETTINGS);
   stores.sync.setState(stores.sync.getInitialState());
   await clearSavedAccount(services);
   await session.database.closeConnection();

@@ -2,10 +2,19 @@ import { createStore } from 'zustand/vanilla';
 
 const SETTINGS_KEY = 'settings';
 
+/** What the camera remembers of the signed-in person's work. Sign-out clears it. */
+export const DEFAULT_WORK_SETTINGS = {
+  lastProjectId: null,
+  lastShotAtMs: null,
+  projectChoice: null,
+  captureLabels: null,
+};
+
 const DEFAULT_SETTINGS = {
+  ...DEFAULT_WORK_SETTINGS,
   wifiOnly: true,
   gridOn: true,
-  lastProjectId: null,
+  wholeFrameOn: false,
   language: 'system',
   theme: 'dark',
 };
