@@ -8,7 +8,8 @@ PREVIEW_SHORT_EDGE_PX = 1440
 # Resampling costs more than decoding, so an image up to this size is a preview as it is.
 MAX_PREVIEW_SHORT_EDGE_PX = 1800
 THUMBNAIL_SHORT_EDGE_PX = 360
-RENDITION_QUALITY = 82
+PREVIEW_QUALITY = 90
+THUMBNAIL_QUALITY = 80
 FULL_RESOLUTION_QUALITY = 92
 
 
@@ -25,8 +26,8 @@ def encode_renditions(image: Image.Image) -> Renditions:
         preview = downscale_image(image, PREVIEW_SHORT_EDGE_PX)
     thumbnail = downscale_image(preview, THUMBNAIL_SHORT_EDGE_PX)
     return Renditions(
-        preview=encode_jpeg(preview, quality=RENDITION_QUALITY),
-        thumbnail=encode_jpeg(thumbnail, quality=RENDITION_QUALITY),
+        preview=encode_jpeg(preview, quality=PREVIEW_QUALITY),
+        thumbnail=encode_jpeg(thumbnail, quality=THUMBNAIL_QUALITY),
     )
 
 

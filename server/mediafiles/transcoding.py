@@ -9,7 +9,7 @@ from mediafiles.containers import get_demuxer_name, open_media
 from mediafiles.videos import build_display_graph, decode_first_frame
 
 BROWSER_PIXEL_FORMATS = {"yuv420p", "yuvj420p"}
-PLAYBACK_SHORT_EDGE_PX = 1080
+PLAYBACK_SHORT_EDGE_PX = 720
 AUDIO_SAMPLE_RATE_HZ = 48_000
 DEFAULT_FRAME_RATE = 30
 H264_OPTIONS = {

@@ -4,7 +4,7 @@ import io
 import struct
 from typing import IO
 
-from mediafiles.storage import iterate_blocks
+SEARCH_BYTES = 64 * 1024
 
 JPEG_START_OF_IMAGE = b"\xff\xd8"
 JPEG_START_OF_SCAN = b"\xff\xda"
@@ -17,23 +17,25 @@ REQUIRED_BOX_TYPES = {b"mdat", b"moov", b"meta"}
 
 
 def has_jpeg_end_marker(file: IO[bytes]) -> bool:
+    """Search backwards, since only a trailer such as a motion photo's video follows the marker."""
     # The segments before the scan can hold an EXIF thumbnail, which has its own end marker.
-    seek_to_jpeg_scan(file)
-    previous_byte = b""
-    for block in iterate_blocks(file):
-        if previous_byte + block[:1] == JPEG_END_OF_IMAGE or JPEG_END_OF_IMAGE in block:
+    block_offsets = range(find_jpeg_scan_offset(file), file.seek(0, io.SEEK_END), SEARCH_BYTES)
+    for offset in reversed(block_offsets):
+        file.seek(offset)
+        # The extra byte covers a marker that spans two blocks.
+        if JPEG_END_OF_IMAGE in file.read(SEARCH_BYTES + 1):
             return True
-        previous_byte = block[-1:]
     return False
 
 
-def seek_to_jpeg_scan(file: IO[bytes]) -> None:
+def find_jpeg_scan_offset(file: IO[bytes]) -> int:
     offset = file.seek(len(JPEG_START_OF_IMAGE))
     while len(header := file.read(JPEG_SEGMENT_HEADER.size)) == JPEG_SEGMENT_HEADER.size:
         marker, segment_length = JPEG_SEGMENT_HEADER.unpack(header)
         if marker == JPEG_START_OF_SCAN:
-            return
+            break
         offset = file.seek(offset + len(marker) + segment_length)
+    return offset
 
 
 def has_truncated_box(file: IO[bytes]) -> bool:

@@ -3,7 +3,8 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from django.db.models import Count, Max, QuerySet
+from django.db.models import Count, F, Max, QuerySet
+from django.db.models.functions import Greatest
 
 from captures.models import IS_UPLOADED_AND_LIVE, Capture
 from common.errors import InvalidFieldError
@@ -12,15 +13,19 @@ from projects.models import Project
 
 
 def refresh_project_summary(project: Project) -> None:
-    refresh_project_counters(project.id)
+    counters = list_counted_captures(project.id).aggregate(
+        capture_count=Count("*"), last_capture_at=Max("taken_at")
+    )
+    apply_changes(project, counters)
     refresh_project_cover(project)
 
 
-def refresh_project_counters(project_id: UUID) -> None:
-    counters = list_counted_captures(project_id).aggregate(
-        capture_count=Count("*"), last_capture_at=Max("taken_at")
+def increment_project_counters(capture: Capture) -> None:
+    """Count a newly uploaded `capture`, at a cost that does not grow with its project."""
+    Project.objects.filter(id=capture.project_id).update(
+        capture_count=F("capture_count") + 1,
+        last_capture_at=Greatest("last_capture_at", capture.taken_at),
     )
-    Project.objects.filter(id=project_id).update(**counters)
 
 
 def refresh_project_cover(project: Project) -> None:

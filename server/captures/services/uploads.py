@@ -7,7 +7,7 @@ from captures.changes import record_capture_change
 from captures.limits import MAX_VIDEO_DURATION_S
 from captures.models import Annotation, Capture, CaptureKind, RenditionKind
 from captures.services.activity import record_capture_activity
-from captures.services.project_summary import refresh_project_counters
+from captures.services.project_summary import increment_project_counters
 from captures.services.rendition_jobs import create_rendition_job
 from common.models import apply_changes
 from mediafiles.errors import check_limit
@@ -31,11 +31,12 @@ def complete_capture_upload(capture: Capture, media_info: MediaInfo) -> None:
         changes = {"width": media_info.width, "height": media_info.height}
     else:
         changes = {"duration_s": max(1, round(media_info.duration_s))}
-    if capture.deleted_at is not None:
+    if capture.deleted_at is None:
+        increment_project_counters(capture)
+    else:
         # Nobody could restore the capture without its file, so its retention starts now.
         changes["deleted_at"] = timezone.now()
     apply_changes(capture, changes)
-    refresh_project_counters(capture.project_id)
     record_capture_activity(
         capture=capture,
         actor_id=capture.author_id,
