@@ -8,6 +8,7 @@ from django.utils.translation import gettext
 
 from attachments.selectors import list_uploaded_attachments
 from captures.models import Capture
+from captures.variants import Variant
 from common.filenames import sanitize_file_name
 from exports import selectors
 from exports.archive import ArchiveEntry, ArchivePaths, build_stored_entry
@@ -17,6 +18,7 @@ from exports.manifest import ExportedCapture, build_manifest_row
 from exports.models import ExportJob
 from exports.naming import split_file_name
 from exports.spreadsheet import Spreadsheet
+from mediafiles.media_info import get_extension
 from projects.models import Project
 from reports.formats import get_job_locale
 
@@ -56,6 +58,7 @@ class ProjectExporter:
             selectors.list_exported_captures(export=self._export)
             .filter(project=self._project)
             .select_related("author", "annotation")
+            .prefetch_related("voice_captions")
             .defer("annotation__layer")
             .order_by("taken_at", "id")
         )
@@ -67,6 +70,7 @@ class ProjectExporter:
         file_entries = build_capture_entries(
             capture, caption=caption, paths=self._paths, parent_directories=[gettext("Photos")]
         )
+        audio_entries = list(self._iterate_audio(capture, file_entries[Variant.ORIGINAL].path))
         exported_capture = ExportedCapture(
             capture=capture,
             project_name=self._project.name,
@@ -74,11 +78,19 @@ class ProjectExporter:
             caption=caption,
             tags=[],
             file_paths={variant: entry.path for variant, entry in file_entries.items()},
-            audio_paths=[],
+            audio_paths=[entry.path for entry in audio_entries],
         )
         self._manifest.write_row(build_manifest_row(exported_capture))
         self._index.tiles.append(build_index_tile(exported_capture, self._locale))
-        return list(file_entries.values())
+        return [*file_entries.values(), *audio_entries]
+
+    def _iterate_audio(self, capture: Capture, original_path: str) -> Iterator[ArchiveEntry]:
+        base_path = original_path.removesuffix(get_extension(capture.content_type))
+        stem = gettext("%(name)s (voice)") % {"name": base_path}
+        for audio in capture.voice_captions.all():
+            if audio.is_uploaded:
+                path = self._paths.reserve_path([], stem, get_extension(audio.content_type))
+                yield build_stored_entry(path, audio.storage_key, audio.size_bytes)
 
     def _iterate_reports(self) -> Iterator[ArchiveEntry]:
         reports = selectors.list_exported_reports(export=self._export)

@@ -2,6 +2,7 @@ import pytest
 from django.utils import timezone
 
 from tests.attachments.factories import UploadedAttachmentFactory
+from tests.captions.factories import TranscribedVoiceCaptionFactory, VoiceCaptionFactory
 from tests.captures.factories import CaptureFactory, CommentFactory, UploadedAnnotationFactory
 from tests.exports.archives import TIME_STEM, create_timed_capture, create_zip, list_paths
 from tests.mediafiles.factories import store_team_file
@@ -40,6 +41,16 @@ def test_jpeg_copy_is_beside_an_original_in_another_format(viewer_client, team, 
     paths = list_paths(create_zip(viewer_client, project), "Photos")
 
     assert paths == [f"Photos/{TIME_STEM}.heic", f"Photos/{TIME_STEM}.jpg"]
+
+
+def test_uploaded_caption_audio_is_beside_its_photo(viewer_client, project):
+    capture = create_timed_capture(project)
+    TranscribedVoiceCaptionFactory(capture=capture, content_type="audio/mp4")
+    VoiceCaptionFactory(capture=capture)
+
+    paths = list_paths(create_zip(viewer_client, project), "Photos")
+
+    assert paths == [f"Photos/{TIME_STEM}.jpg", f"Photos/{TIME_STEM} (voice).m4a"]
 
 
 def test_area_and_stage_become_directories(viewer_client, project):
