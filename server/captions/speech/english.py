@@ -21,6 +21,11 @@ MAX_TOKENS_PER_SECOND = 9
 # The encoder's convolutions need about 60 ms of input.
 MIN_SEGMENT_SAMPLES = SAMPLE_RATE_HZ // 10
 
+HYPHEN_BETWEEN_LETTERS = re.compile(r"(?<=[a-z])-(?=[a-z])")
+SENTENCE_BOUNDARY = re.compile(r"[.?!] ")
+# Matches neither "I" nor an acronym.
+INITIAL_CAPITAL = re.compile(r"^(A\b|[A-Z](?=[a-z]))")
+
 load_model = cache(MoonshineModel)
 
 
@@ -82,7 +87,7 @@ def compute_score(hypothesis: Hypothesis) -> float:
 def format_caption(text: str) -> str:
     """Returns one phrase as a plain label. Several sentences keep their capitals and full stops."""
     # The model hyphenates words at random, and ends a phrase with a comma or a full stop.
-    text = " ".join(re.sub(r"(?<=[a-z])-(?=[a-z])", " ", text).split()).strip(" ,.;:")
-    if re.search(r"[.?!] ", text):
+    text = " ".join(HYPHEN_BETWEEN_LETTERS.sub(" ", text).split()).strip(" ,.;:")
+    if SENTENCE_BOUNDARY.search(text):
         return text if text.endswith(("?", "!")) else f"{text}."
-    return re.sub(r"^(A\b|[A-Z](?=[a-z]))", lambda match: match[0].lower(), text)
+    return INITIAL_CAPITAL.sub(lambda match: match[0].lower(), text.replace(", ", " "))

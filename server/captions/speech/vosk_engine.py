@@ -9,18 +9,14 @@ import vosk
 
 from captions.errors import FailureReason, TranscriptionError
 from captions.speech.audio import SAMPLE_RATE_HZ, Samples, encode_pcm16
-from captions.speech.vosk_models import get_model_directory, is_model_directory
+from captions.speech.vosk_models import get_model_directory
 
 CHUNK_SAMPLES = SAMPLE_RATE_HZ // 4
 WARNING_LOG_LEVEL = -1
 
 
 def transcribe_with_vosk(segments: list[Samples], language: str) -> str:
-    model_directory = get_model_directory(language)
-    if not is_model_directory(model_directory):
-        message = f"{model_directory} holds no model; run manage.py install_speech_models"
-        raise TranscriptionError(FailureReason.MODEL_MISSING, message)
-    model = load_model(model_directory)
+    model = load_model(get_model_directory(language))
     results = [result for segment in segments for result in recognize_utterances(model, segment)]
     return " ".join(filter(None, (json.loads(result)["text"] for result in results)))
 
@@ -37,5 +33,9 @@ def recognize_utterances(model: vosk.Model, samples: Samples) -> Iterator[str]:
 @cache
 def load_model(model_directory: Path) -> vosk.Model:
     vosk.SetLogLevel(WARNING_LOG_LEVEL)
-    # Without model_path, Vosk would download a model.
-    return vosk.Model(model_path=str(model_directory))
+    try:
+        # Without model_path, Vosk would download a model.
+        return vosk.Model(model_path=str(model_directory))
+    except Exception as error:  # Vosk raises no narrower type.
+        message = f"{model_directory} holds no usable model; run manage.py install_speech_models"
+        raise TranscriptionError(FailureReason.MODEL_MISSING, message) from error

@@ -1,4 +1,7 @@
+from unittest.mock import create_autospec
+
 import pytest
+import vosk
 
 from tests.captions.factories import VoiceCaptionFactory
 from tests.captions.samples import read_recording
@@ -32,3 +35,14 @@ def upload_voice_caption(capture, member_client):
         return voice_caption
 
     return create_uploaded_voice_caption
+
+
+@pytest.fixture
+def vosk_recognizer(monkeypatch):
+    """Replaces Vosk's classes with mocks of the same signatures, since no package has a model."""
+    for class_name in ("Model", "KaldiRecognizer"):
+        monkeypatch.setattr(vosk, class_name, create_autospec(getattr(vosk, class_name)))
+    recognizer = vosk.KaldiRecognizer.return_value
+    recognizer.AcceptWaveform.return_value = 0
+    recognizer.FinalResult.return_value = '{"text": "en el techo"}'
+    return recognizer

@@ -5,6 +5,7 @@ import av
 import numpy as np
 
 from captions.speech.audio import SAMPLE_RATE_HZ, decode_audio
+from captions.speech.vosk_models import MODEL_NAMES
 
 RECORDING_DIRECTORY = Path(__file__).with_name("recordings")
 SPOKEN_TEXT = "water stain on ceiling"
@@ -35,3 +36,10 @@ def encode_audio(samples, *, container_format="mp4", codec="aac", rate_hz=16_000
         stream = output.add_stream(codec, rate_hz, layout=layout)
         output.mux([*stream.encode(frame), *stream.encode(None)])
     return content.getvalue()
+
+
+def write_vosk_model(root, language):
+    """Writes a model directory that has Vosk's layout but no usable data."""
+    acoustic_model_path = root / MODEL_NAMES[language] / "am" / "final.mdl"
+    acoustic_model_path.parent.mkdir(parents=True)
+    acoustic_model_path.write_bytes(b"acoustic model")
