@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+const MAX_ERROR_EXCERPT_LENGTH = 500;
+
 export const buildUploadOptions = (content, headers) => ({
   body: content,
   headers: {
@@ -32,7 +34,8 @@ export const createApiClient = (
   const sendCheckedRequest = async (method, path, options) => {
     const response = await sendRequest(method, path, options);
     if (!response.ok) {
-      throw new Error(`${method} ${path} answered ${response.status}: ${await response.text()}`);
+      const excerpt = (await response.text()).slice(0, MAX_ERROR_EXCERPT_LENGTH);
+      throw new Error(`${method} ${path} answered ${response.status}: ${excerpt}`);
     }
     return response;
   };

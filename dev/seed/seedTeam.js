@@ -2,12 +2,14 @@ import { seedCaptures } from './steps/seedCaptures';
 import { seedCompany } from './steps/seedCompany';
 import { seedLinks } from './steps/seedLinks';
 import { seedProjects } from './steps/seedProjects';
+import { seedVoiceCaptions } from './steps/seedVoiceCaptions';
 
 const STEPS = [
   // Each step receives {admin, member, viewer} and whatever the steps before it returned.
   seedCompany,
   seedProjects,
   seedCaptures,
+  seedVoiceCaptions,
   seedLinks,
 ];
 

@@ -20,15 +20,15 @@ export const getTeam = ({ team }) => team.getEntity('team', team.id);
 
 export const updateTeam = ({ team, body }) => team.updateEntity('team', team.id, body);
 
-export const uploadLogo = (context) => {
+export const uploadTeamLogo = (context) => {
   const { id: logoId } = receiveFile(context, { id: randomUUID() });
   return context.team.updateEntity('team', context.team.id, { logoId });
 };
 
-export const downloadLogo = ({ team }) =>
+export const downloadTeamLogo = ({ team }) =>
   buildFileResponse(team, getTeam({ team }).logoId, 'image/png');
 
-export const deleteLogo = ({ team }) => team.updateEntity('team', team.id, { logoId: null });
+export const deleteTeamLogo = ({ team }) => team.updateEntity('team', team.id, { logoId: null });
 
 export const listMembers = ({ team }) => buildPage(team.listEntities('membership'));
 

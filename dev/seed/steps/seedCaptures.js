@@ -1,6 +1,8 @@
 import { formatISO, sub } from 'date-fns';
+import sharp from 'sharp';
 
 import { uploadCapture } from '../../apiClient/captures';
+import { readScene } from '../../scenes/sceneFiles';
 
 const MINUTES_BETWEEN_PHOTOS = 7;
 
@@ -48,14 +50,18 @@ const buildCaptureFields = (project, [daysAgo, scene, area, stage, caption], min
   caption,
 });
 
+// The in-memory server does not decode photos, so it knows only the size that it is sent.
+const readSceneSize = async (scene) => (await sharp(readScene(scene)).metadata()).autoOrient;
+
 export const seedCaptures = async ({ admin, member, projects }) => {
   const captures = {};
   for (const [key, photos] of Object.entries(PHOTOS)) {
     const author = key === 'kitchen' ? admin : member;
     captures[key] = await Promise.all(
-      photos.map((photo, index) => {
+      photos.map(async (photo, index) => {
         const minutesAgo = (photos.length - index) * MINUTES_BETWEEN_PHOTOS;
-        return uploadCapture(author, buildCaptureFields(projects[key], photo, minutesAgo));
+        const fields = buildCaptureFields(projects[key], photo, minutesAgo);
+        return uploadCapture(author, { ...fields, ...(await readSceneSize(fields.scene)) });
       }),
     );
   }
