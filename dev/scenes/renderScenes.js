@@ -17,5 +17,8 @@ export const renderScenes = async () => {
   }
   fs.mkdirSync(SCENE_DIRECTORY, { recursive: true });
   const missingNames = SCENE_NAMES.filter((name) => !fs.existsSync(getDrawnScenePath(name)));
+  if (missingNames.length > 0) {
+    console.log(`Drawing ${missingNames.length} job-site scenes…`);
+  }
   await Promise.all(missingNames.map(renderScene));
 };

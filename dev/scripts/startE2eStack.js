@@ -23,7 +23,7 @@ const startE2eStack = async () => {
   const { ports } = settings;
   const inbox = createInbox();
 
-  await checkPortsAreFree([ports.api, ports.preview]);
+  await checkPortsAreFree([ports.api, ports.preview, ports.smtp]);
   eraseData(settings);
   await renderScenes();
   await startServer({ settings, inbox });

@@ -8,6 +8,9 @@ import { concurrently } from 'concurrently';
 import { EXPO_ENVIRONMENT, exitWithMessage } from './commands';
 import { DEV_DIRECTORY, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 
+// A keep-alive longer than the clients' keeps them from reusing a connection as it closes.
+const API_COMMAND =
+  '.venv/bin/uvicorn config.asgi:application --log-level warning --timeout-keep-alive 75 --timeout-graceful-shutdown 2';
 const WORKER_COMMAND = '.venv/bin/celery --app config --quiet worker';
 
 export const checkPortsAreFree = async (ports) => {
@@ -23,11 +26,11 @@ export const checkPortsAreFree = async (ports) => {
 };
 
 /** The API, and one worker per queue so that thumbnails never wait behind an export. */
-export const getServerProcesses = ({ apiHost, ports, dataDirectory, environment }) => {
+export const getServerProcesses = ({ isLoopbackOnly, ports, dataDirectory, environment }) => {
   fs.mkdirSync(dataDirectory, { recursive: true });
   const schedulePath = path.relative(SERVER_DIRECTORY, path.join(dataDirectory, 'beat-schedule'));
   const commands = {
-    api: `.venv/bin/uvicorn config.asgi:application --host ${apiHost} --port ${ports.api} --log-level warning --timeout-keep-alive 75 --timeout-graceful-shutdown 2`,
+    api: `${API_COMMAND} --host ${isLoopbackOnly ? '127.0.0.1' : '0.0.0.0'} --port ${ports.api}`,
     worker: `${WORKER_COMMAND} --queues default --hostname default@%h --concurrency 2 --beat --schedule ${schedulePath}`,
     'slow-worker': `${WORKER_COMMAND} --queues slow --hostname slow@%h --concurrency 1`,
   };
@@ -39,9 +42,9 @@ export const getServerProcesses = ({ apiHost, ports, dataDirectory, environment 
   }));
 };
 
-export const getPhoneMetroProcess = ({ ports, environment }) => ({
+export const getPhoneMetroProcess = ({ isLoopbackOnly, ports, environment }) => ({
   name: 'phone',
-  command: `expo start --dev-client --port ${ports.phoneMetro}`,
+  command: `expo start --dev-client --host ${isLoopbackOnly ? 'localhost' : 'lan'} --port ${ports.phoneMetro}`,
   cwd: ROOT_DIRECTORY,
   env: {
     ...EXPO_ENVIRONMENT,
@@ -53,14 +56,19 @@ export const getPhoneMetroProcess = ({ ports, environment }) => ({
 
 export const getPreviewMetroProcess = ({ ports }) => ({
   name: 'preview',
-  command: `expo start --port ${ports.previewMetro}`,
+  command: `expo start --host localhost --port ${ports.previewMetro}`,
   cwd: DEV_DIRECTORY,
   env: EXPO_ENVIRONMENT,
 });
 
 /** Starts the processes. Ctrl-C, an uncaught error or the end of any one of them ends them all. */
 export const startProcesses = (processes) => {
-  const { commands, result } = concurrently(processes, {
+  // exec replaces the shell, so that this process waits for each program to finish its shutdown.
+  const definitions = processes.map(({ command, ...rest }) => ({
+    ...rest,
+    command: `exec ${command}`,
+  }));
+  const { commands, result } = concurrently(definitions, {
     killOthersOn: ['failure', 'success'],
     prefixColors: ['auto'],
   });

@@ -7,6 +7,7 @@ import { LOCAL_DIRECTORY, ROOT_DIRECTORY } from './paths';
 const DEFAULT_PORT = 8000;
 const E2E_PORT_OFFSET = 10;
 const REDIS_DATABASE_COUNT = 16;
+const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, '.env');
 
 if (fs.existsSync(ENV_FILE_PATH)) {
@@ -41,8 +42,8 @@ export const getDevSettings = () => {
     ...process.env,
   };
   const usesFakeSmtp = !process.env.EMAIL_URL;
-  // A phone reaches the API over the LAN.
-  return { apiHost: '0.0.0.0', ports, dataDirectory, environment, usesFakeSmtp };
+  const isLoopbackOnly = LOOPBACK_HOSTNAMES.includes(new URL(environment.PUBLIC_URL).hostname);
+  return { isLoopbackOnly, ports, dataDirectory, environment, usesFakeSmtp };
 };
 
 const getE2eDatabaseUrl = (databaseUrl) => {
@@ -70,7 +71,7 @@ export const getE2eSettings = () => {
     PUBLIC_URL: `http://127.0.0.1:${ports.api}`,
     MEDIA_ROOT: path.join(dataDirectory, 'media'),
   };
-  return { apiHost: '127.0.0.1', ports, dataDirectory, environment, usesFakeSmtp: true };
+  return { isLoopbackOnly: true, ports, dataDirectory, environment, usesFakeSmtp: true };
 };
 
 export const getLoopbackUrl = (port) => `http://127.0.0.1:${port}`;

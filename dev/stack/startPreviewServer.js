@@ -24,8 +24,9 @@ const createApiProxy = (port) =>
 
 /** Resolves once Metro is ready to be proxied. */
 export const createMetroProxy = async (port) => {
-  await waitForUrl(`${getLoopbackUrl(port)}/status`);
-  return createProxyMiddleware({ target: getLoopbackUrl(port) });
+  const target = `http://localhost:${port}`;
+  await waitForUrl(`${target}/status`);
+  return createProxyMiddleware({ target });
 };
 
 export const serveWebExport = (directory) => [

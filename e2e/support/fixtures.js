@@ -5,12 +5,15 @@ import { createPhone } from './phone';
 import { djangoServer } from './server';
 import { DESKTOP_VIEWPORT, LANGUAGE_TAGS, VIEWPORTS } from './variants';
 
-// The error boundary and background tasks catch their errors and hand them to the crash reporter.
-const listReportedErrors = (page) =>
-  page.evaluate(
-    () =>
-      window.deviceControls?.getRecordedErrors().map((error) => error.stack ?? `${error}`) ?? [],
-  );
+const watchPageErrors = (page, onError) => {
+  page.on('pageerror', (error) => onError(error.stack || error.message));
+  // The fake crash reporter calls console.error. Chromium's log of a failed request has no args.
+  page.on('console', (message) => {
+    if (message.type() === 'error' && message.args().length > 0) {
+      onError(message.text());
+    }
+  });
+};
 
 const attachScreenshot = async (page, testInfo, name) => {
   const path = testInfo.outputPath(`${name}.png`);
@@ -34,16 +37,16 @@ export const test = baseTest.extend({
     await provide(async (contextOptions) => {
       const context = await browser.newContext({ reducedMotion: 'reduce', ...contextOptions });
       const page = await context.newPage();
-      page.on('pageerror', (error) => errors.push(error.stack || error.message));
+      watchPageErrors(page, (error) => errors.push(error));
       pages.push(page);
       return page;
     });
 
-    for (const [index, page] of pages.filter((openPage) => !openPage.isClosed()).entries()) {
-      errors.push(...(await listReportedErrors(page)));
-      if (testInfo.status !== testInfo.expectedStatus) {
-        await attachScreenshot(page, testInfo, `page-${index + 1}`);
-      }
+    if (testInfo.status !== testInfo.expectedStatus) {
+      const openPages = pages.filter((page) => !page.isClosed());
+      await Promise.all(
+        openPages.map((page, index) => attachScreenshot(page, testInfo, `page-${index + 1}`)),
+      );
     }
     await Promise.all(pages.map((page) => page.context().close()));
     expect(
