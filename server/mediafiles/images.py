@@ -23,7 +23,15 @@ CONTENT_TYPES: dict[str | None, str] = {
     "WEBP": "image/webp",
     "HEIF": "image/heic",
 }
-DECODER_ERRORS = (OSError, EOFError, SyntaxError, ValueError, RuntimeError, struct.error)
+DECODER_ERRORS = (
+    OSError,
+    EOFError,
+    IndexError,
+    SyntaxError,
+    ValueError,
+    RuntimeError,
+    struct.error,
+)
 
 TRANSPOSITIONS = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
@@ -96,8 +104,9 @@ def get_orientation(image: Image.Image) -> int:
     exif = Image.Exif()
     with suppress(*DECODER_ERRORS):
         exif.load(image.info.get("exif") or b"")
-    orientation = exif.get(ExifTags.Base.Orientation)
-    return orientation if isinstance(orientation, int) else UPRIGHT_ORIENTATION
+        if isinstance(orientation := exif.get(ExifTags.Base.Orientation), int):
+            return orientation
+    return UPRIGHT_ORIENTATION
 
 
 def convert_to_rgb(image: Image.Image) -> Image.Image:

@@ -1,5 +1,6 @@
 import io
 import struct
+import warnings
 
 import pytest
 from PIL import Image, ImageCms, ImageOps
@@ -93,6 +94,20 @@ def test_decoded_image_is_upright(orientation):
 
 def test_damaged_exif_is_ignored():
     assert render_preview(build_image(exif=b"Exif\x00\x00damaged!")).size == (64, 48)
+
+
+def test_no_damaged_byte_in_the_exif_block_prevents_a_preview():
+    exif = build_exif(orientation=3).tobytes()
+    damaged_blocks = (
+        exif[:index] + bytes([value]) + exif[index + 1 :]
+        for index in range(len(exif))
+        for value in (0, 255)
+    )
+
+    with warnings.catch_warnings(action="ignore"):
+        sizes = {render_preview(build_image(exif=block)).size for block in damaged_blocks}
+
+    assert sizes == {(64, 48)}
 
 
 @pytest.mark.parametrize(
