@@ -9,8 +9,15 @@ import Database from 'better-sqlite3';
 const convertParameter = (value) =>
   typeof value === 'boolean' || Number.isSafeInteger(value) ? BigInt(value) : (value ?? null);
 
+// expo-sqlite binds ?1, ?2 from an array. better-sqlite3 takes them as the names "1", "2".
+const buildBindings = (sql, parameters) => {
+  const values = parameters.map(convertParameter);
+  if (!/\?\d/.test(sql)) return values;
+  return Object.fromEntries(values.map((value, index) => [index + 1, value]));
+};
+
 const executeStatement = (connection, sql, parameters = []) => {
-  const statement = connection.prepare(sql).bind(parameters.map(convertParameter));
+  const statement = connection.prepare(sql).bind(buildBindings(sql, parameters));
   if (!statement.reader) return { rows: [], ...statement.run() };
   // Rows come from outside Jest's sandbox; copying gives them the sandbox's Object prototype.
   const rows = Array.from(statement.all(), (row) => ({ ...row }));
