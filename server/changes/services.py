@@ -20,11 +20,12 @@ _locked_counters: ContextVar[dict[str, ChangeCounter]] = ContextVar("locked_coun
 def lock_team(team_id: UUID) -> Iterator[ChangeCounter]:
     """Opens a transaction that excludes the team's other writers. Do no file or mail I/O in it.
 
-    Blocks may nest. The outermost one saves the counter and notifies the team's sockets.
+    Nested blocks share the outermost one, which saves the counter and notifies the team's
+    sockets. An exception that leaves any of them rolls all of them back.
     """
     locked_counters = _locked_counters.get({})
     if str(team_id) in locked_counters:
-        with transaction.atomic():
+        with transaction.atomic(savepoint=False):
             yield locked_counters[str(team_id)]
         return
 
@@ -73,13 +74,22 @@ def _write_changes(entities: list[Any], *, is_deleted: bool) -> None:
         for entity in entities:
             counter.version += 1
             entity.version = counter.version
-        type(entities[0])._base_manager.bulk_update(entities, ["version"], batch_size=BATCH_SIZE)
+        _save_versions(entities)
         changes = [_build_change(entity, is_deleted=is_deleted) for entity in entities]
         project_changes = _build_project_changes(changes)
         _upsert_changes([*changes, *project_changes])
         for change in project_changes:
             for hook in project_content_hooks:
                 hook(change.entity_id, change.version)
+
+
+def _save_versions(entities: list[Any]) -> None:
+    manager = type(entities[0])._base_manager
+    if len(entities) == 1:
+        # Most writes change one entity, for which bulk_update's CASE only lengthens the lock.
+        manager.filter(pk=entities[0].pk).update(version=entities[0].version)
+    else:
+        manager.bulk_update(entities, ["version"], batch_size=BATCH_SIZE)
 
 
 def _build_change(entity: Any, *, is_deleted: bool) -> SyncChange:
