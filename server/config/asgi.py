@@ -1,9 +1,13 @@
 import os
+import warnings
 
 from channels.routing import ProtocolTypeRouter, URLRouter
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+# WhiteNoise serves static files synchronously. They are small enough to be buffered.
+warnings.filterwarnings("ignore", message="StreamingHttpResponse must consume synchronous")
 
 django_application = get_asgi_application()
 

@@ -38,7 +38,7 @@ def send_code(*, email: str, locale: str, client_address: str) -> None:
             locale=locale,
             context={"code": code, "lifetime_minutes": CODE_LIFETIME_MINUTES},
         )
-    except OSError:
+    except (OSError, ApiError):
         delete_code(email=email)
         refund_attempt(CODES_PER_EMAIL, email)
         raise

@@ -1,5 +1,4 @@
 from datetime import datetime, timedelta
-from functools import partial
 from uuid import UUID
 
 from django.db import transaction
@@ -9,7 +8,7 @@ from accounts.models import User
 from accounts.selectors import get_user_locale
 from changes.services import lock_team
 from common.attempts import AttemptLimit, consume_attempt
-from common.errors import ApiError
+from common.errors import ApiError, InvalidFieldError
 from common.mail import send_templated_mail
 from common.models import apply_changes
 from teams.models import Invite, InviteKind, InviteState, Membership
@@ -97,17 +96,24 @@ def _compute_expiry() -> datetime:
 
 def _send_mail_on_commit(invite: Invite, inviter: User) -> None:
     consume_attempt(MAILS_PER_INVITER, str(inviter.id))
-    send_mail = partial(
-        send_templated_mail,
-        template_prefix="teams/invite_mail",
-        recipient=invite.email,
-        locale=get_user_locale(email=invite.email, default=inviter.locale),
-        context={
-            "invite": invite,
-            "email": invite.email,
-            "team_name": invite.team.name,
-            "inviter_name": inviter.public_name,
-            "lifetime_days": INVITE_LIFETIME_DAYS,
-        },
-    )
-    transaction.on_commit(send_mail)
+    transaction.on_commit(lambda: _send_mail(invite, inviter))
+
+
+def _send_mail(invite: Invite, inviter: User) -> None:
+    try:
+        send_templated_mail(
+            template_prefix="teams/invite_mail",
+            recipient=invite.email,
+            locale=get_user_locale(email=invite.email, default=inviter.locale),
+            context={
+                "invite": invite,
+                "email": invite.email,
+                "team_name": invite.team.name,
+                "inviter_name": inviter.public_name,
+                "lifetime_days": INVITE_LIFETIME_DAYS,
+            },
+        )
+    except InvalidFieldError:
+        # The address is undeliverable. After an SMTP outage, the invite stays and can be resent.
+        invite.delete()
+        raise

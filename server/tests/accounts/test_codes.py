@@ -154,6 +154,20 @@ def test_smtp_failure_returns_503_without_using_up_the_limit(monkeypatch):
 
 
 @pytest.mark.parametrize(
+    ("reply_code", "expected_error"),
+    [(550, (400, "validation_error")), (450, (503, "service_unavailable"))],
+)
+def test_refused_recipient_is_reported_but_not_logged(
+    monkeypatch, caplog, reply_code, expected_error
+):
+    refusal = smtplib.SMTPRecipientsRefused({EMAIL: (reply_code, b"Refused")})
+    monkeypatch.setattr("common.mail.send_mail", Mock(side_effect=refusal))
+
+    assert get_error(post_code_request()) == expected_error
+    assert EMAIL not in caplog.text
+
+
+@pytest.mark.parametrize(
     ("locale", "expected_text"),
     [("en", "is your Field"), ("es", "es tu código"), ("fr", "est votre code")],
 )

@@ -88,6 +88,15 @@ def test_smtp_failure_returns_503(admin_client, monkeypatch):
     assert get_error(invite_by_email(admin_client)) == (503, "service_unavailable")
 
 
+@pytest.mark.django_db(transaction=True)
+def test_undeliverable_address_leaves_no_invite(admin_client, monkeypatch):
+    refusal = smtplib.SMTPRecipientsRefused({EMAIL: (550, b"No such domain")})
+    monkeypatch.setattr("common.mail.send_mail", Mock(side_effect=refusal))
+
+    assert invite_by_email(admin_client).json()["fields"] == {"email": ["invalid"]}
+    assert not Invite.objects.exists()
+
+
 def test_list_omits_revoked_used_and_foreign_invites(admin_client, team):
     open_invite = InviteFactory(team=team, used_count=3)
     InviteFactory(team=team, revoked=True)

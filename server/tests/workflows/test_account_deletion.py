@@ -43,13 +43,13 @@ def find_tables_containing(text):
     return table_names
 
 
-def test_no_table_keeps_the_name_or_email(admin_client, admin):
+def test_no_table_keeps_the_name_or_email(admin):
     MembershipFactory(team=admin.team, role=Role.ADMIN)
     InviteFactory(email=EMAIL)
     call_every_other_route(admin)
     assert len(find_tables_containing("quillfeather")) >= 3
 
-    admin_client.delete("/me?deleteTeams=true")
+    create_team_client(admin).delete("/me?deleteTeams=true")
 
     assert find_tables_containing("quillfeather") == []
 
