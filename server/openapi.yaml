@@ -1369,7 +1369,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /links/{id}:
+  /links/{linkId}:
     get:
       operationId: getLink
       parameters:
@@ -1380,7 +1380,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: linkId
         schema:
           type: string
           format: uuid
@@ -1416,7 +1416,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: linkId
         schema:
           type: string
           format: uuid
@@ -1443,7 +1443,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /links/{id}/revoke:
+  /links/{linkId}/revoke:
     post:
       operationId: revokeLink
       parameters:
@@ -1458,7 +1458,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: linkId
         schema:
           type: string
           format: uuid

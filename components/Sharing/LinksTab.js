@@ -8,9 +8,9 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import EmptyState from '../Common/EmptyState';
 import ErrorBanner from '../Common/ErrorBanner';
 import OnlineButton from '../Common/OnlineButton';
+import QueryFallback from '../Common/QueryFallback';
 import SkeletonList from '../Common/SkeletonList';
 import LinkCard from './LinkCard';
-import LinkQueryFallback from './LinkQueryFallback';
 import { useLinks } from './useLinks';
 
 const LinksTab = ({ projectId }) => {
@@ -43,7 +43,8 @@ const LinksTab = ({ projectId }) => {
         />
       ) : (
         <View style={styles.fallback}>
-          <LinkQueryFallback
+          <QueryFallback
+            area="sharing"
             error={error}
             onRetry={refetch}
             skeleton={<SkeletonList rowCount={3} hasThumbnail />}

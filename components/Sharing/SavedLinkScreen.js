@@ -3,13 +3,13 @@ import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Banner from '../Common/Banner';
 import OnlineButton from '../Common/OnlineButton';
+import QueryFallback from '../Common/QueryFallback';
 import Screen from '../Common/Screen';
 import ExcludedCapturesBanner from './ExcludedCapturesBanner';
 import LinkAddress from './LinkAddress';
 import LinkCounts from './LinkCounts';
 import LinkOptions from './LinkOptions';
 import LinkPreviewCard from './LinkPreviewCard';
-import LinkQueryFallback from './LinkQueryFallback';
 import LinkSkeleton from './LinkSkeleton';
 import RevokeLinkButton from './RevokeLinkButton';
 import { useLink, useLinkAction } from './useLinks';
@@ -25,7 +25,7 @@ const SavedLinkScreen = ({ linkId }) => {
   if (!link) {
     return (
       <Screen title={t('sharing.title')} isScrollable>
-        <LinkQueryFallback error={error} onRetry={refetch} skeleton={<LinkSkeleton />} />
+        <QueryFallback area="sharing" error={error} onRetry={refetch} skeleton={<LinkSkeleton />} />
       </Screen>
     );
   }

@@ -4,7 +4,7 @@ from sharing.views import ShareLinkDetailView, ShareLinkListView, ShareLinkRevok
 
 urlpatterns = [
     path("links", ShareLinkListView.as_view()),
-    path("links/<uuid:pk>", ShareLinkDetailView.as_view()),
-    path("links/<uuid:pk>/revoke", ShareLinkRevokeView.as_view()),
+    path("links/<uuid:link_id>", ShareLinkDetailView.as_view()),
+    path("links/<uuid:link_id>/revoke", ShareLinkRevokeView.as_view()),
     path("g/", include("sharing.gallery.urls")),
 ]

@@ -65,22 +65,22 @@ class ShareLinkDetailView(TeamView):
     minimum_roles = {"GET": Role.VIEWER, "PATCH": Role.MEMBER}
 
     @extend_schema(operation_id="getLink", responses=ShareLinkSerializer)
-    def get(self, request: Request, pk: UUID) -> Response:
-        return build_link_response(self.membership, pk)
+    def get(self, request: Request, link_id: UUID) -> Response:
+        return build_link_response(self.membership, link_id)
 
     @extend_schema(
         operation_id="updateLink", request=ShareLinkUpdateSerializer, responses=ShareLinkSerializer
     )
-    def patch(self, request: Request, pk: UUID) -> Response:
+    def patch(self, request: Request, link_id: UUID) -> Response:
         options = parse_input(ShareLinkUpdateSerializer, request.data, partial=True)
-        update_share_link(team_id=self.membership.team_id, link_id=pk, options=options)
-        return build_link_response(self.membership, pk)
+        update_share_link(team_id=self.membership.team_id, link_id=link_id, options=options)
+        return build_link_response(self.membership, link_id)
 
 
 class ShareLinkRevokeView(TeamView):
     minimum_roles = {"POST": Role.MEMBER}
 
     @extend_schema(operation_id="revokeLink", request=None, responses=ShareLinkSerializer)
-    def post(self, request: Request, pk: UUID) -> Response:
-        revoke_share_link(team_id=self.membership.team_id, link_id=pk)
-        return build_link_response(self.membership, pk)
+    def post(self, request: Request, link_id: UUID) -> Response:
+        revoke_share_link(team_id=self.membership.team_id, link_id=link_id)
+        return build_link_response(self.membership, link_id)

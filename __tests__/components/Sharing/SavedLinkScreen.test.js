@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native';
+
+import { createLink } from '../../../dev/apiClient/links';
+import { answerMatching, buildErrorResponse } from '../../support/interceptors';
+import { renderScreen } from '../../support/renderScreen';
+import { startMemberPhone } from '../../support/startMemberPhone';
+import { startPhone } from '../../support/startPhone';
+
+let link, phone, projectId, team;
+
+beforeEach(async () => {
+  ({ phone, projectId, team } = await startMemberPhone());
+  link = await createLink(team.member, { projectId, label: 'Adjuster', password: 'secret1' });
+});
+
+const renderEditor = (targetPhone = phone) =>
+  renderScreen(targetPhone, 'ShareLink', { projectId, linkId: link.id });
+const findButton = (name) => screen.findByRole('button', { name });
+const findSwitch = (name, checked) => screen.findByRole('switch', { name, checked });
+const fetchStoredLink = () => team.member.api.get(`/links/${link.id}`);
+
+it('copies the address', async () => {
+  const { user } = renderEditor();
+
+  await user.press(await findButton('Copy link'));
+
+  expect(phone.controls.getClipboardText()).toBe(link.url);
+});
+
+it('shares the address', async () => {
+  const { user } = renderEditor();
+
+  await user.press(await findButton('Share link'));
+
+  expect(phone.controls.getSharedItems()).toMatchObject([{ message: link.url }]);
+});
+
+it('saves the captions switch at once', async () => {
+  const { user } = renderEditor();
+
+  await user.press(await findSwitch('Show captions', true));
+
+  await findSwitch('Show captions', false);
+  expect(await fetchStoredLink()).toMatchObject({ withCaptions: false });
+});
+
+it('keeps the stored value and says why when a change is refused', async () => {
+  const { user } = renderEditor();
+  const isPatch = ({ method }) => method === 'PATCH';
+  phone.interceptRequests(answerMatching(isPatch, () => buildErrorResponse(409, 'link_revoked')));
+
+  await user.press(await findSwitch('Show captions', true));
+
+  expect(await screen.findByText('A teammate has revoked this link.')).toBeOnTheScreen();
+  expect(await findSwitch('Show captions')).toBeChecked();
+});
+
+it('keeps the password after one tap on its switch', async () => {
+  const { user } = renderEditor();
+
+  await user.press(await findSwitch('Password', true));
+
+  await findButton(/Remove password/);
+  expect(await fetchStoredLink()).toMatchObject({ hasPassword: true });
+});
+
+it('removes the password from its menu', async () => {
+  const { user } = renderEditor();
+
+  await user.press(await findSwitch('Password', true));
+  await user.press(await findButton(/Remove password/));
+
+  await findSwitch('Password', false);
+  expect(await fetchStoredLink()).toMatchObject({ hasPassword: false });
+});
+
+it('stops offering a link once it is revoked', async () => {
+  const { user } = renderEditor();
+
+  await user.press(await findButton('Revoke link'));
+  await user.press(await findButton('Revoke'));
+
+  expect(await screen.findByText('Revoked')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /(Share|Copy) link/ })).toBeNull();
+});
+
+it('shows a viewer no address and no control', async () => {
+  renderEditor(await startPhone({ account: team.viewer }));
+
+  await screen.findByText('Adjuster');
+
+  expect(screen.queryByText(/\/g\//)).toBeNull();
+  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.queryByRole('button', { name: /link/ })).toBeNull();
+});

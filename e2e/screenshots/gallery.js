@@ -1,0 +1,69 @@
+import fs from 'node:fs';
+
+import { uploadCapture } from '../../dev/apiClient/captures';
+import { createLink, revokeLink } from '../../dev/apiClient/links';
+import { createProject } from '../../dev/apiClient/projects';
+import { readScene, VIDEO_PATH } from '../../dev/scenes/sceneFiles';
+import { test } from '../support/fixtures';
+import { checkGalleryFile, createRoofProject, submitGalleryPassword } from '../support/gallery';
+import { capturePage } from '../support/screenshots/capture';
+
+const MARKUP_TEXT = '<script> <b =1+1 ../x CON Façade "A" & Ñ 🏠';
+
+test('gallery by day', async ({ team: { member }, openBrowser }) => {
+  const { project } = await createRoofProject(member);
+  const link = await createLink(member, {
+    projectId: project.id,
+    password: 'secret1',
+    expiresAt: '2099-01-15T23:59:59-07:00',
+  });
+  const page = await openBrowser();
+
+  await page.goto(link.url);
+  await capturePage(page, 'password');
+  await submitGalleryPassword(page, 'incorrect');
+  await page.getByRole('alert').waitFor();
+  await capturePage(page, 'wrong-password');
+  await submitGalleryPassword(page, 'secret1');
+  await page.getByRole('figure').first().waitFor();
+  await capturePage(page, 'by-day');
+  await page.getByAltText('Front of the house').click();
+  await page.getByRole('dialog').waitFor();
+  await capturePage(page, 'viewer');
+
+  await page.goto(`${link.url}/check`);
+  await checkGalleryFile(page, readScene('gutter'));
+  await page.getByText('is one of the originals').waitFor();
+  await capturePage(page, 'check-match');
+  await checkGalleryFile(page, Buffer.from('other content'));
+  await page.getByText('is not one of the originals').waitFor();
+  await capturePage(page, 'check-mismatch');
+
+  await revokeLink(member, link);
+  await page.goto(link.url);
+  await capturePage(page, 'unavailable');
+});
+
+test('gallery by area', async ({ team: { member }, openBrowser }) => {
+  const { id: projectId } = await createProject(member);
+  const link = await createLink(member, { projectId });
+  const addCapture = (fields) => uploadCapture(member, { projectId, area: 'Garage', ...fields });
+  const page = await openBrowser({ language: 'fr' });
+
+  await page.goto(link.url);
+  await capturePage(page, 'empty-french');
+
+  const before = await addCapture({ scene: 'roof-damage', caption: 'Bardeaux arrachés' });
+  await addCapture({ scene: 'roof-new', caption: 'Toiture refaite', beforeCaptureId: before.id });
+  await addCapture({ area: 'Rue', kind: 'video', content: fs.readFileSync(VIDEO_PATH) });
+  await page.reload();
+  await capturePage(page, 'by-area-french');
+
+  await member.api.patch(`/projects/${projectId}`, { name: MARKUP_TEXT });
+  await addCapture({ caption: `${MARKUP_TEXT} `.repeat(20) });
+  await page.reload();
+  await capturePage(page, 'long-text');
+  await page.getByAltText(MARKUP_TEXT).click();
+  await page.getByRole('dialog').waitFor();
+  await capturePage(page, 'viewer-long-text');
+});
