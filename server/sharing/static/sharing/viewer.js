@@ -73,6 +73,8 @@ const addVideoPlayback = (viewer) => {
       });
     }
   });
+  // play() rejects where the browser blocks autoplay, which leaves the poster and its play button.
+  viewer.on('contentActivate', ({ content }) => content.element?.play?.().catch(() => {}));
   viewer.on('contentDeactivate', ({ content }) => content.element?.pause?.());
   viewer.on('pointerDown', (event) => {
     const { target, clientY } = event.originalEvent;
