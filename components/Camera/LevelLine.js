@@ -56,7 +56,7 @@ const LevelLine = () => {
 const useStyles = createThemedStyles((colors) => ({
   container: { alignItems: 'center', justifyContent: 'center' },
   axis: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  stroke: { borderRadius: radius.pill, boxShadow: `0 0 2px ${colors.scrim}` },
+  stroke: { borderRadius: radius.pill, boxShadow: `0 0 2px 1px ${colors.scrim}` },
   mark: { width: 16, height: 2, backgroundColor: colors.onOverlay },
   line: { width: 150, height: 3 },
 }));

@@ -16,7 +16,7 @@ import VoiceRecordingBar from './VoiceRecordingBar';
 const ShutterControls = ({ camera, isPhotoOnly, hasLabelPickers, onMissingProject }) => {
   const { t, formatDuration } = useTranslation();
   const { device, shutter, settings, suggestion, voiceRecorder, lastCapture } = camera;
-  const { project } = suggestion;
+  const { projectId, isLoading } = suggestion;
   const isCapturing = shutter.pendingCount > 0;
   const isVideoBlocked =
     settings.kind === 'video' && !device.isRecording && (isCapturing || voiceRecorder.isRecording);
@@ -41,9 +41,9 @@ const ShutterControls = ({ camera, isPhotoOnly, hasLabelPickers, onMissingProjec
     }
     return (
       <>
-        {project && (
+        {projectId && (
           <LabelChips
-            projectId={project.id}
+            projectId={projectId}
             labels={camera.labels}
             hasPickers={hasLabelPickers}
             onChange={camera.changeLabels}
@@ -67,8 +67,8 @@ const ShutterControls = ({ camera, isPhotoOnly, hasLabelPickers, onMissingProjec
         <ShutterButton
           kind={settings.kind}
           isRecording={device.isRecording}
-          isDisabled={!device.isReady || suggestion.isLoading || isVideoBlocked}
-          onPress={project || device.isRecording ? shutter.pressShutter : onMissingProject}
+          isDisabled={!device.isReady || (isLoading && !projectId) || isVideoBlocked}
+          onPress={projectId || device.isRecording ? shutter.pressShutter : onMissingProject}
         />
         <MicrophoneButton recorder={voiceRecorder} isDisabled={!lastCapture || isCapturing} />
       </View>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
+import Icon from '../Common/Icon';
 import IconButton from '../Common/IconButton';
 
 const FLASH_ICONS = {
@@ -25,6 +26,7 @@ const ToolSwitch = ({ isOn, ...buttonProps }) => (
 const ToolRail = ({ settings }) => {
   const { t } = useTranslation();
   const { flashMode, isGridOn, isWholeFrame, isZoomOpen, zoom } = settings;
+  const zoomColor = isZoomOpen || zoom > 0 ? 'accent' : undefined;
 
   return (
     <View style={styles.rail}>
@@ -57,20 +59,27 @@ const ToolRail = ({ settings }) => {
         label={t('camera.wholeFrame')}
         onPress={settings.toggleWholeFrame}
       />
-      <IconButton
-        variant="overlay"
-        icon="search"
-        aria-expanded={isZoomOpen}
-        color={isZoomOpen || zoom > 0 ? 'accent' : undefined}
-        label={t('camera.zoom')}
-        onPress={settings.toggleZoomSlider}
-      />
+      <View>
+        <IconButton
+          variant="overlay"
+          icon="search-outline"
+          size={24}
+          aria-expanded={isZoomOpen}
+          color={zoomColor}
+          label={t('camera.zoom')}
+          onPress={settings.toggleZoomSlider}
+        />
+        <View style={styles.zoomBadge}>
+          <Icon name="add" size={13} color={zoomColor} />
+        </View>
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   rail: { gap: spacing.sm },
+  zoomBadge: { position: 'absolute', top: 16, left: 16, pointerEvents: 'none' },
   autoBadge: { position: 'absolute', right: 8, bottom: 7, pointerEvents: 'none' },
 });
 

@@ -34,7 +34,7 @@ export const useCamera = ({ projectId: fixedProjectId, captureFields, onSaved })
   const permissions = useCameraPermissions(settings.kind);
   const position = usePosition(isScreenActive && permissions.location === 'granted');
   const suggestion = useProjectSuggestion({ position, fixedProjectId });
-  const projectId = suggestion.project?.id;
+  const { projectId } = suggestion;
   const { labels, changeLabels } = useCaptureLabels(projectId);
   const device = useCameraDevice({ isScreenActive });
   const shutter = useShutter({

@@ -16,18 +16,40 @@ import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useSession } from '../../tools/hooks/useSession';
 import { useSettings } from '../../tools/hooks/useStores';
 
-// The query's centre is rounded so that GPS drift does not repeat it. The margin covers the error.
-const QUERY_RADIUS_M = NEARBY_RADIUS_M + 100;
-const roundCoordinate = (degrees) => Math.round(degrees * 1000) / 1000;
-
-const getCandidates = async (database, { teamId, center, chosenProjectId, lastProjectId }) => ({
-  chosenProject: await getProject(database, { teamId, projectId: chosenProjectId }),
-  lastProject: await getProject(database, { teamId, projectId: lastProjectId }),
-  recentProjects: await listProjects(database, { teamId, limit: 1 }),
-  surroundingProjects: center
-    ? await listProjectsAround(database, { teamId, ...center, radiusM: QUERY_RADIUS_M })
-    : [],
+// Rounded to about 10 m, so that GPS drift does not repeat the query every second.
+const roundPosition = ({ lat, lng, accuracyM }) => ({
+  lat: Number(lat.toFixed(4)),
+  lng: Number(lng.toFixed(4)),
+  accuracyM: Math.floor(accuracyM / 10) * 10,
 });
+
+const loadSuggestion = async (database, params) => {
+  const { teamId, position, chosenProjectId, lastProjectId, isFixed, isShooting } = params;
+  const chosenProject = await getProject(database, { teamId, projectId: chosenProjectId });
+  if (isFixed) return { chosenProjectId, project: chosenProject };
+
+  const [lastProject, [recentProject], surroundingProjects] = await Promise.all([
+    getProject(database, { teamId, projectId: lastProjectId }),
+    listProjects(database, { teamId, limit: 1 }),
+    position ? listProjectsAround(database, { teamId, ...position, radiusM: NEARBY_RADIUS_M }) : [],
+  ]);
+  const nearbyProjects = listNearbyProjects(surroundingProjects, position);
+  const suggestion = suggestProject({
+    chosenProject,
+    nearbyProjects,
+    lastProject,
+    recentProject,
+    isShooting,
+  });
+
+  return {
+    ...suggestion,
+    chosenProjectId,
+    nearbyCount: nearbyProjects.length,
+    // The project of the current sequence of shots, when the suggestion has just left it.
+    previousProject: isShooting && lastProject?.id !== suggestion?.project.id ? lastProject : null,
+  };
+};
 
 const useProjectChoice = (position) => {
   const { services, stores } = useSession();
@@ -54,40 +76,28 @@ const useProjectChoice = (position) => {
       projectChoice: { projectId, day: getToday(), chosenAtMs: services.clock.getNowMs() },
     });
 
-  return { chosenProjectId: isCurrent ? choice.projectId : null, chooseProject };
+  return { projectId: isCurrent ? choice.projectId : null, chooseProject };
 };
 
 /** Decides which project the next shot belongs to. fixedProjectId overrides every rule. */
 export const useProjectSuggestion = ({ position, fixedProjectId }) => {
-  const { services } = useSession();
+  const { clock } = useSession().services;
   const lastProjectId = useSettings((settings) => settings.lastProjectId);
   const lastShotAtMs = useSettings((settings) => settings.lastShotAtMs);
-  const { chosenProjectId, chooseProject } = useProjectChoice(position);
-  const { data, ...query } = useDatabaseQuery(getCandidates, {
-    center: position && { lat: roundCoordinate(position.lat), lng: roundCoordinate(position.lng) },
-    chosenProjectId: fixedProjectId ?? chosenProjectId,
+  const choice = useProjectChoice(position);
+  const chosenProjectId = fixedProjectId ?? choice.projectId;
+  const isFixed = Boolean(fixedProjectId);
+  const { data: suggestion, ...query } = useDatabaseQuery(loadSuggestion, {
+    position: isAccuratePosition(position) ? roundPosition(position) : null,
+    chosenProjectId,
     lastProjectId,
-  });
-  const { chosenProject, lastProject, recentProjects = [], surroundingProjects = [] } = data ?? {};
-
-  if (fixedProjectId) return { ...query, project: chosenProject, isFixed: true };
-
-  const nearbyProjects = listNearbyProjects(surroundingProjects, position);
-  const isShooting = isInShotSequence(lastShotAtMs, services.clock.getNowMs());
-  const suggestion = suggestProject({
-    chosenProject,
-    nearbyProjects,
-    lastProject,
-    recentProject: recentProjects[0],
-    isShooting,
+    isFixed,
+    isShooting: isInShotSequence(lastShotAtMs, clock.getNowMs()),
   });
 
-  return {
-    ...query,
-    ...suggestion,
-    nearbyCount: nearbyProjects.length,
-    // The project of the current sequence of shots, when the suggestion has just left it.
-    previousProject: isShooting && lastProject?.id !== suggestion?.project.id ? lastProject : null,
-    chooseProject,
-  };
+  // A shot right after a choice belongs to that project, although its row has not loaded yet.
+  const isChoiceLoading = chosenProjectId && chosenProjectId !== suggestion?.chosenProjectId;
+  const projectId = isChoiceLoading ? chosenProjectId : suggestion?.project?.id;
+
+  return { ...query, ...suggestion, projectId, isFixed, chooseProject: choice.chooseProject };
 };

@@ -35,15 +35,22 @@ const UploadList = ({ uploads, refusedEntries }) => {
     retryUploads(session, { uploads: dueUploads }),
   );
   const selectedUpload = uploads.find(({ id }) => id === selectedUploadId);
+  const blockedUploads = uploads.filter(isUploadBlocked);
   const waitingUploads = uploads.filter((upload) => !isUploadBlocked(upload));
   const rows = [
-    ...buildSectionRows('blocked', uploads.filter(isUploadBlocked)),
+    ...buildSectionRows('blocked', blockedUploads),
     ...buildSectionRows('waiting', waitingUploads),
   ];
 
   const renderRow = ({ item: { type, id, ...rowProps } }) =>
     type === 'heading' ? (
-      <SectionLabel label={t(`uploads.sections.${id}`)} style={styles.heading} />
+      <SectionLabel
+        label={t(`uploads.sections.${id}`)}
+        // With nothing else in the queue, the summary has this action.
+        actionLabel={id === 'blocked' && waitingUploads.length > 0 && t('uploads.retryAll')}
+        onAction={() => retryNow(blockedUploads)}
+        style={styles.heading}
+      />
     ) : (
       <UploadRow
         {...rowProps}
