@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 
+import { PROJECT_MAX_LENGTHS } from '../../tools/domain/projectForm';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
 import CalendarSheet from '../Common/CalendarSheet';
@@ -25,14 +26,14 @@ const ClaimFields = ({ control }) => {
         name="customerName"
         label={t('projects.fields.customerName')}
         autoCapitalize="words"
-        maxLength={120}
+        maxLength={PROJECT_MAX_LENGTHS.customerName}
       />
       <FormField
         control={control}
         name="customerPhone"
         label={t('projects.fields.customerPhone')}
         inputMode="tel"
-        maxLength={40}
+        maxLength={PROJECT_MAX_LENGTHS.customerPhone}
       />
       <FormField
         control={control}
@@ -40,7 +41,7 @@ const ClaimFields = ({ control }) => {
         label={t('projects.fields.claimNumber')}
         autoCapitalize="characters"
         autoCorrect={false}
-        maxLength={60}
+        maxLength={PROJECT_MAX_LENGTHS.claimNumber}
       />
       <Card hasDividers>
         <ListRow
@@ -56,7 +57,7 @@ const ClaimFields = ({ control }) => {
         label={t('projects.fields.notes')}
         hint={t('projects.form.notesHint')}
         multiline
-        maxLength={2000}
+        maxLength={PROJECT_MAX_LENGTHS.notes}
       />
       <CalendarSheet
         isVisible={isCalendarVisible}

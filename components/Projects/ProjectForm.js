@@ -3,7 +3,7 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { createProject, updateProject } from '../../tools/actions/editProjects';
 import {
-  MAX_PROJECT_NAME_LENGTH,
+  PROJECT_MAX_LENGTHS,
   buildProjectFormValues,
   parseProjectFormValues,
   pickChangedProjectFields,
@@ -70,7 +70,7 @@ const ProjectForm = ({ project }) => {
         autoFocus={!project}
         autoCapitalize="words"
         autoComplete="street-address"
-        maxLength={200}
+        maxLength={PROJECT_MAX_LENGTHS.address}
         rules={{
           validate: (text, { name }) =>
             Boolean(text.trim() || name.trim()) || t('projects.form.addressRequired'),
@@ -88,7 +88,7 @@ const ProjectForm = ({ project }) => {
         name="name"
         label={t('projects.fields.name')}
         placeholder={t('projects.form.namePlaceholder')}
-        maxLength={MAX_PROJECT_NAME_LENGTH}
+        maxLength={PROJECT_MAX_LENGTHS.name}
         rules={{ deps: 'address' }}
       />
       <Controller

@@ -61,7 +61,6 @@ test('projects of a viewer', async ({ team, openPhone }) => {
   await expect(phone.page.getByRole('heading', { name: 'Projects' })).toBeVisible();
   await captureState(phone, 'loading');
 
-  await phone.restoreRequests();
   await phone.failRequests('/sync', { status: 503, code: 'service_unavailable' });
   await phone.restartApp();
   await expect(phone.getButton('Try again')).toBeVisible();

@@ -1,13 +1,13 @@
 import { createUnreachableError } from './errors';
 
-/** @returns {Promise<import('./schema').components['schemas']['SyncPage']>} */
+/** @returns {Promise<import('./schema').components['schemas']['ChangePage']>} */
 export const fetchChanges = async (client, { cursor, projectId }) => {
   const { data } = await client.get('/sync', { params: { cursor, projectId } });
   if (!Array.isArray(data?.changes)) throw createUnreachableError('Sync response has no changes');
   return data;
 };
 
-/** @returns {Promise<import('./schema').components['schemas']['User']>} */
+/** @returns {Promise<import('./schema').components['schemas']['Account']>} */
 export const fetchCurrentUser = async (client) => {
   const { data } = await client.get('/me');
   if (!Array.isArray(data?.memberships)) {

@@ -1,4 +1,6 @@
-export const MAX_PROJECT_NAME_LENGTH = 80;
+import maxLengths from '../../constants/maxLengths.json';
+
+export const PROJECT_MAX_LENGTHS = maxLengths.ProjectCreateRequest;
 
 const TEXT_FIELD_NAMES = [
   'address',
@@ -9,7 +11,7 @@ const TEXT_FIELD_NAMES = [
   'notes',
 ];
 
-const getDefaultName = (address) => [...address].slice(0, MAX_PROJECT_NAME_LENGTH).join('').trim();
+const getDefaultName = (address) => [...address].slice(0, PROJECT_MAX_LENGTHS.name).join('').trim();
 
 export const buildProjectFormValues = (project) => ({
   ...Object.fromEntries(TEXT_FIELD_NAMES.map((name) => [name, project?.[name] ?? ''])),

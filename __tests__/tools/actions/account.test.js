@@ -37,8 +37,8 @@ it('does not sign out when secure storage is locked', async () => {
 });
 
 it('shares one refresh between concurrent 401s', async () => {
-  const hasOldToken = ({ headers }) => headers.Authorization?.endsWith(team.member.accessToken);
-  phone.interceptRequests(answerMatching(hasOldToken, rejectToken));
+  const isBeforeRefresh = () => !phone.requests.some(isRefresh);
+  phone.interceptRequests(answerMatching(isBeforeRefresh, rejectToken));
 
   await Promise.all([1, 2, 3].map(() => phone.session.client.get('/me')));
 
