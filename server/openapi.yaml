@@ -3825,7 +3825,7 @@ components:
           type: string
           format: uuid
           nullable: true
-        projectName:
+        projectTitle:
           type: string
           nullable: true
         withInternal:
@@ -3860,7 +3860,7 @@ components:
       - id
       - progress
       - projectId
-      - projectName
+      - projectTitle
       - scope
       - sizeBytes
       - state

@@ -40,7 +40,7 @@ const ExportCard = ({ exportJob }) => {
     <Card>
       <ListRow
         isStrong
-        title={exportJob.projectName ?? t('exports.allProjects')}
+        title={exportJob.projectTitle ?? t('exports.allProjects')}
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={
           <IconButton

@@ -2,6 +2,7 @@ import { seedCaptures } from './steps/seedCaptures';
 import { seedCompany } from './steps/seedCompany';
 import { seedLinks } from './steps/seedLinks';
 import { seedProjects } from './steps/seedProjects';
+import { seedReports } from './steps/seedReports';
 import { seedVoiceCaptions } from './steps/seedVoiceCaptions';
 
 const STEPS = [
@@ -11,6 +12,7 @@ const STEPS = [
   seedCaptures,
   seedVoiceCaptions,
   seedLinks,
+  seedReports,
 ];
 
 /** Fills a team with a company's work, through the API. */

@@ -6,13 +6,12 @@ from collections.abc import Iterable, Iterator
 from django.db.models import Sum
 from django.utils.translation import ngettext
 
-from common.filenames import sanitize_file_name
 from exports import selectors
 from exports.archive import ArchiveEntry, ArchivePaths, stream_archive
 from exports.index_pages import INDEX_PATH, IndexLink, build_team_index_entry
 from exports.manifest import build_excluded_rows, build_manifest_header
 from exports.models import ExportJob, ExportScope, compute_expiry
-from exports.naming import PROJECT_NAME_MAX_LENGTH
+from exports.naming import build_project_stem
 from exports.project_entries import ProjectExporter
 from exports.spreadsheet import Spreadsheet, build_spreadsheet_entry
 from mediafiles.storage import build_key, get_file_size, save_chunks
@@ -69,7 +68,7 @@ def _iterate_entries(export: ExportJob, manifest: Spreadsheet) -> Iterator[Archi
 
     project_links = []
     for project in selectors.list_exported_projects(export=export):
-        name = sanitize_file_name(project.name, max_length=PROJECT_NAME_MAX_LENGTH)
+        name = build_project_stem(project)
         prefix = f"{root_paths.reserve_path([], name)}/" if export.scope == ExportScope.ALL else ""
         exporter = ProjectExporter(export=export, project=project, prefix=prefix, manifest=manifest)
         yield from exporter.iterate_entries()
@@ -85,8 +84,10 @@ def _iterate_entries(export: ExportJob, manifest: Spreadsheet) -> Iterator[Archi
 
 def _build_project_link(project: Project, prefix: str, capture_count: int) -> IndexLink:
     count_label = ngettext("%(count)d photo", "%(count)d photos", capture_count)
-    details = filter(None, [project.address, count_label % {"count": capture_count}])
-    return IndexLink(project.name, prefix + INDEX_PATH, " · ".join(details))
+    details = filter(
+        None, [project.address and project.name, count_label % {"count": capture_count}]
+    )
+    return IndexLink(project.address or project.name, prefix + INDEX_PATH, " · ".join(details))
 
 
 def _track_progress(

@@ -11,6 +11,7 @@ from captures.models import Capture, CaptureKind, CaptureSource
 from captures.variants import Variant
 from exports.models import ExportJob
 from exports.spreadsheet import CellValue
+from projects.models import Project
 from reports.formats import format_author, format_utc_offset
 from reports.sections import STAGE_LABELS
 
@@ -29,7 +30,7 @@ class ExportedCapture:
     """A capture, and the paths of its files relative to its project's directory."""
 
     capture: Capture
-    project_name: str
+    project: Project
     project_prefix: str
     caption: str
     tags: Sequence[str]
@@ -50,7 +51,8 @@ def _format_boolean(value: bool) -> str:
 
 COLUMNS: list[tuple[str | Promise, Callable[[ExportedCapture], CellValue]]] = [
     (gettext_lazy("File"), lambda row: row.get_archive_path(Variant.ORIGINAL)),
-    (gettext_lazy("Project"), lambda row: row.project_name),
+    (gettext_lazy("Project"), lambda row: row.project.name),
+    (gettext_lazy("Address"), lambda row: row.project.address),
     (gettext_lazy("Type"), lambda row: str(KIND_LABELS[row.capture.kind])),
     (gettext_lazy("Time taken"), lambda row: row.capture.local_taken_at),
     (gettext_lazy("Time received by server"), lambda row: _get_received_site_time(row.capture)),

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from accounts.models import User
 from common.filenames import sanitize_file_name
-from exports.naming import PROJECT_NAME_MAX_LENGTH
+from exports.naming import PROJECT_NAME_MAX_LENGTH, build_project_stem
 from projects.models import Project
 from reports.jobs.models import FileJob, JobState
 from teams.models import Membership
@@ -54,9 +54,13 @@ class ExportJob(FileJob):
 
     @property
     def file_name(self) -> str:
-        name = self.project.name if self.project else self.team.name
-        stem = sanitize_file_name(name, max_length=PROJECT_NAME_MAX_LENGTH)
+        team_stem = sanitize_file_name(self.team.name, max_length=PROJECT_NAME_MAX_LENGTH)
+        stem = build_project_stem(self.project) if self.project else team_stem
         return f"{stem} {self.local_created_at:%Y-%m-%d}.zip"
+
+    @property
+    def project_title(self) -> str | None:
+        return (self.project.address or self.project.name) if self.project else None
 
     @property
     def url(self) -> str | None:

@@ -5,6 +5,7 @@ import textwrap
 from datetime import datetime
 
 from common.filenames import sanitize_file_name
+from projects.models import Project
 from reports.sections import STAGE_LABELS
 
 # Together these keep a path near 170 characters. Windows Explorer refuses 260, which
@@ -20,6 +21,13 @@ def build_capture_stem(*, site_time: datetime, caption: str) -> str:
     """Return a stem that sorts by time, such as `2027-01-08 09.12.05 Water stain on ceiling`."""
     first_line = "".join(textwrap.wrap(caption, CAPTION_MAX_LENGTH)[:1])
     return sanitize_file_name(f"{site_time:%Y-%m-%d %H.%M.%S} {first_line.rstrip(',;')}")
+
+
+def build_project_stem(project: Project) -> str:
+    """Return, for example, `12 Oak St - Hartley re-roof`. The app titles a project by address."""
+    street = project.address.partition(",")[0]
+    name = project.name if street in project.name else f"{street} - {project.name}"
+    return sanitize_file_name(name, max_length=PROJECT_NAME_MAX_LENGTH)
 
 
 def build_section_directories(*, area: str, stage: str | None) -> list[str]:

@@ -73,7 +73,7 @@ class ProjectExporter:
         audio_entries = list(self._iterate_audio(capture, file_entries[Variant.ORIGINAL].path))
         exported_capture = ExportedCapture(
             capture=capture,
-            project_name=self._project.name,
+            project=self._project,
             project_prefix=self._prefix,
             caption=caption,
             tags=[],

@@ -28,7 +28,7 @@ class ExportCreateSerializer(FileJobCreateSerializer):
 class ExportJobSerializer(FileJobSerializer):
     scope = serializers.ChoiceField(ExportScope.choices)
     project_id = serializers.UUIDField(allow_null=True)
-    project_name = serializers.CharField(source="project.name", allow_null=True)
+    project_title = serializers.CharField(allow_null=True)
     with_internal = serializers.BooleanField()
     state = serializers.ChoiceField(JobState.choices)
     capture_count = serializers.IntegerField(allow_null=True)

@@ -1,7 +1,5 @@
 import { arrangePhotos } from './reportOrder';
 
-export const MAX_REPORT_TITLE_LENGTH = 120;
-export const MAX_REPORT_SUMMARY_LENGTH = 4_000;
 export const MAX_REPORT_PHOTO_COUNT = 1_000;
 
 const isReportable = (capture) => !capture.isUnsent && !capture.isInternal;

@@ -1,9 +1,8 @@
+import maxLengths from '../../../constants/maxLengths.json';
 import { updateCapture } from '../../../tools/actions/editCaptures';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import PromptSheet from '../../Common/PromptSheet';
-
-const MAX_CAPTION_LENGTH = 2_000;
 
 const CaptionSheet = ({ photo, number, onClose }) => {
   const { t } = useTranslation();
@@ -23,7 +22,7 @@ const CaptionSheet = ({ photo, number, onClose }) => {
       hint={t('reports.photos.captionHint')}
       initialValue={photo.caption}
       isRequired={false}
-      maxLength={MAX_CAPTION_LENGTH}
+      maxLength={maxLengths.PatchedCaptureUpdateRequest.caption}
       multiline
       onSubmit={saveCaption}
       onClose={onClose}

@@ -1,11 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import maxLengths from '../../../constants/maxLengths.json';
 import { getProjectTitle } from '../../../tools/domain/projectDisplay';
-import {
-  MAX_REPORT_PHOTO_COUNT,
-  MAX_REPORT_SUMMARY_LENGTH,
-  MAX_REPORT_TITLE_LENGTH,
-} from '../../../tools/domain/reportDraft';
+import { MAX_REPORT_PHOTO_COUNT } from '../../../tools/domain/reportDraft';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import ErrorBanner from '../../Common/ErrorBanner';
 import FormField from '../../Common/FormField';
@@ -59,7 +56,7 @@ const ReportForm = ({ project, initialCaptureIds }) => {
         name="title"
         label={t('reports.fields.title')}
         isRequired
-        maxLength={MAX_REPORT_TITLE_LENGTH}
+        maxLength={maxLengths.ReportCreateRequest.title}
         returnKeyType="done"
         selectTextOnFocus
       />
@@ -74,7 +71,7 @@ const ReportForm = ({ project, initialCaptureIds }) => {
         label={t('reports.fields.summary')}
         placeholder={t('reports.fields.summaryPlaceholder')}
         hint={t('reports.fields.summaryHint')}
-        maxLength={MAX_REPORT_SUMMARY_LENGTH}
+        maxLength={maxLengths.ReportCreateRequest.summary}
         multiline
       />
       {discardSheet}

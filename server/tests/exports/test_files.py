@@ -135,8 +135,8 @@ def test_comments_stay_out(viewer_client, project):
 
 
 def test_export_of_all_holds_the_live_projects_of_the_team(viewer_client, team):
-    ProjectFactory(team=team, name="Active")
-    ProjectFactory(team=team, name="Archived", status="archived")
+    ProjectFactory(team=team, name="Active", address="")
+    ProjectFactory(team=team, name="Archived", address="", status="archived")
     ProjectFactory(team=team, name="Deleted", deleted_at=timezone.now())
     ProjectFactory(name="Other team")
 
@@ -145,9 +145,15 @@ def test_export_of_all_holds_the_live_projects_of_the_team(viewer_client, team):
     assert paths == ["Active/index.html", "Archived/index.html", "index.html", "manifest.csv"]
 
 
+def test_project_directory_is_named_by_street_and_job(viewer_client, team):
+    ProjectFactory(team=team, name="Re-roof", address="12 Oak St, Denver, CO")
+
+    assert "12 Oak St - Re-roof/index.html" in create_zip(viewer_client).namelist()
+
+
 def test_projects_get_distinct_directories(viewer_client, team):
     for name in ["CON", "CON", "manifest.csv"]:
-        ProjectFactory(team=team, name=name)
+        ProjectFactory(team=team, name=name, address="")
 
     paths = create_zip(viewer_client).namelist()
 

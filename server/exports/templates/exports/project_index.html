@@ -7,8 +7,10 @@
   {% if not export.project_id %}
     <p><a href="../index.html">{% translate "All projects" %}</a></p>
   {% endif %}
-  <h1>{{ index.project.name }}</h1>
-  <p>{{ index.project.address }}</p>
+  <h1>{{ index.project.address|default:index.project.name }}</h1>
+  {% if index.project.address and index.project.address != index.project.name %}
+    <p>{{ index.project.name }}</p>
+  {% endif %}
   {% if facts %}
     <dl>
       {% for label, value in facts.items %}

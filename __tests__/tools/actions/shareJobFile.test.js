@@ -1,0 +1,38 @@
+import { createExport } from '../../../dev/apiClient/fileJobs';
+import { shareJobFile } from '../../../tools/actions/shareJobFile';
+import { describeExportFile } from '../../../tools/api/exports';
+import { createTestTeam } from '../../support/createTestTeam';
+import { startPhone } from '../../support/startPhone';
+
+let phone;
+let file;
+
+beforeEach(async () => {
+  const { team } = await createTestTeam();
+  phone = await startPhone({ account: team.viewer });
+  file = describeExportFile(await createExport(team.viewer));
+});
+
+it('shares the file under the name that the server gave it', async () => {
+  await shareJobFile(phone.session, file);
+
+  expect(phone.controls.getSharedItems()).toEqual([
+    { type: 'file', uri: expect.stringMatching(/\/Export\.zip$/), mimeType: 'application/zip' },
+  ]);
+});
+
+it('downloads a file once when it is shared twice', async () => {
+  await shareJobFile(phone.session, file);
+
+  await shareJobFile(phone.session, file);
+
+  expect(phone.requests.filter(({ path }) => path === file.route)).toHaveLength(1);
+});
+
+it('refuses a download that would fill the phone', async () => {
+  phone.controls.setFreeBytes(file.job.sizeBytes);
+
+  await expect(shareJobFile(phone.session, file)).rejects.toMatchObject({
+    code: 'not_enough_space',
+  });
+});

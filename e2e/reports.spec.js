@@ -1,0 +1,141 @@
+import { uploadCapture } from '../dev/apiClient/captures';
+import { createReport } from '../dev/apiClient/fileJobs';
+import { createProject } from '../dev/apiClient/projects';
+import {
+  getQueueBadge,
+  recordVoiceCaption,
+  takeQueuedPhotos,
+  waitForUploadedCaptures,
+} from './support/cameraSteps';
+import { readPdfPages, receiveSharedFile } from './support/documents';
+import { expect, test } from './support/fixtures';
+import { openReportBuilder, openReportsTab, uploadLogo } from './support/reportSteps';
+
+const createProjectWithPhotos = async (account, captions) => {
+  const project = await createProject(account);
+  const captures = [];
+  for (const caption of captions) {
+    captures.push(await uploadCapture(account, { projectId: project.id, caption }));
+  }
+  return { project, captures };
+};
+
+const createPdf = async (phone) => {
+  await phone.getButton('Create PDF').click();
+  const [cover, ...pages] = await readPdfPages(await receiveSharedFile(phone, 'Share PDF'));
+  return {
+    cover,
+    text: pages.map((page) => page.text).join(' '),
+    photoCount: pages.reduce((count, page) => count + page.photoCount, 0),
+  };
+};
+
+test('check 9: a report holds 4 photos and the logo, and lists the pending one', async ({
+  team,
+  openPhone,
+}) => {
+  await uploadLogo(team.admin);
+  const { project } = await createProjectWithPhotos(team.member, ['A', 'B', 'C', 'D']);
+  const phone = await openPhone({ account: team.member, connection: 'cellular' });
+  await phone.getText(project.address).waitFor();
+  await takeQueuedPhotos(phone, 1);
+  await openReportBuilder(phone, project);
+  await expect(phone.getText('1 photo left out: not uploaded yet')).toBeVisible();
+
+  const pdf = await createPdf(phone);
+
+  expect(pdf.photoCount).toBe(4);
+  expect(pdf.cover.logoCount).toBe(1);
+  expect(pdf.text).toContain('1 capture is excluded because it had not been uploaded');
+  await expect(phone.getText('1 photo left out: not uploaded yet')).toBeVisible();
+});
+
+test('40 photos shot offline in four areas become a sectioned PDF in four taps', async ({
+  team,
+  openPhone,
+}) => {
+  test.slow();
+  const areas = ['Roof', 'Attic', 'Kitchen', 'Basement'];
+  const project = await createProject(team.member);
+  const phone = await openPhone({ account: team.member });
+  await phone.getText(project.address).waitFor();
+  await phone.setConnectionType('none');
+  for (const [areaIndex, area] of areas.entries()) {
+    await phone.page.getByRole('button', { name: /^Area/ }).click();
+    await phone.page.getByRole('dialog').getByText(area, { exact: true }).click();
+    for (let shotCount = 1; shotCount <= 10; shotCount += 1) {
+      await phone.getButton('Take photo').click();
+      await expect(getQueueBadge(phone, areaIndex * 10 + shotCount)).toBeVisible();
+    }
+    await recordVoiceCaption(phone);
+  }
+  await phone.setConnectionType('wifi');
+  await expect(async () => {
+    const captures = await waitForUploadedCaptures(team.member, {
+      projectId: project.id,
+      count: 40,
+    });
+    expect(captures.filter(({ caption }) => caption)).toHaveLength(areas.length);
+  }).toPass();
+  await phone.openTab('Projects');
+  await phone.getText(project.address).click();
+
+  await phone.openTab('Reports');
+  await phone.getButton('New report').click();
+  const pdf = await createPdf(phone);
+
+  expect(pdf.photoCount).toBe(40);
+  expect(pdf.cover.text).toMatch(
+    /Roof Photos 1–10.*Attic Photos 11–20.*Kitchen Photos 21–30.*Basement Photos 31–40/,
+  );
+  expect(pdf.text).toMatch(/Photo 30 water stain on ceiling/i);
+});
+
+test('a caption corrected in the builder is printed as typed', async ({ team, openPhone }) => {
+  const caption = '<b Façade "A" & Ñ 👍';
+  const { project } = await createProjectWithPhotos(team.member, ['water stayin']);
+  const phone = await openPhone({ account: team.member });
+  await openReportBuilder(phone, project);
+  await phone.getButton('Caption of photo 1').click();
+  await phone.getField('Caption').fill(caption);
+  await phone.getButton('Save').click();
+
+  const pdf = await createPdf(phone);
+
+  expect(pdf.text).toContain(`Photo 1 ${caption}`);
+});
+
+test('a dragged photo is printed at its new position', async ({ team, openPhone }) => {
+  const { project } = await createProjectWithPhotos(team.member, ['Ridge', 'Valley', 'Gutter']);
+  const phone = await openPhone({ account: team.member });
+  await openReportBuilder(phone, project);
+  await phone.getButton('Choose and order').click();
+  await phone.getButton('Move photo 3').hover();
+  const target = await phone.getButton('Move photo 1').boundingBox();
+  const hapticCount = (await phone.getHapticEvents()).length;
+  await phone.page.mouse.down();
+  await expect.poll(phone.getHapticEvents).toHaveLength(hapticCount + 1);
+  await phone.page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
+  await phone.page.mouse.up();
+  await expect(phone.getButton('Caption of photo 1')).toContainText('Gutter');
+  await phone.getButton('Done').click();
+
+  const pdf = await createPdf(phone);
+
+  expect(pdf.text).toMatch(/Photo 1 Gutter.*Photo 2 Ridge.*Photo 3 Valley/);
+});
+
+test('a viewer opens a report in the browser', async ({ team, openPhone, request }) => {
+  const { project, captures } = await createProjectWithPhotos(team.member, ['Ridge']);
+  const report = await createReport(team.member, { captures });
+  const phone = await openPhone({ account: team.viewer });
+  await openReportsTab(phone, project);
+  await phone.getText(report.title).click();
+
+  await phone.getButton('Open PDF').click();
+
+  await expect.poll(phone.getSharedItems).toHaveLength(1);
+  const [{ url }] = await phone.getSharedItems();
+  const [cover] = await readPdfPages(await (await request.get(url)).body());
+  expect(cover.text).toContain(report.title);
+});

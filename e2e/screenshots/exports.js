@@ -1,0 +1,86 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { createCapture, uploadCapture } from '../../dev/apiClient/captures';
+import { createExport } from '../../dev/apiClient/fileJobs';
+import { createProject } from '../../dev/apiClient/projects';
+import { seedTeam } from '../../dev/seed/seedTeam';
+import { unpackZip } from '../support/documents';
+import { test } from '../support/fixtures';
+import { openProjectExports, overrideJobs } from '../support/reportSteps';
+import { capturePage, captureState } from '../support/screenshots/capture';
+
+const openAllExports = async (phone) => {
+  await phone.openTab('Account');
+  await phone.getText('Exports').click();
+};
+
+test('one project', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  await uploadCapture(team.member, { projectId: project.id, scene: 'kitchen', isInternal: true });
+  await uploadCapture(team.member, { projectId: project.id });
+  await createCapture(team.member, { projectId: project.id });
+  const phone = await openPhone({ account: team.viewer });
+  await openProjectExports(phone, project);
+  await phone.getText('No exports yet').waitFor();
+  await captureState(phone, 'empty');
+  await phone.getButton('Create ZIP').click();
+  await phone.getButton('Download').waitFor();
+  await captureState(phone, 'ready');
+  await phone.stallRequests('/exports/');
+  await phone.getButton('Download').click();
+  await captureState(phone, 'downloading');
+  await phone.getButton('Cancel').click();
+  await phone.getButton('Delete export').click();
+  await captureState(phone, 'delete');
+  await phone.getButton('Cancel').click();
+  await phone.setConnectionType('none');
+  await captureState(phone, 'ready-offline');
+});
+
+test('all projects', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  await createExport(team.member, { projectId: project.id });
+  await createExport(team.member, { withInternal: true });
+  const phone = await openPhone({ account: team.member });
+  await phone.failRequests('/exports');
+  await openAllExports(phone);
+  await phone.getButton('Try again').waitFor();
+  await captureState(phone, 'error');
+  await phone.stallRequests('/exports');
+  await phone.getButton('Try again').click();
+  await captureState(phone, 'loading');
+  await phone.setConnectionType('none');
+  await captureState(phone, 'offline');
+  await phone.restoreRequests();
+  await overrideJobs(phone, [
+    { state: 'running', progress: 0.62 },
+    { state: 'failed', failureReason: 'interrupted' },
+  ]);
+  await phone.setConnectionType('wifi');
+  await phone.getText('Packing files').waitFor();
+  await captureState(phone, 'unfinished');
+  await phone.restoreRequests();
+});
+
+test('pages', async ({ team, openBrowser }, testInfo) => {
+  const { projects } = await seedTeam(team);
+  await createCapture(team.member, { projectId: projects.roof.id });
+  const exportJob = await createExport(team.member);
+  const files = unpackZip(await team.member.api.downloadFile(`/exports/${exportJob.id}/file`));
+  for (const [archivePath, content] of files) {
+    const outputPath = testInfo.outputPath(archivePath);
+    await mkdir(path.dirname(outputPath), { recursive: true });
+    await writeFile(outputPath, content);
+  }
+
+  const page = await openBrowser();
+  await page.goto(pathToFileURL(testInfo.outputPath('index.html')).href);
+  await capturePage(page, 'team-index');
+  await page.getByRole('link', { name: projects.roof.address }).click();
+  await capturePage(page, 'project-index');
+  await team.member.api.delete(`/exports/${exportJob.id}`);
+  await page.goto(exportJob.url);
+  await capturePage(page, 'link-unavailable');
+});

@@ -1,0 +1,130 @@
+import { createCapture, uploadCapture } from '../../dev/apiClient/captures';
+import { createReport } from '../../dev/apiClient/fileJobs';
+import { createProject } from '../../dev/apiClient/projects';
+import { seedTeam } from '../../dev/seed/seedTeam';
+import { takeQueuedPhotos } from '../support/cameraSteps';
+import { renderPdfPages } from '../support/documents';
+import { test } from '../support/fixtures';
+import { openReportsTab, overrideJobs, uploadLogo } from '../support/reportSteps';
+import { captureImage, captureState } from '../support/screenshots/capture';
+
+const LONG_TITLE = 'Supplemental hail and wind damage assessment of the north and west slopes';
+const LONG_CAPTION = 'The decking along the eave is soft and reads above 28% moisture. '.repeat(12);
+const LANGUAGES_BY_PER_PAGE = { 1: 'es', 2: 'en', 4: 'fr' };
+
+test('builder', async ({ team, openPhone }) => {
+  const { projects } = await seedTeam(team);
+  const projectId = projects.roof.id;
+  await uploadLogo(team.admin);
+  const settings = { lastProjectId: projectId };
+  const phone = await openPhone({ account: team.member, connection: 'cellular', settings });
+  await phone.getText(projects.roof.address).waitFor();
+  await takeQueuedPhotos(phone, 1);
+  await openReportsTab(phone, projects.roof);
+  await phone.getText('Completion report').waitFor();
+  await captureState(phone, 'tab');
+  await phone.getButton('Options for Completion report').click();
+  await captureState(phone, 'tab-menu');
+  await phone.getButton('Close').click();
+
+  await phone.getButton('New report').click();
+  await phone.getButton('See').waitFor();
+  await captureState(phone, 'builder');
+  await phone.getField('Summary').fill('Hail and wind removed shingles from the north slope.');
+  await phone.getText(phone.t('reports.fields.summaryHint')).scrollIntoViewIfNeeded();
+  await captureState(phone, 'builder-options');
+  await phone.getButton('Choose and order').click();
+  await captureState(phone, 'order');
+  await phone.getButton('Move photo 3').click();
+  await captureState(phone, 'order-menu');
+  await phone.getButton('Move up').click();
+  await phone.getButton('Caption of photo 1').click();
+  await captureState(phone, 'caption');
+  await phone.getButton('Save').click();
+  await phone.getButton('Done').click();
+
+  await createCapture(team.admin, { projectId });
+  const unsentCounts = [{ projectId, count: 12, since: new Date().toISOString() }];
+  await team.admin.api.put('/me/unsent-captures', { deviceId: 'tablet', projects: unsentCounts });
+  await phone.getText('2 photos left out: not uploaded yet').waitFor();
+  await phone.getButton('See').click();
+  await captureState(phone, 'excluded');
+  await phone.getButton('Close').click();
+  await phone.failRequests('/reports');
+  await phone.getButton('Create PDF').click();
+  await phone.page.getByRole('alert').waitFor();
+  await captureState(phone, 'builder-error');
+  await phone.restoreRequests();
+  await phone.getButton('Create PDF').click();
+  await phone.getButton('Share PDF').waitFor();
+  await captureState(phone, 'ready');
+  await phone.setConnectionType('none');
+  await captureState(phone, 'ready-offline');
+});
+
+test('job states', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  const captures = [await uploadCapture(team.member, { projectId: project.id })];
+  await createReport(team.member, { captures });
+  await createReport(team.member, { captures, title: LONG_TITLE });
+  const phone = await openPhone({ account: team.member });
+  const failure = { state: 'failed', failureReason: 'storage_unavailable' };
+  await overrideJobs(phone, [{ state: 'generating', progress: 0.45 }, failure]);
+  await openReportsTab(phone, project);
+  await phone.getText(LONG_TITLE).waitFor();
+  await captureState(phone, 'tab-unfinished');
+  await phone.getText(LONG_TITLE).click();
+  await phone.getText(phone.t('reports.generatingHint')).waitFor();
+  await captureState(phone, 'generating');
+  await overrideJobs(phone, [failure]);
+  await phone.getButton('Try again').waitFor();
+  await captureState(phone, 'failed');
+  await phone.getButton('Delete report').click();
+  await captureState(phone, 'delete');
+});
+
+test('no reports', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  const phone = await openPhone({ account: team.member });
+  await phone.failRequests('/reports');
+  await openReportsTab(phone, project);
+  await phone.getButton('Try again').waitFor();
+  await captureState(phone, 'tab-error');
+  await phone.setConnectionType('none');
+  await captureState(phone, 'tab-offline');
+  await phone.restoreRequests();
+  await phone.setConnectionType('wifi');
+  await phone.getText('No reports yet').waitFor();
+  await captureState(phone, 'tab-empty');
+  await phone.getButton('New report').click();
+  await phone.setConnectionType('none');
+  await captureState(phone, 'builder-empty-offline');
+});
+
+test('viewer', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  const phone = await openPhone({ account: team.viewer });
+  await phone.stallRequests('/reports');
+  await openReportsTab(phone, project);
+  await captureState(phone, 'tab-loading');
+  await phone.restoreRequests();
+  await phone.restartApp();
+  await openReportsTab(phone, project);
+  await phone.getText('No reports yet').waitFor();
+  await captureState(phone, 'tab-viewer');
+});
+
+test('pdf layouts', async ({ team }) => {
+  const { captures } = await seedTeam(team);
+  await uploadLogo(team.admin);
+  await team.member.api.patch(`/captures/${captures.roof[1].id}`, { caption: LONG_CAPTION });
+  await createCapture(team.member, { projectId: captures.roof[0].projectId });
+
+  for (const [perPage, language] of Object.entries(LANGUAGES_BY_PER_PAGE)) {
+    const options = { perPage: Number(perPage), language, withStamp: true, withChecklists: true };
+    const report = await createReport(team.member, { captures: captures.roof, ...options });
+    const pdf = await team.member.api.downloadFile(`/reports/${report.id}/file`);
+    const pages = await renderPdfPages(pdf);
+    pages.forEach((png, index) => captureImage(png, `${perPage}-per-page-${index + 1}`));
+  }
+});
