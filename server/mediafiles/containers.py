@@ -1,5 +1,6 @@
 """Opens untrusted audio and video. No other module calls av.open for input."""
 
+import errno
 from collections.abc import Iterator
 from contextlib import contextmanager
 from typing import IO
@@ -39,6 +40,9 @@ def open_media(file: IO[bytes]) -> Iterator[InputContainer]:
         ) as container:
             yield container
     except (av.FFmpegError, ValueError) as error:
+        if getattr(error, "errno", None) == errno.ENOSPC:
+            # The disk that a transcode writes to is full, so a later attempt can succeed.
+            raise
         reason = getattr(error, "strerror", error)
         raise InvalidMediaError(f"The media file cannot be decoded: {reason}") from error
 

@@ -1,8 +1,10 @@
+import errno
 import io
 
+import av
 import pytest
 
-from mediafiles.containers import inspect_audio
+from mediafiles.containers import inspect_audio, open_media
 from mediafiles.errors import InvalidMediaError
 from mediafiles.transcoding import is_browser_playable, transcode_to_h264
 from mediafiles.videos import decode_poster, inspect_video
@@ -104,3 +106,8 @@ def test_aac_recording_is_detected():
 def test_file_without_audio_is_refused_as_audio():
     with pytest.raises(InvalidMediaError):
         inspect_audio(io.BytesIO(build_video()))
+
+
+def test_full_disk_is_not_reported_as_invalid_media():
+    with pytest.raises(OSError, match="No space"), open_media(io.BytesIO(build_video())):
+        raise av.error.OSError(errno.ENOSPC, "No space left on device")
