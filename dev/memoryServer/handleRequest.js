@@ -42,6 +42,12 @@ const authenticateRequest = (state, operation, headers) => {
   };
 };
 
+// Django ignores an undeclared query parameter, such as the cache key in an image's URL.
+const listValidationErrors = (request, operation) =>
+  (validator.validateRequest(request, operation).errors ?? []).filter(
+    ({ instancePath, keyword }) => instancePath !== '/query' || keyword !== 'additionalProperties',
+  );
+
 const callHandler = (state, request) => {
   const operation = router.matchOperation(request);
   if (!operation) {
@@ -52,8 +58,8 @@ const callHandler = (state, request) => {
     throw new HttpError(501, 'not_implemented', `handlers/ has no ${operation.operationId}`);
   }
   const identity = authenticateRequest(state, operation, request.headers);
-  const { errors } = validator.validateRequest(request, operation);
-  if (errors) {
+  const errors = listValidationErrors(request, operation);
+  if (errors.length > 0) {
     const message = errors.map((error) => `${error.instancePath} ${error.message}`).join('; ');
     throw new HttpError(400, 'validation_error', message);
   }

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { createCapture } from '../../dev/apiClient/captures';
+import { createCapture, uploadCapture } from '../../dev/apiClient/captures';
 import { buildUploadOptions } from '../../dev/apiClient/createApiClient';
 import { readScene } from '../../dev/scenes/sceneFiles';
 import { test as contractTest, expect, readError } from '../support/contractFixtures';
@@ -87,4 +87,13 @@ test('a restored capture counts in its project again', async ({ pendingUpload, p
   await api.post(`/captures/${id}/restore`);
 
   expect(await api.get(`/projects/${project.id}`)).toMatchObject({ captureCount: 1 });
+});
+
+test('a thumbnail URL may carry a cache key', async ({ team: { member }, project }) => {
+  const { id, renditionKey } = await uploadCapture(member, { projectId: project.id });
+
+  const path = `/captures/${id}/file?variant=thumbnail&v=${renditionKey}`;
+  const response = await member.api.sendRequest('GET', path);
+
+  expect(response.headers.get('Content-Type')).toBe('image/jpeg');
 });
