@@ -8,7 +8,7 @@ import {
   getPhoneMetroProcess,
   getPreviewMetroProcess,
 } from '../stack/processes';
-import { getDevSettings, getLoopbackUrl } from '../stack/settings';
+import { getDevSettings } from '../stack/settings';
 import { createMetroProxy, startPreviewServer } from '../stack/startPreviewServer';
 import { startServer } from '../stack/startServer';
 

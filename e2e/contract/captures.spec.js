@@ -92,7 +92,7 @@ test('a restored capture counts in its project again', async ({ pendingUpload, p
 test('a thumbnail URL may carry a cache key', async ({ team: { member }, project }) => {
   const { id, renditionKey } = await uploadCapture(member, { projectId: project.id });
 
-  const path = `/captures/${id}/file?variant=thumbnail&v=${renditionKey}`;
+  const path = `/captures/${id}/file?variant=thumbnail&renditionKey=${renditionKey}`;
   const response = await member.api.sendRequest('GET', path);
 
   expect(response.headers.get('Content-Type')).toBe('image/jpeg');
