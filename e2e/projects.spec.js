@@ -1,16 +1,7 @@
 import { uploadCapture } from '../dev/apiClient/captures';
 import { createProject } from '../dev/apiClient/projects';
 import { expect, test } from './support/fixtures';
-
-const openProject = async (phone) => {
-  await phone.openTab('Projects');
-  await phone.getText('12 Oak St').click();
-};
-
-const chooseMenuAction = async (phone, name) => {
-  await phone.getButton('More options').click();
-  await phone.getButton(name).click();
-};
+import { chooseProjectAction, getGridPhotos, openProject } from './support/projects';
 
 test('acceptance check 1: a project created from the empty state is listed', async ({
   team,
@@ -36,7 +27,7 @@ test('an offline edit reaches a teammate after reconnecting', async ({ team, ope
   await openProject(phone);
   await phone.setConnectionType('none');
 
-  await chooseMenuAction(phone, 'Edit project');
+  await chooseProjectAction(phone, 'Edit project');
   await phone.getField('Job name').fill('Gutters');
   await phone.getButton('Save').click();
   await phone.setConnectionType('cellular');
@@ -49,7 +40,7 @@ test('an archived project moves to the Archived list', async ({ team, openPhone 
   const phone = await openPhone({ account: team.member });
   await openProject(phone);
 
-  await chooseMenuAction(phone, 'Archive project');
+  await chooseProjectAction(phone, 'Archive project');
   await phone.getButton('Back').click();
   await phone.getButton('Archived').click();
 
@@ -61,13 +52,13 @@ test('an admin undoes the deletion of a project', async ({ team, openPhone }) =>
   await uploadCapture(team.member, { projectId: project.id });
   const phone = await openPhone({ account: team.admin });
   await openProject(phone);
-  await chooseMenuAction(phone, 'Delete project');
+  await chooseProjectAction(phone, 'Delete project');
   await expect.poll(async () => (await team.admin.api.get('/projects')).results).toEqual([]);
 
   await phone.getButton('Undo').click();
   await phone.getText('12 Oak St').click();
 
-  await expect(phone.getButton(/^Photo, /)).toHaveCount(1);
+  await expect(getGridPhotos(phone)).toHaveCount(1);
 });
 
 test('an area chip filters the grid', async ({ team, openPhone }) => {
@@ -76,11 +67,11 @@ test('an area chip filters the grid', async ({ team, openPhone }) => {
   await uploadCapture(team.member, { projectId: project.id, area: 'North slope' });
   const phone = await openPhone({ account: team.member });
   await openProject(phone);
-  await expect(phone.getButton(/^Photo, /)).toHaveCount(2);
+  await expect(getGridPhotos(phone)).toHaveCount(2);
 
   await phone.getButton('Kitchen').click();
 
-  await expect(phone.getButton(/^Photo, /)).toHaveCount(1);
+  await expect(getGridPhotos(phone)).toHaveCount(1);
   await expect(phone.getButton(/^Photo, .*Sink/)).toBeVisible();
 });
 

@@ -21,6 +21,7 @@ const CaptureGrid = ({
   selectedIds,
   onPressCapture,
   onLongPressCapture,
+  onSelectDate,
   ...listProps
 }) => {
   const columnCount = useGridColumnCount();
@@ -42,7 +43,11 @@ const CaptureGrid = ({
 
   const renderRow = ({ item: row }) =>
     row.type === 'heading' ? (
-      <DayHeading date={row.date} count={countsByDate?.[row.date]} />
+      <DayHeading
+        date={row.date}
+        count={countsByDate?.[row.date]}
+        onSelect={selectedIds && onSelectDate}
+      />
     ) : (
       <View style={styles.row}>
         {Array.from({ length: columnCount }, (_, index) => renderCell(row.captures[index], index))}

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { GUTTER, spacing } from '../../constants/theme';
+import { GUTTER, TOUCH_TARGET, spacing } from '../../constants/theme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
+import Button from '../Common/Button';
 
-const DayHeading = ({ date, count }) => {
+const DayHeading = ({ date, count, onSelect }) => {
   const { t, formatDayHeading } = useTranslation();
 
   return (
@@ -12,14 +13,19 @@ const DayHeading = ({ date, count }) => {
       <AppText role="heading" variant="strong" style={styles.date}>
         {formatDayHeading(date)}
       </AppText>
-      {count > 0 && <AppText variant="detail">{t('common.photoCount', { count })}</AppText>}
+      {onSelect && (
+        <Button variant="text" label={t('selection.selectDay')} onPress={() => onSelect(date)} />
+      )}
+      {!onSelect && count > 0 && (
+        <AppText variant="detail">{t('common.photoCount', { count })}</AppText>
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: 42,
+    minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

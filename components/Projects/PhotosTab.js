@@ -7,6 +7,7 @@ import { CONTROL_HEIGHT, GUTTER, radius, spacing } from '../../constants/theme';
 import { countCapturesByDate, listCaptures } from '../../tools/database/captures';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { usePermission } from '../../tools/hooks/usePermission';
+import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
 import EmptyState from '../Common/EmptyState';
@@ -16,15 +17,18 @@ import { usePullToRefresh } from '../Common/usePullToRefresh';
 import CaptureGrid from '../Grid/CaptureGrid';
 import GridSkeleton from '../Grid/GridSkeleton';
 import { usePageLimit } from '../Grid/usePageLimit';
+import SelectionBar from '../Selection/SelectionBar';
 import PhotoFilters, { NO_FILTERS } from './PhotoFilters';
 import ProjectNotices from './ProjectNotices';
 
 const PAGE_SIZE = 120;
 
-const PhotosTab = ({ project, onScroll }) => {
+const PhotosTab = ({ project, selection, onScroll }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const { database, teamId } = useSession();
+  const canEdit = usePermission('edit');
   const canCapture = usePermission('capture');
   const refreshProps = usePullToRefresh();
   const [filters, setFilters] = useState(NO_FILTERS);
@@ -39,6 +43,12 @@ const PhotosTab = ({ project, onScroll }) => {
     [filters, navigation, projectId],
   );
 
+  // The grid holds only the pages scrolled so far, so this reads every match.
+  const selectMatching = async (siteDate) =>
+    selection.toggleCaptures(
+      await listCaptures(database, { teamId, projectId, ...filters, siteDate }),
+    );
+
   const renderContent = () => {
     if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;
     if (query.isLoading) return <GridSkeleton />;
@@ -47,7 +57,10 @@ const PhotosTab = ({ project, onScroll }) => {
         <CaptureGrid
           captures={query.data}
           countsByDate={countsByDate}
-          onPressCapture={openCapture}
+          selectedIds={selection.selectedIds}
+          onPressCapture={selection.isSelecting ? selection.toggleCapture : openCapture}
+          onLongPressCapture={canEdit ? selection.toggleCapture : undefined}
+          onSelectDate={selectMatching}
           ListHeaderComponent={<ProjectNotices project={project} />}
           onEndReached={() => loadMore(query.data.length)}
           onScroll={onScroll}
@@ -75,7 +88,14 @@ const PhotosTab = ({ project, onScroll }) => {
     <View style={styles.tab}>
       <PhotoFilters projectId={projectId} filters={filters} onChange={setFilters} />
       {renderContent()}
-      {canCapture && (
+      {selection.isSelecting && (
+        <SelectionBar
+          selection={selection}
+          onSelectAll={() => selectMatching(null)}
+          style={{ paddingBottom: insets.bottom }}
+        />
+      )}
+      {canCapture && !selection.isSelecting && (
         <Button
           icon="camera"
           label={t('projects.takePhoto')}

@@ -11,7 +11,7 @@ import ProjectHero from './ProjectHero';
 import ProjectMenu from './ProjectMenu';
 import ProjectShareSheet from './ProjectShareSheet';
 
-const ProjectHeader = ({ project, isExpanded }) => {
+const ProjectHeader = ({ project, isExpanded, onSelectPhotos }) => {
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const canShare = usePermission('share');
@@ -56,7 +56,12 @@ const ProjectHeader = ({ project, isExpanded }) => {
         isVisible={visibleSheet === 'share'}
         onClose={closeSheet}
       />
-      <ProjectMenu project={project} isVisible={visibleSheet === 'menu'} onClose={closeSheet} />
+      <ProjectMenu
+        project={project}
+        onSelectPhotos={onSelectPhotos}
+        isVisible={visibleSheet === 'menu'}
+        onClose={closeSheet}
+      />
     </>
   );
 };

@@ -8,7 +8,7 @@ import ActionSheet from '../Common/ActionSheet';
 import ProjectDetailsSheet from './ProjectDetailsSheet';
 import { useProjectActions } from './useProjectActions';
 
-const ProjectMenu = ({ project, isVisible, onClose }) => {
+const ProjectMenu = ({ project, isVisible, onClose, onSelectPhotos }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const canEdit = usePermission('edit');
@@ -20,6 +20,12 @@ const ProjectMenu = ({ project, isVisible, onClose }) => {
   const openRoute = (name) => navigation.navigate(name, { projectId: project.id });
 
   const actions = [
+    canEdit &&
+      onSelectPhotos && {
+        icon: 'checkmark-circle-outline',
+        label: t('selection.start'),
+        onPress: onSelectPhotos,
+      },
     {
       icon: 'information-circle-outline',
       label: t('projects.menu.details'),

@@ -8,7 +8,9 @@ import { followProject } from '../../tools/actions/editProjects';
 import { useSession } from '../../tools/hooks/useSession';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import ActivityTab from '../Activity/ActivityTab';
 import ReportsTab from '../Reports/ReportsTab';
+import { useCaptureSelection } from '../Selection/useCaptureSelection';
 import LinksTab from '../Sharing/LinksTab';
 import PhotosTab from './PhotosTab';
 import ProjectHeader from './ProjectHeader';
@@ -19,6 +21,7 @@ import { useCollapsingHero } from './useCollapsingHero';
 const Tabs = createBottomTabNavigator();
 
 const OTHER_TABS = [
+  { name: 'Activity', TabComponent: ActivityTab },
   { name: 'Links', TabComponent: LinksTab },
   { name: 'Reports', TabComponent: ReportsTab },
 ];
@@ -31,6 +34,8 @@ const ProjectScreen = ({ route }) => {
   const { t } = useTranslation();
   const [activeTabName, setActiveTabName] = useState('Photos');
   const { isCollapsed, handleScroll } = useCollapsingHero();
+  const selection = useCaptureSelection();
+  const isPhotosTab = activeTabName === 'Photos';
 
   useEffect(() => {
     followProject(session, { projectId });
@@ -41,7 +46,8 @@ const ProjectScreen = ({ route }) => {
       <View style={styles.column}>
         <ProjectHeader
           project={project}
-          isExpanded={Boolean(project.cover) && activeTabName === 'Photos' && !isCollapsed}
+          isExpanded={Boolean(project.cover) && isPhotosTab && !isCollapsed}
+          onSelectPhotos={isPhotosTab && project.captureCount > 0 ? selection.startSelecting : null}
         />
         <Tabs.Navigator
           backBehavior="none"
@@ -54,7 +60,7 @@ const ProjectScreen = ({ route }) => {
           })}
         >
           <Tabs.Screen name="Photos">
-            {() => <PhotosTab project={project} onScroll={handleScroll} />}
+            {() => <PhotosTab project={project} selection={selection} onScroll={handleScroll} />}
           </Tabs.Screen>
           {OTHER_TABS.map(({ name, TabComponent }) => (
             <Tabs.Screen

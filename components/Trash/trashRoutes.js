@@ -1,1 +1,3 @@
-export const trashRoutes = [];
+import TrashScreen from './TrashScreen';
+
+export const trashRoutes = [{ name: 'Trash', component: TrashScreen }];

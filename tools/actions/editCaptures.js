@@ -1,5 +1,6 @@
+import { getCapture } from '../database/captures';
 import { getCreateEntry, replaceEntryPayload } from '../database/outbox';
-import { clearUploadBackOff, setUploadsDeletedAt } from '../database/uploads';
+import { clearUploadBackOff, markUploadsDeleted, markUploadsRestored } from '../database/uploads';
 import { commitEdits, enqueueEdits } from '../sync/enqueueEdits';
 import { getOperation } from '../sync/operations/getOperation';
 
@@ -35,19 +36,20 @@ export const moveCaptures = (session, { captureIds, projectId }) =>
 /** Moves captures to the trash. An unsent file stays on the phone, unsent, for 30 days. */
 export const deleteCaptures = (session, { captureIds }) =>
   session.database.runTransaction(async (transaction) => {
-    const deletedAtMs = session.services.clock.getNowMs();
+    const nowMs = session.services.clock.getNowMs();
     for (const entityId of captureIds) {
-      await setUploadsDeletedAt(transaction, { entityId, deletedAtMs });
+      const entity = await getCapture(transaction, { teamId: session.teamId, captureId: entityId });
+      await markUploadsDeleted(transaction, { entityId, entity, nowMs });
     }
     const edits = captureIds.map((entityId) => ({ operation: 'deleteCapture', entityId }));
     await enqueueEdits(transaction, session, edits);
   });
 
-/** Takes whole captures, because the phone keeps no copy of a deleted one. */
+/** Takes whole captures, which screens show until the server confirms the restore. */
 export const restoreCaptures = (session, { captures }) =>
   session.database.runTransaction(async (transaction) => {
     for (const { id } of captures) {
-      await setUploadsDeletedAt(transaction, { entityId: id, deletedAtMs: null });
+      await markUploadsRestored(transaction, { entityId: id });
     }
     const edits = captures.map((deletedCapture) => ({
       operation: 'restoreCapture',

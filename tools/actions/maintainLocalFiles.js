@@ -1,10 +1,11 @@
+import { TRASH_RETENTION_DAYS } from '../../constants/trash';
 import { getRenditionFile } from '../database/renditionFiles';
 import { listUploadsDeletedBefore, listUploadsInState } from '../database/uploads';
 import { deleteOrphanedRenditionFiles, deleteUploadFiles } from '../sync/deleteLocalFiles';
 import { getDownloadsDirectory } from '../sync/removeTeamData';
 import { createLocalThumbnail } from './createLocalThumbnail';
 
-const TRASH_RETENTION_MS = 30 * 24 * 60 * 60 * 1000;
+const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
 const createMissingThumbnails = async (account) => {
   const uploads = await listUploadsInState(account.database, { state: 'pending' });

@@ -15,6 +15,7 @@ const FILTER_COLUMNS = {
   authorId: 'author_id',
   area: 'area',
   stage: 'stage',
+  siteDate: 'site_date',
   checklistItemId: 'checklist_item_id',
   beforeCaptureId: 'before_capture_id',
 };

@@ -122,12 +122,18 @@ export const clearUploadBackOff = (database, { id }) =>
 export const allowCellularForPendingUploads = (database) =>
   database.runStatement(`UPDATE uploads SET is_cellular_allowed = 1 WHERE state = 'pending'`);
 
-/** Holds back an entity's files while it is in the trash. A null deletedAtMs releases them. */
-export const setUploadsDeletedAt = (database, { entityId, deletedAtMs }) =>
-  database.runStatement('UPDATE uploads SET deleted_at_ms = ? WHERE entity_id = ?', [
-    deletedAtMs,
-    entityId,
-  ]);
+/** Holds back an entity's files while it is in the trash, and keeps `entity` to restore it from. */
+export const markUploadsDeleted = (database, { entityId, entity, nowMs }) =>
+  database.runStatement(
+    'UPDATE uploads SET deleted_at_ms = ?, deleted_entity = ? WHERE entity_id = ?',
+    [nowMs, entity && JSON.stringify(entity), entityId],
+  );
+
+export const markUploadsRestored = (database, { entityId }) =>
+  database.runStatement(
+    'UPDATE uploads SET deleted_at_ms = NULL, deleted_entity = NULL WHERE entity_id = ?',
+    [entityId],
+  );
 
 export const deleteUpload = (database, { id }) =>
   database.runStatement('DELETE FROM uploads WHERE id = ?', [id]);

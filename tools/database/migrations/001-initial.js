@@ -65,6 +65,7 @@ CREATE TABLE uploads (
   created_at_ms INTEGER NOT NULL,
   uploaded_at_ms INTEGER,
   deleted_at_ms INTEGER,
+  deleted_entity TEXT,
   epoch TEXT,
   operation TEXT NOT NULL,
   payload TEXT NOT NULL

@@ -4,7 +4,7 @@ import {
   postCaptureRestore,
   requestCaptureDeletion,
 } from '../../api/captures';
-import { setUploadsDeletedAt } from '../../database/uploads';
+import { markUploadsRestored } from '../../database/uploads';
 import { pickKnownFields } from './pickKnownFields';
 
 export const CAPTURE_CREATE_DEFAULTS = {
@@ -65,8 +65,7 @@ export const captureOperations = {
     isDelete: true,
     applyPayload: () => null,
     sendRequest: (client, { entityId }) => requestCaptureDeletion(client, entityId),
-    onRefused: (transaction, { entityId }) =>
-      setUploadsDeletedAt(transaction, { entityId, deletedAtMs: null }),
+    onRefused: markUploadsRestored,
   },
   restoreCapture: {
     entityType: 'capture',

@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+const toggleEntries = (capturesById, captures) => {
+  const result = new Map(capturesById);
+  const areAllSelected = captures.every(({ id }) => result.has(id));
+  for (const capture of captures) {
+    if (areAllSelected) result.delete(capture.id);
+    else result.set(capture.id, capture);
+  }
+  return result;
+};
+
+/** A grid's selection mode. selectedIds is undefined outside it, as CaptureGrid expects. */
+export const useCaptureSelection = () => {
+  const [capturesById, setCapturesById] = useState(null);
+  const isSelecting = capturesById !== null;
+
+  /** Selects the captures, or deselects them if all were selected. It also enters the mode. */
+  const toggleCaptures = useCallback(
+    (captures) => setCapturesById((current) => toggleEntries(current, captures)),
+    [],
+  );
+  const toggleCapture = useCallback((capture) => toggleCaptures([capture]), [toggleCaptures]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isSelecting || Platform.OS !== 'android') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setCapturesById(null);
+        return true;
+      });
+      return () => subscription.remove();
+    }, [isSelecting]),
+  );
+
+  return useMemo(
+    () => ({
+      isSelecting,
+      selectedIds: capturesById ? new Set(capturesById.keys()) : undefined,
+      selectedCaptures: [...(capturesById?.values() ?? [])],
+      toggleCapture,
+      toggleCaptures,
+      startSelecting: () => setCapturesById(new Map()),
+      stopSelecting: () => setCapturesById(null),
+    }),
+    [capturesById, isSelecting, toggleCapture, toggleCaptures],
+  );
+};

@@ -1,0 +1,42 @@
+import { seedTeam } from '../../dev/seed/seedTeam';
+import { expect, test } from '../support/fixtures';
+import { chooseProjectAction, getGridPhotos, openProject } from '../support/projects';
+import { captureState } from '../support/screenshots/capture';
+
+test('activity, selection and trash', async ({ team, openPhone }) => {
+  const { projects } = await seedTeam(team);
+  const phone = await openPhone({ account: team.admin });
+  await phone.openTab('Account');
+  await phone.getButton('Trash').click();
+  await expect(phone.getText('The trash is empty')).toBeVisible();
+  await captureState(phone, 'trash-empty');
+  await phone.getButton('Back').click();
+
+  await openProject(phone, projects.roof.address);
+  await phone.openTab('Activity');
+  await expect(phone.getText(/added \d+ photo/).first()).toBeVisible();
+  await captureState(phone, 'feed');
+
+  await phone.openTab('Photos');
+  await expect(getGridPhotos(phone).first()).toBeVisible();
+  await chooseProjectAction(phone, 'Select photos');
+  await phone.getButton('Select day').first().click();
+  await captureState(phone, 'selection');
+
+  await phone.getButton('Move').click();
+  await captureState(phone, 'move');
+  await phone.getButton('Close').last().click();
+
+  await phone.getButton('Delete').click();
+  await captureState(phone, 'deleted');
+
+  await team.admin.api.delete(`/projects/${projects.kitchen.id}`);
+  await phone.getButton('Back').click();
+  await phone.openTab('Account');
+  await phone.getButton('Trash').click();
+  await expect(phone.getText(projects.kitchen.address)).toBeVisible();
+  await captureState(phone, 'trash');
+
+  await phone.setConnectionType('none');
+  await captureState(phone, 'trash-offline');
+});

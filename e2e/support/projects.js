@@ -1,0 +1,11 @@
+export const openProject = async (phone, title = '12 Oak St') => {
+  await phone.openTab(phone.t('navigation.projects'));
+  await phone.getText(title).click();
+};
+
+export const chooseProjectAction = async (phone, name) => {
+  await phone.getButton(phone.t('common.more')).click();
+  await phone.getButton(name).click();
+};
+
+export const getGridPhotos = (phone) => phone.getButton(/^Photo, /);
