@@ -1,0 +1,140 @@
+import { screen } from '@testing-library/react-native';
+
+import { createProject } from '../../../tools/actions/editProjects';
+import { answerMatching, buildErrorResponse, isFileUpload } from '../../support/interceptors';
+import { findButton, startCameraPhone, waitForCaptures } from '../../support/openCamera';
+import { renderScreen } from '../../support/renderScreen';
+
+let phone;
+let projectB;
+
+beforeEach(async () => {
+  const context = await startCameraPhone();
+  ({ phone, projectB } = context);
+  await phone.takePhoto({ projectId: context.projectA.id, content: 'x'.repeat(46_000) });
+});
+
+const openUploads = () => renderScreen(phone, 'Tabs', { screen: 'Uploads' });
+
+const answerUploadsOnWifi = (buildResponse) => {
+  phone.interceptRequests(answerMatching(isFileUpload, buildResponse));
+  phone.controls.setConnectionType('wifi');
+};
+
+it('says that a photo waits for signal', async () => {
+  openUploads();
+
+  expect(await screen.findByText('Waiting for signal · 46 KB')).toBeOnTheScreen();
+});
+
+it('sends on mobile data when asked', async () => {
+  phone.controls.setConnectionType('cellular');
+  const { user } = openUploads();
+
+  await user.press(await findButton('Send now on mobile data (46 KB)'));
+
+  expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+});
+
+it('counts what was uploaded today', async () => {
+  phone.controls.setConnectionType('wifi');
+
+  openUploads();
+
+  expect(await screen.findByText('1 photo')).toBeOnTheScreen();
+});
+
+it('shows the progress of a running upload', async () => {
+  jest.spyOn(phone.runtime.services.files, 'uploadRange').mockImplementation(({ onProgress }) => {
+    onProgress(23_000);
+    return new Promise(() => {});
+  });
+  phone.controls.setConnectionType('wifi');
+
+  openUploads();
+
+  expect(await screen.findByText('23 KB of 46 KB')).toBeOnTheScreen();
+});
+
+describe('after a server error', () => {
+  beforeEach(async () => {
+    answerUploadsOnWifi(() => buildErrorResponse(500, 'server_error'));
+    await phone.finishSync();
+  });
+
+  it('counts down to the next attempt', async () => {
+    openUploads();
+    await screen.findByText('Tries again in 0:30');
+
+    phone.controls.advanceClock(10_000);
+
+    expect(await screen.findByText('Tries again in 0:20')).toBeOnTheScreen();
+  });
+
+  it('retries one upload at once', async () => {
+    const { user } = openUploads();
+    phone.stopIntercepting();
+
+    await user.press(await findButton('Retry now'));
+
+    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+  });
+
+  it('shows an upload as stopped after 10 attempts', async () => {
+    for (let attemptCount = 1; attemptCount < 10; attemptCount += 1) {
+      phone.controls.advanceClock(3_600_000);
+      await phone.finishSync();
+    }
+
+    openUploads();
+
+    expect(await screen.findByText('Stopped after 10 tries')).toBeOnTheScreen();
+  });
+});
+
+describe('a refused file', () => {
+  let user;
+
+  beforeEach(async () => {
+    answerUploadsOnWifi(() => buildErrorResponse(422, 'invalid_media'));
+    ({ user } = openUploads());
+    await user.press(await findButton(/This file is damaged/));
+  });
+
+  it('can be shared out', async () => {
+    await user.press(await findButton('Share or save a copy'));
+
+    const [{ originalPath }] = await waitForCaptures(phone, 1);
+    expect(phone.controls.getSharedItems()).toMatchObject([
+      { uri: phone.runtime.services.files.getUri(originalPath) },
+    ]);
+  });
+
+  it('can be moved', async () => {
+    await user.press(await findButton('Move to another project'));
+    await user.press(await screen.findByRole('radio', { name: 'Project B' }));
+
+    await screen.findByText('Moved to Project B');
+    expect(await waitForCaptures(phone, 1)).toMatchObject([{ projectId: projectB.id }]);
+  });
+
+  it('is discarded after a confirmation', async () => {
+    await user.press(await findButton('Discard'));
+    await user.press(await findButton('Discard the only copy'));
+
+    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+  });
+});
+
+it('lists a project that the server refused', async () => {
+  const isProjectCreate = ({ method, path }) => method === 'POST' && path === '/projects';
+  phone.interceptRequests(
+    answerMatching(isProjectCreate, () => buildErrorResponse(403, 'permission_denied')),
+  );
+  await createProject(phone.session, { name: '9 Elm Ct', address: '9 Elm Ct' });
+  phone.controls.setConnectionType('wifi');
+
+  openUploads();
+
+  expect(await findButton('9 Elm Ct')).toHaveTextContent(/Your role no longer allows uploads/);
+});
