@@ -3,9 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';
 
-const SHARE_OPTIONS = [
+export const CAPTURE_SHARE_OPTIONS = [
   { key: 'link', icon: 'link-outline', route: 'ShareLink' },
   { key: 'report', icon: 'document-text-outline', route: 'ReportBuilder' },
+];
+
+const SHARE_OPTIONS = [
+  ...CAPTURE_SHARE_OPTIONS,
   { key: 'export', icon: 'download-outline', route: 'Exports' },
 ];
 
