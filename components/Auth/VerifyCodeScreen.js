@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { typography } from '../../constants/theme';
 import { requestSignInCode, signInWithCode } from '../../tools/actions/signIn';
-import { isRefusalError } from '../../tools/api/errors';
 import { SIGN_IN_CODE_LENGTH, parseSignInCode } from '../../tools/domain/accountInput';
 import { useRuntime } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -14,6 +13,8 @@ import TextField from '../Common/TextField';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
 import StepHeading from './StepHeading';
+
+const FIELD_ERROR_CODES = ['wrong_code', 'code_expired', 'too_many_attempts'];
 
 const VerifyCodeScreen = ({ route }) => {
   const { email } = route.params;
@@ -26,7 +27,7 @@ const VerifyCodeScreen = ({ route }) => {
     (enteredCode) => signInWithCode(runtime, { email, code: enteredCode, locale: language }),
     { hasErrorToast: false },
   );
-  const isCodeRefused = isRefusalError(verification.error);
+  const isCodeRefused = FIELD_ERROR_CODES.includes(verification.error?.code);
   const submitCode = () => verification.runAction(code);
 
   const codeRequest = useAsyncAction(async () => {

@@ -16,7 +16,7 @@ export const useSignInForm = () => {
   const expiredEmail = useAccount((account) => account.expiredEmail);
   const [isPasswordMode, setIsPasswordMode] = useState(false);
   const { control, handleSubmit, setFocus } = useForm({
-    defaultValues: { email: expiredEmail ?? '', password: '' },
+    values: { email: expiredEmail ?? '', password: '' },
     shouldUnregister: true,
   });
 

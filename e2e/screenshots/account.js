@@ -68,6 +68,7 @@ test('viewer', async ({ openPhone, team }) => {
   await phone.openTab('Account');
   await captureState(phone, 'viewer account');
   await phone.getButton('Team').click();
+  await expect(phone.getButton('Try again')).toBeVisible();
   await captureState(phone, 'team error');
   await phone.restoreRequests();
   await phone.restartApp();
@@ -81,6 +82,27 @@ test('deletion by the last admin', async ({ openPhone, team }) => {
   await confirmAccountDeletion(phone);
   await captureSheet(phone, phone.page.getByRole('radio').first(), 'new admin');
   await captureState(phone, 'delete account');
+});
+
+test('unsent photo', async ({ openPhone, team }) => {
+  const { address } = await createProject(team.admin);
+  const phone = await openPhone({ account: team.member, connection: 'cellular' });
+  await expect(phone.getText(address)).toBeVisible();
+  await phone.getButton('Take photo').click();
+  await expect(phone.page.getByRole('tab', { name: 'Uploads, 1 waiting' })).toBeVisible();
+  await openAccountTile(phone, 'Settings');
+  await captureSheet(phone, phone.getButton('Sign out'), 'sign out with unsent');
+  await phone.getButton('Delete account').click();
+  await captureState(phone, 'delete with unsent');
+
+  await team.admin.api.delete(`/members/${team.member.id}`);
+  await expect(phone.getButton('See')).toBeVisible();
+  await captureState(phone, 'removed with unsent');
+
+  await team.member.api.post('/auth/sign-out', { refreshToken: team.member.refreshToken });
+  await phone.restartApp();
+  await expect(phone.getField('Work email')).toBeVisible();
+  await captureState(phone, 'session expired');
 });
 
 test('long names', async ({ openPhone, server }) => {

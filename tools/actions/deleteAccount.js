@@ -1,7 +1,28 @@
-import { ApiError } from '../api/errors';
+import { createHttpClient } from '../api/client';
+import { ApiError, isUnansweredError } from '../api/errors';
 import { requestAccountDeletion } from '../api/me';
+import { fetchCurrentUser } from '../api/sync';
 import { countUnsentUploads } from '../database/uploadQueue';
 import { eraseAccountData } from './closeAccount';
+
+const isSessionRejected = (client) =>
+  fetchCurrentUser(client).then(
+    () => false,
+    (error) => error.status === 401,
+  );
+
+const deleteServerAccount = async ({ services, authorizer }, { deleteTeams }) => {
+  // No abort signal: the deletion makes sync end the session, possibly before the reply arrives.
+  const client = createHttpClient(services, { sendAuthorized: authorizer.sendAuthorized });
+  // Proves the session valid, so that a rejection afterwards can be attributed to the deletion.
+  await fetchCurrentUser(client);
+  try {
+    await requestAccountDeletion(client, { deleteTeams });
+  } catch (error) {
+    const isReplyLost = isUnansweredError(error) && (await isSessionRejected(client));
+    if (!isReplyLost) throw error;
+  }
+};
 
 /**
  * Deletes the account on the server, and then on this phone. discardCount is the number of unsent
@@ -15,8 +36,7 @@ export const deleteAccount = async (runtime, { discardCount = 0, deleteTeams = f
     const message = `unsentCount ${unsentCount} exceeds discardCount ${discardCount}`;
     throw new ApiError({ code: 'unsent_uploads', message });
   }
-  await requestAccountDeletion(session.client, { deleteTeams });
-  await eraseAccountData(runtime, session);
-  // A concurrent request can get its 401 first, which records the address as an expired session.
+  await deleteServerAccount(session, { deleteTeams });
   runtime.stores.account.setState({ expiredEmail: null });
+  await eraseAccountData(runtime, session);
 };

@@ -3,7 +3,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_NAME_LENGTH = 80;
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
-const LINK_TOKEN_PATTERN = /join\/([0-9a-f]{32})(?![0-9a-f])/i;
+const LINK_TOKEN_PATTERN = /join\/([0-9a-f]{32})/i;
 const BARE_TOKEN_PATTERN = /^\s*([0-9a-f]{32})\s*$/i;
 
 export const normalizeEmail = (text) => text.trim().toLowerCase();

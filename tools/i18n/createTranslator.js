@@ -45,6 +45,6 @@ export const createTranslator = ({ languageSetting, deviceLocale, timeZone, cloc
     localeTag,
     getErrorMessage,
     ...unitFormatters,
-    ...createDateFormatters({ t, localeTag, timeZone, clock }),
+    ...createDateFormatters({ t, localeTag, deviceTimeZone: timeZone, clock }),
   };
 };

@@ -13,11 +13,22 @@ const parseDay = (isoTime) => new Date(`${isoTime.slice(0, 10)}T00:00:00Z`);
 
 const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
+// Intl throws for a zone name that the engine doesn't know. Undefined selects its default zone.
+const resolveTimeZone = (timeZone) => {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return timeZone;
+  } catch {
+    return undefined;
+  }
+};
+
 /**
  * `formatSite*` and `formatDayHeading` show an ISO string in its own UTC offset. The others take an
- * instant (an ISO string or epoch milliseconds) and show it in `timeZone`.
+ * instant (an ISO string or epoch milliseconds) and show it in `deviceTimeZone`.
  */
-export const createDateFormatters = ({ t, localeTag, timeZone, clock }) => {
+export const createDateFormatters = ({ t, localeTag, deviceTimeZone, clock }) => {
+  const timeZone = resolveTimeZone(deviceTimeZone);
   const createFormat = (options) =>
     new Intl.DateTimeFormat(localeTag, { timeZone: 'UTC', ...options });
   const siteTimeFormat = createFormat(TIME_OPTIONS);

@@ -55,6 +55,12 @@ describe('getErrorMessage', () => {
 });
 
 describe('dates', () => {
+  it('uses the default time zone when the name is unknown', () => {
+    const { formatTime } = buildTranslator({ timeZone: 'Nowhere/Unknown' });
+
+    expect(formatTime(0)).toBe(buildTranslator({ timeZone: undefined }).formatTime(0));
+  });
+
   it('shows site time in the offset of the ISO string', () => {
     expect(french.formatSiteTime('2027-01-08T23:40:00+09:00')).toBe('23:40');
   });

@@ -12,7 +12,11 @@ const getExpiryTime = () => addDays(new Date(), INVITE_LIFETIME_DAYS).toISOStrin
 const findInvite = (team, token) =>
   team.listEntities('invite').find((invite) => invite.token === token);
 
-export const listInvites = ({ team }) => buildPage(team.listEntities('invite').reverse());
+const isOpenInvite = ({ kind, revoked, usedCount }) =>
+  !revoked && (kind === 'link' || usedCount === 0);
+
+export const listInvites = ({ team }) =>
+  buildPage(team.listEntities('invite').filter(isOpenInvite).reverse());
 
 export const createInvite = ({ state, team, body }) => {
   const token = randomBytes(16).toString('hex');
