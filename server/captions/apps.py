@@ -17,5 +17,5 @@ class CaptionsConfig(AppConfig):
             build_field=lambda: CaptureVoiceCaptionSerializer(many=True, read_only=True),
             prefetch="voice_captions",
         )
-        Capture.user_lookups += ("voice_captions__author",)
+        Capture.user_lookups += ("voice_captions__author",)  # type: ignore[assignment]
         register_upload_handler(VoiceCaption, VOICE_CAPTION_UPLOAD_HANDLER)

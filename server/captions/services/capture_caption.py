@@ -1,3 +1,4 @@
+from captions.models import VoiceCaption
 from captures.models import MAX_CAPTION_LENGTH, Capture
 from common.models import apply_changes
 
@@ -10,6 +11,6 @@ def refresh_capture_caption(*, capture: Capture, added_text: str = "") -> None:
     if capture.is_caption_typed:
         return
     included_texts = {*capture.caption.splitlines(), added_text}
-    texts = capture.voice_captions.values_list("text", flat=True)
+    texts = VoiceCaption.objects.filter(capture=capture).values_list("text", flat=True)
     lines = dict.fromkeys(text for text in texts if text and text in included_texts)
     apply_changes(capture, {"caption": "\n".join(lines)[:MAX_CAPTION_LENGTH]})

@@ -42,7 +42,7 @@ def read_samples(container: av.container.InputContainer) -> Samples:
             raise TranscriptionError(FailureReason.TOO_LONG, message)
     if not blocks:
         raise TranscriptionError(FailureReason.SILENCE, "The audio holds no sample")
-    return np.concatenate(blocks).astype(np.float32) / np.iinfo(np.int16).max
+    return (np.concatenate(blocks) / np.iinfo(np.int16).max).astype(np.float32)
 
 
 def normalize_level(samples: Samples) -> Samples:
