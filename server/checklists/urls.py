@@ -1,3 +1,15 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from checklists.views.checklists import ChecklistDetailView, ChecklistListView
+from checklists.views.items import ItemDetailView, ItemListView, ItemRestoreView
+from checklists.views.templates import TemplateDetailView, TemplateListView
+
+urlpatterns = [
+    path("checklist-templates", TemplateListView.as_view()),
+    path("checklist-templates/<uuid:pk>", TemplateDetailView.as_view()),
+    path("checklists", ChecklistListView.as_view()),
+    path("checklists/<uuid:pk>", ChecklistDetailView.as_view()),
+    path("checklists/<uuid:pk>/items", ItemListView.as_view()),
+    path("checklists/<uuid:pk>/items/<uuid:item_id>", ItemDetailView.as_view()),
+    path("checklists/<uuid:pk>/items/<uuid:item_id>/restore", ItemRestoreView.as_view()),
+]

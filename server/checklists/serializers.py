@@ -1,0 +1,60 @@
+from typing import Any
+
+from drf_spectacular.utils import extend_schema_field
+from rest_framework import serializers
+
+from captures.fields import OffsetDateTimeField
+from checklists.inputs import TemplateItemSerializer
+from checklists.models import Checklist, ChecklistItemType, ChecklistTemplate
+from checklists.results import ItemResult, list_item_results
+
+
+class ChecklistTemplateSerializer(serializers.ModelSerializer[ChecklistTemplate]):
+    items = TemplateItemSerializer(many=True)
+
+    class Meta:
+        model = ChecklistTemplate
+        fields = read_only_fields = ["id", "version", "name", "items"]
+
+
+class ChecklistItemSerializer(serializers.Serializer[ItemResult]):
+    id = serializers.UUIDField(source="item.id")
+    title = serializers.CharField(source="item.title")
+    type = serializers.ChoiceField(ChecklistItemType.choices, source="item.type")
+    order = serializers.IntegerField(source="item.order")
+    is_not_applicable = serializers.BooleanField(source="item.is_not_applicable")
+    done = serializers.BooleanField(source="is_done")
+    done_by = serializers.UUIDField(source="done_by.id", allow_null=True)
+    done_by_name = serializers.CharField(source="done_by.public_name", allow_null=True)
+    done_at = OffsetDateTimeField(allow_null=True)
+    capture_id = serializers.UUIDField(allow_null=True)
+    scan_value = serializers.SerializerMethodField()
+    scan_format = serializers.SerializerMethodField()
+
+    def get_scan_value(self, result: ItemResult) -> str | None:
+        return result.item.scan_value or None
+
+    def get_scan_format(self, result: ItemResult) -> str | None:
+        return result.item.scan_format or None
+
+
+class ChecklistSerializer(serializers.ModelSerializer[Checklist]):
+    project_id = serializers.UUIDField()
+    items = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Checklist
+        fields = read_only_fields = [
+            "id",
+            "version",
+            "project_id",
+            "template_id",
+            "name",
+            "created_at",
+            "items",
+        ]
+
+    @extend_schema_field(ChecklistItemSerializer(many=True))
+    def get_items(self, checklist: Checklist) -> list[dict[str, Any]]:
+        serializer = ChecklistItemSerializer()
+        return [serializer.to_representation(result) for result in list_item_results(checklist)]

@@ -1,0 +1,60 @@
+from typing import Any
+from uuid import UUID
+
+from django.shortcuts import get_object_or_404
+from django.utils import timezone
+
+from activity.services import delete_activities, move_activities
+from changes.services import lock_team, record_change, record_changes, record_deletions
+from checklists.models import Checklist, ChecklistItem
+from checklists.selectors import get_writable_checklist
+from checklists.services.items import insert_items
+from common.models import apply_changes
+from projects.models import Project
+from projects.selectors import get_writable_project
+
+
+def create_checklist(
+    *, team_id: UUID, items: list[dict[str, Any]], fields: dict[str, Any]
+) -> tuple[Checklist, bool]:
+    """Return the checklist with the id in `fields`, and whether this call created it."""
+    with lock_team(team_id):
+        if Checklist.objects.filter(id=fields["id"]).exists():
+            return get_writable_checklist(team_id=team_id, checklist_id=fields["id"]), False
+        get_writable_project(team_id=team_id, project_id=fields["project_id"])
+        checklist = Checklist.objects.create(team_id=team_id, **fields)
+        insert_items(checklist, items)
+    return checklist, True
+
+
+def update_checklist(*, team_id: UUID, checklist_id: UUID, fields: dict[str, Any]) -> Checklist:
+    with lock_team(team_id):
+        checklist = get_writable_checklist(team_id=team_id, checklist_id=checklist_id)
+        if apply_changes(checklist, fields):
+            record_change(checklist)
+    return checklist
+
+
+def delete_checklist(*, team_id: UUID, checklist_id: UUID) -> None:
+    """Delete the items, and keep the checklist's row to answer a repeat. Captures stay."""
+    with lock_team(team_id):
+        checklist = get_object_or_404(Checklist, team_id=team_id, id=checklist_id)
+        if checklist.deleted_at is None:
+            delete_activities(team_id=team_id, ref_ids=checklist.items.values_list("id", flat=True))
+            checklist.items.all().delete()
+            apply_changes(checklist, {"deleted_at": timezone.now()})
+            record_change(checklist)
+
+
+def move_checklists(*, source_project: Project, target_project: Project) -> None:
+    """Move every checklist of `source_project`, with its feed entries, to `target_project`."""
+    team_id = source_project.team_id
+    with lock_team(team_id):
+        checklists = list(source_project.checklists.all())
+        items = ChecklistItem.objects.filter(checklist__in=checklists)
+        record_deletions(checklists)
+        for checklist in checklists:
+            apply_changes(checklist, {"project_id": target_project.id})
+        record_changes(checklists)
+        item_ids = items.values_list("id", flat=True)
+        move_activities(team_id=team_id, ref_ids=item_ids, project_id=target_project.id)

@@ -1,0 +1,16 @@
+MINIMUM_ACCESS = {
+    "listChecklistTemplates": "viewer",
+    "createChecklistTemplate": "member",
+    "getChecklistTemplate": "viewer",
+    "updateChecklistTemplate": "member",
+    "deleteChecklistTemplate": "member",
+    "listChecklists": "viewer",
+    "createChecklist": "member",
+    "getChecklist": "viewer",
+    "updateChecklist": "member",
+    "deleteChecklist": "member",
+    "addChecklistItems": "member",
+    "updateChecklistItem": "member",
+    "removeChecklistItem": "member",
+    "restoreChecklistItem": "member",
+}
