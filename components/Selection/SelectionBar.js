@@ -12,6 +12,7 @@ import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import IconButton from '../Common/IconButton';
 import Toolbar from '../Common/Toolbar';
+import TagSheet from '../Tags/TagSheet';
 import SelectionShareSheet from './SelectionShareSheet';
 import { useBulkActions } from './useBulkActions';
 
@@ -64,8 +65,13 @@ const SelectionBar = ({ selection, onSelectAll, style }) => {
       <ActionSheet
         {...getSheetProps('organize')}
         title={t('common.photoCount', { count: captures.length })}
-        actions={[buildAction('area', 'map-outline'), buildAction('stage', 'hourglass-outline')]}
+        actions={[
+          buildAction('tag', 'pricetag-outline'),
+          buildAction('area', 'map-outline'),
+          buildAction('stage', 'hourglass-outline'),
+        ]}
       />
+      <TagSheet {...getSheetProps('tag')} captures={captures} />
       <AreaSheet
         {...getSheetProps('area')}
         projectId={soleProjectId}

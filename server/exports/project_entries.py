@@ -21,6 +21,7 @@ from exports.spreadsheet import Spreadsheet
 from mediafiles.media_info import get_extension
 from projects.models import Project
 from reports.formats import get_job_locale
+from tags.selectors import get_tag_names_by_id, list_capture_tag_names
 
 CAPTURE_BATCH_SIZE = 200
 
@@ -37,6 +38,7 @@ class ProjectExporter:
         self._locale = get_job_locale(export)
         self._paths = ArchivePaths()
         self._index = ProjectIndex(project)
+        self._tag_names_by_id = get_tag_names_by_id(team_id=project.team_id)
 
     @property
     def capture_count(self) -> int:
@@ -58,7 +60,7 @@ class ProjectExporter:
             selectors.list_exported_captures(export=self._export)
             .filter(project=self._project)
             .select_related("author", "annotation")
-            .prefetch_related("voice_captions")
+            .prefetch_related("voice_captions", "capture_tags")
             .defer("annotation__layer")
             .order_by("taken_at", "id")
         )
@@ -76,7 +78,7 @@ class ProjectExporter:
             project=self._project,
             project_prefix=self._prefix,
             caption=caption,
-            tags=[],
+            tags=list_capture_tag_names(capture=capture, names_by_id=self._tag_names_by_id),
             file_paths={variant: entry.path for variant, entry in file_entries.items()},
             audio_paths=[entry.path for entry in audio_entries],
         )

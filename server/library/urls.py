@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from library import views
+
+urlpatterns = [path("library", views.LibraryView.as_view())]

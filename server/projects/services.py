@@ -6,7 +6,7 @@ from django.utils import timezone
 from changes.services import lock_team, record_change
 from common.errors import InvalidFieldError
 from common.models import apply_changes
-from projects.hooks import project_updated_hooks
+from projects.hooks import project_created_hooks, project_updated_hooks
 from projects.models import Project
 from projects.selectors import get_project_including_deleted, get_writable_project
 from teams.models import Membership
@@ -24,6 +24,8 @@ def create_project(
         )
         if not is_created:
             return get_writable_project(team_id=membership.team_id, project_id=project_id), False
+        for hook in project_created_hooks:
+            hook(project)
         record_change(project)
     return project, True
 

@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from tags import views
+
+urlpatterns = [
+    path("tags", views.TagListView.as_view()),
+    path("tags/<uuid:pk>", views.TagDetailView.as_view()),
+    path("captures/<uuid:pk>/tags", views.CaptureTagListView.as_view()),
+]

@@ -1,4 +1,5 @@
 import { MAX_USABLE_ACCURACY_M } from '../domain/distance';
+import { attachTagNames } from './tags';
 
 // A teammate's capture has nothing to show until its file reaches the server.
 const FROM_VISIBLE_CAPTURES_SQL = `
@@ -29,20 +30,22 @@ const buildFilter = (filters) => {
 };
 
 /**
- * Selects captures with what the phone holds of each: `isUnsent`, `originalPath`, and
- * `renditionFiles` by variant. clauses continues a WHERE clause, so it starts with AND or ORDER BY.
+ * Selects captures with the names of their `tags`, and with what the phone holds of each:
+ * `isUnsent`, `originalPath`, and `renditionFiles` by variant. clauses continues a WHERE clause, so
+ * it starts with AND or ORDER BY.
  */
 export const selectCaptures = async (database, { teamId, clauses, params }) => {
   const rows = await database.selectRows(
     `SELECT ${CAPTURE_COLUMNS} ${FROM_VISIBLE_CAPTURES_SQL} ${clauses}`,
     [teamId, ...params],
   );
-  return rows.map((row) => ({
+  const captures = rows.map((row) => ({
     ...JSON.parse(row.body),
     isUnsent: row.localUploadState === 'pending',
     originalPath: row.originalPath,
     renditionFiles: JSON.parse(row.renditionFiles),
   }));
+  return attachTagNames(database, { teamId, captures });
 };
 
 /** Lists captures newest first, narrowed by any of the filters in FILTER_COLUMNS. */

@@ -4,6 +4,9 @@ const ENTRY_COLUMNS = `id, idempotency_key AS idempotencyKey, team_id AS teamId,
   entity_type AS entityType, entity_id AS entityId, operation, payload,
   refusal_code AS refusalCode, failure_count AS failureCount`;
 
+// A rename or deletion changes which tag a name refers to, so these wait for the earlier ones.
+const TAG_OPERATIONS_SQL = `'addCaptureTag', 'removeCaptureTag', 'renameTag', 'deleteTag'`;
+
 const selectEntries = async (database, clauses, params) => {
   const rows = await database.selectRows(`SELECT ${ENTRY_COLUMNS} FROM outbox ${clauses}`, params);
   return rows.map((row) => ({ ...row, payload: JSON.parse(row.payload) }));
@@ -69,6 +72,9 @@ export const findSendableEntry = async (database, { nowMs, isMediaAllowed, exclu
          SELECT 1 FROM json_each(outbox.parent_ids) AS parent_id
          JOIN outbox AS parent ON parent.entity_id = parent_id.value AND parent.is_create
        )
+       AND NOT (operation IN (${TAG_OPERATIONS_SQL}) AND EXISTS (
+         SELECT 1 FROM outbox AS earlier WHERE earlier.entity_type = 'tag' AND earlier.id < outbox.id
+       ))
        AND (?2 OR NOT EXISTS (
          SELECT 1 FROM uploads
          WHERE uploads.id = outbox.entity_id AND state != 'uploaded' AND NOT is_cellular_allowed

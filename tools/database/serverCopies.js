@@ -1,3 +1,12 @@
+/** Builds the copy of an entity that arrived in a reply instead of a pull. */
+export const buildServerCopy = (teamId, entityType, entity) => ({
+  entityType,
+  entityId: entity.id,
+  scopeId: entity.projectId ?? teamId,
+  version: entity.version,
+  entity: entity.deletedAt ? null : entity,
+});
+
 /**
  * Stores each of copies, [{entityId, scopeId, version, entity}], unless a higher version is held.
  * A null entity is a tombstone. At equal versions a tombstone from another scope is a move, so the

@@ -1,6 +1,10 @@
 import { createUnreachableError } from '../api/errors';
 import { deleteOutboxEntry, markEntryFailed, markEntryRefused } from '../database/outbox';
-import { markServerCopyDeleted, upsertServerCopies } from '../database/serverCopies';
+import {
+  buildServerCopy,
+  markServerCopyDeleted,
+  upsertServerCopies,
+} from '../database/serverCopies';
 import { computeBackOff } from '../domain/retryPolicy';
 import { classifyFailure } from './connectivity';
 import { getOperation } from './operations/getOperation';
@@ -16,23 +20,22 @@ const sendEntry = async (account, entry) => {
 };
 
 // The reply's id differs from entityId when the server matched an existing entity by name.
-const storeReply = async (transaction, entry, entity) => {
+const storeReply = async (transaction, entry, reply) => {
   const { teamId, entityType } = entry;
   await deleteOutboxEntry(transaction, entry);
-  if (entity === null) {
+  if (reply === null) {
     await markServerCopyDeleted(transaction, entry);
     await refreshEntities(transaction, teamId, [entry]);
     return;
   }
-  const copy = {
-    entityType,
-    entityId: entity.id,
-    scopeId: entity.projectId ?? teamId,
-    version: entity.version,
-    entity: entity.deletedAt ? null : entity,
-  };
-  await upsertServerCopies(transaction, { teamId, entityType, copies: [copy] });
-  await refreshEntities(transaction, teamId, [entry, copy]);
+  const { relatedEntities, ...entity } = reply;
+  const copies = Object.entries({ ...relatedEntities, [entityType]: entity }).map(([type, value]) =>
+    buildServerCopy(teamId, type, value),
+  );
+  for (const copy of copies) {
+    await upsertServerCopies(transaction, { teamId, entityType: copy.entityType, copies: [copy] });
+  }
+  await refreshEntities(transaction, teamId, [entry, ...copies]);
 };
 
 const handleRefusal = async ({ database, stores }, entry, error) => {

@@ -30,7 +30,7 @@ const CAPTURE_DEFAULTS = {
   md5: '',
   contentType: '',
   renditionKey: null,
-  tags: [],
+  tagIds: [],
   voiceCaptions: [],
   annotation: null,
   comments: [],

@@ -35,7 +35,7 @@ const SERVER_FIELD_DEFAULTS = {
   receivedAt: null,
   sha256: null,
   renditionKey: null,
-  tags: [],
+  tagIds: [],
   voiceCaptions: [],
   annotation: null,
   comments: [],

@@ -20,7 +20,7 @@ import { voiceCaptionOperations } from './voiceCaptionOperations';
  * @property {Function} applyPayload (entity or null, payload) => entity or null. It is pure, and
  *   changes nothing when the entity already holds the edit.
  * @property {Function} sendRequest (client, {entityId, payload}) => the server's entity, or null
- *   after a deletion.
+ *   after a deletion. The entity may bring others along as `relatedEntities`, keyed by type.
  * @property {Function} [onRefused] (transaction, entry) undoes its effects outside the entity.
  */
 const OPERATIONS = {

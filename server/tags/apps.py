@@ -1,0 +1,15 @@
+from django.apps import AppConfig
+
+
+class TagsConfig(AppConfig):
+    name = "tags"
+
+    def ready(self) -> None:
+        from captures.registry import register_entity_field
+        from changes.registry import register_entity_type
+        from tags.models import Tag
+        from tags.selectors import list_tags
+        from tags.serializers import TagIdsField, TagSerializer
+
+        register_entity_type(Tag, TagSerializer, list_tags)
+        register_entity_field("tag_ids", build_field=TagIdsField, prefetch="capture_tags")

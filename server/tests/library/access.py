@@ -1,0 +1,1 @@
+MINIMUM_ACCESS = {"listLibrary": "viewer"}
