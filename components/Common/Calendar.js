@@ -35,6 +35,7 @@ const Calendar = ({ value, minDay, maxDay, onChange }) => {
   const { clock } = useServices();
   const window = useWindowDimensions();
   const labels = useMemo(() => getCalendarLabels(localeTag), [localeTag]);
+  const today = getLocalDay(clock.getNowMs());
   const width = Math.min(window.width - 2 * spacing.sm, MAX_WIDTH);
 
   return (
@@ -43,7 +44,7 @@ const Calendar = ({ value, minDay, maxDay, onChange }) => {
       width={width}
       height={width}
       scaleFactor={SCALE_FACTOR}
-      initialDate={parseISO(value ?? getLocalDay(clock.getNowMs()))}
+      initialDate={parseISO(value ?? today)}
       selectedStartDate={parseOptionalDay(value)}
       minDate={parseOptionalDay(minDay)}
       maxDate={parseOptionalDay(maxDay)}
@@ -60,11 +61,15 @@ const Calendar = ({ value, minDay, maxDay, onChange }) => {
       headerWrapperStyle={styles.header}
       dayLabelsWrapper={styles.weekdays}
       customDayHeaderStyles={() => ({ textStyle: styles.weekday })}
-      customDatesStyles={() => ({ containerStyle: styles.dayCell, style: styles.day })}
+      customDatesStyles={() => ({
+        allowDisabled: true,
+        containerStyle: styles.dayCell,
+        style: styles.day,
+      })}
       selectedDayColor={colors.text}
-      selectedDayTextStyle={styles.selectedText}
+      selectedDayTextColor={colors.background}
       todayBackgroundColor={colors.input}
-      todayTextStyle={styles.todayText}
+      todayTextStyle={value === today ? undefined : styles.todayText}
       disabledDatesTextStyle={styles.disabledText}
     />
   );
@@ -84,7 +89,6 @@ const useStyles = createThemedStyles((colors) => ({
   dayCell: { height: TOUCH_TARGET },
   // CalendarPicker applies its own 30-point width and height last, so only minimums enlarge a day.
   day: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, borderRadius: radius.pill },
-  selectedText: { color: colors.background, fontWeight: '700' },
   todayText: { color: colors.accent, fontWeight: '700' },
   disabledText: { ...typography.body, color: colors.inactive },
 }));

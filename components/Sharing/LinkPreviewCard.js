@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { listCapturesByIds } from '../../tools/database/captures';
 import { getProject } from '../../tools/database/projects';
+import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Card from '../Common/Card';
@@ -15,14 +16,22 @@ const LinkPreviewCard = ({ link }) => {
   const { data: captures } = useDatabaseQuery(listCapturesByIds, {
     captureIds: link.previewCaptureIds,
   });
-  const details = [project?.name, t('common.photoCount', { count: link.captureCount })];
+  const details = [
+    project && getProjectTitle(project),
+    t('common.photoCount', { count: link.captureCount }),
+  ];
 
   return (
     <Card>
       {link.previewCaptureIds.length > 0 && (
         <View style={styles.thumbnails}>
-          {captures?.map((capture) => (
-            <CaptureImage key={capture.id} capture={capture} style={styles.thumbnail} />
+          {link.previewCaptureIds.map((captureId) => (
+            <CaptureImage
+              key={captureId}
+              capture={captures?.find(({ id }) => id === captureId)}
+              variant={link.captureCount === 1 ? 'preview' : 'thumbnail'}
+              style={styles.thumbnail}
+            />
           ))}
         </View>
       )}

@@ -62,7 +62,7 @@ const LinksTab = ({ projectId }) => {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  fallback: { flex: 1, overflow: 'hidden' },
+  fallback: { flex: 1, overflow: 'hidden', padding: GUTTER },
   list: { flexGrow: 1, gap: spacing.md, padding: GUTTER },
   footer: { paddingHorizontal: GUTTER, paddingTop: spacing.md, paddingBottom: spacing.lg },
 });

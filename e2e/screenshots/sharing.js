@@ -66,7 +66,7 @@ test('saved links', async ({ team, openPhone }) => {
   const project = await createLinks(team.member);
   const phone = await openPhone({ account: team.member });
   await openLinksTab(phone, project);
-  await phone.getText('For the adjuster').waitFor();
+  await phone.page.getByRole('button', { name: 'For the adjuster' }).locator('img').waitFor();
   await captureState(phone, 'tab-filled');
 
   await captureLink(phone, LONG_LABEL, 'expired-long-text');

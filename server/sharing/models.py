@@ -75,12 +75,14 @@ class ShareLink(UuidModel):
         )
 
     @property
-    def title(self) -> str:
+    def project_name(self) -> str:
         return self.original_project_name or self.project.name
 
     @property
-    def address(self) -> str:
-        return self.original_project_address if self.original_project_name else self.project.address
+    def title(self) -> str:
+        is_merged = bool(self.original_project_name)
+        address = self.original_project_address if is_merged else self.project.address
+        return address or self.project_name
 
     def get_visible_caption(self, capture: Capture) -> str:
         return capture.caption if self.with_captions else ""

@@ -26,8 +26,8 @@ def summarize_gallery(*, link: ShareLink, captures: QuerySet[Capture]) -> Galler
     )
     photo_count, video_count = totals["photo_count"], totals["video_count"]
     facts = []
-    if link.address and link.address != link.title:
-        facts.append(link.address)
+    if link.project_name != link.title:
+        facts.append(link.project_name)
     if photo_count:
         template = ngettext("%(total)s photo", "%(total)s photos", photo_count)
         facts.append(template % {"total": format_count(photo_count)})

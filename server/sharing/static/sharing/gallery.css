@@ -25,7 +25,7 @@
   display: inline-block;
 }
 
-section {
+#sections > section {
   margin-top: 32px;
 }
 section h2 {
