@@ -848,6 +848,99 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /captures/{id}/tags:
+    post:
+      operationId: addCaptureTag
+      description: Names that differ only in case or white space are one tag.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - captures
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TagReferenceRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/AddedTag'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: removeCaptureTag
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: name
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 30
+        required: true
+      - in: query
+        name: tagId
+        schema:
+          type: string
+          format: uuid
+        description: Takes precedence over name while that tag exists.
+      tags:
+      - captures
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Capture'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /checklist-templates:
     get:
       operationId: listChecklistTemplates
@@ -1852,6 +1945,80 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /library:
+    get:
+      operationId: listLibrary
+      description: Lists the team's uploaded captures, newest first.
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: authorId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      - in: query
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: search
+        schema:
+          type: string
+          maxLength: 100
+        description: Each word must start a word of the captions, tags, area, stage
+          or project.
+      - in: query
+        name: tagId
+        schema:
+          type: string
+          format: uuid
+      - in: query
+        name: takenFrom
+        schema:
+          type: string
+          format: date
+        description: The first date at the job site.
+      - in: query
+        name: takenTo
+        schema:
+          type: string
+          format: date
+        description: The last date at the job site.
+      tags:
+      - library
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/CapturePage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /links:
     get:
       operationId: listLinks
@@ -2836,6 +3003,121 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /tags:
+    get:
+      operationId: listTags
+      parameters:
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 200
+          minimum: 1
+          default: 50
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TagPage'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+  /tags/{id}:
+    patch:
+      operationId: renameTag
+      description: Renames the tag. If another tag has the name, merges into that
+        tag and returns it.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tags
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedTagNameRequest'
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tag'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
+    delete:
+      operationId: deleteTag
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tags
+      security:
+      - bearerAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /team:
     get:
       operationId: getTeam
@@ -3496,6 +3778,38 @@ components:
       - refId
       - type
       - version
+    AddedTag:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        mergedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        capture:
+          $ref: '#/components/schemas/Capture'
+      required:
+      - capture
+      - id
+      - lastUsedAt
+      - mergedIds
+      - name
+      - version
     Annotation:
       type: object
       properties:
@@ -3895,6 +4209,14 @@ components:
           items:
             $ref: '#/components/schemas/CaptureVoiceCaption'
           readOnly: true
+        tagIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+          description: Each is a tag's id, one of its mergedIds, or the id of a deleted
+            tag.
       required:
       - accuracyM
       - annotation
@@ -3924,6 +4246,7 @@ components:
       - sizeBytes
       - source
       - stage
+      - tagIds
       - takenAt
       - uploadState
       - version
@@ -4019,6 +4342,19 @@ components:
       - projectId
       - sizeBytes
       - takenAt
+    CapturePage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Capture'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     CaptureVoiceCaption:
       type: object
       description: A voice caption inside its capture.
@@ -4110,6 +4446,7 @@ components:
           - $ref: '#/components/schemas/Project'
           - $ref: '#/components/schemas/Activity'
           - $ref: '#/components/schemas/Capture'
+          - $ref: '#/components/schemas/Tag'
           - $ref: '#/components/schemas/ChecklistTemplate'
           - $ref: '#/components/schemas/Checklist'
           - $ref: '#/components/schemas/Attachment'
@@ -4999,6 +5336,13 @@ components:
           nullable: true
         withCaptions:
           type: boolean
+    PatchedTagNameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 30
     PatchedTeamUpdateRequest:
       type: object
       properties:
@@ -5704,6 +6048,61 @@ components:
       - accessToken
       - refreshToken
       - user
+    Tag:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        version:
+          type: integer
+          readOnly: true
+        name:
+          type: string
+          readOnly: true
+        mergedIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        lastUsedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - id
+      - lastUsedAt
+      - mergedIds
+      - name
+      - version
+    TagPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    TagReferenceRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 30
+        tagId:
+          type: string
+          format: uuid
+          description: Takes precedence over name while that tag exists.
+      required:
+      - name
     Team:
       type: object
       properties:

@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import path from 'node:path';
 
 import { uploadCapture } from '../../dev/apiClient/captures';
 import { createLink, revokeLink } from '../../dev/apiClient/links';
@@ -8,10 +9,12 @@ import { test } from '../support/fixtures';
 import { checkGalleryFile, createRoofProject, submitGalleryPassword } from '../support/gallery';
 import { capturePage } from '../support/screenshots/capture';
 
+const LOGO_PATH = path.join(__dirname, '../../assets/icon.png');
 const MARKUP_TEXT = '<script> <b =1+1 ../x CON Façade "A" & Ñ 🏠';
 
-test('gallery by day', async ({ team: { member }, openBrowser }) => {
+test('gallery by day', async ({ team: { admin, member }, openBrowser }) => {
   const { project } = await createRoofProject(member);
+  await admin.api.uploadFile('/team/logo', fs.readFileSync(LOGO_PATH));
   const link = await createLink(member, {
     projectId: project.id,
     password: 'secret1',

@@ -28,7 +28,7 @@ const createLinks = async (account) => {
 
 const captureLink = async (phone, label, state) => {
   await phone.getText(label).click();
-  await phone.page.getByRole('group', { name: 'Downloads' }).waitFor();
+  await phone.getText(/^12 Oak St · \d+ photos?$/).waitFor();
   await captureState(phone, state);
 };
 

@@ -23,6 +23,12 @@ def get_page(client, link):
     return lambda **headers: client.get(f"/g/{link.slug}", headers=headers)
 
 
+def test_page_shows_the_team_logo(get_page, team, link):
+    apply_changes(team, {"logo_key": "logo.png"})
+
+    assert f'src="/g/{link.slug}/logo"' in get_page().text
+
+
 def test_page_shows_captions(get_page, capture):
     assert capture.caption in get_page().text
 

@@ -2,7 +2,7 @@
 <header class="masthead">
   <div class="container">
     <div class="company">
-      {% if has_logo %}
+      {% if team.logo_key %}
         <img class="company-logo" src="{% url 'gallery-logo' link.slug %}" alt="" height="44">
       {% else %}
         <span class="company-initials" aria-hidden="true">{{ team.name|format_initials }}</span>
