@@ -9,8 +9,18 @@ const PERMISSION_METHODS = {
   location: { get: getForegroundPermissionsAsync, request: requestForegroundPermissionsAsync },
 };
 
+const requestedNames = new Set();
+
 export const permissions = {
-  getStatus: async (name) => (await PERMISSION_METHODS[name].get()).status,
-  requestPermission: async (name) => (await PERMISSION_METHODS[name].request()).status,
+  getStatus: async (name) => {
+    const { status, canAskAgain } = await PERMISSION_METHODS[name].get();
+    // Android reports an expired "Only this time" grant as denied, so each launch may ask once.
+    const isExpired = status === 'denied' && canAskAgain && !requestedNames.has(name);
+    return isExpired ? 'undetermined' : status;
+  },
+  requestPermission: async (name) => {
+    requestedNames.add(name);
+    return (await PERMISSION_METHODS[name].request()).status;
+  },
   openSystemSettings: () => Linking.openSettings(),
 };
