@@ -17,7 +17,7 @@ import { usePageLimit } from '../Grid/usePageLimit';
 
 const PAGE_SIZE = 30;
 
-const ProjectList = ({ position, selectedProjectId, excludedProjectId, onSelect }) => {
+const ProjectList = ({ position, status, selectedProjectId, excludedProjectId, onSelect }) => {
   const { t, formatDistance } = useTranslation();
   const [search, setSearch] = useState('');
   // Later fixes are ignored, so that rows do not reorder under the user's thumb.
@@ -31,6 +31,7 @@ const ProjectList = ({ position, selectedProjectId, excludedProjectId, onSelect 
   } = useDatabaseQuery(origin ? listProjectsByDistance : listProjects, {
     lat: origin?.lat,
     lng: origin?.lng,
+    status,
     search,
     limit,
   });
@@ -76,7 +77,10 @@ const ProjectList = ({ position, selectedProjectId, excludedProjectId, onSelect 
   );
 };
 
-/** Lists the active projects, nearest first when position is given. It closes itself on a choice. */
+/**
+ * Lists the active projects, nearest first when position is given, or else those with `status`. It
+ * closes itself on a choice.
+ */
 const ProjectPickerSheet = ({ isVisible, title, footer, onClose, onSelect, ...listProps }) => (
   <Sheet
     isVisible={isVisible}

@@ -1,1 +1,3 @@
-export const libraryTabs = [];
+import LibraryScreen from './LibraryScreen';
+
+export const libraryTabs = [{ name: 'Library', component: LibraryScreen }];

@@ -1,1 +1,3 @@
-export const tagRoutes = [];
+import TagsScreen from './TagsScreen';
+
+export const tagRoutes = [{ name: 'Tags', component: TagsScreen }];

@@ -3,6 +3,7 @@ import { seedCompany } from './steps/seedCompany';
 import { seedLinks } from './steps/seedLinks';
 import { seedProjects } from './steps/seedProjects';
 import { seedReports } from './steps/seedReports';
+import { seedTags } from './steps/seedTags';
 import { seedVoiceCaptions } from './steps/seedVoiceCaptions';
 
 const STEPS = [
@@ -11,6 +12,7 @@ const STEPS = [
   seedProjects,
   seedCaptures,
   seedVoiceCaptions,
+  seedTags,
   seedLinks,
   seedReports,
 ];

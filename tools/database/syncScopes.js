@@ -1,5 +1,6 @@
 const MAX_FOLLOWED_CAPTURE_COUNT = 100_000;
 const FOLLOW_AFTER_OPENING_MS = 7 * 24 * 60 * 60 * 1000;
+const SEARCH_RESULT_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 // Parameters: ?1 is teamId and ?2 is nowMs.
 const FOLLOWED_PROJECTS_SQL = `
@@ -21,6 +22,10 @@ export const getSyncScope = (database, { scopeId }) =>
     'SELECT epoch, cursor, content_version AS contentVersion FROM sync_scopes WHERE scope_id = ?',
     [scopeId],
   );
+
+/** Every change in the team advances this cursor, because it also changes a team-scope entity. */
+export const getTeamCursor = async (database, { teamId }) =>
+  (await getSyncScope(database, { scopeId: teamId }))?.cursor ?? null;
 
 /**
  * Whether the team scope, or the scope of projectId, has been pulled to its end at least once. A
@@ -55,11 +60,15 @@ export const findStaleProject = (database, { teamId, nowMs }) =>
     [teamId, nowMs],
   );
 
+/** Lists the projects whose rows no pull keeps current: former scopes and old search results. */
 export const listUnfollowedProjectIds = async (database, { teamId, nowMs }) => {
   const rows = await database.selectRows(
-    `SELECT scope_id FROM sync_scopes
-     WHERE team_id = ?1 AND scope_id != ?1
-       AND scope_id NOT IN (SELECT id FROM (${FOLLOWED_PROJECTS_SQL}))`,
+    `SELECT scope_id FROM sync_scopes WHERE team_id = ?1 AND scope_id != ?1
+     UNION
+     SELECT project_id FROM project_preferences
+     WHERE searched_at_ms < ?2 - ${SEARCH_RESULT_RETENTION_MS}
+       AND (SELECT team_id FROM server_copies WHERE scope_id = project_id LIMIT 1) = ?1
+     EXCEPT SELECT id FROM (${FOLLOWED_PROJECTS_SQL})`,
     [teamId, nowMs],
   );
   return rows.map((row) => row.scope_id);

@@ -88,6 +88,7 @@ CREATE TABLE rendition_files (
 CREATE TABLE project_preferences (
   project_id TEXT PRIMARY KEY,
   opened_at_ms INTEGER NOT NULL DEFAULT 0,
+  searched_at_ms INTEGER,
   is_kept_offline INTEGER NOT NULL DEFAULT 0
 );
 
@@ -118,6 +119,8 @@ CREATE TABLE captures (
   before_capture_id TEXT AS (body ->> 'beforeCaptureId') STORED,
   area TEXT AS (body ->> 'area') STORED,
   stage TEXT AS (body ->> 'stage') STORED,
+  tag_ids TEXT AS (body ->> 'tagIds') STORED,
+  unsent_tag_names TEXT AS (body ->> 'unsentTagNames') STORED,
   is_uploaded INTEGER AS (body ->> 'uploadState' = 'uploaded') STORED,
   site_date TEXT AS (substr(body ->> 'takenAt', 1, 10)) STORED,
   taken_at_ms INTEGER AS (round(unixepoch(body ->> 'takenAt', 'subsec') * 1000)) STORED,

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { listMembers } from '../../tools/database/teams';
+import { getProjectTitle } from '../../tools/domain/projectDisplay';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import ProjectPickerSheet from '../Camera/ProjectPickerSheet';
+import Chip from '../Common/Chip';
+import ChipRow from '../Common/ChipRow';
+import OptionSheet from '../Common/OptionSheet';
+import SegmentedControl from '../Common/SegmentedControl';
+import TagPickerSheet from '../Tags/TagPickerSheet';
+import DateFilterSheet from './DateFilterSheet';
+
+const PROJECT_STATUSES = ['active', 'archived'];
+
+/** A chip for each filter. A tap opens its picker, or clears it when it is set. */
+const LibraryFilters = ({ filters, onChange }) => {
+  const { t } = useTranslation();
+  const [visibleSheet, setVisibleSheet] = useState(null);
+  const [projectStatus, setProjectStatus] = useState('active');
+  const { data: members = [] } = useDatabaseQuery(listMembers);
+
+  const getSheetProps = (name) => ({
+    title: t(`library.filters.${name}`),
+    isVisible: visibleSheet === name,
+    onClose: () => setVisibleSheet(null),
+  });
+
+  const renderChip = ([name, value]) =>
+    value ? (
+      <Chip
+        key={name}
+        label={value.name}
+        aria-label={t('library.clearFilter', { name: value.name })}
+        trailingIcon="close"
+        isSelected
+        onPress={() => onChange(name, null)}
+        style={styles.chip}
+      />
+    ) : (
+      <Chip
+        key={name}
+        label={t(`library.filters.${name}`)}
+        trailingIcon="chevron-down"
+        onPress={() => setVisibleSheet(name)}
+      />
+    );
+
+  return (
+    <>
+      <ChipRow>{Object.entries(filters).map(renderChip)}</ChipRow>
+      <ProjectPickerSheet
+        {...getSheetProps('project')}
+        status={projectStatus}
+        footer={
+          <SegmentedControl
+            label={t('library.filters.project')}
+            options={PROJECT_STATUSES.map((value) => ({
+              value,
+              label: t(`library.projectStatuses.${value}`),
+            }))}
+            value={projectStatus}
+            onChange={setProjectStatus}
+          />
+        }
+        onSelect={(project) =>
+          onChange('project', { id: project.id, name: getProjectTitle(project) })
+        }
+      />
+      <TagPickerSheet {...getSheetProps('tag')} onSelect={(tag) => onChange('tag', tag)} />
+      <OptionSheet
+        {...getSheetProps('author')}
+        options={members.map(({ userId, displayName }) => ({
+          value: userId,
+          label: displayName,
+          icon: 'person-outline',
+        }))}
+        onChange={(id) =>
+          onChange('author', { id, name: members.find(({ userId }) => userId === id).displayName })
+        }
+      />
+      <DateFilterSheet {...getSheetProps('dates')} onSelect={(dates) => onChange('dates', dates)} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  chip: { maxWidth: 200 },
+});
+
+export default LibraryFilters;

@@ -1,0 +1,40 @@
+import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+
+import { searchLibrary } from '../../tools/actions/searchLibrary';
+import { getTeamCursor } from '../../tools/database/syncScopes';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { useIsScreenActive } from '../../tools/hooks/useIsScreenActive';
+import { useSession } from '../../tools/hooks/useSession';
+
+// A crew's uploads arrive in bursts, and a refetch requests every loaded page.
+const REFETCH_DELAY_PER_PAGE_MS = 500;
+
+/** The pages of GET /library for params, fetched again after the team's data changes. */
+export const useServerSearch = (params, { isEnabled }) => {
+  const session = useSession();
+  const isScreenActive = useIsScreenActive();
+  const { data: syncCursor } = useDatabaseQuery(getTeamCursor);
+  const isObserving = isEnabled && isScreenActive;
+  const query = useInfiniteQuery({
+    queryKey: ['library', session.teamId, params],
+    queryFn: ({ pageParam }) => searchLibrary(session, { ...params, cursor: pageParam }),
+    getNextPageParam: (page) => page.nextCursor,
+    initialPageParam: null,
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    enabled: isObserving,
+  });
+
+  const { data, isFetching, isSuccess, refetch } = query;
+  const pageCount = data?.pages.length;
+  const needsRefetch =
+    isObserving && isSuccess && !isFetching && data.pages[0].syncCursor !== syncCursor;
+  useEffect(() => {
+    if (!needsRefetch) return undefined;
+    const timeoutId = setTimeout(refetch, pageCount * REFETCH_DELAY_PER_PAGE_MS);
+    return () => clearTimeout(timeoutId);
+  }, [needsRefetch, pageCount, refetch]);
+
+  return query;
+};
