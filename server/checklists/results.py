@@ -16,14 +16,15 @@ class ItemResult:
     item: ChecklistItem
     # Oldest first, uploaded or not. The first one completed the item.
     captures: Sequence[Capture]
-    # In the job site's UTC offset. None while the item is open or not applicable.
+    # In the job site's UTC offset. A not applicable item keeps it, for when that is undone.
     done_at: datetime | None = None
     # None for a former member too.
     done_by: User | None = None
 
     @property
     def is_done(self) -> bool:
-        return self.done_at is not None
+        is_needed = not self.item.is_not_applicable and self.item.removed_at is None
+        return is_needed and self.done_at is not None
 
     @property
     def capture_id(self) -> UUID | None:
@@ -49,8 +50,6 @@ def build_item_results(checklist: Checklist, items: Sequence[ChecklistItem]) -> 
 
 
 def _build_result(item: ChecklistItem, captures: Sequence[Capture]) -> ItemResult:
-    if item.is_not_applicable or item.removed_at:
-        return ItemResult(item, captures)
     if captures:
         return ItemResult(item, captures, captures[0].local_taken_at, captures[0].author)
     return ItemResult(item, captures, item.local_completed_at, item.completed_by)

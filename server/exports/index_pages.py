@@ -50,6 +50,7 @@ class ProjectIndex:
     project: Project
     tiles: list[IndexTile] = field(default_factory=list)
     reports: list[IndexLink] = field(default_factory=list)
+    checklists: list[IndexLink] = field(default_factory=list)
     files: list[IndexLink] = field(default_factory=list)
 
 

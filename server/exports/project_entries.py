@@ -9,17 +9,21 @@ from django.utils.translation import gettext
 from attachments.selectors import list_uploaded_attachments
 from captures.models import Capture
 from captures.variants import Variant
+from checklists.results import list_item_results
+from checklists.selectors import get_display_caption, get_item_titles, list_checklists
 from common.filenames import sanitize_file_name
 from exports import selectors
 from exports.archive import ArchiveEntry, ArchivePaths, build_stored_entry
 from exports.capture_files import build_capture_entries
+from exports.checklist_rows import build_checklist_rows
 from exports.index_pages import IndexLink, ProjectIndex, build_index_tile, build_project_index_entry
 from exports.manifest import ExportedCapture, build_manifest_row
 from exports.models import ExportJob
 from exports.naming import split_file_name
-from exports.spreadsheet import Spreadsheet
+from exports.spreadsheet import Spreadsheet, build_spreadsheet_entry
 from mediafiles.media_info import get_extension
 from projects.models import Project
+from reports.checklist_tables import format_progress
 from reports.formats import get_job_locale
 from tags.selectors import get_tag_names_by_id, list_capture_tag_names
 
@@ -38,6 +42,7 @@ class ProjectExporter:
         self._locale = get_job_locale(export)
         self._paths = ArchivePaths()
         self._index = ProjectIndex(project)
+        self._item_titles = get_item_titles(project_id=project.id)
         self._tag_names_by_id = get_tag_names_by_id(team_id=project.team_id)
 
     @property
@@ -47,7 +52,10 @@ class ProjectExporter:
     def iterate_entries(self) -> Iterator[ArchiveEntry]:
         """Yield the project's files and then its index page, adding its rows to the manifest."""
         for entry in chain(
-            self._iterate_captures(), self._iterate_reports(), self._iterate_files()
+            self._iterate_captures(),
+            self._iterate_reports(),
+            self._iterate_checklists(),
+            self._iterate_files(),
         ):
             yield self._add_prefix(entry)
         yield self._add_prefix(build_project_index_entry(self._export, self._index))
@@ -68,7 +76,7 @@ class ProjectExporter:
             yield from self._add_capture(capture)
 
     def _add_capture(self, capture: Capture) -> list[ArchiveEntry]:
-        caption = capture.caption
+        caption = get_display_caption(capture, self._item_titles)
         file_entries = build_capture_entries(
             capture, caption=caption, paths=self._paths, parent_directories=[gettext("Photos")]
         )
@@ -101,6 +109,16 @@ class ProjectExporter:
             path = self._paths.reserve_path([gettext("Reports")], stem, ".pdf")
             self._index.reports.append(IndexLink(report.title, path, "PDF"))
             yield build_stored_entry(path, report.storage_key, report.size_bytes)
+
+    def _iterate_checklists(self) -> Iterator[ArchiveEntry]:
+        capture_paths = {tile.id: tile.original_path for tile in self._index.tiles}
+        for checklist in list_checklists(team_id=self._export.team_id, project_id=self._project.id):
+            results = list_item_results(checklist)
+            stem = sanitize_file_name(checklist.name)
+            path = self._paths.reserve_path([gettext("Checklists")], stem, ".csv")
+            self._index.checklists.append(IndexLink(checklist.name, path, format_progress(results)))
+            rows = build_checklist_rows(results, capture_paths)
+            yield build_spreadsheet_entry(path, rows, self._locale)
 
     def _iterate_files(self) -> Iterator[ArchiveEntry]:
         attachments = list_uploaded_attachments(team_id=self._export.team_id)

@@ -1,14 +1,15 @@
 """Turns a report and its captures into the content of its PDF, in the active language."""
 
 from collections.abc import Mapping, Sequence
-from itertools import count
 from uuid import UUID
 
 from babel import Locale, dates
 from django.utils.translation import gettext, ngettext
 
 from captures.models import Capture, CaptureKind
+from checklists.selectors import get_display_caption, get_item_titles, list_checklists
 from reports import formats
+from reports.checklist_tables import compose_checklist_table
 from reports.models import Report
 from reports.pdf.content import ImageFile, Photo, PhotoSection, ReportContent
 from reports.sections import STAGE_LABELS, CaptureSection, build_sections, pair_captures
@@ -25,7 +26,10 @@ def compose_report(
 ) -> ReportContent:
     project, team = report.project, report.team
     locale = formats.get_job_locale(report)
-    sections = _compose_sections(report, captures, images, locale)
+    capture_sections = _arrange_captures(report, captures)
+    photo_numbers = _number_photos(capture_sections)
+    sections = _compose_sections(report, capture_sections, images, photo_numbers, locale)
+    checklists = list_checklists(team_id=team.id, project_id=project.id)
     claim = project.claim_number and gettext("No. %(number)s") % {"number": project.claim_number}
     licence = team.licence_number and gettext("License %(number)s") % {
         "number": team.licence_number
@@ -44,6 +48,10 @@ def compose_report(
         cover_facts=_compose_cover_facts(report, captures, locale),
         summary=report.summary,
         sections=sections,
+        checklists=[
+            compose_checklist_table(checklist, photo_numbers=photo_numbers, locale=locale)
+            for checklist in (checklists if report.with_checklists else [])
+        ],
         excluded_captures=formats.format_excluded_captures(report),
     )
 
@@ -65,19 +73,34 @@ def _compose_cover_facts(
     }
 
 
+def _arrange_captures(report: Report, captures: Sequence[Capture]) -> list[CaptureSection[Capture]]:
+    if report.with_sections:
+        return build_sections(captures)
+    return [CaptureSection("", pair_captures(captures))]
+
+
+def _number_photos(sections: Sequence[CaptureSection[Capture]]) -> dict[UUID, int]:
+    captures = (capture for section in sections for group in section.groups for capture in group)
+    return {capture.id: number for number, capture in enumerate(captures, start=1)}
+
+
 def _compose_sections(
-    report: Report, captures: Sequence[Capture], images: Mapping[UUID, ImageFile], locale: Locale
+    report: Report,
+    sections: Sequence[CaptureSection[Capture]],
+    images: Mapping[UUID, ImageFile],
+    photo_numbers: Mapping[UUID, int],
+    locale: Locale,
 ) -> list[PhotoSection]:
-    photo_numbers = count(1)
+    item_titles = get_item_titles(project_id=report.project_id)
 
     def compose_photo(capture: Capture, stage: str | None) -> Photo:
         is_video = capture.kind == CaptureKind.VIDEO
         video_details = [gettext("Still from a video")] if is_video else []
         return Photo(
-            number=next(photo_numbers),
+            number=photo_numbers[capture.id],
             image=images[capture.id],
             stage=str(STAGE_LABELS[stage]) if stage else "",
-            caption=capture.caption if report.with_captions else "",
+            caption=get_display_caption(capture, item_titles) if report.with_captions else "",
             details=[*video_details, *formats.format_capture_details(capture, locale)],
             stamp_lines=_compose_stamp(capture, locale) if report.with_stamp else [],
         )
@@ -86,10 +109,6 @@ def _compose_sections(
         stages = PAIR_STAGES if len(group) == 2 else (group[0].stage,)
         return tuple(map(compose_photo, group, stages))
 
-    if report.with_sections:
-        sections = build_sections(captures)
-    else:
-        sections = [CaptureSection("", pair_captures(captures))]
     return [
         PhotoSection(section.title, [compose_group(group) for group in section.groups])
         for section in sections

@@ -1,5 +1,6 @@
 import secrets
 from datetime import datetime
+from functools import cached_property
 
 from django.conf import settings
 from django.db import models
@@ -7,6 +8,7 @@ from django.urls import reverse
 from django.utils import timezone
 
 from captures.models import Capture
+from checklists.selectors import ItemTitles, get_display_caption, get_item_titles
 from common.models import UuidModel
 from projects.models import Project
 
@@ -84,5 +86,9 @@ class ShareLink(UuidModel):
         address = self.original_project_address if is_merged else self.project.address
         return address or self.project_name
 
+    @cached_property
+    def item_titles(self) -> ItemTitles:
+        return get_item_titles(project_id=self.project_id)
+
     def get_visible_caption(self, capture: Capture) -> str:
-        return capture.caption if self.with_captions else ""
+        return get_display_caption(capture, self.item_titles) if self.with_captions else ""

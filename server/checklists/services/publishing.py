@@ -20,7 +20,8 @@ def publish_item_changes(checklist: Checklist, items: Sequence[ChecklistItem]) -
     )
     recorded_times = dict(activities.values_list("ref_id", "at"))
     for result in build_item_results(checklist, items):
-        if result.done_at != recorded_times.get(result.item.id):
+        expected_time = result.done_at if result.is_done else None
+        if expected_time != recorded_times.get(result.item.id):
             _replace_activity(checklist, result)
 
 

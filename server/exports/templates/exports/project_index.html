@@ -24,6 +24,11 @@
     {% include "exports/partials/links.html" with links=index.reports %}
   {% endif %}
 
+  {% if index.checklists %}
+    <h2>{% translate "Checklists" %}</h2>
+    {% include "exports/partials/links.html" with links=index.checklists %}
+  {% endif %}
+
   {% if index.files %}
     <h2>{% translate "Files" %}</h2>
     {% include "exports/partials/links.html" with links=index.files %}
