@@ -4,7 +4,7 @@ import { uploadCapture } from '../dev/apiClient/captures';
 import { createReport } from '../dev/apiClient/fileJobs';
 import { createProject } from '../dev/apiClient/projects';
 import { readScene } from '../dev/scenes/sceneFiles';
-import { takeQueuedPhotos } from './support/cameraSteps';
+import { getProjectChip, takeQueuedPhotos } from './support/cameraSteps';
 import { receiveSharedFile, unpackZip } from './support/documents';
 import { expect, test } from './support/fixtures';
 import { openProjectExports } from './support/reportSteps';
@@ -51,7 +51,7 @@ test('check 12: the ZIP holds the photos, annotated copies and reports', async (
 test('a photo still on the phone is listed as excluded in the ZIP', async ({ team, openPhone }) => {
   const project = await createProject(team.member);
   const phone = await openPhone({ account: team.member, connection: 'cellular' });
-  await phone.getText(project.address).waitFor();
+  await getProjectChip(phone).waitFor();
   await takeQueuedPhotos(phone, 1);
   await openProjectExports(phone, project);
 

@@ -2,6 +2,7 @@ import { uploadCapture } from '../dev/apiClient/captures';
 import { createReport } from '../dev/apiClient/fileJobs';
 import { createProject } from '../dev/apiClient/projects';
 import {
+  getProjectChip,
   getQueueBadge,
   recordVoiceCaption,
   takeQueuedPhotos,
@@ -37,7 +38,7 @@ test('check 9: a report holds 4 photos and the logo, and lists the pending one',
   await uploadLogo(team.admin);
   const { project } = await createProjectWithPhotos(team.member, ['A', 'B', 'C', 'D']);
   const phone = await openPhone({ account: team.member, connection: 'cellular' });
-  await phone.getText(project.address).waitFor();
+  await getProjectChip(phone).waitFor();
   await takeQueuedPhotos(phone, 1);
   await openReportBuilder(phone, project);
   await expect(phone.getText('1 photo left out: not uploaded yet')).toBeVisible();
@@ -58,7 +59,7 @@ test('40 photos shot offline in four areas become a sectioned PDF in four taps',
   const areas = ['Roof', 'Attic', 'Kitchen', 'Basement'];
   const project = await createProject(team.member);
   const phone = await openPhone({ account: team.member });
-  await phone.getText(project.address).waitFor();
+  await getProjectChip(phone).waitFor();
   await phone.setConnectionType('none');
   for (const [areaIndex, area] of areas.entries()) {
     await phone.page.getByRole('button', { name: /^Area/ }).click();

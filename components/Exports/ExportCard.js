@@ -78,6 +78,7 @@ const ExportCard = ({ exportJob }) => {
             <ExclusionBanners
               pendingCaptures={exportJob.excludedCaptures}
               internalCount={exportJob.excludedInternalCount}
+              bannerStyle={styles.exclusion}
             />
           </>
         )}
@@ -98,6 +99,12 @@ const ExportCard = ({ exportJob }) => {
 
 const styles = StyleSheet.create({
   header: { paddingRight: spacing.xs },
+  exclusion: {
+    padding: 0,
+    paddingVertical: spacing.xs,
+    backgroundColor: 'transparent',
+    borderWidth: 0,
+  },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
 

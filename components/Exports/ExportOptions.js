@@ -37,9 +37,9 @@ const ExportOptions = ({ projectId = null, withInternal, onChangeWithInternal })
           isStrong
           title={projectId ? projectTitle : t('exports.allProjects')}
           subtitle={t('exports.contents')}
-          leading={
-            <CaptureImage capture={project?.cover} icon="albums-outline" style={styles.cover} />
-          }
+          icon={projectId ? undefined : 'albums-outline'}
+          iconColor="accent"
+          leading={projectId && <CaptureImage capture={project?.cover} style={styles.cover} />}
         />
         <SwitchRow
           title={t('exports.internal.title')}

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { radius } from '../../constants/theme';
 import { requestExport } from '../../tools/actions/requestFileJobs';
 import { fetchExports } from '../../tools/api/exports';
 import { isJobRunning } from '../../tools/domain/fileJobs';
@@ -12,14 +11,12 @@ import OnlineButton from '../Common/OnlineButton';
 import QueryFallback from '../Common/QueryFallback';
 import Screen from '../Common/Screen';
 import SectionLabel from '../Common/SectionLabel';
-import Skeleton from '../Common/Skeleton';
+import SkeletonList from '../Common/SkeletonList';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useJobQuery } from '../FileJobs/useJobQuery';
 import { useJobRequest } from '../FileJobs/useJobRequest';
 import ExportCard from './ExportCard';
 import ExportOptions from './ExportOptions';
-
-const SKELETON_HEIGHT = 160;
 
 const ExportsScreen = ({ route }) => {
   const projectId = route.params?.projectId;
@@ -63,7 +60,7 @@ const ExportsScreen = ({ route }) => {
           area="exports"
           error={error}
           onRetry={refetch}
-          skeleton={<Skeleton height={SKELETON_HEIGHT} borderRadius={radius.md} />}
+          skeleton={<SkeletonList rowCount={2} />}
         />
       )}
       {exportJobs && isOnline && <ErrorBanner error={error} onRetry={refetch} />}

@@ -5,7 +5,7 @@ import Banner from '../Common/Banner';
 import PendingCapturesSheet from './PendingCapturesSheet';
 
 /** What a report or an export leaves out. pendingCaptures is `[{id, takenAt}]`. */
-const ExclusionBanners = ({ pendingCaptures, internalCount }) => {
+const ExclusionBanners = ({ pendingCaptures, internalCount, bannerStyle }) => {
   const { t } = useTranslation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -17,6 +17,7 @@ const ExclusionBanners = ({ pendingCaptures, internalCount }) => {
           message={t('reports.excluded.pending', { count: pendingCaptures.length })}
           actionLabel={t('reports.excluded.see')}
           onAction={() => setIsSheetVisible(true)}
+          style={bannerStyle}
         />
       )}
       {internalCount > 0 && (
@@ -24,6 +25,7 @@ const ExclusionBanners = ({ pendingCaptures, internalCount }) => {
           tone="accent"
           icon="eye-off-outline"
           message={t('reports.excluded.internal', { count: internalCount })}
+          style={bannerStyle}
         />
       )}
       <PendingCapturesSheet

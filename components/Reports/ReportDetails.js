@@ -84,7 +84,7 @@ const ReportDetails = ({ report }) => {
       isScrollable
     >
       <View style={styles.summary}>
-        <View style={[styles.cover, report.state !== 'ready' && styles.unfinishedCover]}>
+        <View style={styles.cover}>
           <ReportCover report={report} width={(height - RESERVED_HEIGHT) * COVER_WIDTH_RATIO} />
         </View>
         <AppText role="heading" variant="heading" isCentered>
@@ -114,7 +114,6 @@ const ReportDetails = ({ report }) => {
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
   cover: { marginBottom: spacing.lg },
-  unfinishedCover: { opacity: 0.4 },
   progressCard: { gap: spacing.md },
 });
 

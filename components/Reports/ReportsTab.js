@@ -64,7 +64,7 @@ const ReportsTab = ({ projectId }) => {
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  fallback: { flex: 1, overflow: 'hidden' },
+  fallback: { flex: 1, padding: GUTTER, overflow: 'hidden' },
   list: { flexGrow: 1, gap: spacing.md, padding: GUTTER },
   footer: { paddingHorizontal: GUTTER, paddingTop: spacing.md, paddingBottom: spacing.lg },
 });

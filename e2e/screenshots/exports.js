@@ -23,7 +23,7 @@ test('one project', async ({ team, openPhone }) => {
   await createCapture(team.member, { projectId: project.id });
   const phone = await openPhone({ account: team.viewer });
   await openProjectExports(phone, project);
-  await phone.getText('No exports yet').waitFor();
+  await phone.getText('1 will be left out').waitFor();
   await captureState(phone, 'empty');
   await phone.getButton('Create ZIP').click();
   await phone.getButton('Download').waitFor();

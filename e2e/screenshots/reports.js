@@ -2,7 +2,7 @@ import { createCapture, uploadCapture } from '../../dev/apiClient/captures';
 import { createReport } from '../../dev/apiClient/fileJobs';
 import { createProject } from '../../dev/apiClient/projects';
 import { seedTeam } from '../../dev/seed/seedTeam';
-import { takeQueuedPhotos } from '../support/cameraSteps';
+import { getProjectChip, takeQueuedPhotos } from '../support/cameraSteps';
 import { renderPdfPages } from '../support/documents';
 import { test } from '../support/fixtures';
 import { openReportsTab, overrideJobs, uploadLogo } from '../support/reportSteps';
@@ -18,10 +18,14 @@ test('builder', async ({ team, openPhone }) => {
   await uploadLogo(team.admin);
   const settings = { lastProjectId: projectId };
   const phone = await openPhone({ account: team.member, connection: 'cellular', settings });
-  await phone.getText(projects.roof.address).waitFor();
+  await getProjectChip(phone).waitFor();
   await takeQueuedPhotos(phone, 1);
   await openReportsTab(phone, projects.roof);
   await phone.getText('Completion report').waitFor();
+  await phone.page
+    .getByRole('button', { name: /^Completion report/ })
+    .locator('img')
+    .waitFor();
   await captureState(phone, 'tab');
   await phone.getButton('Options for Completion report').click();
   await captureState(phone, 'tab-menu');

@@ -44,7 +44,7 @@ def list_obsolete_exports() -> QuerySet[ExportJob]:
 
 
 def list_exported_projects(*, export: ExportJob) -> QuerySet[Project]:
-    projects = list_projects(team_id=export.team_id).order_by("name", "created_at")
+    projects = list_projects(team_id=export.team_id).order_by("address", "name", "created_at")
     return projects.filter(id=export.project_id) if export.project_id else projects
 
 

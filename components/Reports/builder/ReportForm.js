@@ -19,7 +19,7 @@ import { useReportDraft } from './useReportDraft';
 const ReportForm = ({ project, initialCaptureIds }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { draft, capturesQuery, control, isDirty, handleSubmit, changeDraft, createReport } =
+  const { draft, loadState, control, isDirty, handleSubmit, changeDraft, createReport } =
     useReportDraft({ project, initialCaptureIds });
   const { allowLeaving, discardSheet } = useDiscardGuard(isDirty);
   const { runAction, isPending, error } = useAsyncAction(
@@ -38,7 +38,7 @@ const ReportForm = ({ project, initialCaptureIds }) => {
       <OnlineButton
         label={t('reports.create')}
         isLoading={isPending}
-        isDisabled={photoCount === 0 || photoCount > MAX_REPORT_PHOTO_COUNT}
+        isDisabled={loadState.isLoading || photoCount === 0 || photoCount > MAX_REPORT_PHOTO_COUNT}
         onPress={handleSubmit(runAction)}
       />
     </>
@@ -60,8 +60,8 @@ const ReportForm = ({ project, initialCaptureIds }) => {
         returnKeyType="done"
         selectTextOnFocus
       />
-      <PhotoSelection draft={draft} isLoading={capturesQuery.isLoading} onChange={changeDraft} />
-      <ErrorBanner error={capturesQuery.error} onRetry={capturesQuery.retry} />
+      <PhotoSelection draft={draft} isLoading={loadState.isLoading} onChange={changeDraft} />
+      <ErrorBanner error={loadState.error} onRetry={loadState.retry} />
       <DraftNotices draft={draft} projectId={project.id} />
       <LayoutPicker control={control} />
       <ReportOptions control={control} projectId={project.id} photos={draft.photos} />

@@ -7,6 +7,7 @@ import { listPendingCaptures } from '../../../tools/database/fileJobInputs';
 import { getProjectSubtitle } from '../../../tools/domain/projectDisplay';
 import { MAX_REPORT_PHOTO_COUNT, summarizeReportDraft } from '../../../tools/domain/reportDraft';
 import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
+import { useFirstPull } from '../../../tools/hooks/useFirstPull';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import { useJobRequest } from '../../FileJobs/useJobRequest';
 
@@ -25,6 +26,7 @@ export const useReportDraft = ({ project, initialCaptureIds = null }) => {
   const { t } = useTranslation();
   const sendRequest = useJobRequest(requestReport);
   const capturesQuery = useDatabaseQuery(listCaptures, { projectId });
+  const firstPull = useFirstPull(projectId);
   const { data: pendingCaptures } = useDatabaseQuery(listPendingCaptures, { projectId });
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: {
@@ -56,7 +58,12 @@ export const useReportDraft = ({ project, initialCaptureIds = null }) => {
 
   return {
     draft: { ...summary, withSections, pendingCaptures: pendingCaptures ?? [] },
-    capturesQuery,
+    // Until the first pull ends, the phone holds only some of the project's photos.
+    loadState: {
+      isLoading: capturesQuery.isLoading || firstPull.status === 'loading',
+      error: capturesQuery.error ?? (firstPull.status === 'failed' ? firstPull.error : null),
+      retry: capturesQuery.error ? capturesQuery.retry : firstPull.retry,
+    },
     control,
     isDirty: formState.isDirty,
     handleSubmit,

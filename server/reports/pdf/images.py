@@ -9,7 +9,8 @@ from PIL import Image, ImageCms
 
 from reports.pdf.content import ImageFile
 
-TOTAL_BUDGET_BYTES = 19_000_000
+# reportlab holds about three copies of the images while it saves, so this also bounds memory.
+TOTAL_BUDGET_BYTES = 16_000_000
 MIN_PHOTO_BUDGET_BYTES = 60_000
 MAX_PHOTO_BUDGET_BYTES = 600_000
 # The size of a detailed photo at the first of JPEG_QUALITIES.

@@ -58,12 +58,14 @@ class PhotoText:
 
 def build_row_layout(photos: tuple[Photo, ...], grid: PhotoGrid) -> RowLayout:
     if grid.photos_per_page == 2 and len(photos) == 1:
-        return _build_text_beside_layout(photos[0], grid)
+        layout = _build_text_beside_layout(photos[0], grid, grid.width * SIDE_IMAGE_WIDTH_RATIO)
+        if layout.overflowing_photos:
+            return _build_text_beside_layout(photos[0], grid, grid.half_width)
+        return layout
     return _build_text_below_layout(photos, grid)
 
 
-def _build_text_beside_layout(photo: Photo, grid: PhotoGrid) -> RowLayout:
-    max_image_width = grid.width * SIDE_IMAGE_WIDTH_RATIO
+def _build_text_beside_layout(photo: Photo, grid: PhotoGrid, max_image_width: float) -> RowLayout:
     image = FittedImage(photo.image, max_image_width, grid.max_cell_height, photo.stamp_lines)
     text_width = grid.width - image.width - theme.COLUMN_GAP
     text = _build_text(photo, text_width, grid.max_cell_height, detail_separator="\n")

@@ -48,6 +48,10 @@ class PhotoRow(Flowable):
 def build_photo_rows(
     section: PhotoSection, bookmark: Bookmark | None, grid: PhotoGrid
 ) -> list[Flowable]:
+    if grid.photos_per_page == 4 and len(section.groups) == 1:
+        # A section's only photo would leave half of its row empty.
+        grid = replace(grid, photos_per_page=2)
+
     flowables: list[Flowable] = []
     for index, photos in enumerate(_split_rows(section, grid)):
         layout = _choose_layout(photos, grid)

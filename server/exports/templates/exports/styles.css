@@ -118,6 +118,11 @@ audio {
   border-bottom: 1px solid var(--border);
 }
 
+.rows a {
+  font-weight: 600;
+  text-decoration: none;
+}
+
 table {
   width: 100%;
   border-collapse: collapse;
