@@ -5,6 +5,7 @@ import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';
+import { useKeepOffline } from '../Storage/useKeepOffline';
 import ProjectDetailsSheet from './ProjectDetailsSheet';
 import { useProjectActions } from './useProjectActions';
 
@@ -15,6 +16,7 @@ const ProjectMenu = ({ project, isVisible, onClose, onSelectPhotos }) => {
   const canDelete = usePermission('deleteProject');
   const { archiveProject, reopenProject, moveToTrash, openDirections } = useProjectActions(project);
   const [areDetailsVisible, setAreDetailsVisible] = useState(false);
+  const { isKeptOffline, keepOffline, stopKeepingOffline } = useKeepOffline(project.id);
   const isActive = project.status === 'active';
   const hasLocation = Boolean(project.address) || project.lat !== null;
   const openRoute = (name) => navigation.navigate(name, { projectId: project.id });
@@ -41,6 +43,9 @@ const ProjectMenu = ({ project, isVisible, onClose, onSelectPhotos }) => {
       label: t('projects.menu.directions'),
       onPress: openDirections,
     },
+    isKeptOffline
+      ? { icon: 'cloud-done-outline', label: t('storage.kept.stop'), onPress: stopKeepingOffline }
+      : { icon: 'cloud-download-outline', label: t('storage.kept.start'), onPress: keepOffline },
     {
       icon: 'download-outline',
       label: t('projects.share.export'),

@@ -1,1 +1,3 @@
-export const storageRoutes = [];
+import StorageScreen from './StorageScreen';
+
+export const storageRoutes = [{ name: 'Storage', component: StorageScreen }];

@@ -13,12 +13,13 @@ export const getRenditionFile = (database, { captureId, variant }) =>
     [captureId, variant],
   );
 
-/** Lists the files of captures that have left the phone, together with their originals. */
+/** Lists the files of captures that have left the phone with their originals, and are no cover. */
 export const listOrphanedRenditionFiles = (database) =>
   database.selectRows(
     `SELECT capture_id AS captureId, variant, path FROM rendition_files AS file
      WHERE NOT EXISTS (SELECT 1 FROM captures WHERE team_id = file.team_id AND id = capture_id)
-       AND NOT EXISTS (SELECT 1 FROM uploads WHERE id = capture_id)`,
+       AND NOT EXISTS (SELECT 1 FROM uploads WHERE id = capture_id)
+       AND capture_id NOT IN (SELECT cover_id FROM projects WHERE cover_id IS NOT NULL)`,
   );
 
 export const deleteRenditionFile = (database, { captureId, variant }) =>

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { DEFAULT_THUMBNAIL_BUDGET_BYTES } from '../../constants/storage';
+
 const SETTINGS_KEY = 'settings';
 
 /** What the camera remembers of the signed-in person's work. Sign-out clears it. */
@@ -13,6 +15,7 @@ export const DEFAULT_WORK_SETTINGS = {
 const DEFAULT_SETTINGS = {
   ...DEFAULT_WORK_SETTINGS,
   wifiOnly: true,
+  thumbnailBudgetBytes: DEFAULT_THUMBNAIL_BUDGET_BYTES,
   gridOn: true,
   wholeFrameOn: false,
   language: 'system',

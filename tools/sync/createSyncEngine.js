@@ -4,6 +4,7 @@ import { coalesceCalls } from '../domain/coalesceCalls';
 import { canReachServer, isMediaAllowed, probeServer } from './connectivity';
 import { createChangePuller } from './createChangePuller';
 import { createQueueRunner } from './createQueueRunner';
+import { createRenditionDownloader } from './createRenditionDownloader';
 import { createUnsentReporter } from './createUnsentReporter';
 import { pushOutboxEntry } from './pushOutboxEntry';
 import { transferUpload } from './transferUpload';
@@ -39,6 +40,7 @@ export const createSyncEngine = (account, { refreshAccount }) => {
 
   return {
     pullChanges: createChangePuller(account, { refreshAccount, onError }),
+    downloadRenditions: createRenditionDownloader(account, { onError }),
     reportUnsentCaptures: createUnsentReporter(account, { onError }),
     probeServer: coalesceCalls(() => probeServer(account)),
     startDueItems: () => Promise.all([outboxRunner.startDueItems(), uploadRunner.startDueItems()]),

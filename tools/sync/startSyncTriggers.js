@@ -5,12 +5,15 @@ import { openChangeSocket } from './openChangeSocket';
 const TICK_INTERVAL_MS = 5_000;
 // Without a socket signal, the phone still pulls once in this many ticks.
 const TICKS_PER_PULL = 60;
+// A change in one of these tables makes the next tick look for offline images to download or delete.
+const RENDITION_INPUT_TABLES = ['captures', 'projects', 'uploads'];
 
 /** Runs the sync tasks of an account whenever they may have work, until its signal aborts. */
 export const startSyncTriggers = (account) => {
   const { database, services, signal, stores, sync } = account;
   let closeSocket = null;
   let cancelTick = null;
+  let areRenditionsStale = true;
 
   const resumeSync = () => {
     const { teamId } = stores.account.getState();
@@ -18,6 +21,7 @@ export const startSyncTriggers = (account) => {
     closeSocket?.();
     closeSocket = shouldListen ? openChangeSocket(account, teamId, sync.pullChanges) : null;
     if (shouldListen) sync.pullChanges();
+    areRenditionsStale = true;
     sync.startDueItems();
     sync.reportUnsentCaptures();
   };
@@ -29,6 +33,8 @@ export const startSyncTriggers = (account) => {
       if (stores.sync.getState().pullError || tickIndex % TICKS_PER_PULL === 0) sync.pullChanges();
       sync.startDueItems();
       sync.reportUnsentCaptures();
+      if (areRenditionsStale || tickIndex % TICKS_PER_PULL === 0) sync.downloadRenditions();
+      areRenditionsStale = false;
       scheduleTick(tickIndex + 1);
     }, TICK_INTERVAL_MS);
   };
@@ -36,8 +42,12 @@ export const startSyncTriggers = (account) => {
   const subscriptions = [
     database.subscribe((changedTables) => {
       if (changedTables.has('outbox') || changedTables.has('uploads')) sync.startDueItems();
+      areRenditionsStale ||= RENDITION_INPUT_TABLES.some((table) => changedTables.has(table));
     }),
-    stores.settings.subscribe(sync.startDueItems),
+    stores.settings.subscribe(() => {
+      areRenditionsStale = true;
+      sync.startDueItems();
+    }),
     stores.network.subscribe((network, previous) => {
       const hasChanged =
         network.connectionType !== previous.connectionType ||

@@ -102,6 +102,7 @@ CREATE TABLE projects (
   status TEXT AS (body ->> 'status') STORED,
   lat REAL AS (body ->> 'lat') STORED,
   lng REAL AS (body ->> 'lng') STORED,
+  cover_id TEXT AS (body ->> '$.cover.id') STORED,
   capture_count INTEGER AS (body ->> 'captureCount') STORED,
   content_version INTEGER AS (body ->> 'contentVersion') STORED,
   active_at_ms INTEGER AS (
@@ -119,6 +120,7 @@ CREATE TABLE captures (
   before_capture_id TEXT AS (body ->> 'beforeCaptureId') STORED,
   area TEXT AS (body ->> 'area') STORED,
   stage TEXT AS (body ->> 'stage') STORED,
+  rendition_key TEXT AS (body ->> 'renditionKey') STORED,
   tag_ids TEXT AS (body ->> 'tagIds') STORED,
   unsent_tag_names TEXT AS (body ->> 'unsentTagNames') STORED,
   is_uploaded INTEGER AS (body ->> 'uploadState' = 'uploaded') STORED,
