@@ -35,6 +35,7 @@ export const TOUCH_TARGET = 48;
 export const CONTROL_HEIGHT = 52;
 export const MAX_CONTENT_WIDTH = 720;
 export const MAX_FONT_MULTIPLIER = 1.6;
+export const PHOTO_BACKDROP_COLOR = '#000000';
 
 export const typography = {
   display: createTextStyle(34, 40, '700', -0.8),

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import CaptionCard from '../Capture/CaptionCard';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
 import Sheet from '../Common/Sheet';
@@ -40,6 +41,7 @@ const LastShotSheet = ({ isVisible, capture, onClose }) => {
           </OverlayPill>
         </CaptureImage>
       </Touchable>
+      <CaptionCard capture={capture} />
     </Sheet>
   );
 };

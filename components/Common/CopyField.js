@@ -9,8 +9,8 @@ import Button from './Button';
 import { useAsyncAction } from './useAsyncAction';
 import { useToast } from './useToast';
 
-/** Shows one line of text, such as a URL without its scheme, with a button that copies all of it. */
-const CopyField = ({ text }) => {
+/** Shows a text, such as a URL without its scheme, with a button that copies all of it. */
+const CopyField = ({ text, isMultiline = false }) => {
   const styles = useStyles();
   const { clipboard } = useServices();
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ const CopyField = ({ text }) => {
 
   return (
     <View style={styles.field}>
-      <AppText variant="subtitle" numberOfLines={1} style={styles.text}>
+      <AppText variant="subtitle" numberOfLines={isMultiline ? undefined : 1} style={styles.text}>
         {text.replace(/^https?:\/\//, '')}
       </AppText>
       <Button variant="text" label={t('common.copy')} onPress={copyText} />
@@ -41,7 +41,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.md,
     borderWidth: 1,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0, paddingVertical: spacing.sm },
 }));
 
 export default CopyField;

@@ -1,9 +1,8 @@
-import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { useCaptureSource } from '../../tools/hooks/useCaptureSource';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import Icon from '../Common/Icon';
+import CaptureRendition from './CaptureRendition';
 
 /** A capture's picture, cropped to the size in `style`, over an icon that shows while it is missing. */
 const CaptureImage = ({
@@ -14,21 +13,11 @@ const CaptureImage = ({
   children,
 }) => {
   const styles = useStyles();
-  const source = useCaptureSource(capture, variant);
 
   return (
     <View style={[styles.frame, style]}>
       <Icon name={icon} color="inactive" />
-      {source && (
-        <Image
-          alt=""
-          accessibilityLabel=""
-          accessible={false}
-          recyclingKey={capture.id}
-          source={source}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      <CaptureRendition capture={capture} variant={variant} />
       {children}
     </View>
   );

@@ -124,10 +124,10 @@ class Capture(SyncedModel, UploadedFile):
 
     @property
     def rendition_key(self) -> str | None:
-        """A cache key for the preview and thumbnail, or None until they exist."""
+        """The id of the annotation or capture that the preview and thumbnail were made from."""
         if not self.preview_key:
             return None
-        return (self.rendered_annotation or self).sha256[:16]
+        return str((self.rendered_annotation or self).id)
 
 
 class Annotation(UuidModel, UploadedFile):

@@ -29,6 +29,11 @@ const buildFilter = (filters) => {
   };
 };
 
+const buildIdFilter = (captureIds) => ({
+  condition: 'AND captures.id IN (SELECT value FROM json_each(?))',
+  params: [JSON.stringify(captureIds)],
+});
+
 /**
  * Selects captures with the names of their `tags`, and with what the phone holds of each:
  * `isUnsent`, `originalPath`, and `renditionFiles` by variant. clauses continues a WHERE clause, so
@@ -60,13 +65,25 @@ export const listCaptures = (database, { teamId, limit = -1, ...filters }) => {
 
 /** Lists the captures that the phone holds, in the order of captureIds. */
 export const listCapturesByIds = async (database, { teamId, captureIds }) => {
-  const captures = await selectCaptures(database, {
-    teamId,
-    clauses: 'AND captures.id IN (SELECT value FROM json_each(?))',
-    params: [JSON.stringify(captureIds)],
-  });
+  const { condition, params } = buildIdFilter(captureIds);
+  const captures = await selectCaptures(database, { teamId, clauses: condition, params });
   const capturesById = new Map(captures.map((capture) => [capture.id, capture]));
   return captureIds.map((id) => capturesById.get(id)).filter(Boolean);
+};
+
+/** Lists the ids that listCapturesByIds would return for captureIds, or else listCaptures. */
+export const listCaptureIds = async (database, { teamId, captureIds, ...filters }) => {
+  const { condition, params } = captureIds ? buildIdFilter(captureIds) : buildFilter(filters);
+  // One JSON row crosses the native bridge much faster than 10,000 rows.
+  const row = await database.selectRow(
+    `SELECT json_group_array(id) AS ids FROM (
+       SELECT captures.id ${FROM_VISIBLE_CAPTURES_SQL} ${condition}
+       ORDER BY taken_at_ms DESC, captures.id DESC
+     )`,
+    [teamId, ...params],
+  );
+  const heldIds = new Set(JSON.parse(row.ids));
+  return captureIds ? captureIds.filter((id) => heldIds.has(id)) : [...heldIds];
 };
 
 export const getCapture = async (database, { teamId, captureId }) => {

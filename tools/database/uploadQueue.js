@@ -12,7 +12,7 @@ export const UNSENT_CAPTURES_SQL = `
 // An upload reports the refusal or back-off of the outbox entry that it waits for as its own.
 const QUEUE_ITEMS_SQL = `
   SELECT uploads.id, uploads.team_id AS teamId, uploads.kind, uploads.entity_id AS entityId,
-    uploads.path, uploads.size_bytes AS sizeBytes, received_bytes AS receivedBytes,
+    uploads.state, uploads.path, uploads.size_bytes AS sizeBytes, received_bytes AS receivedBytes,
     is_cellular_allowed AS isCellularAllowed, created_at_ms AS createdAtMs,
     uploads.payload ->> 'takenAt' AS takenAt, uploads.payload ->> 'durationS' AS durationS,
     uploads.payload ->> 'name' AS name, thumbnail.path AS thumbnailPath,
@@ -36,6 +36,10 @@ const QUEUE_ITEMS_SQL = `
 /** Lists every unsent file, oldest first. */
 export const listUnsentUploads = (database) =>
   database.selectRows(`${QUEUE_ITEMS_SQL} WHERE ${IS_UNSENT_SQL} ORDER BY uploads.sequence`);
+
+/** Returns a saved file of this phone, sent or not. */
+export const getQueueItem = (database, { id }) =>
+  database.selectRow(`${QUEUE_ITEMS_SQL} WHERE uploads.id = ? AND uploads.state != 'saving'`, [id]);
 
 export const countUnsentUploads = async (database) => {
   const row = await database.selectRow(

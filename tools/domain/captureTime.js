@@ -16,3 +16,12 @@ export const getCurrentTime = (clock) =>
 
 /** Returns the YYYY-MM-DD date of an ISO 8601 time in that time's own offset. */
 export const getSiteDate = (takenAt) => takenAt.slice(0, 10);
+
+const parseUtcOffsetMinutes = (isoTime) => {
+  const [, sign, hours = 0, minutes = 0] = /([+-])(\d\d):(\d\d)$/.exec(isoTime) ?? [];
+  return (sign === '-' ? -1 : 1) * (Number(hours) * 60 + Number(minutes));
+};
+
+/** Returns receivedAt in the offset of takenAt, so that the two compare; null before the upload. */
+export const getReceivedSiteTime = ({ takenAt, receivedAt }) =>
+  receivedAt && formatTakenAt(Date.parse(receivedAt), parseUtcOffsetMinutes(takenAt));

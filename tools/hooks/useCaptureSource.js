@@ -21,14 +21,17 @@ export const useMediaSource = ({ path, route }) => {
 };
 
 /**
- * Returns the best source for a capture's 'thumbnail', 'preview' or 'playback', or null when there
- * is none yet.
+ * Returns the best `source` for a variant of chooseCaptureFile, or null when there is none, and the
+ * annotation `layer` to draw over it, or null when the file needs none.
  */
-export const useCaptureSource = (capture, variant) => {
+export const useCaptureFile = (capture, variant) => {
   const { isOnline } = useConnectivity();
-  const { path, isRemote } = capture ? chooseCaptureFile(capture, { variant, isOnline }) : {};
+  const file = capture ? chooseCaptureFile(capture, { variant, isOnline }) : null;
   // The server ignores renditionKey, which gives each annotation its own image cache entry.
   const route =
-    isRemote && `${getCaptureFileRoute(capture.id, variant)}&renditionKey=${capture.renditionKey}`;
-  return useMediaSource({ path, route });
+    file?.remoteVariant &&
+    `${getCaptureFileRoute(capture.id, file.remoteVariant)}&renditionKey=${file.renditionKey}`;
+  return { source: useMediaSource({ path: file?.path, route }), layer: file?.layer ?? null };
 };
+
+export const useCaptureSource = (capture, variant) => useCaptureFile(capture, variant).source;

@@ -1,5 +1,5 @@
 import { fetchCapture } from '../../api/captures';
-import { postVoiceCaption } from '../../api/voiceCaptions';
+import { postVoiceCaption, requestVoiceCaptionDeletion } from '../../api/voiceCaptions';
 
 const SERVER_FIELD_DEFAULTS = {
   uploadState: 'pending',
@@ -20,6 +20,18 @@ export const voiceCaptionOperations = {
     applyPayload: (capture, payload) => capture && appendVoiceCaption(capture, payload),
     sendRequest: async (client, { entityId, payload: { createdAt, ...voiceCaption } }) => {
       await postVoiceCaption(client, voiceCaption);
+      return fetchCapture(client, entityId);
+    },
+  },
+  deleteVoiceCaption: {
+    entityType: 'capture',
+    applyPayload: (capture, { voiceCaptionId }) =>
+      capture && {
+        ...capture,
+        voiceCaptions: capture.voiceCaptions.filter(({ id }) => id !== voiceCaptionId),
+      },
+    sendRequest: async (client, { entityId, payload }) => {
+      await requestVoiceCaptionDeletion(client, payload.voiceCaptionId);
       return fetchCapture(client, entityId);
     },
   },

@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import maxLengths from '../../constants/maxLengths.json';
+import { updateCapture } from '../../tools/actions/editCaptures';
+import { hasTypedCaption } from '../../tools/domain/voiceCaptions';
+import { usePermission } from '../../tools/hooks/usePermission';
+import { useSession } from '../../tools/hooks/useSession';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Card from '../Common/Card';
+import ListRow from '../Common/ListRow';
+import PromptSheet from '../Common/PromptSheet';
+import CaptionRow from './caption/CaptionRow';
+import RecordRow from './caption/RecordRow';
+import VoiceCaptionRow from './caption/VoiceCaptionRow';
+
+/** A capture's caption and recordings. A screen with its own microphone turns hasRecorder off. */
+const CaptionCard = ({ capture, hasRecorder = true }) => {
+  const session = useSession();
+  const canEdit = usePermission('edit');
+  const { t } = useTranslation();
+  // The caption as it was when the editor opened, or null while that is closed.
+  const [initialCaption, setInitialCaption] = useState(null);
+  const isTyped = hasTypedCaption(capture);
+  const isEmpty = !isTyped && capture.voiceCaptions.length === 0;
+  const openEditor = canEdit ? () => setInitialCaption(capture.caption) : undefined;
+
+  const saveCaption = async (caption) => {
+    if (caption === initialCaption) return;
+    await updateCapture(session, { captureId: capture.id, fields: { caption } });
+  };
+
+  if (isEmpty && !canEdit) return null;
+  return (
+    <>
+      <Card hasDividers>
+        {isEmpty && (
+          <ListRow
+            icon="create-outline"
+            iconColor="accent"
+            title={t('capture.caption.add')}
+            hasChevron={false}
+            onPress={openEditor}
+          />
+        )}
+        {isTyped && <CaptionRow text={capture.caption} onEdit={openEditor} />}
+        {capture.voiceCaptions.map((voiceCaption, index) => (
+          <VoiceCaptionRow
+            key={voiceCaption.id}
+            captureId={capture.id}
+            voiceCaption={voiceCaption}
+            isSuperseded={isTyped}
+            onEdit={!isTyped && index === 0 ? openEditor : undefined}
+            onType={isTyped ? undefined : openEditor}
+          />
+        ))}
+        {canEdit && hasRecorder && <RecordRow captureId={capture.id} />}
+      </Card>
+      <PromptSheet
+        isVisible={initialCaption !== null}
+        title={initialCaption ? t('capture.caption.edit') : t('capture.caption.add')}
+        subtitle={t('capture.caption.hint')}
+        label={t('capture.caption.field')}
+        initialValue={initialCaption}
+        isRequired={false}
+        multiline
+        maxLength={maxLengths.PatchedCaptureUpdateRequest.caption}
+        onSubmit={saveCaption}
+        onClose={() => setInitialCaption(null)}
+      />
+    </>
+  );
+};
+
+export default CaptionCard;

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import { updateProject } from '../../tools/actions/editProjects';
+import { usePermission } from '../../tools/hooks/usePermission';
+import { useSession } from '../../tools/hooks/useSession';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import ProjectPickerSheet from '../Camera/ProjectPickerSheet';
+import ActionSheet from '../Common/ActionSheet';
+import { useAsyncAction } from '../Common/useAsyncAction';
+import { useToast } from '../Common/useToast';
+import { useBulkActions } from '../Selection/useBulkActions';
+
+const CaptureMenu = ({ capture, project, onOpenEvidence, ...sheetProps }) => {
+  const session = useSession();
+  const navigation = useNavigation();
+  const canEdit = usePermission('edit');
+  const showToast = useToast();
+  const { t, formatSiteDateTime } = useTranslation();
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const closePicker = () => setIsPickerVisible(false);
+  const { moveToProject } = useBulkActions([capture], closePicker);
+  const { projectId } = capture;
+  const isCover = project?.coverCaptureId === capture.id;
+
+  const { runAction: toggleCover } = useAsyncAction(async () => {
+    const fields = { coverCaptureId: isCover ? null : capture.id };
+    await updateProject(session, { projectId, fields });
+    showToast({
+      tone: 'success',
+      message: isCover ? t('capture.cover.cleared') : t('capture.cover.saved'),
+    });
+  });
+
+  const actions = [
+    {
+      icon: 'home-outline',
+      label: t('capture.actions.openProject'),
+      onPress: () => navigation.navigate('Project', { projectId }, { pop: true }),
+    },
+    canEdit && {
+      icon: isCover ? 'star' : 'star-outline',
+      label: isCover ? t('capture.cover.clear') : t('capture.cover.set'),
+      onPress: toggleCover,
+    },
+    canEdit && {
+      icon: 'arrow-redo-outline',
+      label: t('uploads.move'),
+      onPress: () => setIsPickerVisible(true),
+    },
+    {
+      icon: 'shield-checkmark-outline',
+      label: t('capture.evidence.title'),
+      onPress: onOpenEvidence,
+    },
+  ];
+
+  return (
+    <>
+      <ActionSheet
+        title={t(`grid.${capture.kind}`)}
+        subtitle={formatSiteDateTime(capture.takenAt)}
+        actions={actions}
+        {...sheetProps}
+      />
+      <ProjectPickerSheet
+        isVisible={isPickerVisible}
+        title={t('uploads.move')}
+        excludedProjectId={projectId}
+        onSelect={moveToProject}
+        onClose={closePicker}
+      />
+    </>
+  );
+};
+
+export default CaptureMenu;

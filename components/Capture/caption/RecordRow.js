@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../constants/theme';
+import { useTranslation } from '../../../tools/hooks/useTranslation';
+import MicrophoneButton from '../../Camera/MicrophoneButton';
+import { useVoiceRecorder } from '../../Camera/useVoiceRecorder';
+import VoiceRecordingBar from '../../Camera/VoiceRecordingBar';
+import AppText from '../../Common/AppText';
+
+const RecordRow = ({ captureId }) => {
+  const { t } = useTranslation();
+  const recorder = useVoiceRecorder(captureId);
+
+  return (
+    <View style={styles.row}>
+      {recorder.isRecording ? (
+        <VoiceRecordingBar recorder={recorder} />
+      ) : (
+        <AppText variant="subtitle" color="muted" style={styles.hint}>
+          {t('capture.caption.recordHint')}
+        </AppText>
+      )}
+      <MicrophoneButton recorder={recorder} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    padding: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  hint: { flex: 1 },
+});
+
+export default RecordRow;

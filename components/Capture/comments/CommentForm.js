@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import maxLengths from '../../../constants/maxLengths.json';
+import { TOUCH_TARGET } from '../../../constants/theme';
+import { addComment } from '../../../tools/actions/editComments';
+import { useSession } from '../../../tools/hooks/useSession';
+import { useTranslation } from '../../../tools/hooks/useTranslation';
+import IconButton from '../../Common/IconButton';
+import TextField from '../../Common/TextField';
+import { useAsyncAction } from '../../Common/useAsyncAction';
+
+const CommentForm = ({ captureId }) => {
+  const session = useSession();
+  const { t, getErrorMessage } = useTranslation();
+  const [text, setText] = useState('');
+  const { runAction: sendComment, error } = useAsyncAction(
+    async () => {
+      await addComment(session, { captureId, text });
+      setText('');
+    },
+    { hasErrorToast: false },
+  );
+
+  return (
+    <TextField
+      placeholder={t('capture.comments.field')}
+      value={text}
+      onChangeText={setText}
+      multiline
+      maxLength={maxLengths.CommentCreateRequest.text}
+      error={error && getErrorMessage(error)}
+      inputStyle={styles.input}
+      trailing={
+        <IconButton
+          icon="arrow-up-circle"
+          size={32}
+          color="accent"
+          label={t('capture.comments.send')}
+          isDisabled={text.trim() === ''}
+          onPress={sendComment}
+        />
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  input: { minHeight: TOUCH_TARGET, maxHeight: 2.5 * TOUCH_TARGET },
+});
+
+export default CommentForm;

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../../constants/theme';
+import { useConnectivity } from '../../../tools/hooks/useConnectivity';
+import { useTranslation } from '../../../tools/hooks/useTranslation';
+import AppText from '../../Common/AppText';
+import Icon from '../../Common/Icon';
+import CaptureRendition from '../../Grid/CaptureRendition';
+
+/** The whole picture, fitted to its parent. The thumbnail shows until the preview has loaded. */
+const FittedPicture = ({ capture, variant = 'preview', ...imageProps }) => {
+  const { t } = useTranslation();
+  const { isOnline } = useConnectivity();
+  const hasLocalFile = capture.originalPath || Object.keys(capture.renditionFiles).length > 0;
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.frame]}>
+      {capture.kind === 'photo' && !isOnline && !hasLocalFile && (
+        <>
+          <Icon name="cloud-offline-outline" size={32} color="muted" />
+          <AppText variant="detail" isCentered style={styles.notice}>
+            {t('grid.notDownloaded.title')}
+          </AppText>
+        </>
+      )}
+      <CaptureRendition capture={capture} variant="thumbnail" contentFit="contain" />
+      <CaptureRendition capture={capture} variant={variant} contentFit="contain" {...imageProps} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
+  // Narrow enough for a picture from the image cache to cover it.
+  notice: { maxWidth: 130 },
+});
+
+export default FittedPicture;

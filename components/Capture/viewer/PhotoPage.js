@@ -1,0 +1,68 @@
+import { ReactNativeZoomableView } from '@openspacelabs/react-native-zoomable-view';
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { fitSize } from '../../../tools/domain/geometry';
+import { useLayoutSize } from '../../Common/useLayoutSize';
+import { useCaptureLabel } from '../../Grid/useCaptureLabel';
+import FittedPicture from './FittedPicture';
+
+const MAX_ZOOM = 6;
+const DOUBLE_TAP_ZOOM = 2.5;
+const ZOOMED_THRESHOLD = 1.02;
+// Zooming decodes the whole photo, and Android cannot draw a bitmap over 100 MB.
+const MAX_DECODED_PIXELS = 25_000_000;
+
+const PhotoPage = ({ capture, isCurrent, isOriginalShown, onTap, onZoomChange }) => {
+  const label = useCaptureLabel(capture);
+  const [pageSize, handleLayout] = useLayoutSize();
+  const [isZoomed, setIsZoomed] = useState(false);
+  const zoomRef = useRef(null);
+  const contentSize = capture.width ? fitSize(capture, pageSize) : pageSize;
+
+  const handleTransform = ({ zoomLevel }) => {
+    const isNowZoomed = zoomLevel > ZOOMED_THRESHOLD;
+    setIsZoomed(isNowZoomed);
+    onZoomChange(isNowZoomed);
+  };
+
+  // The library's own double tap steps up to maxZoom before it zooms out, so zoomStep is null.
+  const toggleZoom = ({ nativeEvent }, { originalPageX, originalPageY }) =>
+    zoomRef.current.zoomTo(isZoomed ? 1 : DOUBLE_TAP_ZOOM, {
+      x: nativeEvent.pageX - originalPageX,
+      y: nativeEvent.pageY - originalPageY,
+    });
+
+  return (
+    <View accessible role="img" aria-label={label} onLayout={handleLayout} style={styles.page}>
+      <ReactNativeZoomableView
+        ref={zoomRef}
+        zoomEnabled={isCurrent}
+        panEnabled={isZoomed}
+        disableMomentum={!isZoomed}
+        minZoom={1}
+        maxZoom={MAX_ZOOM}
+        zoomStep={null}
+        contentWidth={contentSize.width}
+        contentHeight={contentSize.height}
+        visualTouchFeedbackEnabled={false}
+        animatePin={false}
+        onSingleTap={onTap}
+        onDoubleTapBefore={toggleZoom}
+        onTransform={handleTransform}
+      >
+        <FittedPicture
+          capture={capture}
+          variant={isOriginalShown ? 'originalPreview' : 'preview'}
+          allowDownscaling={!isZoomed || capture.width * capture.height > MAX_DECODED_PIXELS}
+        />
+      </ReactNativeZoomableView>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+});
+
+export default PhotoPage;
