@@ -20,6 +20,8 @@ const getDestination = ({ type, refId, projectId, details, captureIds }, canShar
       return ['Report', { reportId: refId }];
     case 'file_added':
       return ['ProjectFiles', { projectId }];
+    case 'comment_added':
+      return ['Capture', { captureId: refId, captureIds, initialSheet: 'comments' }];
     default:
       return ['Capture', { captureId: refId, captureIds }];
   }

@@ -43,6 +43,11 @@ export const listUnconfirmedUploads = (database, { teamId, epoch }) =>
     [teamId, epoch],
   );
 
+export const listPendingAnnotationUploads = (database, { captureId }) =>
+  selectUploads(database, `WHERE entity_id = ? AND kind = 'annotation' AND state = 'pending'`, [
+    captureId,
+  ]);
+
 export const listUploadsDeletedBefore = (database, { timestampMs }) =>
   selectUploads(database, 'WHERE deleted_at_ms < ?', [timestampMs]);
 

@@ -11,10 +11,12 @@ import CaptureGrid from '../../Grid/CaptureGrid';
 import GridSkeleton from '../../Grid/GridSkeleton';
 import { usePageLimit } from '../../Grid/usePageLimit';
 
+const PAGE_SIZE = 120;
+
 const CandidateGrid = ({ capture, onClose }) => {
   const session = useSession();
   const { t } = useTranslation();
-  const { limit, loadMore } = usePageLimit();
+  const { limit, loadMore } = usePageLimit(PAGE_SIZE);
   const { data, error, retry } = useDatabaseQuery(listCaptures, {
     projectId: capture.projectId,
     limit,

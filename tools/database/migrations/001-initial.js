@@ -85,6 +85,15 @@ CREATE TABLE rendition_files (
   PRIMARY KEY (capture_id, variant)
 );
 
+-- Annotations saved on this phone whose flattened copy has not been made yet.
+CREATE TABLE flatten_jobs (
+  capture_id TEXT PRIMARY KEY,
+  team_id TEXT NOT NULL,
+  annotation_id TEXT NOT NULL,
+  failure_count INTEGER NOT NULL DEFAULT 0,
+  retry_at_ms INTEGER NOT NULL DEFAULT 0
+);
+
 CREATE TABLE project_preferences (
   project_id TEXT PRIMARY KEY,
   opened_at_ms INTEGER NOT NULL DEFAULT 0,

@@ -39,6 +39,7 @@ export const projectOperations = {
   },
   updateProject: {
     entityType: 'project',
+    getParentIds: ({ coverCaptureId }) => (coverCaptureId ? [coverCaptureId] : []),
     applyPayload: (project, fields) => project && { ...project, ...fields },
     sendRequest: (client, { entityId, payload }) => patchProject(client, entityId, payload),
   },
