@@ -9,6 +9,12 @@ import { createFakeCameraView } from '../../dev/fakes/node/createFakeCameraView'
 import { RuntimeContext } from '../../tools/hooks/useRuntime';
 import { startPhone } from './startPhone';
 
+// expo-video extends a native class when it is imported, and Jest has none.
+jest.mock('expo-video', () => ({
+  VideoView: 'VideoView',
+  useVideoPlayer: (source) => ({ source, play: jest.fn(), addListener: () => ({ remove: jest.fn() }) }),
+}));
+
 configure({ asyncUtilTimeout: 10_000 });
 
 // Live queries and sync update the screens at any moment, so tests wait with findBy* and waitFor

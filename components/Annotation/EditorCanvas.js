@@ -21,7 +21,12 @@ const DrawingSurface = ({ editor, imageSize }) => {
   const [canvasSize, handleLayout] = useLayoutSize();
   // {point} for a new text, {text} for the selected one, or null while the prompt is closed.
   const [textRequest, setTextRequest] = useState(null);
-  const gesture = useCanvasGesture({ editor, imageSize, canvasSize, onRequestText: setTextRequest });
+  const gesture = useCanvasGesture({
+    editor,
+    imageSize,
+    canvasSize,
+    onRequestText: setTextRequest,
+  });
 
   const submitText = (text) =>
     editor.runTransition(saveText, { id: createId(), point: textRequest.point, text, imageSize });

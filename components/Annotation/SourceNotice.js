@@ -11,7 +11,9 @@ const SourceNotice = ({ capture }) => {
   if (capture.originalPath) return null;
   return (
     <OfflineBanner
-      message={showsOldMarkup ? t('annotation.offline.oldMarkup') : t('annotation.offline.smallCopy')}
+      message={
+        showsOldMarkup ? t('annotation.offline.oldMarkup') : t('annotation.offline.smallCopy')
+      }
     />
   );
 };

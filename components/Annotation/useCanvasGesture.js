@@ -44,7 +44,8 @@ export const useCanvasGesture = ({ editor, imageSize, canvasSize, onRequestText 
 
     runTransition(setSelection, shape?.id ?? null);
     if (shape) haptics.playSelection();
-    if (shape?.type === 'text' && shape.id === state.selectedId) onRequestText({ text: shape.text });
+    if (shape?.type === 'text' && shape.id === state.selectedId)
+      onRequestText({ text: shape.text });
     if (!shape && isTextTool && !selectIsFull(state)) onRequestText({ point });
   };
 
@@ -59,7 +60,9 @@ export const useCanvasGesture = ({ editor, imageSize, canvasSize, onRequestText 
       followFinger(event);
     })
     .onUpdate(followFinger)
-    .onEnd((event, isCompleted) => runTransition(isCompleted ? endDrag : cancelDrag, { tolerance }));
+    .onEnd((event, isCompleted) =>
+      runTransition(isCompleted ? endDrag : cancelDrag, { tolerance }),
+    );
 
   const tap = Gesture.Tap()
     .withTestId('canvas-tap')

@@ -78,7 +78,12 @@ const ShareFileSheet = ({ capture, isVisible, onClose }) => {
       onClose={onClose}
     >
       {capture.annotation && (
-        <FileRow {...rowProps} record={capture.annotation} variant="annotated" icon="brush-outline" />
+        <FileRow
+          {...rowProps}
+          record={capture.annotation}
+          variant="annotated"
+          icon="brush-outline"
+        />
       )}
       <FileRow {...rowProps} record={capture} variant="original" icon="image-outline" />
     </Sheet>

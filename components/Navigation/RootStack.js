@@ -11,11 +11,14 @@ const RootStack = () => {
   const hasTeam = useAccount((account) => Boolean(account.session?.teamId));
 
   return (
-    <>{hasTeam && <AnnotationFlattener />}<Stack.Navigator screenOptions={{ headerShown: false }}>
-      {routes.map((route) => (
-        <Stack.Screen key={route.name} {...route} />
-      ))}
-    </Stack.Navigator></>
+    <>
+      {hasTeam && <AnnotationFlattener />}
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routes.map((route) => (
+          <Stack.Screen key={route.name} {...route} />
+        ))}
+      </Stack.Navigator>
+    </>
   );
 };
 

@@ -88,7 +88,9 @@ export const startDrag = (state, { id, imageSize, tolerance }) => {
     return { ...state, drag: { shape, isMove: true } };
   }
   const canDraw = state.tool !== 'text' && !selectIsFull(state);
-  const drag = canDraw ? { shape: createShape(state, { id, point, imageSize }), isMove: false } : null;
+  const drag = canDraw
+    ? { shape: createShape(state, { id, point, imageSize }), isMove: false }
+    : null;
   return { ...state, selectedId: null, drag };
 };
 
@@ -103,7 +105,9 @@ const computeDraggedShape = (state, { point, imageSize }) => {
 };
 
 export const continueDrag = (state, params) =>
-  state.drag ? { ...state, drag: { ...state.drag, shape: computeDraggedShape(state, params) } } : state;
+  state.drag
+    ? { ...state, drag: { ...state.drag, shape: computeDraggedShape(state, params) } }
+    : state;
 
 export const cancelDrag = (state) => ({ ...state, drag: null });
 

@@ -59,7 +59,10 @@ const ComparisonSlider = ({ pair, size }) => {
         </CaptureImage>
         <Animated.View style={[styles.clip, clipStyle]}>
           <CaptureImage capture={pair.before} variant="preview" style={size}>
-            <PhotoBadge label={t('grid.stages.before')} style={[styles.badge, styles.beforeBadge]} />
+            <PhotoBadge
+              label={t('grid.stages.before')}
+              style={[styles.badge, styles.beforeBadge]}
+            />
           </CaptureImage>
         </Animated.View>
         <Animated.View style={[styles.divider, dividerStyle]}>
