@@ -12,7 +12,11 @@ import { startPhone } from './startPhone';
 // expo-video extends a native class when it is imported, and Jest has none.
 jest.mock('expo-video', () => ({
   VideoView: 'VideoView',
-  useVideoPlayer: (source) => ({ source, play: jest.fn(), addListener: () => ({ remove: jest.fn() }) }),
+  useVideoPlayer: (source) => ({
+    source,
+    play: jest.fn(),
+    addListener: () => ({ remove: jest.fn() }),
+  }),
 }));
 
 configure({ asyncUtilTimeout: 10_000 });

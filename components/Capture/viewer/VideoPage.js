@@ -23,7 +23,9 @@ const VideoPlayer = ({ source, onError }) => {
   }, [player]);
 
   // Android's default SurfaceView ignores the pager's transform and clipping.
-  return <VideoView testID="video-view" player={player} surfaceType="textureView" style={styles.video} />;
+  return (
+    <VideoView testID="video-view" player={player} surfaceType="textureView" style={styles.video} />
+  );
 };
 
 /** Shows the poster until the user starts the video, so that swiping downloads no video. */
