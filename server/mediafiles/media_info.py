@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import datetime
 
 JPEG_CONTENT_TYPE = "image/jpeg"
 MP4_CONTENT_TYPE = "video/mp4"
@@ -22,6 +23,19 @@ EXTENSIONS = {
 
 
 @dataclass(frozen=True)
+class RecordedTime:
+    value: datetime
+    # False when the file states the time in UTC only.
+    has_local_offset: bool
+
+
+@dataclass(frozen=True)
+class RecordedLocation:
+    lat: float
+    lng: float
+
+
+@dataclass(frozen=True)
 class MediaInfo:
     """What the bytes of a file show it to be. `width` and `height` are upright."""
 
@@ -29,6 +43,8 @@ class MediaInfo:
     width: int | None = None
     height: int | None = None
     duration_s: float | None = None
+    recorded_time: RecordedTime | None = None
+    recorded_location: RecordedLocation | None = None
 
 
 def get_extension(content_type: str) -> str:

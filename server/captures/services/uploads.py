@@ -5,8 +5,9 @@ from django.utils import timezone
 from activity.models import ActivityType
 from captures.changes import record_capture_change
 from captures.limits import MAX_VIDEO_DURATION_S
-from captures.models import Annotation, Capture, CaptureKind, RenditionKind
+from captures.models import Annotation, Capture, CaptureKind, CaptureSource, RenditionKind
 from captures.services.activity import record_capture_activity
+from captures.services.imports import add_recorded_fields, apply_recorded_fields
 from captures.services.project_summary import increment_project_counters
 from captures.services.rendition_jobs import create_rendition_job
 from common.models import apply_changes
@@ -18,14 +19,15 @@ from mediafiles.videos import inspect_video
 
 
 def inspect_capture_file(capture: Capture, file: IO[bytes]) -> MediaInfo:
-    if capture.kind == CaptureKind.PHOTO:
-        return inspect_image(file)
-    media_info = inspect_video(file)
+    media_info = inspect_image(file) if capture.kind == CaptureKind.PHOTO else inspect_video(file)
     check_limit("Video duration in seconds", media_info.duration_s or 0, MAX_VIDEO_DURATION_S)
+    if capture.source == CaptureSource.IMPORT:
+        return add_recorded_fields(media_info, kind=capture.kind, file=file)
     return media_info
 
 
 def complete_capture_upload(capture: Capture, media_info: MediaInfo) -> None:
+    apply_recorded_fields(capture, media_info)
     changes: dict[str, Any]
     if media_info.duration_s is None:
         changes = {"width": media_info.width, "height": media_info.height}

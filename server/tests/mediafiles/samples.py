@@ -49,6 +49,18 @@ def build_exif(*, orientation=1, has_location=False):
     return exif
 
 
+def build_photo_with_exif(exif):
+    output = io.BytesIO()
+    Image.new("RGB", (64, 48)).save(output, "JPEG", exif=exif)
+    return output.getvalue()
+
+
+def build_dated_photo(**tags):
+    exif = Image.Exif()
+    exif[ExifTags.IFD.Exif] = {ExifTags.Base[name]: value for name, value in tags.items()}
+    return build_photo_with_exif(exif)
+
+
 def build_video(
     *,
     size=(64, 48),
@@ -60,11 +72,13 @@ def build_video(
     pixel_format="yuv420p",
     codec_options=None,
     container_options=None,
+    tags=None,
 ):
     """Return a video of the corner marker. `rotation` is counterclockwise, in degrees."""
     with tempfile.TemporaryDirectory() as directory:
         path = Path(directory, "video")
         with av.open(path, "w", container_format, container_options=container_options) as output:
+            output.metadata.update(tags or {})
             stream = output.add_stream(codec, FRAME_RATE, codec_options)
             stream.codec_context.width, stream.codec_context.height = size
             stream.codec_context.pix_fmt = pixel_format
