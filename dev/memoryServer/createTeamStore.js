@@ -79,6 +79,10 @@ export const createTeamStore = (teamId) => {
         updateEntity(entityType, id, { deletedAt: new Date().toISOString() });
       }
     },
+    purgeEntity: (entityType, id) => {
+      updateEntity(entityType, id, { deletedAt: new Date().toISOString() });
+      records.delete(`${entityType}/${id}`);
+    },
     listChanges: ({ projectId, afterVersion }) =>
       [...changes.values()]
         .filter((entry) => entry.projectId === projectId && entry.change.version > afterVersion)

@@ -14,7 +14,7 @@ from common.models import apply_changes
 from mediafiles.errors import check_declared_size
 from mediafiles.media_info import MediaInfo
 from mediafiles.upload_handlers import UploadHandler
-from projects.selectors import get_writable_project
+from projects.selectors import get_destination_project
 from teams.models import Membership
 
 SIGNATURE_BYTES = 8192
@@ -29,7 +29,8 @@ def create_attachment(*, membership: Membership, fields: dict[str, Any]) -> tupl
     with lock_team(team_id):
         if Attachment.objects.filter(id=attachment.id).exists():
             return get_attachment(team_id=team_id, attachment_id=attachment.id), False
-        get_writable_project(team_id=team_id, project_id=attachment.project_id)
+        project = get_destination_project(team_id=team_id, project_id=attachment.project_id)
+        attachment.project_id = project.id
         attachment.save(force_insert=True)
         record_change(attachment)
     return attachment, True

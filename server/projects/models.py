@@ -1,3 +1,4 @@
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
@@ -33,6 +34,8 @@ class Project(SyncedModel):
     loss_date = models.DateField(null=True)
     notes = models.TextField(blank=True)
     cover_capture_id = models.UUIDField(null=True)
+    # Projects that were merged into this one. A phone that was offline may still name them.
+    merged_project_ids = ArrayField(models.UUIDField(), default=list)
     content_version = models.BigIntegerField(default=0)
     created_by = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)

@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.db.models import QuerySet
+from django.http import Http404
 from django.shortcuts import get_object_or_404
 
 from common.errors import ApiError
@@ -30,3 +31,17 @@ def get_writable_project(*, team_id: UUID, project_id: UUID) -> Project:
     if project.deleted_at is not None:
         raise ApiError("project_deleted", f"Project {project_id} is deleted", status_code=409)
     return project
+
+
+def list_merge_targets(*, team_id: UUID, project_id: UUID) -> QuerySet[Project]:
+    """Returns the one project that `project_id` was merged into, if any."""
+    return Project.objects.filter(team_id=team_id, merged_project_ids__contains=[project_id])
+
+
+def get_destination_project(*, team_id: UUID, project_id: UUID) -> Project:
+    """Returns the writable project that takes content sent for `project_id`, following a merge."""
+    try:
+        return get_writable_project(team_id=team_id, project_id=project_id)
+    except Http404:
+        target = get_object_or_404(list_merge_targets(team_id=team_id, project_id=project_id))
+        return get_writable_project(team_id=team_id, project_id=target.id)

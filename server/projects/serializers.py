@@ -43,6 +43,7 @@ class ProjectSerializer(serializers.ModelSerializer):
             "claim_number",
             "loss_date",
             "notes",
+            "merged_project_ids",
             "created_by",
             "created_at",
         ]

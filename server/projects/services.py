@@ -8,7 +8,12 @@ from common.errors import InvalidFieldError
 from common.models import apply_changes
 from projects.hooks import project_created_hooks, project_updated_hooks
 from projects.models import Project
-from projects.selectors import get_project_including_deleted, get_writable_project
+from projects.selectors import (
+    get_destination_project,
+    get_project_including_deleted,
+    get_writable_project,
+    list_merge_targets,
+)
 from teams.models import Membership
 
 
@@ -18,6 +23,8 @@ def create_project(
     """Returns the project and whether it was created. A repeat returns the stored project."""
     _check_pin(fields.get("lat"), fields.get("lng"))
     with lock_team(membership.team_id):
+        if list_merge_targets(team_id=membership.team_id, project_id=project_id).exists():
+            return get_destination_project(team_id=membership.team_id, project_id=project_id), False
         project, is_created = Project.objects.get_or_create(
             id=project_id,
             defaults={"team": membership.team, "created_by": membership.user, **fields},

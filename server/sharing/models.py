@@ -39,7 +39,7 @@ class ShareLink(UuidModel):
     expires_at = models.DateTimeField(null=True)
     expiry_utc_offset_minutes = models.SmallIntegerField(default=0)
     revoked_at = models.DateTimeField(null=True)
-    # Set when a merge moves the link, so that the gallery does not name the target project.
+    # Set by a merge, so that the gallery shows no name or address of the other project.
     original_project_name = models.TextField(blank=True)
     original_project_address = models.TextField(blank=True)
     view_count = models.PositiveIntegerField(default=0)

@@ -77,11 +77,17 @@ def merge_share_links(*, source_project: Project, target_project: Project) -> No
         captures = Capture.objects.all() if link.is_whole_project else link.selected_captures.all()
         link.selected_captures.set(captures.filter(project_id=link.project_id).only("id"))
         apply_changes(link, {"is_whole_project": False})
-    source_links = ShareLink.objects.filter(project=source_project)
-    source_links.filter(original_project_name="").update(
-        original_project_name=source_project.name, original_project_address=source_project.address
+    _freeze_link_headings(source_project)
+    if source_project.address and not target_project.address:
+        # The target is about to take the source's address.
+        _freeze_link_headings(target_project)
+    source_project.share_links.update(project=target_project)
+
+
+def _freeze_link_headings(project: Project) -> None:
+    project.share_links.filter(original_project_name="").update(
+        original_project_name=project.name, original_project_address=project.address
     )
-    source_links.update(project=target_project)
 
 
 def _build_columns(options: Mapping[str, Any]) -> dict[str, Any]:

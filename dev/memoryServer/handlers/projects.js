@@ -17,6 +17,7 @@ const PROJECT_DEFAULTS = {
   claimNumber: '',
   lossDate: null,
   notes: '',
+  mergedProjectIds: [],
 };
 
 export const listProjects = ({ team }) => buildPage(team.listEntities('project').reverse());

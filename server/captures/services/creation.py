@@ -9,7 +9,7 @@ from captures.models import Capture
 from captures.selectors import get_capture, list_live_captures
 from changes.services import lock_team
 from mediafiles.errors import check_declared_size, check_limit
-from projects.selectors import get_writable_project
+from projects.selectors import get_destination_project
 from teams.models import Membership
 
 
@@ -25,7 +25,8 @@ def create_capture(*, membership: Membership, fields: dict[str, Any]) -> tuple[C
     with lock_team(team_id):
         if Capture.objects.filter(id=capture.id).exists():
             return get_capture(team_id=team_id, capture_id=capture.id), False
-        project = get_writable_project(team_id=team_id, project_id=capture.project_id)
+        project = get_destination_project(team_id=team_id, project_id=capture.project_id)
+        capture.project_id = project.id
         if capture.checklist_item_id:
             for validator in registry.checklist_item_validators:
                 validator(project, capture.checklist_item_id)

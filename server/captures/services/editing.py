@@ -15,7 +15,7 @@ from changes.services import lock_team, record_deletion
 from common.errors import InvalidFieldError
 from common.models import apply_changes
 from projects.models import Project
-from projects.selectors import get_writable_project
+from projects.selectors import get_destination_project
 from teams.models import Membership
 
 LOCATION_FIELDS = {"lat", "lng", "accuracy_m", "is_location_mocked"}
@@ -28,7 +28,7 @@ def update_capture(*, membership: Membership, capture_id: UUID, fields: dict[str
         changes = {name: value for name, value in fields.items() if getattr(capture, name) != value}
         # Only the destination must be writable, so a capture can leave a deleted project.
         project_id = changes.pop("project_id", capture.project_id)
-        project = get_writable_project(team_id=team_id, project_id=project_id)
+        project = get_destination_project(team_id=team_id, project_id=project_id)
         if changes:
             apply_field_changes(membership, capture, changes)
         if project.id != capture.project_id:

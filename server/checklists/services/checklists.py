@@ -11,7 +11,7 @@ from checklists.selectors import get_writable_checklist
 from checklists.services.items import insert_items
 from common.models import apply_changes
 from projects.models import Project
-from projects.selectors import get_writable_project
+from projects.selectors import get_destination_project
 
 
 def create_checklist(
@@ -21,8 +21,8 @@ def create_checklist(
     with lock_team(team_id):
         if Checklist.objects.filter(id=fields["id"]).exists():
             return get_writable_checklist(team_id=team_id, checklist_id=fields["id"]), False
-        get_writable_project(team_id=team_id, project_id=fields["project_id"])
-        checklist = Checklist.objects.create(team_id=team_id, **fields)
+        project = get_destination_project(team_id=team_id, project_id=fields["project_id"])
+        checklist = Checklist.objects.create(team_id=team_id, **fields | {"project_id": project.id})
         insert_items(checklist, items)
     return checklist, True
 

@@ -2,4 +2,5 @@ MINIMUM_ACCESS = {
     "getMe": "account",
     "updateMe": "account",
     "deleteMe": "account",
+    "mergeProject": "admin",
 }

@@ -1,0 +1,95 @@
+"""Moves all that one project holds into another, and deletes the emptied project."""
+
+from typing import Any
+from uuid import UUID
+
+from activity.models import Activity
+from attachments.models import Attachment
+from captures.models import Capture
+from captures.services.project_summary import refresh_project_summary
+from changes.models import SyncChange
+from changes.services import lock_team, record_change, record_changes, record_deletion
+from checklists.models import Checklist
+from common.errors import ApiError, InvalidFieldError
+from exports.models import ExportJob
+from library.models import CaptureEntry
+from projects.models import Project
+from projects.selectors import get_writable_project
+from projects.services import update_project
+from reports.jobs.models import JobState
+from reports.models import Report
+from sharing.services import merge_share_links
+
+SYNCED_MODELS = (Capture, Checklist, Attachment, Activity)
+JOB_MODELS = (Report, ExportJob)
+UNSYNCED_MODELS = (*JOB_MODELS, CaptureEntry)
+FILLED_FIELDS = (
+    "address",
+    "lat",
+    "lng",
+    "customer_name",
+    "customer_phone",
+    "claim_number",
+    "loss_date",
+    "notes",
+)
+
+
+def merge_projects(*, team_id: UUID, source_id: UUID, target_id: UUID) -> Project:
+    """Return the target project. Repeating a merge changes nothing."""
+    if source_id == target_id:
+        message = f"Project {source_id} cannot be merged into itself"
+        raise InvalidFieldError("target_project_id", "invalid", message)
+
+    with lock_team(team_id):
+        target = get_writable_project(team_id=team_id, project_id=target_id)
+        if source_id in target.merged_project_ids:
+            return target
+        source = get_writable_project(team_id=team_id, project_id=source_id)
+        _check_jobs_finished(source)
+
+        merge_share_links(source_project=source, target_project=target)
+        _move_contents(source, target)
+        target = update_project(
+            team_id=team_id, project_id=target_id, fields=_build_target_fields(source, target)
+        )
+        refresh_project_summary(target)
+        record_change(target)
+        _delete_emptied_project(source)
+    return target
+
+
+def _check_jobs_finished(source: Project) -> None:
+    """A worker that reads the project during the merge would produce an incomplete file."""
+    for model in JOB_MODELS:
+        jobs = model.objects.filter(project=source)
+        if jobs.exclude(state__in=[JobState.READY, JobState.FAILED]).exists():
+            message = f"Project {source.id} has an unfinished {model.__name__}"
+            raise ApiError("project_busy", message, status_code=409)
+
+
+def _move_contents(source: Project, target: Project) -> None:
+    for synced_model in SYNCED_MODELS:
+        rows = synced_model.objects.filter(project=source)
+        entities = list(rows)
+        rows.update(project=target)
+        for entity in entities:
+            entity.project_id = target.id
+        record_changes(entities)
+    for model in UNSYNCED_MODELS:
+        model.objects.filter(project_id=source.id).update(project_id=target.id)
+
+
+def _build_target_fields(source: Project, target: Project) -> dict[str, Any]:
+    empty_names = [name for name in FILLED_FIELDS if getattr(target, name) in (None, "")]
+    return {
+        **{name: getattr(source, name) for name in empty_names},
+        "merged_project_ids": [*target.merged_project_ids, *source.merged_project_ids, source.id],
+    }
+
+
+def _delete_emptied_project(source: Project) -> None:
+    # Phones drop a project's whole scope with its tombstone, so its rows need none of their own.
+    SyncChange.objects.filter(team_id=source.team_id, project_id=source.id).delete()
+    record_deletion(source)
+    source.delete()
