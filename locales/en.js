@@ -12,6 +12,7 @@ import exportStrings from './en/exports.json';
 import grid from './en/grid.json';
 import importing from './en/importing.json';
 import library from './en/library.json';
+import merge from './en/merge.json';
 import navigation from './en/navigation.json';
 import projects from './en/projects.json';
 import reports from './en/reports.json';
@@ -38,6 +39,7 @@ export default {
   grid,
   importing,
   library,
+  merge,
   navigation,
   projects,
   reports,

@@ -12,6 +12,7 @@ import exportStrings from './es/exports.json';
 import grid from './es/grid.json';
 import importing from './es/importing.json';
 import library from './es/library.json';
+import merge from './es/merge.json';
 import navigation from './es/navigation.json';
 import projects from './es/projects.json';
 import reports from './es/reports.json';
@@ -38,6 +39,7 @@ export default {
   grid,
   importing,
   library,
+  merge,
   navigation,
   projects,
   reports,

@@ -12,6 +12,7 @@ import exportStrings from './fr/exports.json';
 import grid from './fr/grid.json';
 import importing from './fr/importing.json';
 import library from './fr/library.json';
+import merge from './fr/merge.json';
 import navigation from './fr/navigation.json';
 import projects from './fr/projects.json';
 import reports from './fr/reports.json';
@@ -38,6 +39,7 @@ export default {
   grid,
   importing,
   library,
+  merge,
   navigation,
   projects,
   reports,

@@ -2655,6 +2655,55 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /projects/{projectId}/merge:
+    post:
+      operationId: mergeProject
+      description: |-
+        Move all that this project holds into the target, permanently, and return the target.
+
+        Each gallery link of either project becomes a fixed selection of what it covers now.
+        Captures, checklists and files that later name this project go to the target. The reply is
+        409 `project_busy` while a report or export of this project is being made.
+      parameters:
+      - in: header
+        name: Idempotency-Key
+        schema:
+          type: string
+      - in: header
+        name: X-Team-Id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: projectId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - projects
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProjectMergeRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Project'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /projects/{projectId}/restore:
     post:
       operationId: restoreProject
@@ -4793,6 +4842,12 @@ components:
         notes:
           type: string
           readOnly: true
+        mergedProjectIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
         createdBy:
           type: string
           format: uuid
@@ -4824,6 +4879,7 @@ components:
       - lat
       - lng
       - lossDate
+      - mergedProjectIds
       - name
       - notes
       - status
@@ -5462,6 +5518,12 @@ components:
         notes:
           type: string
           readOnly: true
+        mergedProjectIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
         createdBy:
           type: string
           format: uuid
@@ -5487,6 +5549,7 @@ components:
       - lat
       - lng
       - lossDate
+      - mergedProjectIds
       - name
       - notes
       - status
@@ -5551,6 +5614,14 @@ components:
       required:
       - id
       - name
+    ProjectMergeRequest:
+      type: object
+      properties:
+        targetProjectId:
+          type: string
+          format: uuid
+      required:
+      - targetProjectId
     ProjectPage:
       type: object
       properties:

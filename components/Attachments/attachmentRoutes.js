@@ -1,1 +1,3 @@
-export const attachmentRoutes = [];
+import ProjectFilesScreen from './ProjectFilesScreen';
+
+export const attachmentRoutes = [{ name: 'ProjectFiles', component: ProjectFilesScreen }];

@@ -1,10 +1,11 @@
 import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 
+import { MAX_VIDEO_MINUTES } from '../../constants/fileLimits';
 import { matchCameraFiles } from '../../tools/domain/matchCameraFiles';
 import { useServices } from '../../tools/hooks/useRuntime';
 
-export const MAX_VIDEO_DURATION_S = 300;
+export const MAX_VIDEO_DURATION_S = MAX_VIDEO_MINUTES * 60;
 const PICTURE_OPTIONS = { quality: 0.9 };
 const RECORDING_OPTIONS = {
   maxDuration: MAX_VIDEO_DURATION_S,

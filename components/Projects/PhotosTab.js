@@ -23,7 +23,7 @@ import ProjectNotices from './ProjectNotices';
 
 const PAGE_SIZE = 120;
 
-const PhotosTab = ({ project, selection, onScroll }) => {
+const PhotosTab = ({ project, selection, onImport, onScroll }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
@@ -79,7 +79,17 @@ const PhotosTab = ({ project, selection, onScroll }) => {
           icon="camera-outline"
           title={t('projects.noPhotos')}
           message={canCapture ? t('projects.noPhotosMessage') : t('projects.noPhotosViewerMessage')}
-        />
+          style={canCapture && { paddingBottom: buttonBottom + CONTROL_HEIGHT }}
+        >
+          {canCapture && (
+            <Button
+              variant="outline"
+              icon="images-outline"
+              label={t('importing.action')}
+              onPress={onImport}
+            />
+          )}
+        </EmptyState>
       </FirstPullGate>
     );
   };

@@ -11,7 +11,7 @@ import ProjectHero from './ProjectHero';
 import ProjectMenu from './ProjectMenu';
 import ProjectShareSheet from './ProjectShareSheet';
 
-const ProjectHeader = ({ project, isExpanded, onSelectPhotos }) => {
+const ProjectHeader = ({ project, isExpanded, onImport, onSelectPhotos }) => {
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const canShare = usePermission('share');
@@ -58,6 +58,7 @@ const ProjectHeader = ({ project, isExpanded, onSelectPhotos }) => {
       />
       <ProjectMenu
         project={project}
+        onImport={onImport}
         onSelectPhotos={onSelectPhotos}
         isVisible={visibleSheet === 'menu'}
         onClose={closeSheet}

@@ -6,17 +6,21 @@ import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';
 import { useKeepOffline } from '../Storage/useKeepOffline';
+import MergeSheets from '../Merge/MergeSheets';
 import ProjectDetailsSheet from './ProjectDetailsSheet';
 import { useProjectActions } from './useProjectActions';
 
-const ProjectMenu = ({ project, isVisible, onClose, onSelectPhotos }) => {
+const ProjectMenu = ({ project, isVisible, onClose, onImport, onSelectPhotos }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const canEdit = usePermission('edit');
+  const canCapture = usePermission('capture');
+  const canMerge = usePermission('mergeProjects');
   const canDelete = usePermission('deleteProject');
   const { archiveProject, reopenProject, moveToTrash, openDirections } = useProjectActions(project);
   const [areDetailsVisible, setAreDetailsVisible] = useState(false);
   const { isKeptOffline, keepOffline, stopKeepingOffline } = useKeepOffline(project.id);
+  const [isMergeVisible, setIsMergeVisible] = useState(false);
   const isActive = project.status === 'active';
   const hasLocation = Boolean(project.address) || project.lat !== null;
   const openRoute = (name) => navigation.navigate(name, { projectId: project.id });
@@ -28,6 +32,12 @@ const ProjectMenu = ({ project, isVisible, onClose, onSelectPhotos }) => {
         label: t('selection.start'),
         onPress: onSelectPhotos,
       },
+    canCapture && { icon: 'images-outline', label: t('importing.title'), onPress: onImport },
+    {
+      icon: 'document-attach-outline',
+      label: t('attachments.title'),
+      onPress: () => openRoute('ProjectFiles'),
+    },
     {
       icon: 'information-circle-outline',
       label: t('projects.menu.details'),
@@ -57,6 +67,12 @@ const ProjectMenu = ({ project, isVisible, onClose, onSelectPhotos }) => {
       label: isActive ? t('projects.menu.archive') : t('projects.menu.reopen'),
       onPress: isActive ? archiveProject : reopenProject,
     },
+    canMerge && {
+      icon: 'git-merge-outline',
+      label: t('merge.action'),
+      needsNetwork: true,
+      onPress: () => setIsMergeVisible(true),
+    },
     canDelete && {
       icon: 'trash-outline',
       label: t('projects.menu.delete'),
@@ -77,6 +93,11 @@ const ProjectMenu = ({ project, isVisible, onClose, onSelectPhotos }) => {
         project={project}
         isVisible={areDetailsVisible}
         onClose={() => setAreDetailsVisible(false)}
+      />
+      <MergeSheets
+        project={project}
+        isVisible={isMergeVisible}
+        onClose={() => setIsMergeVisible(false)}
       />
     </>
   );

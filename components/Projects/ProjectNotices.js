@@ -6,6 +6,7 @@ import { findLocatedCapture } from '../../tools/database/captures';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import ProjectFilesRow from '../Attachments/ProjectFilesRow';
 import Banner from '../Common/Banner';
 import Button from '../Common/Button';
 import UnsentCapturesNotice from './UnsentCapturesNotice';
@@ -40,7 +41,7 @@ const PinOffer = ({ projectId, onAccept }) => {
   );
 };
 
-/** The banners above a project's photos. */
+/** The banners and the files row above a project's photos. */
 const ProjectNotices = ({ project }) => {
   const { t } = useTranslation();
   const canEdit = usePermission('edit');
@@ -63,6 +64,7 @@ const ProjectNotices = ({ project }) => {
       {canEdit && !isArchived && project.lat === null && (
         <PinOffer projectId={project.id} onAccept={updateFields} />
       )}
+      <ProjectFilesRow projectId={project.id} style={styles.notice} />
     </>
   );
 };

@@ -9,6 +9,8 @@ import { useSession } from '../../tools/hooks/useSession';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActivityTab from '../Activity/ActivityTab';
+import ImportSheet from '../Importing/ImportSheet';
+import { useImport } from '../Importing/useImport';
 import ReportsTab from '../Reports/ReportsTab';
 import { useCaptureSelection } from '../Selection/useCaptureSelection';
 import LinksTab from '../Sharing/LinksTab';
@@ -35,6 +37,7 @@ const ProjectScreen = ({ route }) => {
   const [activeTabName, setActiveTabName] = useState('Photos');
   const { isCollapsed, handleScroll } = useCollapsingHero();
   const selection = useCaptureSelection();
+  const { startImport, sheetProps: importSheetProps } = useImport(projectId);
   const isPhotosTab = activeTabName === 'Photos';
 
   useEffect(() => {
@@ -47,6 +50,7 @@ const ProjectScreen = ({ route }) => {
         <ProjectHeader
           project={project}
           isExpanded={Boolean(project.cover) && isPhotosTab && !isCollapsed}
+          onImport={startImport}
           onSelectPhotos={isPhotosTab && project.captureCount > 0 ? selection.startSelecting : null}
         />
         <Tabs.Navigator
@@ -60,7 +64,14 @@ const ProjectScreen = ({ route }) => {
           })}
         >
           <Tabs.Screen name="Photos">
-            {() => <PhotosTab project={project} selection={selection} onScroll={handleScroll} />}
+            {() => (
+              <PhotosTab
+                project={project}
+                selection={selection}
+                onImport={startImport}
+                onScroll={handleScroll}
+              />
+            )}
           </Tabs.Screen>
           {OTHER_TABS.map(({ name, TabComponent }) => (
             <Tabs.Screen
@@ -73,6 +84,7 @@ const ProjectScreen = ({ route }) => {
           ))}
         </Tabs.Navigator>
       </View>
+      <ImportSheet {...importSheetProps} />
     </View>
   );
 

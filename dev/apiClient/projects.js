@@ -7,3 +7,6 @@ export const createProject = (account, fields = {}) =>
     address: '12 Oak St',
     ...fields,
   });
+
+export const mergeProject = (account, { source, target }) =>
+  account.api.post(`/projects/${source.id}/merge`, { targetProjectId: target.id });

@@ -1,3 +1,4 @@
+import { seedAttachments } from './steps/seedAttachments';
 import { seedCaptures } from './steps/seedCaptures';
 import { seedCompany } from './steps/seedCompany';
 import { seedLinks } from './steps/seedLinks';
@@ -13,6 +14,7 @@ const STEPS = [
   seedCaptures,
   seedVoiceCaptions,
   seedTags,
+  seedAttachments,
   seedLinks,
   seedReports,
 ];

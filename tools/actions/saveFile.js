@@ -15,9 +15,9 @@ export const completeSave = async ({ database, services }, upload, fileFields = 
 /**
  * Saves a new file for upload. The `saving` row comes first, so that start-up can finish a save
  * that was interrupted at any later step. createFile resolves to {uri} of a temporary file, and its
- * other fields join payload, as does sizeBytes.
+ * other fields join payload, as does sizeBytes. subpath replaces the file name `<id>.<extension>`.
  */
-export const saveFile = async (session, { kind, extension, edit, createFile }) => {
+export const saveFile = async (session, { kind, extension, subpath, edit, createFile }) => {
   const { database, directory, services, teamId } = session;
   const { id } = edit.payload;
   const upload = {
@@ -25,7 +25,7 @@ export const saveFile = async (session, { kind, extension, edit, createFile }) =
     id,
     teamId,
     kind,
-    path: `${directory}/originals/${id}.${extension}`,
+    path: `${directory}/originals/${subpath ?? `${id}.${extension}`}`,
     createdAtMs: services.clock.getNowMs(),
   };
   await insertSavingUpload(database, upload);

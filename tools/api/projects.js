@@ -23,3 +23,9 @@ export const postProjectRestore = async (client, projectId) => {
   const { data } = await client.post(`/projects/${projectId}/restore`);
   return data;
 };
+
+/** @returns {Promise<Project>} The target project. */
+export const postProjectMerge = async (client, projectId, { targetProjectId }) => {
+  const { data } = await client.post(`/projects/${projectId}/merge`, { targetProjectId });
+  return data;
+};

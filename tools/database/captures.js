@@ -86,6 +86,13 @@ export const listCaptureIds = async (database, { teamId, captureIds, ...filters 
   return captureIds ? captureIds.filter((id) => heldIds.has(id)) : [...heldIds];
 };
 
+export const listCapturesOfSize = (database, { teamId, projectId, sizeBytes }) =>
+  selectCaptures(database, {
+    teamId,
+    clauses: `AND project_id = ? AND body ->> 'sizeBytes' = ?`,
+    params: [projectId, sizeBytes],
+  });
+
 export const getCapture = async (database, { teamId, captureId }) => {
   const captures = await listCapturesByIds(database, { teamId, captureIds: [captureId] });
   return captures[0] ?? null;

@@ -41,6 +41,14 @@ export const listEntityEntries = (database, { teamId, entityType, entityIds }) =
 export const listTeamEntries = (database, { teamId }) =>
   selectEntries(database, 'WHERE team_id = ? ORDER BY id', [teamId]);
 
+/** Lists the entries that create a record in, or move one to, any of projectIds. */
+export const listEntriesForProjects = (database, { teamId, projectIds }) =>
+  selectEntries(
+    database,
+    `WHERE team_id = ? AND payload ->> 'projectId' IN (SELECT value FROM json_each(?))`,
+    [teamId, JSON.stringify(projectIds)],
+  );
+
 export const getCreateEntry = async (database, { entityId }) => {
   const entries = await selectEntries(database, 'WHERE entity_id = ? AND is_create', [entityId]);
   return entries[0] ?? null;

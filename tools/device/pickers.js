@@ -4,9 +4,12 @@ import {
   UIImagePickerPreferredAssetRepresentationMode as RepresentationMode,
 } from 'expo-image-picker';
 
+const KINDS_BY_ASSET_TYPE = { image: 'photo', video: 'video' };
+
 const convertMediaAsset = (asset) => ({
   uri: asset.uri,
-  kind: asset.type === 'video' ? 'video' : 'photo',
+  // Android reports no type, and makes no copy, for a file that is neither image nor video.
+  kind: KINDS_BY_ASSET_TYPE[asset.type] ?? null,
   name: asset.fileName ?? asset.uri.split('/').pop(),
   sizeBytes: asset.fileSize ?? null,
   mimeType: asset.mimeType ?? null,

@@ -18,3 +18,6 @@ export const hasPermission = (role, permission) =>
 
 export const canDeleteCapture = ({ role, userId }, capture) =>
   hasPermission(role, capture.authorId === userId ? 'edit' : 'deleteAnyCapture');
+
+/** Project files follow the rule of captures: their author or an admin. */
+export const canDeleteAttachment = canDeleteCapture;

@@ -4,6 +4,7 @@ import { upsertServerCopies } from '../database/serverCopies';
 import { getSyncScope, upsertSyncScope } from '../database/syncScopes';
 import { listUnconfirmedUploads } from '../database/uploads';
 import { dropTeamScopes } from './dropScopes';
+import { redirectMergedEntries } from './redirectMergedEntries';
 import { refreshEntities } from './refreshEntities';
 import { requeueUpload } from './requeueUpload';
 
@@ -46,6 +47,7 @@ export const pullTeamPage = async ({ createClient, database, services }, teamId)
     }
     const contentVersion = TEAM_CONTENT_VERSION;
     await storePage(transaction, { teamId, scopeId: teamId, contentVersion }, page);
+    await redirectMergedEntries(transaction, { teamId, changes: page.changes });
   });
   return page;
 };

@@ -45,3 +45,12 @@ it('asks the library for unconverted originals', async () => {
     expect.objectContaining({ quality: 1, preferredAssetRepresentationMode: 'current' }),
   );
 });
+
+it('gives no kind to an asset that Android could not classify', async () => {
+  imagePicker.launchImageLibraryAsync.mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: 'content://media/1', type: null }],
+  });
+
+  expect(await pickers.pickMedia()).toMatchObject([{ kind: null }]);
+});

@@ -1,0 +1,46 @@
+import { View } from 'react-native';
+
+import { listCapturesByIds } from '../../tools/database/captures';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import ThumbnailStrip from '../Activity/ThumbnailStrip';
+import AppText from '../Common/AppText';
+import Card from '../Common/Card';
+import SectionLabel from '../Common/SectionLabel';
+import SkippedFilesRow from './SkippedFilesRow';
+
+const ImportSummary = ({ summary }) => {
+  const { captureIds, undatedCount, skippedCount, skippedGroups } = summary;
+  const { t } = useTranslation();
+  const { data: captures = [] } = useDatabaseQuery(listCapturesByIds, { captureIds });
+  const notes = [
+    t('importing.saved'),
+    undatedCount > 0 && t('importing.undated', { count: undatedCount }),
+    captures.some(({ kind }) => kind === 'video') && t('importing.videoDates'),
+  ];
+
+  return (
+    <>
+      {captureIds.length > 0 && (
+        <>
+          <ThumbnailStrip captures={captures} totalCount={captures.length} />
+          <AppText variant="subtitle" color="body">
+            {notes.filter(Boolean).join(' ')}
+          </AppText>
+        </>
+      )}
+      {skippedCount > 0 && (
+        <View>
+          <SectionLabel label={t('importing.skipped', { count: skippedCount })} />
+          <Card hasDividers>
+            {skippedGroups.map((group) => (
+              <SkippedFilesRow key={group.reason} {...group} />
+            ))}
+          </Card>
+        </View>
+      )}
+    </>
+  );
+};
+
+export default ImportSummary;

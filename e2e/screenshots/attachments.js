@@ -1,0 +1,50 @@
+import { uploadAttachment } from '../../dev/apiClient/attachments';
+import { expect, test } from '../support/fixtures';
+import { createRoofProject } from '../support/gallery';
+import { PERMIT_FILE, pickFiles } from '../support/pickers';
+import { chooseProjectAction, openProject } from '../support/projects';
+import { captureState } from '../support/screenshots/capture';
+
+const SIZES_BY_NAME = {
+  'Signed authorization to repair and direction to pay, Hartley residence.docx': 48_000,
+  'Estimate.xlsx': 212_000,
+  'Roof measurements.pdf': 1_400_000,
+};
+
+test('project files', async ({ team, openPhone }) => {
+  const { project } = await createRoofProject(team.admin);
+  const phone = await openPhone({ account: team.admin });
+  await openProject(phone);
+  await chooseProjectAction(phone, 'Project files');
+  await expect(phone.getText('No files yet')).toBeVisible();
+  await captureState(phone, 'empty');
+
+  for (const [name, sizeBytes] of Object.entries(SIZES_BY_NAME)) {
+    const content = Buffer.alloc(sizeBytes);
+    await uploadAttachment(team.member, { projectId: project.id, name, content });
+  }
+  await expect(phone.getText('Roof measurements.pdf')).toBeVisible();
+  await captureState(phone, 'list');
+
+  await phone.getButton('Delete Estimate.xlsx').click();
+  await captureState(phone, 'delete');
+  await phone.getButton('Cancel').click();
+
+  await phone.stallRequests('/attachments');
+  await phone.getText('Roof measurements.pdf').click();
+  await captureState(phone, 'downloading');
+  await phone.getButton('Cancel').click();
+
+  await phone.setConnectionType('none');
+  await pickFiles(phone, () => phone.getButton('Add a file').click(), [PERMIT_FILE]);
+  await expect(phone.getText(PERMIT_FILE.name)).toBeVisible();
+  await captureState(phone, 'offline');
+
+  const office = await openPhone({ account: team.viewer });
+  await openProject(office);
+  await expect(office.getText('3 files')).toBeVisible();
+  await captureState(office, 'project-row');
+  await office.getText('3 files').click();
+  await expect(office.getText('Estimate.xlsx')).toBeVisible();
+  await captureState(office, 'viewer');
+});
