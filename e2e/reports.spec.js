@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { uploadCapture } from '../dev/apiClient/captures';
 import { createReport } from '../dev/apiClient/fileJobs';
 import { createProject } from '../dev/apiClient/projects';
@@ -47,7 +49,7 @@ test('check 9: a report holds 4 photos and the logo, and lists the pending one',
 
   expect(pdf.photoCount).toBe(4);
   expect(pdf.cover.logoCount).toBe(1);
-  expect(pdf.text).toContain('1 capture is excluded because it had not been uploaded');
+  expect(pdf.text).toContain('1 photo is excluded because it had not been uploaded');
   await expect(phone.getText('1 photo left out: not uploaded yet')).toBeVisible();
 });
 
@@ -61,14 +63,17 @@ test('40 photos shot offline in four areas become a sectioned PDF in four taps',
   const phone = await openPhone({ account: team.member });
   await getProjectChip(phone).waitFor();
   await phone.setConnectionType('none');
-  for (const [areaIndex, area] of areas.entries()) {
+  let queuedCount = 0;
+  for (const area of areas) {
     await phone.page.getByRole('button', { name: /^Area/ }).click();
     await phone.page.getByRole('dialog').getByText(area, { exact: true }).click();
     for (let shotCount = 1; shotCount <= 10; shotCount += 1) {
       await phone.getButton('Take photo').click();
-      await expect(getQueueBadge(phone, areaIndex * 10 + shotCount)).toBeVisible();
+      queuedCount += 1;
+      await expect(getQueueBadge(phone, queuedCount)).toBeVisible();
     }
     await recordVoiceCaption(phone);
+    queuedCount += 1;
   }
   await phone.setConnectionType('wifi');
   await expect(async () => {
@@ -117,6 +122,7 @@ test('a dragged photo is printed at its new position', async ({ team, openPhone 
   await phone.page.mouse.down();
   await expect.poll(phone.getHapticEvents).toHaveLength(hapticCount + 1);
   await phone.page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
+  await expect.poll(() => phone.getButton('Move photo 1').boundingBox()).not.toEqual(target);
   await phone.page.mouse.up();
   await expect(phone.getButton('Caption of photo 1')).toContainText('Gutter');
   await phone.getButton('Done').click();
@@ -139,4 +145,46 @@ test('a viewer opens a report in the browser', async ({ team, openPhone, request
   const [{ url }] = await phone.getSharedItems();
   const [cover] = await readPdfPages(await (await request.get(url)).body());
   expect(cover.text).toContain(report.title);
+});
+
+test('a claim-ready report has the claim, summary, stamp and checklist', async ({
+  team,
+  openPhone,
+}) => {
+  const { admin, member } = team;
+  await admin.api.patch('/team', { phone: '555-0142', licenceNumber: 'GC-48' });
+  const claim = { customerName: 'Joan Hartley', claimNumber: 'CLM-20', lossDate: '2026-12-27' };
+  const project = await createProject(member, claim);
+  await uploadCapture(member, { projectId: project.id, takenAt: '2027-01-04T09:12:00-06:00' });
+  const items = [{ id: randomUUID(), title: 'Tarp secured', type: 'check', order: 0 }];
+  await member.api.post('/checklists', {
+    id: randomUUID(),
+    projectId: project.id,
+    name: 'Dry-in',
+    items,
+  });
+  const phone = await openPhone({ account: member });
+  await openReportBuilder(phone, project);
+  await phone.page.getByRole('switch', { name: 'Checklist results' }).click();
+  await phone.page.getByRole('switch', { name: 'Time and location stamp' }).click();
+  await phone.getField('Summary').fill('Hail on two slopes.');
+
+  const pdf = await createPdf(phone);
+
+  expect(pdf.cover.text).toMatch(
+    /555-0142 · License GC-48.*Joan Hartley.*CLM-20.*December 27, 2026.*Hail on two slopes/,
+  );
+  expect(pdf.text).toMatch(/9:12 AM UTC-06:00.*Checklist: Dry-in.*Tarp secured/);
+});
+
+test('a team-only photo stays out of a report', async ({ team, openPhone }) => {
+  const { project } = await createProjectWithPhotos(team.member, ['Ridge']);
+  await uploadCapture(team.member, { projectId: project.id, isInternal: true });
+  const phone = await openPhone({ account: team.member });
+  await openReportBuilder(phone, project);
+
+  const pdf = await createPdf(phone);
+
+  expect(pdf.photoCount).toBe(1);
+  await expect(phone.getText('1 photo left out: team only')).toBeVisible();
 });

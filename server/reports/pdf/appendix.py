@@ -48,8 +48,8 @@ def build_excluded_note(
     descriptions: Sequence[str], bookmark: Bookmark, width: float
 ) -> list[Flowable]:
     explanation = ngettext(
-        "%(count)d capture is excluded because it had not been uploaded when this report was made.",
-        "%(count)d captures are excluded because they had not been uploaded when this report "
+        "%(count)d photo is excluded because it had not been uploaded when this report was made.",
+        "%(count)d photos are excluded because they had not been uploaded when this report "
         "was made.",
         len(descriptions),
     ) % {"count": len(descriptions)}

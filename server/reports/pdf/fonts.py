@@ -3,6 +3,7 @@
 Fira Sans covers Latin, Greek and Cyrillic, and the fallbacks add symbols and monochrome emoji.
 """
 
+import re
 import unicodedata
 from dataclasses import dataclass
 from functools import cache
@@ -10,6 +11,7 @@ from importlib.resources import files
 from itertools import groupby
 
 import fontpkg
+from reportlab.pdfbase.pdfdoc import PDFDocument
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 
@@ -23,6 +25,22 @@ REPLACEMENT_CHARACTER = "\ufffd"
 SUBSTITUTE_GLYPHS = {"✓": "✔", "✗": "✖", "✘": "✖"}
 # Variation selectors and skin tones modify the previous emoji and have no monochrome glyph.
 EMOJI_MODIFIERS = "\ufe0e\ufe0f\U0001f3fb\U0001f3fc\U0001f3fd\U0001f3fe\U0001f3ff"
+SUPPLEMENTARY_CODE_POINT_PATTERN = re.compile(r"(?<=<)[0-9A-F]{5,6}(?=>)")
+
+
+class Utf16Font(TTFont):
+    """Corrects the ToUnicode map, with which a reader searches and copies text.
+
+    The map must hold UTF-16, but reportlab writes a code point beyond U+FFFF unencoded.
+    """
+
+    def addObjects(self, document: PDFDocument) -> None:  # noqa: N802
+        super().addObjects(document)
+        for name, stream in document.idToObject.items():
+            if name.startswith("toUnicodeCMap:"):
+                stream.content = SUPPLEMENTARY_CODE_POINT_PATTERN.sub(
+                    lambda match: encode_utf16_hex(chr(int(match.group(), 16))), stream.content
+                )
 
 
 @dataclass(frozen=True)
@@ -33,13 +51,17 @@ class FontRun:
     glyphs: str
 
 
+def encode_utf16_hex(text: str) -> str:
+    return text.encode("utf-16-be").hex()
+
+
 @cache
 def load_font(font_name: str) -> TTFont:
     if font_name in FIRA_SANS_WEIGHTS:
         path = str(fontpkg.path("Fira Sans", weight=FIRA_SANS_WEIGHTS[font_name]))
     else:
         path = str(files("manimgx_fonts") / f"{font_name}[wght].ttf")
-    font = TTFont(font_name, path)
+    font = Utf16Font(font_name, path)
     registerFont(font)
     return font
 

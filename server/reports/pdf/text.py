@@ -6,7 +6,7 @@ import unicodedata
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable
 
-from reports.pdf.fonts import split_font_runs
+from reports.pdf.fonts import encode_utf16_hex, split_font_runs
 from reports.pdf.theme import TextStyle
 
 # Whitespace other than the no-break spaces in times and in French punctuation.
@@ -49,14 +49,12 @@ def draw_text(canvas: Canvas, text: str, style: TextStyle, left: float, top: flo
     canvas.setFillColor(style.color)
     for run in split_font_runs(text, style.font_name):
         canvas.setFont(run.font.fontName, style.font_size)
-        is_fallback = run.font.fontName != style.font_name
-        if is_fallback:
-            # ActualText keeps the run searchable and copyable. reportlab's own character map
-            # is wrong beyond U+FFFF, and has no entry for a character without a glyph.
-            actual_text = run.text.encode("utf-16-be").hex()
-            canvas.addLiteral(f"/Span <</ActualText <feff{actual_text}>>> BDC")
+        has_substitutes = run.glyphs != run.text
+        if has_substitutes:
+            # ActualText gives a reader the characters that have no glyph, to search and copy.
+            canvas.addLiteral(f"/Span <</ActualText <feff{encode_utf16_hex(run.text)}>>> BDC")
         canvas.drawString(left, baseline, run.glyphs)
-        if is_fallback:
+        if has_substitutes:
             canvas.addLiteral("EMC")
         left += run.font.stringWidth(run.glyphs, style.font_size)
 

@@ -159,7 +159,7 @@ def test_title_stays_text(member_client, capture, text):
 
 
 @pytest.mark.parametrize("text", ["👍🏽", "漢字"])
-def test_text_outside_the_main_font_can_be_copied(member_client, project, text):
+def test_character_without_a_glyph_can_be_copied(member_client, project, text):
     pdf = create_pdf(member_client, [UploadedCaptureFactory(project=project, caption=text)])
 
     operations = pdf.pages[1].get_contents().operations

@@ -5,18 +5,18 @@
 {% if export.excluded_internal_count %}
   <p>
     {% blocktranslate trimmed count count=export.excluded_internal_count %}
-      {{ count }} team-only capture is left out.
+      {{ count }} team-only photo is left out.
     {% plural %}
-      {{ count }} team-only captures are left out.
+      {{ count }} team-only photos are left out.
     {% endblocktranslate %}
   </p>
 {% endif %}
 {% if excluded_captures %}
   <p>
     {% blocktranslate trimmed count count=excluded_captures|length %}
-      {{ count }} capture had not been uploaded when this export was made.
+      {{ count }} photo had not been uploaded when this export was made.
     {% plural %}
-      {{ count }} captures had not been uploaded when this export was made.
+      {{ count }} photos had not been uploaded when this export was made.
     {% endblocktranslate %}
   </p>
   <ul class="rows">
