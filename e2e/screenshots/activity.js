@@ -21,6 +21,7 @@ test('activity, selection and trash', async ({ team, openPhone }) => {
   await expect(getGridPhotos(phone).first()).toBeVisible();
   await chooseProjectAction(phone, 'Select photos');
   await phone.getButton('Select day').first().click();
+  await expect(phone.getButton('Move')).toBeEnabled();
   await captureState(phone, 'selection');
 
   await phone.getButton('Move').click();
@@ -28,6 +29,7 @@ test('activity, selection and trash', async ({ team, openPhone }) => {
   await phone.getButton('Close').last().click();
 
   await phone.getButton('Delete').click();
+  await expect(phone.getButton('Undo')).toBeVisible();
   await captureState(phone, 'deleted');
 
   await team.admin.api.delete(`/projects/${projects.kitchen.id}`);
