@@ -16,6 +16,8 @@ from sync.serializers import SocketCredentialsSerializer
 from teams.selectors import is_session_in_team
 
 AUTHENTICATION_TIMEOUT_S = 10
+# Each signal costs a pull, so a burst of writes is announced at this interval.
+MIN_SIGNAL_INTERVAL_S = 1
 CLOSE_NOT_AUTHENTICATED = 4401
 CLOSE_NOT_A_MEMBER = 4403
 
@@ -33,9 +35,12 @@ class ChangeSignalConsumer(AsyncJsonWebsocketConsumer):
 
     async def connect(self) -> None:
         await self.accept()
+        self.has_unsignalled_change = asyncio.Event()
+        self.signal_task = asyncio.create_task(self._send_signals())
         self.timeout_task = asyncio.create_task(self._close_after_timeout())
 
     async def disconnect(self, code: int) -> None:
+        self.signal_task.cancel()
         self.timeout_task.cancel()
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
@@ -55,14 +60,20 @@ class ChangeSignalConsumer(AsyncJsonWebsocketConsumer):
             await self.send_json({"type": "ready"})
 
     async def send_change_signal(self, event: dict[str, Any]) -> None:
-        if self.is_authorized:
-            await self.send_json({"type": "changed"})
+        self.has_unsignalled_change.set()
 
     async def verify_access(self, event: dict[str, Any] | None = None) -> None:
         close_code = await _get_close_code(self.session_id, self.team_id)
         self.is_authorized = close_code is None
         if close_code is not None:
             await self.close(close_code)
+
+    async def _send_signals(self) -> None:
+        while await self.has_unsignalled_change.wait():
+            self.has_unsignalled_change.clear()
+            if self.is_authorized:
+                await self.send_json({"type": "changed"})
+            await asyncio.sleep(MIN_SIGNAL_INTERVAL_S)
 
     async def _join_team_group(self) -> None:
         group_name = get_team_group_name(self.team_id)
