@@ -5,7 +5,10 @@ export const useProjectStats = ({ captureCount, lastCaptureAt }) => {
   const { t, formatRelativeTime } = useTranslation();
 
   if (captureCount === 0) return t('projects.noPhotos');
-  return [t('common.photoCount', { count: captureCount }), formatRelativeTime(lastCaptureAt)].join(
-    ' · ',
-  );
+  return [
+    t('common.photoCount', { count: captureCount }),
+    lastCaptureAt && formatRelativeTime(lastCaptureAt),
+  ]
+    .filter(Boolean)
+    .join(' · ');
 };

@@ -43,9 +43,11 @@ export const upsertEntities = (database, { teamId, entityType, entities }) => {
     searchText: buildSearchText(entityType, entity),
   }));
   return database.runStatement(
-    `INSERT OR REPLACE INTO ${TABLES[entityType]} (team_id, id, search_text, body)
+    `INSERT INTO ${TABLES[entityType]} (team_id, id, search_text, body)
      SELECT ?, value ->> '$.entity.id', value ->> 'searchText', value ->> 'entity'
-     FROM json_each(?)`,
+     FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET search_text = excluded.search_text, body = excluded.body
+     WHERE body != excluded.body`,
     [teamId, JSON.stringify(rows)],
   );
 };

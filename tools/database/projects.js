@@ -9,6 +9,17 @@ const UNSENT_SUMMARY_SQL = `
   SELECT project_id, count(*) AS count, max(taken_at_ms) AS taken_at_ms, taken_at, id AS capture_id
   FROM (${UNSENT_CAPTURES_SQL}) GROUP BY project_id`;
 
+// How pending moves, deletions and restores will change each project's count of uploaded captures.
+const COUNT_CHANGES_SQL = `
+  WITH edited AS (SELECT DISTINCT entity_id FROM outbox WHERE entity_type = 'capture')
+  SELECT project_id, sum(change) AS change FROM (
+    SELECT scope_id AS project_id, -1 AS change FROM server_copies
+    WHERE team_id = ?1 AND entity_type = 'capture' AND entity_id IN edited
+      AND body ->> 'uploadState' = 'uploaded'
+    UNION ALL
+    SELECT project_id, 1 FROM captures WHERE team_id = ?1 AND id IN edited AND is_uploaded
+  ) GROUP BY project_id`;
+
 // Parameter ?2 is a JSON array of words. A word may also match a value scanned into a checklist.
 const MATCHES_SEARCH_SQL = `NOT EXISTS (
   SELECT 1 FROM json_each(?2) AS word
@@ -24,31 +35,35 @@ const RECENCY_ORDER_SQL = 'max(active_at_ms, coalesce(unsent.taken_at_ms, 0)) DE
 // The server's count, cover and time don't include the captures that are still on this phone.
 const parseProjectRow = (row) => {
   const project = JSON.parse(row.body);
+  const captureCount = Math.max(0, project.captureCount + row.countChange) + row.unsentCount;
+  const cover = {
+    id: row.coverId,
+    renditionKey: row.coverId === project.cover?.id ? project.cover.renditionKey : null,
+    renditionFiles: JSON.parse(row.coverFiles),
+  };
   return {
     ...project,
-    captureCount: project.captureCount + row.unsentCount,
+    captureCount,
     unsentCount: row.unsentCount,
     lastCaptureAt: row.isUnsentNewest ? row.unsentTakenAt : project.lastCaptureAt,
-    cover: row.coverId && {
-      id: row.coverId,
-      renditionKey: row.coverId === project.cover?.id ? project.cover.renditionKey : null,
-      renditionFiles: JSON.parse(row.coverFiles),
-    },
+    cover: row.coverId && captureCount > 0 ? cover : null,
   };
 };
 
 const selectProjects = async (database, clauses, params) => {
   const rows = await database.selectRows(
-    `WITH unsent AS (${UNSENT_SUMMARY_SQL})
+    `WITH unsent AS (${UNSENT_SUMMARY_SQL}), count_changes AS (${COUNT_CHANGES_SQL})
      SELECT *, (
        SELECT json_group_object(variant, json_object('path', path, 'renditionKey', rendition_key))
        FROM rendition_files WHERE capture_id = coverId
      ) AS coverFiles
      FROM (
        SELECT body, coalesce(unsent.count, 0) AS unsentCount, unsent.taken_at AS unsentTakenAt,
+         coalesce(count_changes.change, 0) AS countChange,
          unsent.taken_at_ms >= active_at_ms AS isUnsentNewest,
          coalesce(body ->> '$.cover.id', unsent.capture_id) AS coverId
        FROM projects LEFT JOIN unsent ON unsent.project_id = projects.id
+       LEFT JOIN count_changes ON count_changes.project_id = projects.id
        WHERE projects.team_id = ?1 ${clauses}
      )`,
     params,

@@ -1,12 +1,15 @@
+import { uploadCapture } from '../../../dev/apiClient/captures';
+import { moveCaptures } from '../../../tools/actions/editCaptures';
 import { createProject } from '../../../tools/actions/editProjects';
 import { listProjects, listProjectsByDistance } from '../../../tools/database/projects';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
+let team;
 let phone;
 let projectId;
 
 beforeEach(async () => {
-  ({ phone, projectId } = await startMemberPhone());
+  ({ team, phone, projectId } = await startMemberPhone());
   phone.controls.setConnectionType('none');
 });
 
@@ -41,4 +44,18 @@ it('lists projects nearest first, and those without a pin last', async () => {
   const projects = await phone.runQuery(listProjectsByDistance, { lat: 41, lng: -87 });
 
   expect(projects.map(({ name }) => name)).toEqual(['Near', 'Far', 'Hartley re-roof']);
+});
+
+it('counts a capture that was moved offline in its new project', async () => {
+  const capture = await uploadCapture(team.admin, { projectId, content: Buffer.from('photo') });
+  phone.controls.setConnectionType('wifi');
+  await phone.finishSync();
+  phone.controls.setConnectionType('none');
+  const newProjectId = await createProject(phone.session, { name: 'New build' });
+
+  await moveCaptures(phone.session, { captureIds: [capture.id], projectId: newProjectId });
+
+  const projects = await phone.runQuery(listProjects);
+  const countsById = Object.fromEntries(projects.map(({ id, captureCount }) => [id, captureCount]));
+  expect(countsById).toEqual({ [projectId]: 0, [newProjectId]: 1 });
 });
