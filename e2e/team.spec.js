@@ -1,6 +1,7 @@
+import sharp from 'sharp';
+
 import { createTeam } from '../dev/apiClient/accounts';
 import { createProject } from '../dev/apiClient/projects';
-import sharp from 'sharp';
 import {
   confirmAccountDeletion,
   getRow,

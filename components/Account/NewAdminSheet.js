@@ -62,10 +62,13 @@ const NewAdminSheet = ({ team, onPromoted, onClose }) => {
               key={member.userId}
               leading={<Avatar name={member.displayName} size={40} />}
               title={member.displayName}
-              subtitle={member.email}
               isSelected={member.userId === selectedUserId}
               onPress={() => setSelectedUserId(member.userId)}
-            />
+            >
+              <AppText variant="detail" numberOfLines={1}>
+                {member.email}
+              </AppText>
+            </RadioRow>
           ))}
         </Card>
       )}

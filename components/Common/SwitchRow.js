@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { radius } from '../../constants/theme';
+import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import ListRow from './ListRow';
 
@@ -14,6 +15,8 @@ const TIMING = { duration: 150 };
 /** The whole row is the switch, which makes a target that a gloved thumb can hit. */
 const SwitchRow = ({ value, onValueChange, ...rowProps }) => {
   const styles = useStyles();
+  const { isOnline } = useConnectivity();
+  const isUnavailable = rowProps.isDisabled || (rowProps.needsNetwork && !isOnline);
   const thumbStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, TIMING) }],
   }));
@@ -26,9 +29,7 @@ const SwitchRow = ({ value, onValueChange, ...rowProps }) => {
       accessibilityHint={rowProps.subtitle}
       onPress={() => onValueChange(!value)}
       trailing={
-        <View
-          style={[styles.track, value && styles.trackOn, rowProps.isDisabled && styles.disabled]}
-        >
+        <View style={[styles.track, value && styles.trackOn, isUnavailable && styles.disabled]}>
           <Animated.View style={[styles.thumb, thumbStyle]} />
         </View>
       }

@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { createProject } from '../../../dev/apiClient/projects';
 import { createTestTeam } from '../../support/createTestTeam';
 import { answerMatching, buildErrorResponse, dropConnection } from '../../support/interceptors';
 import { renderApp, startScreenPhone } from '../../support/renderScreen';
-import { createProject } from '../../../dev/apiClient/projects';
 
 const renderSignedOutApp = async () => {
   const { server, team } = await createTestTeam();
