@@ -50,18 +50,15 @@ const SheetTransition = ({ id, isOpen, isTop, onClose, onScrimPress, onExited, c
       aria-hidden={!isTop}
       style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closing]}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
-        <Pressable accessible={false} tabIndex={-1} onPress={onScrimPress} style={styles.scrim} />
-      </Animated.View>
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, isOpen && styles.open]}>
-        <Animated.View
-          style={[
-            styles.frame,
-            isOpen && styles.open,
-            { marginTop: insets.top + spacing.lg },
-            slideStyle,
-          ]}
-        >
+      <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <Animated.View style={[styles.frame, { paddingTop: insets.top + spacing.lg }, slideStyle]}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={onScrimPress}
+            style={StyleSheet.absoluteFill}
+          />
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -71,9 +68,8 @@ const SheetTransition = ({ id, isOpen, isTop, onClose, onScrimPress, onExited, c
 
 const useStyles = createThemedStyles((colors) => ({
   layer: { overflow: 'hidden' },
-  open: { pointerEvents: 'box-none' },
   closing: { pointerEvents: 'none' },
-  scrim: { flex: 1, backgroundColor: colors.scrim },
+  scrim: { backgroundColor: colors.scrim },
   frame: { flex: 1, justifyContent: 'flex-end' },
 }));
 

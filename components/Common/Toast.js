@@ -20,6 +20,8 @@ const Toast = ({ message, tone, onUndo, actionLabel, onAction = onUndo, onDismis
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const progress = useSharedValue(0);
+  const hasAction = Boolean(onAction);
+  const slideOffset = hasAction ? SLIDE_DISTANCE : -SLIDE_DISTANCE;
 
   useEffect(() => {
     progress.set(withTiming(1, { duration: 180 }));
@@ -27,8 +29,13 @@ const Toast = ({ message, tone, onUndo, actionLabel, onAction = onUndo, onDismis
 
   const entranceStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
-    transform: [{ translateY: (1 - progress.get()) * SLIDE_DISTANCE }],
+    transform: [{ translateY: (1 - progress.get()) * slideOffset }],
   }));
+
+  // An action stays within reach of the thumb. A plain message keeps clear of the main action.
+  const positionStyle = hasAction
+    ? { bottom: insets.bottom + BOTTOM_OFFSET }
+    : { top: insets.top + spacing.xs, pointerEvents: 'none' };
 
   const handleAction = () => {
     onDismiss();
@@ -36,19 +43,13 @@ const Toast = ({ message, tone, onUndo, actionLabel, onAction = onUndo, onDismis
   };
 
   return (
-    <KeyboardStickyView
-      style={[
-        styles.frame,
-        onAction ? styles.interactive : styles.inert,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
-      ]}
-    >
+    <KeyboardStickyView enabled={hasAction} style={[styles.frame, positionStyle]}>
       <Animated.View role="status" style={[styles.toast, entranceStyle]}>
         {tone && <Icon name={TONE_ICONS[tone]} size={20} color={tone} />}
         <AppText variant="subtitle" color="text" style={styles.message}>
           {message}
         </AppText>
-        {onAction && (
+        {hasAction && (
           <Button variant="text" label={actionLabel ?? t('common.undo')} onPress={handleAction} />
         )}
       </Animated.View>
@@ -58,8 +59,6 @@ const Toast = ({ message, tone, onUndo, actionLabel, onAction = onUndo, onDismis
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { position: 'absolute', left: GUTTER, right: GUTTER, alignItems: 'center' },
-  interactive: { pointerEvents: 'box-none' },
-  inert: { pointerEvents: 'none' },
   toast: {
     width: '100%',
     maxWidth: 480,

@@ -6,19 +6,19 @@ import sharp from 'sharp';
 const CANVAS_SIZE_PX = 1024;
 const BRAND_COLOR = '#2F8CFF';
 
-// Android masks an adaptive icon to its central 61%, and supplies the background color itself.
+// Android masks an adaptive icon to its central 61%.
 const ICONS = [
-  { fileName: 'icon.png', markSizePx: 1024, fill: BRAND_COLOR, cornerRadiusPx: 0 },
-  { fileName: 'adaptive-icon.png', markSizePx: 620, fill: 'none', cornerRadiusPx: 0 },
-  { fileName: 'splash-icon.png', markSizePx: 1024, fill: BRAND_COLOR, cornerRadiusPx: 228 },
+  { fileName: 'icon.png', markSizePx: 1024, cornerRadiusPx: 0 },
+  { fileName: 'adaptive-icon.png', markSizePx: 620, cornerRadiusPx: 0 },
+  { fileName: 'splash-icon.png', markSizePx: 1024, cornerRadiusPx: 228 },
 ];
 
 const getAssetPath = (fileName) => path.join(__dirname, '../../assets', fileName);
 
-const renderIcon = async ({ fileName, markSizePx, fill, cornerRadiusPx }) => {
+const renderIcon = async ({ fileName, markSizePx, cornerRadiusPx }) => {
   const mark = await sharp(getAssetPath('mark.svg')).resize(markSizePx).png().toBuffer();
   const background = `<svg width="${CANVAS_SIZE_PX}" height="${CANVAS_SIZE_PX}">
-    <rect width="100%" height="100%" rx="${cornerRadiusPx}" fill="${fill}"/>
+    <rect width="100%" height="100%" rx="${cornerRadiusPx}" fill="${BRAND_COLOR}"/>
   </svg>`;
   await sharp(Buffer.from(background))
     .composite([{ input: mark }])

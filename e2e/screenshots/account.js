@@ -98,11 +98,6 @@ test('unsent photo', async ({ openPhone, team }) => {
   await team.admin.api.delete(`/members/${team.member.id}`);
   await expect(phone.getButton('See')).toBeVisible();
   await captureState(phone, 'removed with unsent');
-
-  await team.member.api.post('/auth/sign-out', { refreshToken: team.member.refreshToken });
-  await phone.restartApp();
-  await expect(phone.getField('Work email')).toBeVisible();
-  await captureState(phone, 'session expired');
 });
 
 test('long names', async ({ openPhone, server }) => {

@@ -62,3 +62,10 @@ test('locked phone', async ({ openPhone, server }) => {
   await phone.restartApp();
   await captureState(phone, 'locked');
 });
+
+test('expired session', async ({ openPhone, team: { viewer } }) => {
+  await viewer.api.post('/auth/sign-out', { refreshToken: viewer.refreshToken });
+  const phone = await openPhone({ account: viewer });
+  await expect(phone.getField('Work email')).toBeVisible();
+  await captureState(phone, 'session expired');
+});
