@@ -36,19 +36,19 @@ test('acceptance check 4: the chip suggests the nearby project, and a choice ove
   openPhone,
   team,
 }) => {
-  await createProject(team.admin, { name: 'Project A', ...SITE_A });
-  const projectB = await createProject(team.admin, { name: 'Project B', ...SITE_B });
+  await createProject(team.admin, { address: '12 Oak St', ...SITE_A });
+  const projectB = await createProject(team.admin, { address: '48 Birch Ln', ...SITE_B });
   const phone = await openPhone({ account: team.member, position: SITE_B });
-  await expect(getProjectChip(phone)).toContainText('Project B');
+  await expect(getProjectChip(phone)).toContainText('48 Birch Ln');
   await phone.getButton('Take photo').click();
   await waitForUploadedCaptures(team.admin, { projectId: projectB.id, count: 1 });
 
   await phone.setPosition(NEAR_SITE_A);
   await phone.restartApp();
-  await expect(getProjectChip(phone)).toContainText('Project A');
+  await expect(getProjectChip(phone)).toContainText('12 Oak St');
   await getProjectChip(phone).click();
-  await phone.page.getByRole('radio', { name: 'Project B' }).click();
-  await expect(getProjectChip(phone)).toContainText('Project B');
+  await phone.page.getByRole('radio', { name: '48 Birch Ln' }).click();
+  await expect(getProjectChip(phone)).toContainText('48 Birch Ln');
   await phone.getButton('Take photo').click();
 
   const captures = await waitForUploadedCaptures(team.admin, { projectId: projectB.id, count: 2 });

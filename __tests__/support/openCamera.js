@@ -11,10 +11,10 @@ export const SITE_B = { lat: 41.95, lng: -87.7 };
 /** Returns {phone, team, projectA, projectB}: an offline member's phone with two pinned projects. */
 export const startCameraPhone = async () => {
   const { team } = await createTestTeam();
-  const projectA = await createProject(team.admin, { name: 'Project A', ...SITE_A });
+  const projectA = await createProject(team.admin, { address: '12 Oak St', ...SITE_A });
   const projectB = await createProject(team.admin, {
-    name: 'Project B',
-    address: '48 Rue Hébert',
+    name: 'Hébert kitchen',
+    address: '48 Birch Ln',
     ...SITE_B,
   });
   const phone = await startScreenPhone({ account: team.member });

@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import maxLengths from '../../constants/maxLengths.json';
 import { spacing } from '../../constants/theme';
 import { listProjectAreas } from '../../tools/database/captures';
-import { MAX_AREA_LENGTH, resolveAreaName } from '../../tools/domain/areaName';
+import { resolveAreaName } from '../../tools/domain/areaName';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Chip from '../Common/Chip';
@@ -45,7 +46,7 @@ const AreaForm = ({ projectId, value, onChange }) => {
         label={t('camera.area.field')}
         value={text}
         onChangeText={setText}
-        maxLength={MAX_AREA_LENGTH}
+        maxLength={maxLengths.CaptureCreateRequest.area}
         enterKeyHint="done"
         onSubmitEditing={submitTypedArea}
         trailing={

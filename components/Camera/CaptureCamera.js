@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
+import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -63,11 +64,12 @@ const CameraContent = ({
     );
   }
 
+  const projectTitle = project && getProjectTitle(project);
   const header = suggestion.isFixed ? (
     <TitlePill
       icon={icon}
-      title={title ?? project?.name}
-      subtitle={subtitle ?? (title && project?.name)}
+      title={title ?? projectTitle}
+      subtitle={subtitle ?? (title && projectTitle)}
     />
   ) : (
     <>

@@ -44,6 +44,7 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
   const { area, stage, isInternal } = labels;
+  const teamOnlyColor = isInternal ? 'background' : 'text';
 
   return (
     <View style={styles.row}>
@@ -73,10 +74,10 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
           <Icon
             name={isInternal ? 'lock-closed' : 'lock-open-outline'}
             size={16}
-            color={isInternal ? 'background' : 'text'}
+            color={teamOnlyColor}
           />
-          {isInternal && (
-            <AppText variant="label" color="background">
+          {(isInternal || !hasPickers) && (
+            <AppText variant="label" color={teamOnlyColor}>
               {t('camera.teamOnly')}
             </AppText>
           )}

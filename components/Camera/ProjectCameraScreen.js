@@ -17,7 +17,7 @@ const AfterPhotoCamera = ({ beforeCaptureId, onClose, ...cameraProps }) => {
   return (
     <CaptureCamera
       {...cameraProps}
-      icon="git-compare"
+      icon="layers"
       title={t('camera.after.title')}
       beforeCapture={beforeCapture}
       captureFields={{ beforeCaptureId, stage: 'after', area: beforeCapture?.area ?? '' }}

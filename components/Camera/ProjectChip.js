@@ -1,3 +1,4 @@
+import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import TitlePill from './TitlePill';
 
@@ -33,9 +34,9 @@ const ProjectChip = ({ suggestion, ...pillProps }) => {
 
   return (
     <TitlePill
-      aria-label={t('camera.chip.label', { name: project.name, reason: subtitle })}
+      aria-label={t('camera.chip.label', { name: getProjectTitle(project), reason: subtitle })}
       icon={REASON_ICONS[reason]}
-      title={project.name}
+      title={getProjectTitle(project)}
       subtitle={subtitle}
       {...pillProps}
     />

@@ -3,6 +3,7 @@ import { FlatList, StyleSheet, View } from 'react-native';
 
 import { GUTTER, radius, spacing } from '../../constants/theme';
 import { listProjects, listProjectsByDistance } from '../../tools/database/projects';
+import { getProjectSubtitle, getProjectTitle } from '../../tools/domain/projectDisplay';
 import { getDistanceFromPosition } from '../../tools/domain/projectSuggestion';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -40,8 +41,8 @@ const ProjectList = ({ position, status, selectedProjectId, excludedProjectId, o
     const distanceM = getDistanceFromPosition(project, origin);
     return (
       <RadioRow
-        title={project.name}
-        subtitle={project.address !== project.name && project.address}
+        title={getProjectTitle(project)}
+        subtitle={getProjectSubtitle(project)}
         value={distanceM !== null && formatDistance(distanceM)}
         leading={<CaptureImage capture={project.cover} icon="home-outline" style={styles.cover} />}
         isSelected={project.id === selectedProjectId}

@@ -1,3 +1,4 @@
+import maxLengths from '../../constants/maxLengths.json';
 import { createProject } from '../../tools/actions/editProjects';
 import { isAccuratePosition } from '../../tools/domain/distance';
 import { buildProjectFormValues, parseProjectFormValues } from '../../tools/domain/projectForm';
@@ -46,7 +47,7 @@ const ProjectSheets = ({ openSheet, suggestion, position, onChangeSheet }) => {
         autoCapitalize="words"
         autoComplete="street-address"
         enterKeyHint="done"
-        maxLength={200}
+        maxLength={maxLengths.ProjectCreateRequest.address}
         onSubmit={createProjectAtAddress}
         onClose={closeSheet}
       />

@@ -68,7 +68,7 @@ const useProjectNotices = ({ suggestion, position }, onOpenPicker) => {
   return {
     projectSwitched: previousProject && {
       icon: 'swap-horizontal',
-      message: t('camera.notices.switched', { name: project.name }),
+      message: t('camera.notices.switched'),
       actionLabel: t('common.undo'),
       onAction: () => chooseProject(previousProject.id),
     },

@@ -8,7 +8,7 @@ const FLASH_MODES = { photo: ['off', 'auto', 'on', 'torch'], video: ['off', 'tor
 export const useViewfinderSettings = () => {
   const { stores } = useSession();
   const isGridOn = useSettings((settings) => settings.gridOn);
-  const isWholeFrame = useSettings((settings) => Boolean(settings.wholeFrameOn));
+  const isWholeFrame = useSettings((settings) => settings.wholeFrameOn);
   const [kind, setKind] = useState('photo');
   const [selectedFlashMode, setSelectedFlashMode] = useState('off');
   const [zoom, setZoom] = useState(0);

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { moveCaptures } from '../../tools/actions/editCaptures';
 import { discardUpload } from '../../tools/actions/manageUploads';
+import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { isUploadBlocked } from '../../tools/domain/uploadSummary';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
@@ -11,8 +12,8 @@ import ListRow from '../Common/ListRow';
 import Sheet from '../Common/Sheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
-import { describeUpload } from './describeUpload';
 import DiscardSheet from './DiscardSheet';
+import { useUploadDescription } from './useUploadDescription';
 
 const CAPTURE_KINDS = ['photo', 'video'];
 
@@ -20,8 +21,8 @@ const CAPTURE_KINDS = ['photo', 'video'];
 const UploadActions = ({ upload, uploads, onRetry, onClose }) => {
   const session = useSession();
   const { files, sharing } = session.services;
-  const translator = useTranslation();
-  const { t } = translator;
+  const { t } = useTranslation();
+  const description = useUploadDescription(upload);
   const showToast = useToast();
   const canEdit = usePermission('edit');
   const [uploadsToMove, setUploadsToMove] = useState(null);
@@ -43,7 +44,7 @@ const UploadActions = ({ upload, uploads, onRetry, onClose }) => {
       captureIds: uploadsToMove.map(({ id }) => id),
       projectId: project.id,
     });
-    showToast({ tone: 'success', message: t('uploads.moved', { name: project.name }) });
+    showToast({ tone: 'success', message: t('uploads.moved', { name: getProjectTitle(project) }) });
   });
 
   const retryUpload = () => {
@@ -82,7 +83,7 @@ const UploadActions = ({ upload, uploads, onRetry, onClose }) => {
         isVisible={!uploadsToMove && !isDiscarding}
         isPadded={false}
         title={upload.projectName ?? t('uploads.noProject')}
-        subtitle={describeUpload(upload, translator)}
+        subtitle={description}
         onClose={onClose}
       >
         {menuItems.filter(Boolean).map((item) => (

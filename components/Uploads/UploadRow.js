@@ -10,9 +10,9 @@ import Icon from '../Common/Icon';
 import IconButton from '../Common/IconButton';
 import ProgressBar from '../Common/ProgressBar';
 import Touchable from '../Common/Touchable';
-import { describeUpload } from './describeUpload';
 import UploadStatusText from './UploadStatusText';
 import UploadThumbnail from './UploadThumbnail';
+import { useUploadDescription } from './useUploadDescription';
 
 const RETRYABLE_STATUSES = ['retrying', 'failed'];
 
@@ -27,8 +27,8 @@ const STATUS_ICONS = {
 /** One row of a card. The list is virtualized, so the first and last rows draw the card's ends. */
 const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
   const styles = useStyles();
-  const translator = useTranslation();
-  const { t } = translator;
+  const { t } = useTranslation();
+  const description = useUploadDescription(upload);
   const sentBytes = useSentBytes(upload);
   const isBlocked = isUploadBlocked(upload);
   const canRetry = RETRYABLE_STATUSES.includes(upload.status);
@@ -43,7 +43,7 @@ const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
             {upload.projectName ?? t('uploads.noProject')}
           </AppText>
           <AppText variant="detail" color="body" numberOfLines={1}>
-            {describeUpload(upload, translator)}
+            {description}
           </AppText>
           <UploadStatusText
             upload={upload}

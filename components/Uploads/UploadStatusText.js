@@ -21,7 +21,7 @@ const UploadStatusText = ({ upload, sentBytes, color }) => {
     if (status === 'failed') return t('uploads.status.failed', { count: failureCount });
     if (status === 'retrying') return <RetryCountdown retryAtMs={retryAtMs} />;
     if (sentBytes > 0) return t('uploads.status.paused', sizes);
-    return `${t(`uploads.status.${status}`)} · ${sizes.size}`;
+    return `${sizes.size} · ${t(`uploads.status.${status}`)}`;
   };
 
   return (

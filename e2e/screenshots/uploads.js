@@ -39,7 +39,7 @@ test('queue', async ({ openPhone, team }) => {
 
 test('problems', async ({ openPhone, team }) => {
   const project = await createProject(team.admin, {
-    name: 'Lakeview Terrace condominium association, building C',
+    address: '2200 N Lakeview Terrace, building C, unit 1408',
   });
   const phone = await openPhone({ account: team.member });
   await expect(getProjectChip(phone)).toBeVisible();

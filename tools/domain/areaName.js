@@ -1,7 +1,5 @@
 import { splitSearchWords } from './searchText';
 
-export const MAX_AREA_LENGTH = 80;
-
 const getComparisonKey = (name) => splitSearchWords(name).join(' ') || name;
 
 /** Returns the known area that `text` spells, whatever its case, accents or spaces, or a new one. */

@@ -24,7 +24,7 @@ const answerUploadsOnWifi = (buildResponse) => {
 it('says that a photo waits for signal', async () => {
   openUploads();
 
-  expect(await screen.findByText('Waiting for signal · 46 KB')).toBeOnTheScreen();
+  expect(await screen.findByText('46 KB · Waiting for signal')).toBeOnTheScreen();
 });
 
 it('sends on mobile data when asked', async () => {
@@ -112,9 +112,9 @@ describe('a refused file', () => {
 
   it('can be moved', async () => {
     await user.press(await findButton('Move to another project'));
-    await user.press(await screen.findByRole('radio', { name: 'Project B' }));
+    await user.press(await screen.findByRole('radio', { name: '48 Birch Ln' }));
 
-    await screen.findByText('Moved to Project B');
+    await screen.findByText('Moved to 48 Birch Ln');
     expect(await waitForCaptures(phone, 1)).toMatchObject([{ projectId: projectB.id }]);
   });
 
