@@ -1,35 +1,21 @@
 import { View } from 'react-native';
 
-import { GUTTER, TOUCH_TARGET, radius, spacing } from '../../../constants/theme';
+import { GUTTER, radius, spacing } from '../../../constants/theme';
 import { createThemedStyles } from '../../../tools/hooks/useTheme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import AppText from '../../Common/AppText';
-import Icon from '../../Common/Icon';
 import Touchable from '../../Common/Touchable';
 import CaptureImage from '../../Grid/CaptureImage';
 import PhotoBadge from '../../Grid/PhotoBadge';
 
-const DRAG_DELAY_MS = 150;
-
-/** One photo, or a before and after pair. Its handle drags when held and opens a menu on a tap. */
-const PhotoOrderRow = ({
-  group,
-  firstNumber,
-  actions,
-  isDragged,
-  onStartDrag,
-  onOpenMenu,
-  onEditCaption,
-}) => {
+/** One photo, or a before and after pair. */
+const PhotoOrderRow = ({ group, firstNumber, handle, isDragged, onStartDrag, onEditCaption }) => {
   const styles = useStyles();
   const { t, formatSiteDateTime } = useTranslation();
 
   const describePhoto = ({ area, stage, takenAt }) =>
     [area, stage && t(`grid.stages.${stage}`)].filter(Boolean).join(' · ') ||
     formatSiteDateTime(takenAt);
-
-  const handleAccessibilityAction = ({ nativeEvent }) =>
-    actions.find(({ label }) => label === nativeEvent.actionName)?.onPress();
 
   return (
     <View style={[styles.row, isDragged && styles.dragged]}>
@@ -61,17 +47,7 @@ const PhotoOrderRow = ({
           </Touchable>
         ))}
       </View>
-      <Touchable
-        aria-label={t('reports.photos.move', { number: firstNumber })}
-        accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
-        onAccessibilityAction={handleAccessibilityAction}
-        delayLongPress={DRAG_DELAY_MS}
-        onPress={onOpenMenu}
-        onLongPress={onStartDrag}
-        style={styles.handle}
-      >
-        <Icon name="reorder-three" size={28} color="muted" />
-      </Touchable>
+      {handle}
     </View>
   );
 };
@@ -90,7 +66,6 @@ const useStyles = createThemedStyles((colors) => ({
   thumbnail: { width: 68, height: 68, borderRadius: radius.sm },
   number: { position: 'absolute', top: spacing.xs, left: spacing.xs },
   texts: { flex: 1, gap: 2 },
-  handle: { width: TOUCH_TARGET + spacing.sm, alignItems: 'center', justifyContent: 'center' },
 }));
 
 export default PhotoOrderRow;
