@@ -130,7 +130,8 @@ const CameraContent = ({
 
 /**
  * The full-screen camera. With projectId it is locked to that project and shows `title`; otherwise
- * it suggests one. captureFields join each capture, and onSaved(captureId) follows each save.
+ * it suggests one. captureFields join each capture, as do the fields that onStart() returns at the
+ * shutter's tap. onSaved(captureId) or onFailed(fields) follows.
  */
 const CaptureCamera = (props) => {
   const { t } = useTranslation();

@@ -37,6 +37,7 @@ const ScannerContent = ({
   subtitle,
   hint,
   isContinuous = false,
+  isPaused = false,
   barcodeTypes = ALL_BARCODE_TYPES,
   onScan,
   onClose,
@@ -58,7 +59,7 @@ const ScannerContent = ({
     const value = raw ?? data;
     const scannedValues = scannedValuesRef.current;
     const isRepeat = isContinuous ? scannedValues.has(value) : scannedValues.size > 0;
-    if (isRepeat || !value) return;
+    if (isPaused || isRepeat || !value) return;
     scannedValues.add(value);
     setHasScanned(!isContinuous);
     haptics.playSuccess();
@@ -121,7 +122,7 @@ const ScannerContent = ({
 
 /**
  * A full-screen scanner. It calls onScan({value, format}) for the first code only, or with
- * isContinuous once for each different code.
+ * isContinuous once for each different code, and for none while isPaused.
  * children, such as a button to type the code, also show when the camera is denied.
  */
 const CodeScanner = (props) => (

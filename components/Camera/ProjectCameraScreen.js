@@ -3,6 +3,7 @@ import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import { useToast } from '../Common/useToast';
 import CaptureCamera from './CaptureCamera';
+import { useCloseScreen } from './useCloseScreen';
 
 const AfterPhotoCamera = ({ beforeCaptureId, onClose, ...cameraProps }) => {
   const { t } = useTranslation();
@@ -28,11 +29,9 @@ const AfterPhotoCamera = ({ beforeCaptureId, onClose, ...cameraProps }) => {
   );
 };
 
-const ProjectCameraScreen = ({ navigation, route }) => {
+const ProjectCameraScreen = ({ route }) => {
   const { projectId, beforeCaptureId } = route.params;
-  const closeScreen = () => {
-    if (navigation.isFocused()) navigation.goBack();
-  };
+  const closeScreen = useCloseScreen();
 
   return beforeCaptureId ? (
     <AfterPhotoCamera

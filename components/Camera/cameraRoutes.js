@@ -1,10 +1,8 @@
 import ProjectCameraScreen from './ProjectCameraScreen';
 
+// The back swipe would compete with the sliders.
+export const CAMERA_SCREEN_OPTIONS = { animation: 'slide_from_bottom', gestureEnabled: false };
+
 export const cameraRoutes = [
-  {
-    name: 'ProjectCamera',
-    component: ProjectCameraScreen,
-    // The back swipe would compete with the sliders.
-    options: { animation: 'slide_from_bottom', gestureEnabled: false },
-  },
+  { name: 'ProjectCamera', component: ProjectCameraScreen, options: CAMERA_SCREEN_OPTIONS },
 ];

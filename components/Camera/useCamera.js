@@ -26,7 +26,7 @@ const useCameraPermissions = (kind) => {
 };
 
 /** All the state of CaptureCamera. */
-export const useCamera = ({ projectId: fixedProjectId, captureFields, onSaved }) => {
+export const useCamera = ({ projectId: fixedProjectId, captureFields, ...shotCallbacks }) => {
   const { userId } = useSession();
   const isScreenActive = useIsScreenActive();
   const [hasMountError, setHasMountError] = useState(false);
@@ -42,7 +42,7 @@ export const useCamera = ({ projectId: fixedProjectId, captureFields, onSaved })
     kind: settings.kind,
     position,
     fields: { projectId, ...labels, ...captureFields },
-    onSaved,
+    ...shotCallbacks,
   });
   const { data: lastCapture } = useDatabaseQuery(getLastCapture, { projectId, authorId: userId });
   const voiceRecorder = useVoiceRecorder(lastCapture?.id);

@@ -9,7 +9,7 @@ import { useLateLocation } from './useLateLocation';
 const FILE_EXTENSIONS = { photo: 'jpg', video: Platform.OS === 'ios' ? 'mov' : 'mp4' };
 
 /** Saves one capture with `fields` for each press. pendingCount counts those not yet on disk. */
-export const useShutter = ({ device, kind, position, fields, onSaved }) => {
+export const useShutter = ({ device, kind, position, fields, onStart, onSaved, onFailed }) => {
   const session = useSession();
   const { clock, haptics } = session.services;
   const requestLateLocation = useLateLocation(position);
@@ -19,6 +19,7 @@ export const useShutter = ({ device, kind, position, fields, onSaved }) => {
   const startCapture = async () => {
     const takenAtMs = clock.getNowMs();
     const locationFields = getLocationFields(position, takenAtMs);
+    const shotFields = { ...fields, ...onStart?.() };
     const handleSaved = (captureId) => {
       setPendingCount((count) => count - 1);
       session.stores.settings.setState({ lastShotAtMs: takenAtMs });
@@ -30,7 +31,7 @@ export const useShutter = ({ device, kind, position, fields, onSaved }) => {
     setPendingCount((count) => count + 1);
     try {
       await saveCapture(session, {
-        ...fields,
+        ...shotFields,
         ...locationFields,
         kind,
         extension: FILE_EXTENSIONS[kind],
@@ -41,6 +42,7 @@ export const useShutter = ({ device, kind, position, fields, onSaved }) => {
       setPendingCount((count) => count - 1);
       setFailedKind(kind);
       haptics.playError();
+      onFailed?.(shotFields);
     }
   };
 
