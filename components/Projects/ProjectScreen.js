@@ -9,6 +9,7 @@ import { useSession } from '../../tools/hooks/useSession';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActivityTab from '../Activity/ActivityTab';
+import ChecklistsTab from '../Checklists/ChecklistsTab';
 import ImportSheet from '../Importing/ImportSheet';
 import { useImport } from '../Importing/useImport';
 import ReportsTab from '../Reports/ReportsTab';
@@ -23,6 +24,7 @@ import { useCollapsingHero } from './useCollapsingHero';
 const Tabs = createBottomTabNavigator();
 
 const OTHER_TABS = [
+  { name: 'Checklists', TabComponent: ChecklistsTab },
   { name: 'Activity', TabComponent: ActivityTab },
   { name: 'Links', TabComponent: LinksTab },
   { name: 'Reports', TabComponent: ReportsTab },

@@ -1,5 +1,6 @@
 import { seedAttachments } from './steps/seedAttachments';
 import { seedCaptures } from './steps/seedCaptures';
+import { seedChecklists } from './steps/seedChecklists';
 import { seedCompany } from './steps/seedCompany';
 import { seedLinks } from './steps/seedLinks';
 import { seedProjects } from './steps/seedProjects';
@@ -15,6 +16,7 @@ const STEPS = [
   seedVoiceCaptions,
   seedTags,
   seedAttachments,
+  seedChecklists,
   seedLinks,
   seedReports,
 ];

@@ -51,7 +51,7 @@ const buildCaptureFields = (project, [daysAgo, scene, area, stage, caption], min
 });
 
 // The in-memory server does not decode photos, so it knows only the size that it is sent.
-const readSceneSize = async (scene) => (await sharp(readScene(scene)).metadata()).autoOrient;
+export const readSceneSize = async (scene) => (await sharp(readScene(scene)).metadata()).autoOrient;
 
 export const seedCaptures = async ({ admin, member, projects }) => {
   const captures = {};

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import Button from '../Common/Button';
+
+const AddItemsButton = ({ onPress }) => {
+  const { t } = useTranslation();
+
+  return (
+    <Button
+      variant="text"
+      icon="add"
+      label={t('checklists.itemForm.addTitle')}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { marginTop: spacing.sm },
+});
+
+export default AddItemsButton;

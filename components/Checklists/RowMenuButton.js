@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import IconButton from '../Common/IconButton';
+
+const RowMenuButton = ({ title, onPress }) => {
+  const { t } = useTranslation();
+
+  return (
+    <IconButton
+      icon="ellipsis-vertical"
+      size={18}
+      color="muted"
+      label={t('checklists.optionsFor', { title })}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { height: 'auto' },
+});
+
+export default RowMenuButton;

@@ -1,0 +1,16 @@
+import { SYMBOLOGY_NAMES, TYPED_SCAN_FORMAT } from '../../../constants/checklists';
+
+const describeCompletion = ({ doneByName, doneAt }, { t, formatSiteDateTime }) =>
+  [doneByName ?? t('common.formerMember'), formatSiteDateTime(doneAt)].filter(Boolean).join(' · ');
+
+export const describeScanFormat = (scanFormat, { t }) => {
+  if (scanFormat === TYPED_SCAN_FORMAT) return t('checklists.scan.typed');
+  if (scanFormat === 'qr') return t('checklists.scan.qrCode');
+  return SYMBOLOGY_NAMES[scanFormat] ?? t('checklists.scan.barcode');
+};
+
+/** Returns who completed `item` and when, or that it is open or not applicable. */
+export const describeItemState = (item, translator) => {
+  if (item.done) return describeCompletion(item, translator);
+  return translator.t(item.isNotApplicable ? 'checklists.notApplicable' : 'checklists.notDone');
+};

@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+
+import { GUTTER, spacing } from '../../../constants/theme';
+import { listTemplates } from '../../../tools/database/checklists';
+import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
+import { useTranslation } from '../../../tools/hooks/useTranslation';
+import AppText from '../../Common/AppText';
+import Button from '../../Common/Button';
+import EmptyState from '../../Common/EmptyState';
+import ErrorState from '../../Common/ErrorState';
+import FirstPullGate from '../../Common/FirstPullGate';
+import OfflineBanner from '../../Common/OfflineBanner';
+import Screen from '../../Common/Screen';
+import SkeletonList from '../../Common/SkeletonList';
+import { usePullToRefresh } from '../../Common/usePullToRefresh';
+import CardSegment from '../CardSegment';
+import RowMenuButton from '../RowMenuButton';
+import TemplateMenu from './TemplateMenu';
+import TemplateRow from './TemplateRow';
+
+const TemplatesScreen = ({ navigation }) => {
+  const { t } = useTranslation();
+  const refreshProps = usePullToRefresh();
+  const [menuTemplate, setMenuTemplate] = useState(null);
+  const { data: templates, error, isLoading, retry } = useDatabaseQuery(listTemplates);
+  const openEditor = (templateId) => navigation.navigate('TemplateEditor', { templateId });
+
+  const renderTemplate = ({ item: template, index }) => (
+    <CardSegment isFirst={index === 0} isLast={index === templates.length - 1}>
+      <TemplateRow
+        template={template}
+        icon="checkbox-outline"
+        iconColor="accent"
+        hasChevron={false}
+        onPress={() => openEditor(template.id)}
+        style={styles.row}
+      />
+      <RowMenuButton title={template.name} onPress={() => setMenuTemplate(template)} />
+    </CardSegment>
+  );
+
+  const renderEmptyList = () => {
+    const skeleton = <SkeletonList rowCount={4} />;
+    if (error) return <ErrorState error={error} onRetry={retry} />;
+    if (isLoading) return skeleton;
+    return (
+      <FirstPullGate skeleton={skeleton}>
+        <EmptyState
+          icon="checkbox-outline"
+          title={t('checklists.templates.empty.title')}
+          message={t('checklists.templates.empty.message')}
+        />
+      </FirstPullGate>
+    );
+  };
+
+  return (
+    <Screen
+      title={t('checklists.templates.title')}
+      banner={<OfflineBanner />}
+      footer={
+        <Button icon="add" label={t('checklists.templates.new')} onPress={() => openEditor()} />
+      }
+    >
+      <FlatList
+        data={templates}
+        renderItem={renderTemplate}
+        ListEmptyComponent={renderEmptyList()}
+        ListFooterComponent={
+          templates?.length > 0 && (
+            <AppText variant="detail" style={styles.hint}>
+              {t('checklists.templates.hint')}
+            </AppText>
+          )
+        }
+        contentContainerStyle={styles.list}
+        {...refreshProps}
+      />
+      {menuTemplate && (
+        <TemplateMenu template={menuTemplate} onClose={() => setMenuTemplate(null)} />
+      )}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+  row: { flex: 1, minHeight: 72, paddingRight: 0 },
+  hint: { paddingVertical: spacing.md },
+});
+
+export default TemplatesScreen;

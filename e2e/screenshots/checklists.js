@@ -1,0 +1,129 @@
+import { seedTeam } from '../../dev/seed/seedTeam';
+import {
+  chooseRowAction,
+  getItemRow,
+  openChecklist,
+  openChecklistsTab,
+  openTemplates,
+} from '../support/checklistSteps';
+import { expect, test } from '../support/fixtures';
+import { captureState } from '../support/screenshots/capture';
+import { createProject } from '../../dev/apiClient/projects';
+
+const closeSheet = (phone) => phone.page.getByRole('dialog').getByLabel('Close').click();
+
+test('a checklist in progress', async ({ team, openPhone }) => {
+  const { projects, checklists } = await seedTeam(team);
+  const phone = await openPhone({ account: team.member });
+  await openChecklistsTab(phone, projects.roof.address);
+  await expect(phone.getText('4 of 7 done')).toBeVisible();
+  await captureState(phone, 'tab');
+
+  await phone.getText('Roof inspection').click();
+  await expect(getItemRow(phone, 'Chimney flashing').locator('img')).toBeVisible();
+  await captureState(phone, 'checklist');
+
+  await getItemRow(phone, 'Chimney flashing').click();
+  await captureState(phone, 'photo-item');
+  await closeSheet(phone);
+
+  await getItemRow(phone, 'Panel label').click();
+  await captureState(phone, 'scan-item');
+  await closeSheet(phone);
+
+  await phone.setScene('gutter');
+  await phone.getButton('Shoot the next item').click();
+  await expect(phone.getButton('Take photo')).toBeEnabled();
+  await captureState(phone, 'camera');
+  await phone.getButton('Close').first().click();
+
+  await getItemRow(phone, 'Shingle bundle barcode').click();
+  await captureState(phone, 'scanner');
+  await phone.getButton('Type the code').click();
+  await phone.getField('Shingle bundle barcode').fill('0 73590 48122 6');
+  await captureState(phone, 'typed-code');
+  await phone.getButton('Save').click();
+
+  await phone.setConnectionType('none');
+  await chooseRowAction(phone, 'Attic underside', 'Mark as not applicable');
+  await expect(phone.getText('5 of 6 done')).toBeVisible();
+  await captureState(phone, 'offline');
+
+  await phone.getButton('More options').click();
+  await captureState(phone, 'menu');
+  await phone.getButton('Delete checklist').click();
+  await captureState(phone, 'delete');
+
+  const viewerPhone = await openPhone({ account: team.viewer });
+  await openChecklist(viewerPhone, {
+    name: 'Panel upgrade',
+    projectTitle: projects.service.address,
+  });
+  await expect(viewerPhone.getText('Meter number')).toBeVisible();
+  await captureState(viewerPhone, 'viewer-complete');
+
+  await team.admin.api.delete(`/checklists/${checklists.service.id}`);
+  await expect(viewerPhone.getText('This checklist was deleted')).toBeVisible();
+  await captureState(viewerPhone, 'deleted');
+});
+
+test('a new checklist', async ({ team, openPhone }) => {
+  await createProject(team.member);
+  const phone = await openPhone({ account: team.member });
+  await openChecklistsTab(phone);
+  await expect(phone.getText('No checklists yet')).toBeVisible();
+  await captureState(phone, 'tab-empty');
+
+  await phone.getButton('Add a checklist').click();
+  await expect(phone.getText('Water damage')).toBeVisible();
+  await captureState(phone, 'add');
+
+  await phone.getButton('Start from scratch').click();
+  await phone.getField('Checklist name').fill('Punch list');
+  await phone.getButton('Create checklist').click();
+  await expect(phone.getButton('Add items')).toBeVisible();
+  await captureState(phone, 'no-items');
+
+  await phone.getButton('Add items').click();
+  await phone
+    .getField('One item per line')
+    .fill('1. Touch-up paint\n2. Door sweep\n3. Caulk at the tub');
+  await captureState(phone, 'add-items');
+});
+
+test('templates', async ({ team, openPhone }) => {
+  const phone = await openPhone({
+    account: team.member,
+    beforeLaunch: (newPhone) => newPhone.stallRequests('/sync'),
+  });
+  await openTemplates(phone);
+  await captureState(phone, 'templates-loading');
+
+  await phone.failRequests('/sync');
+  await phone.restartApp();
+  await openTemplates(phone);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'templates-error');
+
+  await phone.restoreRequests();
+  await phone.restartApp();
+  await openTemplates(phone);
+  await expect(phone.getText('Water damage')).toBeVisible();
+  await captureState(phone, 'templates');
+
+  await phone.getText('Equipment service').click();
+  await expect(phone.getText('Data plate')).toBeVisible();
+  await captureState(phone, 'editor');
+  await phone.getButton('Move or remove Data plate').click();
+  await captureState(phone, 'editor-move');
+  await closeSheet(phone);
+  await phone.getButton('Back').click();
+
+  const { results } = await team.admin.api.get('/checklist-templates');
+  for (const { id } of results) await team.admin.api.delete(`/checklist-templates/${id}`);
+  await expect(phone.getText('No templates yet')).toBeVisible();
+  await captureState(phone, 'templates-empty');
+
+  await phone.getButton('New template').click();
+  await captureState(phone, 'editor-new');
+});
