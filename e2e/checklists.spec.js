@@ -2,6 +2,7 @@ import { fetchItems, getItemPath } from '../dev/apiClient/checklists';
 import { createProject } from '../dev/apiClient/projects';
 import { waitForUploadedCaptures } from './support/cameraSteps';
 import {
+  chooseRowAction,
   createProjectChecklist,
   getItemRow,
   openChecklist,
@@ -112,6 +113,17 @@ test('a photo whose item was removed meanwhile still uploads', async ({ team, op
     count: 1,
   });
   expect(captures).toMatchObject([{ authorId: team.member.id }]);
+});
+
+test('a photo with no caption shows the title of its item', async ({ team, openPhone }) => {
+  await createProjectChecklist(team.member, ['Ridge']);
+  const phone = await openPhone({ account: team.member });
+  await openChecklist(phone);
+  await shootItem(phone, 'Ridge');
+
+  await chooseRowAction(phone, 'Ridge', /^Photo, /);
+
+  await expect(phone.getText('Checklist item').locator('..')).toContainText('Ridge');
 });
 
 test('a completion appears in Activity and opens its checklist', async ({ team, openPhone }) => {

@@ -6,6 +6,7 @@ import { hasTypedCaption } from '../../tools/domain/voiceCaptions';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import { useItemTitle } from '../Checklists/useItemTitle';
 import Card from '../Common/Card';
 import ListRow from '../Common/ListRow';
 import PromptSheet from '../Common/PromptSheet';
@@ -20,6 +21,8 @@ const CaptionCard = ({ capture, hasRecorder = true }) => {
   const { t } = useTranslation();
   // The caption as it was when the editor opened, or null while that is closed.
   const [initialCaption, setInitialCaption] = useState(null);
+  const itemTitle = useItemTitle(capture);
+  const showsItemTitle = Boolean(itemTitle) && !capture.caption;
   const isTyped = hasTypedCaption(capture);
   const isEmpty = !isTyped && capture.voiceCaptions.length === 0;
   const openEditor = canEdit ? () => setInitialCaption(capture.caption) : undefined;
@@ -29,11 +32,20 @@ const CaptionCard = ({ capture, hasRecorder = true }) => {
     await updateCapture(session, { captureId: capture.id, fields: { caption } });
   };
 
-  if (isEmpty && !canEdit) return null;
+  if (isEmpty && !canEdit && !showsItemTitle) return null;
   return (
     <>
       <Card hasDividers>
-        {isEmpty && (
+        {showsItemTitle && (
+          <ListRow
+            icon="checkbox-outline"
+            iconColor="success"
+            title={itemTitle}
+            subtitle={t('checklists.item.label')}
+            isStrong
+          />
+        )}
+        {isEmpty && canEdit && (
           <ListRow
             icon="create-outline"
             iconColor="accent"

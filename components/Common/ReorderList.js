@@ -10,6 +10,8 @@ import Icon from './Icon';
 import Touchable from './Touchable';
 
 const DRAG_DELAY_MS = 150;
+// Above the 8 to 10 points at which a phone starts to scroll, so that a swipe still scrolls.
+const DRAG_ACTIVATION_DISTANCE = 12;
 
 const ReorderHandle = ({ label, actions, onOpenMenu, onStartDrag }) => (
   <Touchable
@@ -75,6 +77,7 @@ const ReorderList = ({ data, describeItem, renderRow, onMove, ...listProps }) =>
       <DraggableFlatList
         data={data}
         renderItem={renderItem}
+        activationDistance={DRAG_ACTIVATION_DISTANCE}
         onDragBegin={() => haptics.playSelection()}
         onDragEnd={handleDragEnd}
         containerStyle={styles.list}

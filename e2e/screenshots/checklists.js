@@ -25,7 +25,10 @@ test('a checklist in progress', async ({ team, openPhone }) => {
 
   await getItemRow(phone, 'Chimney flashing').click();
   await captureState(phone, 'photo-item');
-  await closeSheet(phone);
+  await phone.getButton(/^Photo, /).click();
+  await expect(phone.getText('Checklist item')).toBeVisible();
+  await captureState(phone, 'item-capture');
+  await phone.getButton('Back').click();
 
   await getItemRow(phone, 'Panel label').click();
   await captureState(phone, 'scan-item');

@@ -8,6 +8,7 @@ export const dragHandle = async (phone, { from, to }) => {
   await phone.page.mouse.down();
   // The haptic marks the end of the long press that starts a drag.
   await expect.poll(phone.getHapticEvents).toHaveLength(hapticCount + 1);
-  await phone.page.mouse.move(target.x + target.width / 2, target.y, { steps: 20 });
+  await phone.page.mouse.move(target.x + target.width / 2, target.y, { steps: 110 });
+  await expect.poll(() => phone.getButton(to).boundingBox()).not.toEqual(target);
   await phone.page.mouse.up();
 };

@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
+import { useItemTitle } from '../../Checklists/useItemTitle';
 import AppText from '../../Common/AppText';
 import IconButton from '../../Common/IconButton';
 
 /** The caption under an enlarged photo, between buttons that do what a swipe does. */
 const StepBar = ({ sequence: { previousCapture, capture, nextCapture, showCapture } }) => {
   const { t, formatSiteDateTime } = useTranslation();
+  const itemTitle = useItemTitle(capture);
 
   return (
     <View style={styles.bar}>
@@ -18,7 +20,7 @@ const StepBar = ({ sequence: { previousCapture, capture, nextCapture, showCaptur
         onPress={() => showCapture(previousCapture.id)}
       />
       <AppText variant="subtitle" isCentered numberOfLines={2} style={styles.caption}>
-        {capture.caption || formatSiteDateTime(capture.takenAt)}
+        {capture.caption || itemTitle || formatSiteDateTime(capture.takenAt)}
       </AppText>
       <IconButton
         icon="arrow-forward"

@@ -3,10 +3,23 @@ import { View } from 'react-native';
 import { GUTTER, radius, spacing } from '../../../constants/theme';
 import { createThemedStyles } from '../../../tools/hooks/useTheme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
+import { useItemTitle } from '../../Checklists/useItemTitle';
 import AppText from '../../Common/AppText';
 import Touchable from '../../Common/Touchable';
 import CaptureImage from '../../Grid/CaptureImage';
 import PhotoBadge from '../../Grid/PhotoBadge';
+
+const PrintedCaption = ({ photo }) => {
+  const { t } = useTranslation();
+  const itemTitle = useItemTitle(photo);
+  const caption = photo.caption || itemTitle;
+
+  return (
+    <AppText variant="subtitle" color={caption ? 'text' : 'accent'} numberOfLines={2}>
+      {caption || t('reports.photos.addCaption')}
+    </AppText>
+  );
+};
 
 /** One photo, or a before and after pair. */
 const PhotoOrderRow = ({ group, firstNumber, handle, isDragged, onStartDrag, onEditCaption }) => {
@@ -33,13 +46,7 @@ const PhotoOrderRow = ({ group, firstNumber, handle, isDragged, onStartDrag, onE
               <PhotoBadge label={String(firstNumber + index)} style={styles.number} />
             </CaptureImage>
             <View style={styles.texts}>
-              <AppText
-                variant="subtitle"
-                color={photo.caption ? 'text' : 'accent'}
-                numberOfLines={2}
-              >
-                {photo.caption || t('reports.photos.addCaption')}
-              </AppText>
+              <PrintedCaption photo={photo} />
               <AppText variant="detail" numberOfLines={1}>
                 {describePhoto(photo)}
               </AppText>

@@ -4,13 +4,12 @@ from uuid import UUID
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
-from activity.services import delete_activities, move_activities
-from changes.services import lock_team, record_change, record_changes, record_deletions
-from checklists.models import Checklist, ChecklistItem
+from activity.services import delete_activities
+from changes.services import lock_team, record_change
+from checklists.models import Checklist
 from checklists.selectors import get_writable_checklist
 from checklists.services.items import insert_items
 from common.models import apply_changes
-from projects.models import Project
 from projects.selectors import get_destination_project
 
 
@@ -44,17 +43,3 @@ def delete_checklist(*, team_id: UUID, checklist_id: UUID) -> None:
             checklist.items.all().delete()
             apply_changes(checklist, {"deleted_at": timezone.now()})
             record_change(checklist)
-
-
-def move_checklists(*, source_project: Project, target_project: Project) -> None:
-    """Move every checklist of `source_project`, with its feed entries, to `target_project`."""
-    team_id = source_project.team_id
-    with lock_team(team_id):
-        checklists = list(source_project.checklists.all())
-        items = ChecklistItem.objects.filter(checklist__in=checklists)
-        record_deletions(checklists)
-        for checklist in checklists:
-            apply_changes(checklist, {"project_id": target_project.id})
-        record_changes(checklists)
-        item_ids = items.values_list("id", flat=True)
-        move_activities(team_id=team_id, ref_ids=item_ids, project_id=target_project.id)

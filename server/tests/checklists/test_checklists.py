@@ -2,10 +2,8 @@ from uuid import uuid4
 
 from checklists.models import MAX_ITEM_COUNT, ChecklistItem
 from checklists.serializers import ChecklistSerializer
-from checklists.services.checklists import move_checklists
-from tests.checklists.api import build_checklist_body, build_item_body, get_item_path
+from tests.checklists.api import build_checklist_body, build_item_body
 from tests.checklists.factories import ChecklistFactory, ChecklistItemFactory
-from tests.projects.factories import ProjectFactory
 from tests.replies import get_error
 
 
@@ -65,16 +63,6 @@ def test_repeated_deletion_returns_204(member_client, checklist):
     member_client.delete(f"/checklists/{checklist.id}")
 
     assert member_client.delete(f"/checklists/{checklist.id}").status_code == 204
-
-
-def test_move_takes_the_checklist_and_its_feed_entries(member_client, team, project, check_item):
-    member_client.patch(get_item_path(check_item), {"done": True})
-    target_project = ProjectFactory(team=team)
-
-    move_checklists(source_project=project, target_project=target_project)
-
-    changes = member_client.get(f"/sync?projectId={target_project.id}").json()["changes"]
-    assert [change["entityType"] for change in changes] == ["checklist", "activity"]
 
 
 def test_largest_checklist_is_serialized_in_two_queries(checklist, django_assert_num_queries):
