@@ -1,6 +1,8 @@
+import { seedAnnotations } from './steps/seedAnnotations';
 import { seedAttachments } from './steps/seedAttachments';
 import { seedCaptures } from './steps/seedCaptures';
 import { seedChecklists } from './steps/seedChecklists';
+import { seedComments } from './steps/seedComments';
 import { seedCompany } from './steps/seedCompany';
 import { seedLinks } from './steps/seedLinks';
 import { seedProjects } from './steps/seedProjects';
@@ -14,6 +16,8 @@ const STEPS = [
   seedProjects,
   seedCaptures,
   seedVoiceCaptions,
+  seedAnnotations,
+  seedComments,
   seedTags,
   seedAttachments,
   seedChecklists,

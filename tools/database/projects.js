@@ -30,6 +30,11 @@ const MATCHES_SEARCH_SQL = `NOT EXISTS (
   )
 )`;
 
+// The server's cover does not reflect a choice that is still in the outbox.
+const CHOSEN_COVER_ID_SQL = `
+  SELECT id FROM captures
+  WHERE team_id = ?1 AND id = projects.body ->> 'coverCaptureId' AND project_id = projects.id`;
+
 const RECENCY_ORDER_SQL = 'max(active_at_ms, coalesce(unsent.taken_at_ms, 0)) DESC, projects.id';
 
 // The server's count, cover and time don't include the captures that are still on this phone.
@@ -40,6 +45,7 @@ const parseProjectRow = (row) => {
     id: row.coverId,
     renditionKey: row.coverId === project.cover?.id ? project.cover.renditionKey : null,
     renditionFiles: JSON.parse(row.coverFiles),
+    ...JSON.parse(row.coverFields),
   };
   return {
     ...project,
@@ -56,12 +62,16 @@ const selectProjects = async (database, clauses, params) => {
      SELECT *, (
        SELECT json_group_object(variant, json_object('path', path, 'renditionKey', rendition_key))
        FROM rendition_files WHERE capture_id = coverId
-     ) AS coverFiles
+     ) AS coverFiles, (
+       SELECT json_object(
+         'renditionKey', captures.body -> 'renditionKey', 'annotation', captures.body -> 'annotation'
+       ) FROM captures WHERE captures.team_id = ?1 AND captures.id = coverId
+     ) AS coverFields
      FROM (
        SELECT body, coalesce(unsent.count, 0) AS unsentCount, unsent.taken_at AS unsentTakenAt,
          coalesce(count_changes.change, 0) AS countChange,
          unsent.taken_at_ms >= active_at_ms AS isUnsentNewest,
-         coalesce(body ->> '$.cover.id', unsent.capture_id) AS coverId
+         coalesce((${CHOSEN_COVER_ID_SQL}), body ->> '$.cover.id', unsent.capture_id) AS coverId
        FROM projects LEFT JOIN unsent ON unsent.project_id = projects.id
        LEFT JOIN count_changes ON count_changes.project_id = projects.id
        WHERE projects.team_id = ?1 ${clauses}
