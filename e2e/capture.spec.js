@@ -5,7 +5,7 @@ import { createLink } from '../dev/apiClient/links';
 import { VIDEO_PATH, readScene } from '../dev/scenes/sceneFiles';
 import { waitForUploadedCaptures } from './support/cameraSteps';
 import { expect, test } from './support/captureFixtures';
-import { dragAcross, getViewer, openCapture } from './support/captureSteps';
+import { dragAcross, getViewer, openCapture, spreadFingers } from './support/captureSteps';
 import { openProject } from './support/projects';
 
 const swipeLeft = (phone) =>
@@ -31,7 +31,7 @@ test('a double tap zooms in, and another zooms out', async ({ team, addCapture, 
   await addCapture();
   const phone = await openPhone({ account: team.viewer });
   await openCapture(phone);
-  const picture = getViewer(phone).locator('img').first();
+  const picture = getViewer(phone).locator('img').last();
   const getPictureWidth = async () => Math.round((await picture.boundingBox()).width);
   const initialWidth = await getPictureWidth();
 
@@ -40,6 +40,20 @@ test('a double tap zooms in, and another zooms out', async ({ team, addCapture, 
   await getViewer(phone).dblclick();
 
   await expect.poll(getPictureWidth).toBe(initialWidth);
+});
+
+test('a pinch zooms in', async ({ team, addCapture, openPhone }) => {
+  await addCapture();
+  const phone = await openPhone({ account: team.viewer });
+  await openCapture(phone);
+  const picture = getViewer(phone).locator('img').last();
+  const { width: initialWidth } = await picture.boundingBox();
+
+  await spreadFingers(getViewer(phone));
+
+  await expect
+    .poll(async () => (await picture.boundingBox()).width)
+    .toBeGreaterThan(2 * initialWidth);
 });
 
 test('a teammate’s video plays', async ({ team, addCapture, openPhone }) => {

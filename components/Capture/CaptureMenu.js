@@ -33,6 +33,12 @@ const CaptureMenu = ({ capture, project, onOpenEvidence, ...sheetProps }) => {
   });
 
   const actions = [
+    canEdit &&
+      capture.kind === 'photo' && {
+        icon: 'camera-outline',
+        label: t('camera.after.title'),
+        onPress: () => navigation.push('ProjectCamera', { projectId, beforeCaptureId: capture.id }),
+      },
     {
       icon: 'home-outline',
       label: t('capture.actions.openProject'),

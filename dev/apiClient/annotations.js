@@ -8,7 +8,7 @@ export const buildLayer = ({ width, height }, text = 'Active leak') => {
     id: type,
     type,
     color: ANNOTATION_COLORS.red,
-    strokeWidth: Math.ceil(Math.max(width, height) / 130),
+    strokeWidth: Math.ceil(Math.max(width, height) / 110),
     points: fractions.map(([x, y]) => [Math.round(x * width), Math.round(y * height)]),
     ...fields,
   });

@@ -51,6 +51,7 @@ test('capture detail', async ({ team, openPhone }) => {
   await captureSheet(phone, /^Uploaded and verified/, 'evidence');
 
   await phone.page.getByRole('switch', { name: 'Team only' }).click();
+  await expect(phone.page.getByRole('switch')).toBeChecked();
   await captureState(phone, 'team-only');
 
   await phone.getButton(/^Before and after/).click();

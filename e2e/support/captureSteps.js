@@ -28,6 +28,27 @@ export const dragAcross = async (locator, points) => {
   await mouse.up();
 };
 
+/** Moves two fingers apart from the center of locator. Playwright's own touchscreen has only one. */
+export const spreadFingers = async (locator) => {
+  const page = locator.page();
+  const devTools = await page.context().newCDPSession(page);
+  const { x, y, width, height } = await locator.boundingBox();
+  const sendTouches = (type, offsets) =>
+    devTools.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: offsets.map((offset, id) => ({
+        id,
+        x: x + width / 2 + offset,
+        y: y + height / 2,
+      })),
+    });
+
+  await sendTouches('touchStart', [-20, 20]);
+  for (const offset of [30, 40, 60, 90, 120, 150])
+    await sendTouches('touchMove', [-offset, offset]);
+  await sendTouches('touchEnd', []);
+};
+
 export const chooseOption = (phone, name) => phone.page.getByRole('radio', { name }).click();
 
 export const drawShape = async (phone, tool, ...points) => {

@@ -11,7 +11,7 @@ import {
 // The editor's transitions, each (state, params) => state. Points and the touch tolerance are in
 // the pixels of an image of imageSize.
 
-const STROKE_WIDTHS_PER_LONG_EDGE = 130;
+const STROKE_WIDTHS_PER_LONG_EDGE = 110;
 const FONT_SIZES_PER_SHORT_EDGE = 20;
 // Keeps a layer of MAX_SHAPE_COUNT lines under the server's 1 MiB limit on a JSON body.
 const MAX_FREEHAND_POINT_COUNT = 120;

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { fitSize } from '../../../tools/domain/geometry';
 import { useLayoutSize } from '../../Common/useLayoutSize';
 import { useCaptureLabel } from '../../Grid/useCaptureLabel';
+import BlurredBackdrop from './BlurredBackdrop';
 import FittedPicture from './FittedPicture';
 
 const MAX_ZOOM = 6;
@@ -17,8 +18,14 @@ const PhotoPage = ({ capture, isCurrent, isOriginalShown, onTap, onZoomChange })
   const label = useCaptureLabel(capture);
   const [pageSize, handleLayout] = useLayoutSize();
   const [isZoomed, setIsZoomed] = useState(false);
+  const [resetCount, setResetCount] = useState(0);
   const zoomRef = useRef(null);
   const contentSize = capture.width ? fitSize(capture, pageSize) : pageSize;
+
+  if (isZoomed && !isCurrent) {
+    setIsZoomed(false);
+    setResetCount(resetCount + 1);
+  }
 
   const handleTransform = ({ zoomLevel }) => {
     const isNowZoomed = zoomLevel > ZOOMED_THRESHOLD;
@@ -35,11 +42,11 @@ const PhotoPage = ({ capture, isCurrent, isOriginalShown, onTap, onZoomChange })
 
   return (
     <View accessible role="img" aria-label={label} onLayout={handleLayout} style={styles.page}>
+      <BlurredBackdrop capture={capture} />
       <ReactNativeZoomableView
+        key={resetCount}
         ref={zoomRef}
-        zoomEnabled={isCurrent}
-        panEnabled={isZoomed}
-        disableMomentum={!isZoomed}
+        disablePanOnInitialZoom
         minZoom={1}
         maxZoom={MAX_ZOOM}
         zoomStep={null}

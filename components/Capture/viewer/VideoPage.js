@@ -10,6 +10,7 @@ import { useConnectivity } from '../../../tools/hooks/useConnectivity';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import IconButton from '../../Common/IconButton';
 import PhotoBadge from '../../Grid/PhotoBadge';
+import BlurredBackdrop from './BlurredBackdrop';
 import FittedPicture from './FittedPicture';
 
 const VideoPlayer = ({ source, onError }) => {
@@ -60,6 +61,7 @@ const VideoPage = ({ capture, isCurrent }) => {
   if (playingSource) return <VideoPlayer source={playingSource} onError={handleError} />;
   return (
     <View style={styles.poster}>
+      <BlurredBackdrop capture={capture} />
       <FittedPicture capture={capture} />
       <IconButton
         variant="overlay"

@@ -12,6 +12,25 @@ const writeThumbnail = async ({ element, width, height }, shortEdgePx) => {
   return writeCacheBlob('Images', 'jpg', blob);
 };
 
+// In a browser, view-shot renders inside an iframe, which the service worker that serves the
+// phone's files does not control. So it is given a copy of the view whose images are blobs.
+const captureView = async ({ current: view }, options) => {
+  const copy = view.cloneNode(true);
+  const images = [...copy.querySelectorAll('img')];
+  view.after(copy);
+  try {
+    for (const image of images) {
+      image.src = URL.createObjectURL(await fetchBlob(image.src));
+      await image.decode();
+    }
+    const dataUri = await captureRef(copy, { format: 'jpg', ...options, result: 'data-uri' });
+    return await writeCacheBlob('Images', 'jpg', await fetchBlob(dataUri));
+  } finally {
+    copy.remove();
+    images.forEach((image) => URL.revokeObjectURL(image.src));
+  }
+};
+
 export const browserImages = {
   createThumbnail: async (uri, shortEdgePx) => {
     const bitmap = await createImageBitmap(await fetchBlob(uri));
@@ -22,9 +41,6 @@ export const browserImages = {
   },
   createVideoThumbnail: async (uri, shortEdgePx) =>
     writeThumbnail(await loadVideo(uri), shortEdgePx),
-  captureView: async (ref, options) => {
-    const dataUri = await captureRef(ref, { format: 'jpg', ...options, result: 'data-uri' });
-    return writeCacheBlob('Images', 'jpg', await fetchBlob(dataUri));
-  },
+  captureView,
   clearCache: async () => {},
 };
