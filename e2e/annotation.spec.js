@@ -129,7 +129,7 @@ test('a photo taken and annotated offline shows its markup at once, and uploads 
   openPhone,
 }) => {
   const phone = await openPhone({ account: team.member });
-  await expect(phone.getText(project.address)).toBeVisible();
+  await expect(phone.getText('Most recent job')).toBeVisible();
   await phone.setConnectionType('none');
   await phone.getButton('Take photo').click();
   await expect(phone.getButton('Last shot')).toBeVisible();

@@ -17,8 +17,8 @@ test('a photo, caption, annotation and deletion show on a second phone with no r
 }) => {
   const phone = await openPhone({ account: team.member });
   const secondPhone = await openPhone({ account: team.viewer });
-  await openProject(secondPhone);
-  await expect(phone.getText(project.address)).toBeVisible();
+  await openProject(secondPhone, project.address);
+  await expect(phone.getText('Most recent job')).toBeVisible();
 
   await test.step('photo', async () => {
     await phone.getButton('Take photo').click();

@@ -95,7 +95,7 @@ test('viewer, video and offline', async ({ team, openPhone }) => {
 test('caption card', async ({ team, openPhone }) => {
   await createProject(team.member, SITE);
   const phone = await openPhone({ account: team.member, connection: 'cellular', position: SITE });
-  await expect(phone.getText('12 Oak St')).toBeVisible();
+  await expect(phone.getText(/^Nearest job/)).toBeVisible();
   await phone.getButton('Take photo').click();
   await phone.getButton('Last shot').click();
   await captureState(phone, 'caption-empty');
