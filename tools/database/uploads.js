@@ -1,4 +1,4 @@
-import { getChunkSizeBytes, MAX_ATTEMPT_COUNT } from '../domain/retryPolicy';
+import { MAX_ATTEMPT_COUNT, MAX_CHUNK_SIZE_BYTES } from '../domain/retryPolicy';
 import { CLEAR_BACK_OFF_SQL, IS_DUE_SQL } from './backOff';
 
 const UPLOAD_COLUMNS = `id, team_id AS teamId, kind, entity_id AS entityId, path, state,
@@ -77,7 +77,7 @@ export const insertSavingUpload = (database, upload) =>
       upload.kind,
       upload.entityId,
       upload.path,
-      getChunkSizeBytes(0),
+      MAX_CHUNK_SIZE_BYTES,
       upload.createdAtMs,
       upload.operation,
       JSON.stringify(upload.payload),
@@ -115,10 +115,14 @@ export const markUploadRefused = (database, { id, refusalCode }) =>
 
 export const markUploadFailed = (database, { id, failureCount, failedAtMs, retryAtMs }) =>
   database.runStatement(
-    `UPDATE uploads SET failure_count = ?, failed_at_ms = ?, retry_at_ms = ?,
-       chunk_size_bytes = min(chunk_size_bytes, ?)
-     WHERE id = ?`,
-    [failureCount, failedAtMs, retryAtMs, getChunkSizeBytes(failureCount), id],
+    'UPDATE uploads SET failure_count = ?, failed_at_ms = ?, retry_at_ms = ? WHERE id = ?',
+    [failureCount, failedAtMs, retryAtMs, id],
+  );
+
+export const setUploadChunkSize = (database, { id, chunkSizeBytes }) =>
+  database.runStatement(
+    'UPDATE uploads SET chunk_size_bytes = ?1 WHERE id = ?2 AND chunk_size_bytes != ?1',
+    [chunkSizeBytes, id],
   );
 
 export const clearUploadBackOff = (database, { id }) =>

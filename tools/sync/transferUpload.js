@@ -6,8 +6,9 @@ import {
   markUploadAcknowledged,
   markUploadFailed,
   markUploadRefused,
+  setUploadChunkSize,
 } from '../database/uploads';
-import { computeBackOff } from '../domain/retryPolicy';
+import { computeBackOff, increaseChunkSize, reduceChunkSize } from '../domain/retryPolicy';
 import { clearUploadProgress, setUploadProgress } from '../stores/uploadsStore';
 import { classifyFailure, isMediaAllowed } from './connectivity';
 
@@ -99,17 +100,27 @@ const recordFailure = async (account, { id, failureCount }, error) => {
 
 /** Sends the rest of a queued file of any kind, chunk by chunk. */
 export const transferUpload = async (account, queuedUpload) => {
+  const { database, stores } = account;
+  const { id } = queuedUpload;
   const { signal, stopWatching } = watchTransferRules(account, queuedUpload);
   let upload = queuedUpload;
+  let receivedChunkCount = 0;
   try {
     while (upload?.state === 'pending' && !upload.deletedAtMs && !signal.aborted) {
       await sendNextChunk(account, upload, signal);
-      upload = await getUpload(account.database, upload);
+      receivedChunkCount += 1;
+      const chunkSizeBytes = increaseChunkSize(upload.chunkSizeBytes, receivedChunkCount);
+      await setUploadChunkSize(database, { id, chunkSizeBytes });
+      upload = await getUpload(database, { id });
     }
   } catch (error) {
+    if (account.signal.aborted) return;
+    // A link that keeps dropping counts no attempts, and still has to carry a whole chunk.
+    const chunkSizeBytes = reduceChunkSize(upload.chunkSizeBytes, receivedChunkCount);
+    await setUploadChunkSize(database, { id, chunkSizeBytes });
     if (!signal.aborted) await recordFailure(account, upload, error);
   } finally {
     stopWatching();
-    clearUploadProgress(account.stores.uploads, queuedUpload.id);
+    clearUploadProgress(stores.uploads, id);
   }
 };

@@ -67,3 +67,20 @@ it('starts again when the server has dropped the earlier chunks', async () => {
 
   expect(await fetchStoredSha256(captureId)).toBe(computeSha256(content));
 });
+
+it('sends smaller chunks after the signal was lost during a transfer', async () => {
+  const loseSignal = () => {
+    phone.controls.setConnectionType('none');
+    return dropConnection();
+  };
+  phone.interceptRequests(answerMatching(isFileUpload, loseSignal));
+  await phone.takePhoto({ projectId, content: randomBytes(2 * MIB) });
+  await phone.finishSync();
+  phone.stopIntercepting();
+
+  phone.controls.setConnectionType('wifi');
+  await phone.finishSync();
+
+  const sizes = phone.requests.filter(isFileUpload).map(({ body }) => body.length);
+  expect(sizes).toEqual([2 * MIB, MIB, MIB]);
+});
