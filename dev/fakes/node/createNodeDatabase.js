@@ -4,10 +4,9 @@ import { join } from 'node:path';
 
 import Database from 'better-sqlite3';
 
-// expo-sqlite binds booleans and whole numbers as INTEGER, and undefined as NULL.
-// better-sqlite3 rejects booleans and binds every number as REAL.
-const convertParameter = (value) =>
-  typeof value === 'boolean' || Number.isSafeInteger(value) ? BigInt(value) : (value ?? null);
+// expo-sqlite binds booleans as numbers and undefined as NULL. Like better-sqlite3, it binds every
+// number as REAL on iOS. Android binds whole numbers as INTEGER, which no query may rely on.
+const convertParameter = (value) => (typeof value === 'boolean' ? Number(value) : (value ?? null));
 
 // expo-sqlite binds ?1, ?2 from an array. better-sqlite3 takes them as the names "1", "2".
 const buildBindings = (sql, parameters) => {

@@ -15,7 +15,7 @@ import { createNodeDatabase } from './createNodeDatabase';
 import { createNodeFiles } from './createNodeFiles';
 import { createNodeMedia } from './createNodeMedia';
 
-const createMemoryStorage = () => {
+export const createMemoryStorage = () => {
   const values = new Map();
   return {
     getItem: async (key) => values.get(key) ?? null,

@@ -1,7 +1,7 @@
 import { Buffer } from 'node:buffer';
 import { createHash, randomUUID } from 'node:crypto';
-import { createReadStream, existsSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { closeSync, createReadStream, existsSync, openSync, readSync } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
@@ -17,13 +17,14 @@ const listDirectory = async (directory) => {
   return files;
 };
 
-const readRange = async (absolutePath, start, length) => {
-  const handle = await open(absolutePath);
+// Synchronous, like the phone's file handle.
+const readRange = (absolutePath, start, length) => {
+  const descriptor = openSync(absolutePath);
   try {
-    const { buffer, bytesRead } = await handle.read(Buffer.allocUnsafe(length), 0, length, start);
-    return buffer.subarray(0, bytesRead);
+    const buffer = Buffer.allocUnsafe(length);
+    return buffer.subarray(0, readSync(descriptor, buffer, 0, length, start));
   } finally {
-    await handle.close();
+    closeSync(descriptor);
   }
 };
 
@@ -67,7 +68,7 @@ export const createNodeFiles = ({ documentsDirectory, cacheDirectory, transport 
     deleteDirectory: (path) => rm(resolvePath(path), { force: true, recursive: true }),
 
     uploadRange: async ({ path, start, length, ...request }) => {
-      const body = await readRange(resolvePath(path), start, length);
+      const body = readRange(resolvePath(path), start, length);
       const md5 = createHash('md5').update(body).digest('hex');
       return transport.uploadBytes({ ...request, body, md5 });
     },
