@@ -27,7 +27,7 @@ const layerZones = LAYERS.flatMap((layer, index) =>
 
 const devZone = {
   target: ['App.js', 'index.js', 'components', 'constants', 'locales', 'tools'],
-  from: ['dev', '__tests__', 'e2e', 'benchmarks'],
+  from: ['dev', '__tests__', 'e2e', 'benchmarks', 'reliability'],
   message: 'The release must build with this directory deleted.',
 };
 
@@ -106,7 +106,11 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['*.config.js', '.prettierrc.js', '{__tests__,benchmarks,dev,e2e}/**/*.{js,mjs}'],
+    files: [
+      '*.config.js',
+      '.prettierrc.js',
+      '{__tests__,benchmarks,dev,e2e,reliability}/**/*.{js,mjs}',
+    ],
     languageOptions: { globals: globals.node },
   },
   { files: ['__tests__/**/*.js'], ...jestPlugin.configs['flat/recommended'] },

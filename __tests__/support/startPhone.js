@@ -1,64 +1,12 @@
-import { createNodeDevice } from '../../dev/fakes/node/createNodeDevice';
-import { completeSignIn } from '../../tools/actions/openAccount';
-import { saveCapture } from '../../tools/actions/saveCapture';
-import { getRuntime } from '../../tools/actions/startRuntime';
+import { createPhone } from './createPhone';
 
-const devices = [];
+const phones = [];
 
-afterEach(() => Promise.all(devices.splice(0).map((device) => device.dispose())));
+afterEach(() => Promise.all(phones.splice(0).map((phone) => phone.dispose())));
 
-/**
- * Starts the app's real runtime on a fake phone with a fresh database, on Wi-Fi. With `account`, it
- * signs in and finishes its first pull.
- */
-export const startPhone = async ({ account, server = account.server, extendServices }) => {
-  const requests = [];
-  let interceptRequest = (request, forwardRequest) => forwardRequest();
-
-  const fetch = async (url, options) => {
-    const request = { ...options, path: url.slice(server.apiUrl.length) };
-    requests.push(request);
-    return interceptRequest(request, () => server.fetch(url, options));
-  };
-  const device = createNodeDevice({ ...server, fetch });
-  devices.push(device);
-  const { controls } = device;
-  const launchRuntime = () => getRuntime({ ...device.services, ...extendServices?.(device) });
-
-  const phone = {
-    controls,
-    requests,
-    runtime: await launchRuntime(),
-    get session() {
-      return phone.runtime.stores.account.getState().session;
-    },
-    /** Routes each later request through interceptor(request, forwardRequest). */
-    interceptRequests: (interceptor) => {
-      interceptRequest = interceptor;
-    },
-    stopIntercepting: () => phone.interceptRequests((request, forwardRequest) => forwardRequest()),
-    runQuery: (query, params) =>
-      query(phone.session.database, { teamId: phone.session.teamId, ...params }),
-    /** Sends all that is due, then pulls. */
-    finishSync: async () => {
-      const { sync } = phone.session;
-      await sync.flushQueues();
-      await sync.pullChanges();
-    },
-    restartApp: async () => {
-      controls.terminateApp();
-      phone.runtime = await launchRuntime();
-    },
-    takePhoto: ({ content, ...fields }) =>
-      saveCapture(phone.session, {
-        ...fields,
-        createFile: async () => ({ uri: await controls.writeCameraFile({ content }) }),
-      }),
-  };
-
-  if (account) {
-    await completeSignIn(phone.runtime, account);
-    await phone.finishSync();
-  }
+/** Calls createPhone, and disposes of the phone after the current Jest test. */
+export const startPhone = async (options) => {
+  const phone = await createPhone(options);
+  phones.push(phone);
   return phone;
 };

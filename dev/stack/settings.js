@@ -46,32 +46,35 @@ export const getDevSettings = () => {
   return { isLoopbackOnly, ports, dataDirectory, environment, usesFakeSmtp };
 };
 
-const getE2eDatabaseUrl = (databaseUrl) => {
+const addDatabaseSuffix = (databaseUrl, suffix) => {
   const url = new URL(databaseUrl);
-  url.pathname += '_e2e';
+  url.pathname += `_${suffix}`;
   return url.href;
 };
 
-const getE2eRedisUrl = (redisUrl) => {
+const addRedisIndexOffset = (redisUrl, offset) => {
   const url = new URL(redisUrl);
-  url.pathname = `/${(Number(url.pathname.slice(1)) + 1) % REDIS_DATABASE_COUNT}`;
+  url.pathname = `/${(Number(url.pathname.slice(1)) + offset) % REDIS_DATABASE_COUNT}`;
   return url.href;
 };
 
 /** Settings that share no port, database, queue or directory with `npm run dev`. */
-export const getE2eSettings = () => {
+export const getIsolatedSettings = ({ name, portOffset, redisIndexOffset }) => {
   const devSettings = getDevSettings();
-  const ports = getPorts(devSettings.ports.api + E2E_PORT_OFFSET);
-  const dataDirectory = path.join(LOCAL_DIRECTORY, 'e2e');
+  const ports = getPorts(devSettings.ports.api + portOffset);
+  const dataDirectory = path.join(LOCAL_DIRECTORY, name);
   const environment = {
     ...devSettings.environment,
-    DATABASE_URL: getE2eDatabaseUrl(devSettings.environment.DATABASE_URL),
-    REDIS_URL: getE2eRedisUrl(devSettings.environment.REDIS_URL),
+    DATABASE_URL: addDatabaseSuffix(devSettings.environment.DATABASE_URL, name),
+    REDIS_URL: addRedisIndexOffset(devSettings.environment.REDIS_URL, redisIndexOffset),
     EMAIL_URL: `smtp://127.0.0.1:${ports.smtp}`,
     PUBLIC_URL: `http://127.0.0.1:${ports.api}`,
     MEDIA_ROOT: path.join(dataDirectory, 'media'),
   };
   return { isLoopbackOnly: true, ports, dataDirectory, environment, usesFakeSmtp: true };
 };
+
+export const getE2eSettings = () =>
+  getIsolatedSettings({ name: 'e2e', portOffset: E2E_PORT_OFFSET, redisIndexOffset: 1 });
 
 export const getLoopbackUrl = (port) => `http://127.0.0.1:${port}`;

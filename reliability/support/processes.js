@@ -1,0 +1,22 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import fs from 'node:fs';
+import { promisify } from 'node:util';
+
+/** Resolves with {stdout, stderr}, and rejects if the program fails. */
+export const runProgram = promisify(execFile);
+
+export const isRunning = (child) => child.exitCode === null && child.signalCode === null;
+
+export const stopProcess = async (child, signal = 'SIGTERM') => {
+  if (!isRunning(child)) return;
+  child.kill(signal);
+  await once(child, 'exit');
+};
+
+/** Returns a process's current and highest resident memory. It needs Linux. */
+export const readMemoryUsage = ({ pid }) => {
+  const status = fs.readFileSync(`/proc/${pid}/status`, 'utf8');
+  const readBytes = (name) => 1024 * Number(status.match(new RegExp(`${name}:\\s+(\\d+) kB`))[1]);
+  return { residentBytes: readBytes('VmRSS'), peakBytes: readBytes('VmHWM') };
+};
