@@ -25,11 +25,6 @@ const ExportCard = ({ exportJob }) => {
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
 
   const isReady = state === 'ready';
-  const details = [
-    formatDateTime(exportJob.createdAt),
-    isReady && t('common.photoCount', { count: exportJob.captureCount }),
-    isReady && formatBytes(exportJob.sizeBytes),
-  ];
 
   const handleDelete = async () => {
     await deleteExport(client, { exportId });
@@ -41,7 +36,7 @@ const ExportCard = ({ exportJob }) => {
       <ListRow
         isStrong
         title={exportJob.projectTitle ?? t('exports.allProjects')}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={formatDateTime(exportJob.createdAt)}
         trailing={
           <IconButton
             icon="trash-outline"
@@ -52,6 +47,12 @@ const ExportCard = ({ exportJob }) => {
         }
         style={styles.header}
       >
+        {isReady && (
+          <AppText variant="detail">
+            {t('common.photoCount', { count: exportJob.captureCount })}
+            {` · ${formatBytes(exportJob.sizeBytes)}`}
+          </AppText>
+        )}
         {exportJob.withInternal && (
           <AppText variant="detail" color="warning">
             {t('exports.internal.badge')}

@@ -32,6 +32,8 @@ const ExportsScreen = ({ route }) => {
     },
     { hasErrorToast: false },
   );
+  const [latestExport, ...earlierExports] = exportJobs ?? [];
+  const createKey = latestExport ? 'exports.createAnother' : 'exports.create';
   const isExporting = exportJobs?.some(
     (exportJob) => isJobRunning(exportJob) && exportJob.projectId === (projectId ?? null),
   );
@@ -40,7 +42,7 @@ const ExportsScreen = ({ route }) => {
     <>
       <ErrorBanner error={creation.error} area="exports" />
       <OnlineButton
-        label={t(isExporting ? 'exports.creating' : 'exports.create')}
+        label={t(isExporting ? 'exports.creating' : createKey)}
         icon="archive-outline"
         isLoading={isOnline && (creation.isPending || isExporting)}
         onPress={creation.runAction}
@@ -50,6 +52,12 @@ const ExportsScreen = ({ route }) => {
 
   return (
     <Screen title={t('exports.title')} footer={footer} isScrollable>
+      {latestExport && (
+        <>
+          <ExportCard key={latestExport.id} exportJob={latestExport} />
+          <SectionLabel label={t('exports.next')} />
+        </>
+      )}
       <ExportOptions
         projectId={projectId}
         withInternal={withInternal}
@@ -71,8 +79,8 @@ const ExportsScreen = ({ route }) => {
           message={t('exports.empty.message')}
         />
       )}
-      {exportJobs?.length > 0 && <SectionLabel label={t('exports.yours')} />}
-      {exportJobs?.map((exportJob) => (
+      {earlierExports.length > 0 && <SectionLabel label={t('exports.earlier')} />}
+      {earlierExports.map((exportJob) => (
         <ExportCard key={exportJob.id} exportJob={exportJob} />
       ))}
     </Screen>
