@@ -9,6 +9,8 @@ import { useSession } from '../../tools/hooks/useSession';
 
 // A crew's uploads arrive in bursts, and a refetch requests every loaded page.
 const REFETCH_DELAY_PER_PAGE_MS = 500;
+// Shorter than the time for which the phone keeps the captures of a search.
+const STALE_TIME_MS = 60 * 60 * 1000;
 
 /** The pages of GET /library for params, fetched again after the team's data changes. */
 export const useServerSearch = (params, { isEnabled }) => {
@@ -22,11 +24,12 @@ export const useServerSearch = (params, { isEnabled }) => {
     getNextPageParam: (page) => page.nextCursor,
     initialPageParam: null,
     placeholderData: keepPreviousData,
+    staleTime: ({ state }) => (state.error ? 0 : STALE_TIME_MS),
     gcTime: 0,
     enabled: isObserving,
   });
 
-  const { data, isFetching, isSuccess, refetch } = query;
+  const { data, dataUpdatedAt, isFetching, isSuccess, refetch } = query;
   const pageCount = data?.pages.length;
   const needsRefetch =
     isObserving && isSuccess && !isFetching && data.pages[0].syncCursor !== syncCursor;
@@ -34,7 +37,7 @@ export const useServerSearch = (params, { isEnabled }) => {
     if (!needsRefetch) return undefined;
     const timeoutId = setTimeout(refetch, pageCount * REFETCH_DELAY_PER_PAGE_MS);
     return () => clearTimeout(timeoutId);
-  }, [needsRefetch, pageCount, refetch]);
+  }, [dataUpdatedAt, needsRefetch, pageCount, refetch]);
 
   return query;
 };

@@ -1,0 +1,113 @@
+import { seedTeam } from '../../dev/seed/seedTeam';
+import { getQueueBadge } from '../support/cameraSteps';
+import { expect, test } from '../support/fixtures';
+import { openStorage, openTagSheet, searchLibrary } from '../support/librarySteps';
+import { chooseProjectAction, getGridPhotos, openProject } from '../support/projects';
+import { captureState } from '../support/screenshots/capture';
+
+const closeSheet = (phone) => phone.getButton('Close').last().click();
+
+test('library of a working company', async ({ team, openPhone }) => {
+  await seedTeam(team);
+  const phone = await openPhone({ account: team.admin });
+  await phone.openTab('Library');
+  await expect(getGridPhotos(phone).first()).toBeVisible();
+  await captureState(phone, 'grid');
+
+  await openTagSheet(phone, [/architectural/, /Finished roof/]);
+  await phone.getButton('Add the tag For the adjuster').click();
+  await captureState(phone, 'tag-sheet');
+  await closeSheet(phone);
+  await captureState(phone, 'selection');
+  await phone.getButton('Stop selecting').click();
+
+  for (const filter of ['Project', 'Tag', 'Author', 'Date']) {
+    await phone.getButton(filter).click();
+    await captureState(phone, `filter-${filter.toLowerCase()}`);
+    await closeSheet(phone);
+  }
+
+  await phone.getButton('Date').click();
+  await phone.getButton('30 days').click();
+  await searchLibrary(phone, 'stain');
+  await expect(phone.getText('stained')).toBeVisible();
+  await captureState(phone, 'search');
+
+  await phone.setConnectionType('none');
+  await searchLibrary(phone, 'adjuster before');
+  await expect(getGridPhotos(phone)).toHaveCount(2);
+  await captureState(phone, 'search-offline');
+});
+
+test('library of a new team', async ({ team, openPhone }) => {
+  const phone = await openPhone({ account: team.member });
+  await phone.openTab('Library');
+  await expect(phone.getText('No photos yet')).toBeVisible();
+  await captureState(phone, 'empty');
+
+  await phone.failRequests('/library');
+  await searchLibrary(phone, 'crack');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'failed-no-match');
+
+  await phone.stallRequests('/library');
+  await searchLibrary(phone, 'hail');
+  await expect(phone.getButton('Try again')).toBeHidden();
+  await captureState(phone, 'loading');
+
+  await phone.openTab('Account');
+  await phone.getText('Tags').click();
+  await captureState(phone, 'tags-empty');
+});
+
+test('tags', async ({ team, openPhone }) => {
+  await seedTeam(team);
+  const phone = await openPhone({ account: team.member });
+  await phone.openTab('Account');
+  await phone.getText('Tags').click();
+  await expect(phone.getText('Leak')).toBeVisible();
+  await captureState(phone, 'tags');
+
+  await phone.getText('Leak').click();
+  await captureState(phone, 'tag-menu');
+
+  await phone.getButton('Rename').click();
+  await phone.getField('Name').fill('plumbing');
+  await captureState(phone, 'tag-rename');
+
+  await phone.getButton('Save').click();
+  await expect(phone.getButton('Merge tags')).toBeVisible();
+  await captureState(phone, 'tag-merge');
+});
+
+test('storage', async ({ team, openPhone }) => {
+  const { projects } = await seedTeam(team);
+  const phone = await openPhone({ account: team.member });
+  await openProject(phone, projects.roof.address);
+  await chooseProjectAction(phone, 'Keep offline');
+  await phone.getButton('Back').click();
+  await phone.openTab('Camera');
+  await phone.getButton('Take photo').click();
+  await expect(phone.getButton(/^Last shot/)).toBeVisible();
+  await expect(phone.getButton('Everything is uploaded')).toBeVisible();
+  await phone.setConnectionType('cellular');
+  await phone.getButton('Take photo').click();
+  await expect(getQueueBadge(phone, 1)).toBeVisible();
+  await openProject(phone, projects.water.address);
+  await chooseProjectAction(phone, 'Keep offline');
+  await phone.getButton('Back').click();
+
+  await openStorage(phone);
+  await expect(phone.getText(/^The photos will download/)).toBeHidden();
+  await captureState(phone, 'storage');
+
+  await phone.getButton(/^Free up/).click();
+  await captureState(phone, 'storage-confirm');
+  await closeSheet(phone);
+
+  await phone.getButton('Back').click();
+  await phone.setFreeBytes(400_000_000);
+  await phone.setConnectionType('none');
+  await phone.getText('Storage').click();
+  await captureState(phone, 'storage-low-offline');
+});
