@@ -39,7 +39,7 @@ test('a tag is removed by name', async ({ library: { api, older } }) => {
 });
 
 test('a rename onto an existing name merges the tags', async ({ library }) => {
-  const { api, member, newer, tag } = library;
+  const { api, member, older, newer, tag } = library;
   const misspelledTag = await addTag(member, newer, 'Leek');
 
   await api.patch(`/tags/${misspelledTag.id}`, { name: 'leak' });

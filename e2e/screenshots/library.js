@@ -1,5 +1,5 @@
 import { seedTeam } from '../../dev/seed/seedTeam';
-import { getQueueBadge } from '../support/cameraSteps';
+import { takeQueuedPhotos } from '../support/cameraSteps';
 import { expect, test } from '../support/fixtures';
 import { openStorage, openTagSheet, searchLibrary } from '../support/librarySteps';
 import { chooseProjectAction, getGridPhotos, openProject } from '../support/projects';
@@ -16,6 +16,7 @@ test('library of a working company', async ({ team, openPhone }) => {
 
   await openTagSheet(phone, [/architectural/, /Finished roof/]);
   await phone.getButton('Add the tag For the adjuster').click();
+  await expect(phone.getButton('Remove the tag For the adjuster')).toBeVisible();
   await captureState(phone, 'tag-sheet');
   await closeSheet(phone);
   await captureState(phone, 'selection');
@@ -23,6 +24,7 @@ test('library of a working company', async ({ team, openPhone }) => {
 
   for (const filter of ['Project', 'Tag', 'Author', 'Date']) {
     await phone.getButton(filter).click();
+    await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
     await captureState(phone, `filter-${filter.toLowerCase()}`);
     await closeSheet(phone);
   }
@@ -87,17 +89,18 @@ test('storage', async ({ team, openPhone }) => {
   await chooseProjectAction(phone, 'Keep offline');
   await phone.getButton('Back').click();
   await phone.openTab('Camera');
-  await phone.getButton('Take photo').click();
-  await expect(phone.getButton(/^Last shot/)).toBeVisible();
+  await phone.setConnectionType('cellular');
+  await takeQueuedPhotos(phone, 1);
+  await phone.setConnectionType('wifi');
   await expect(phone.getButton('Everything is uploaded')).toBeVisible();
   await phone.setConnectionType('cellular');
-  await phone.getButton('Take photo').click();
-  await expect(getQueueBadge(phone, 1)).toBeVisible();
+  await takeQueuedPhotos(phone, 1);
   await openProject(phone, projects.water.address);
   await chooseProjectAction(phone, 'Keep offline');
   await phone.getButton('Back').click();
 
   await openStorage(phone);
+  await expect(phone.getButton(/^Stop keeping/)).toHaveCount(2);
   await expect(phone.getText(/^The photos will download/)).toBeHidden();
   await captureState(phone, 'storage');
 

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
-from django.db.models import F, Q, QuerySet, Value
+from django.db.models import Case, F, Q, QuerySet, Value, When
 
 from captures.models import Capture
 from captures.selectors import prefetch_entity_fields
@@ -50,7 +50,7 @@ def fetch_library_page(
 
 def _list_entries(team_id: UUID, filters: LibraryFilters) -> QuerySet[CaptureEntry]:
     """Apply the filters that the two B-tree indexes serve in date order."""
-    deleted_project_ids = list_deleted_projects(team_id=team_id).values("id")
+    deleted_project_ids = list(list_deleted_projects(team_id=team_id).values_list("id", flat=True))
     entries = CaptureEntry.objects.filter(team_id=team_id)
     entries = entries.exclude(project_id__in=deleted_project_ids)
     if filters.project_id:
@@ -96,17 +96,18 @@ def _build_term_condition(team_id: UUID, term: SearchTerm, tags: QuerySet[Tag]) 
 def _list_matching_ids(entries: QuerySet[CaptureEntry], condition: Q, *, count: int) -> list[UUID]:
     """Return the ids of the first `count` of the ordered `entries` that meet `condition`.
 
-    The planner walks the date index for a frequent term, which reads the whole table if the term
-    occurs only in old rows. So that walk is limited to the most recent entries.
+    The date index is fast for a term that is frequent in recent rows, and the GIN index for any
+    other. The planner cannot tell the two apart, so each part of the search allows only one.
     """
-    matching_ids = entries.filter(condition).values_list("pk", flat=True)
+    ids = entries.values_list("pk", flat=True)
     older_times = entries.values_list("taken_at", flat=True)[RECENT_ENTRY_COUNT:]
     boundary = older_times.first() if condition else None
-    if boundary is None:
-        return list(matching_ids[:count])
-
-    recent_ids = list(matching_ids.filter(taken_at__gt=boundary)[:count])
-    # No index serves the order of an expression, which leaves the planner the GIN index.
+    # No index serves a condition inside CASE, or the order of an expression.
+    unindexed_condition = Case(When(condition, then=True), default=False) if condition else Q()
     unindexed_order = (F("taken_at") + timedelta(0)).desc()
-    older_ids = matching_ids.filter(taken_at__lte=boundary).order_by(unindexed_order, "-pk")
+    if boundary is None:
+        return list(ids.filter(unindexed_condition)[:count])
+
+    recent_ids = list(ids.filter(unindexed_condition, taken_at__gt=boundary)[:count])
+    older_ids = ids.filter(condition, taken_at__lte=boundary).order_by(unindexed_order, "-pk")
     return [*recent_ids, *older_ids[: count - len(recent_ids)]]

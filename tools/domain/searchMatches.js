@@ -3,7 +3,7 @@ import { matchesTerm, STAGE_SEARCH_LABELS } from './searchText';
 
 // Captures each run of non-spaces, without the punctuation at its ends.
 const TOKENS = /([\p{L}\p{N}](?:\S*[\p{L}\p{N}\p{M}])?)/u;
-const MAX_LEADING_CONTEXT_LENGTH = 24;
+const MAX_LEADING_CONTEXT_LENGTH = 30;
 
 const matchesAnyTerm = (text, terms) => terms.some((term) => matchesTerm(text, term));
 
@@ -21,8 +21,10 @@ export const buildExcerpt = (text, terms) => {
     words.findIndex((word) => matchesAnyTerm(word, terms)),
     0,
   );
-  const isMatchInView = words.slice(0, matchIndex).join(' ').length <= MAX_LEADING_CONTEXT_LENGTH;
-  return isMatchInView ? words.join(' ') : `…${words.slice(matchIndex - 1).join(' ')}`;
+  const startIndex = words.findIndex(
+    (_, index) => words.slice(index, matchIndex).join(' ').length <= MAX_LEADING_CONTEXT_LENGTH,
+  );
+  return `${startIndex > 0 ? '…' : ''}${words.slice(startIndex).join(' ')}`;
 };
 
 const listDetails = (capture, project) =>

@@ -5,6 +5,8 @@ import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
 
+from captures.models import Capture
+from library.models import CaptureEntry
 from tests.captures.factories import CaptureFactory, CommentFactory
 from tests.library.pages import fetch_library_ids
 from tests.mediafiles.samples import build_image
@@ -19,6 +21,19 @@ def count_queries(client, **query):
     with CaptureQueriesContext(connection) as queries:
         fetch_library_ids(client, **query)
     return len(queries)
+
+
+def create_entries(project, lexemes):
+    """Creates a capture for each lexeme, oldest first, and does autovacuum's work."""
+    captures = CaptureFactory.build_batch(len(lexemes), project=project, author=None)
+    fields = {"team_id": project.team_id, "project_id": project.id, "site_date": TAKEN_AT}
+    CaptureEntry.objects.bulk_create(
+        CaptureEntry(capture=capture, taken_at=capture.taken_at, lexemes=lexeme, **fields)
+        for capture, lexeme in zip(Capture.objects.bulk_create(captures), lexemes, strict=True)
+    )
+    with connection.cursor() as cursor:
+        cursor.execute("SELECT gin_clean_pending_list('capture_entry_lexemes')")
+        cursor.execute("ANALYZE library_captureentry")
 
 
 def test_capture_is_listed_once_its_file_arrives(member_client, member, project):
@@ -133,3 +148,17 @@ def test_query_count_does_not_grow_with_the_page(viewer_client, member, create_c
         CommentFactory(capture=capture)
 
     assert count_queries(viewer_client, search="leak") == expected_count
+
+
+@pytest.mark.parametrize("search", ["asbestos", "zeppelin"])
+def test_rare_and_absent_terms_use_the_gin_index(viewer_client, project, monkeypatch, search):
+    monkeypatch.setattr("library.selectors.RECENT_ENTRY_COUNT", 10)
+    create_entries(project, ["asbestos", *["roof"] * 3000])
+    with CaptureQueriesContext(connection) as queries:
+        fetch_library_ids(viewer_client, search=search)
+    *_, last_search = (query["sql"] for query in queries if "library_captureentry" in query["sql"])
+
+    with connection.cursor() as cursor:
+        cursor.execute(f"EXPLAIN {last_search}")
+
+        assert "capture_entry_lexemes" in str(cursor.fetchall())
