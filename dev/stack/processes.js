@@ -72,7 +72,11 @@ export const startProcesses = (processes) => {
     killOthersOn: ['failure', 'success'],
     prefixColors: ['auto'],
   });
+  let isStopping = false;
   process.on('uncaughtException', (error) => {
+    // With the terminal gone, printing the error raises another one.
+    if (isStopping) return;
+    isStopping = true;
     console.error(error);
     commands.forEach((command) => command.kill());
   });
