@@ -34,9 +34,9 @@ test('a photo taken offline during a merge reaches the surviving project, not it
   team,
   openPhone,
 }) => {
-  const source = await createProject(team.admin);
+  const source = await createProject(team.admin, { name: '12 Oak St' });
   const phone = await openPhone({ account: team.member });
-  await expect(getProjectChip(phone)).toContainText(source.address);
+  await expect(getProjectChip(phone)).toContainText(source.name);
   await phone.setConnectionType('none');
   await takeQueuedPhotos(phone, 1);
   const target = await createProject(team.admin, TARGET_FIELDS);

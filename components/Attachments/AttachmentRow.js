@@ -16,7 +16,7 @@ import { useAttachmentFile } from './useAttachmentFile';
 /** upload is the file's queue item, while it is unsent. */
 const AttachmentRow = ({ attachment, upload, onDelete }) => {
   const { name, sizeBytes, createdAt, originalPath } = attachment;
-  const { t, formatBytes, formatDateTime } = useTranslation();
+  const { t, formatBytes, formatDate } = useTranslation();
   const { userId } = useSession();
   const role = useRole();
   const { shareFile, cancelDownload, isDownloading, receivedBytes } = useAttachmentFile(attachment);
@@ -31,7 +31,7 @@ const AttachmentRow = ({ attachment, upload, onDelete }) => {
         subtitle={
           isDownloading
             ? t('attachments.downloading', { size })
-            : !upload && `${size} · ${formatDateTime(createdAt)}`
+            : !upload && `${size} · ${formatDate(createdAt)}`
         }
         needsNetwork={!originalPath}
         hasChevron={false}

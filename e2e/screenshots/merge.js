@@ -2,7 +2,7 @@ import { uploadCapture } from '../../dev/apiClient/captures';
 import { createProject } from '../../dev/apiClient/projects';
 import { expect, test } from '../support/fixtures';
 import { createRoofProject } from '../support/gallery';
-import { openProject } from '../support/projects';
+import { getGridPhotos, openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
 
 test('merge', async ({ team, openPhone }) => {
@@ -28,6 +28,6 @@ test('merge', async ({ team, openPhone }) => {
 
   await phone.restoreRequests();
   await phone.getButton('Merge projects').click();
-  await expect(phone.getText(`Merged into ${target.address}`)).toBeVisible();
+  await expect(getGridPhotos(phone)).toHaveCount(7);
   await captureState(phone, 'merged');
 });

@@ -71,7 +71,7 @@ def _check_jobs_finished(source: Project) -> None:
 def _move_contents(source: Project, target: Project) -> None:
     for synced_model in SYNCED_MODELS:
         rows = synced_model.objects.filter(project=source)
-        entities = list(rows)
+        entities: list[Any] = list(rows)
         rows.update(project=target)
         for entity in entities:
             entity.project_id = target.id
