@@ -1,5 +1,3 @@
-import { View } from 'react-native';
-
 import { listCapturesByIds } from '../../tools/database/captures';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -30,14 +28,14 @@ const ImportSummary = ({ summary }) => {
         </>
       )}
       {skippedCount > 0 && (
-        <View>
+        <>
           <SectionLabel label={t('importing.skipped', { count: skippedCount })} />
           <Card hasDividers>
             {skippedGroups.map((group) => (
               <SkippedFilesRow key={group.reason} {...group} />
             ))}
           </Card>
-        </View>
+        </>
       )}
     </>
   );
