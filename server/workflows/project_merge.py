@@ -13,7 +13,7 @@ from checklists.models import Checklist
 from common.errors import ApiError, InvalidFieldError
 from exports.models import ExportJob
 from library.models import CaptureEntry
-from projects.models import Project
+from projects.models import MAX_NOTES_LENGTH, Project
 from projects.selectors import get_writable_project
 from projects.services import update_project
 from reports.jobs.models import JobState
@@ -23,16 +23,8 @@ from sharing.services import merge_share_links
 SYNCED_MODELS = (Capture, Checklist, Attachment, Activity)
 JOB_MODELS = (Report, ExportJob)
 UNSYNCED_MODELS = (*JOB_MODELS, CaptureEntry)
-FILLED_FIELDS = (
-    "address",
-    "lat",
-    "lng",
-    "customer_name",
-    "customer_phone",
-    "claim_number",
-    "loss_date",
-    "notes",
-)
+DETAIL_FIELDS = ("address", "customer_name", "customer_phone", "claim_number", "loss_date")
+FILLED_FIELDS = (*DETAIL_FIELDS, "lat", "lng")
 
 
 def merge_projects(*, team_id: UUID, source_id: UUID, target_id: UUID) -> Project:
@@ -84,8 +76,25 @@ def _build_target_fields(source: Project, target: Project) -> dict[str, Any]:
     empty_names = [name for name in FILLED_FIELDS if getattr(target, name) in (None, "")]
     return {
         **{name: getattr(source, name) for name in empty_names},
+        "notes": _merge_notes(source, target),
         "merged_project_ids": [*target.merged_project_ids, *source.merged_project_ids, source.id],
     }
+
+
+def _merge_notes(source: Project, target: Project) -> str:
+    """Join both projects' notes, and the details of `source` for which `target` has its own."""
+    conflicting_details = [
+        getattr(source, name)
+        for name in DETAIL_FIELDS
+        if getattr(target, name) not in (None, "", getattr(source, name))
+    ]
+    source_notes = source.notes if source.notes != target.notes else ""
+    lines = [target.notes, *conflicting_details, source_notes]
+    notes = "\n".join(str(line) for line in lines if line)
+    if len(notes) > MAX_NOTES_LENGTH:
+        message = f"The merged notes have {len(notes)} characters; the limit is {MAX_NOTES_LENGTH}"
+        raise ApiError("notes_too_long", message, status_code=409)
+    return notes
 
 
 def _delete_emptied_project(source: Project) -> None:

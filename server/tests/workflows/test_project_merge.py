@@ -121,6 +121,24 @@ def test_filled_fields_of_the_target_are_kept(request_merge, team):
     assert (reply["claimNumber"], reply["lat"], reply["lng"]) == ("27-2", 51.5, 0)
 
 
+def test_conflicting_details_and_notes_of_the_source_join_the_notes(request_merge, team):
+    source = ProjectFactory(team=team, address="", claim_number="27-1", notes="Dog in yard")
+    target = ProjectFactory(team=team, claim_number="27-2", notes="Gate code 4471")
+
+    reply = request_merge(source, target).json()
+
+    assert reply["notes"] == "Gate code 4471\n27-1\nDog in yard"
+
+
+def test_merge_with_too_many_notes_returns_409(request_merge, team):
+    source = ProjectFactory(team=team, notes="a" * 1500)
+    target = ProjectFactory(team=team, notes="b" * 1500)
+
+    response = request_merge(source, target)
+
+    assert (response.status_code, response.json()["code"]) == (409, "notes_too_long")
+
+
 def test_source_is_not_in_the_trash(request_merge, source, target, admin_client):
     request_merge(source, target)
 
