@@ -102,6 +102,9 @@ test('the after photo pairs with its before photo in a slider', async ({
   const phone = await openPhone({ account: team.member });
   await openCapture(phone);
   await phone.getButton(/^Take the after photo/).click();
+  await expect(
+    phone.page.getByRole('slider', { name: 'Opacity of the earlier photo' }),
+  ).toBeVisible();
   await phone.getButton('Take photo').click();
   await phone.getButton(/^Before and after/).click();
   const slider = phone.page.getByRole('slider', { name: 'Before and after' });

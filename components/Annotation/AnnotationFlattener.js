@@ -14,8 +14,10 @@ import FlattenView from './FlattenView';
 const BACK_OFF_CHECK_INTERVAL_MS = 5_000;
 
 /** Runs one attempt at a job while it is mounted. */
-const FlattenAttempt = ({ job }) => {
+const FlattenAttempt = ({ initialJob }) => {
   const session = useSession();
+  // Each run of the query returns a new object, which must not restart the attempt.
+  const [job] = useState(initialJob);
   const [viewProps, setViewProps] = useState(null);
 
   useEffect(() => {
@@ -35,15 +37,21 @@ const FlattenAttempt = ({ job }) => {
   return viewProps && <FlattenView {...viewProps} />;
 };
 
-const FlattenQueue = () => {
+const NextFlattenJob = ({ nowMs }) => {
   const { isOnline, connectionType } = useConnectivity();
   const wifiOnly = useSettings((settings) => settings.wifiOnly);
   const { data: job } = useDatabaseQuery(findRunnableFlattenJob, {
-    nowMs: useNowMs(BACK_OFF_CHECK_INTERVAL_MS),
+    nowMs,
     canDownload: isOnline && isMediaConnection({ connectionType, wifiOnly }),
   });
 
-  return job && <FlattenAttempt key={`${job.annotationId}:${job.failureCount}`} job={job} />;
+  return job && <FlattenAttempt key={`${job.annotationId}:${job.failureCount}`} initialJob={job} />;
+};
+
+// useNowMs changes on every render, so it stays out of the component that the query re-renders.
+const FlattenQueue = () => {
+  const nowMs = useNowMs(BACK_OFF_CHECK_INTERVAL_MS);
+  return <NextFlattenJob nowMs={nowMs} />;
 };
 
 /**

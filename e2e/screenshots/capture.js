@@ -120,7 +120,7 @@ test('caption card', async ({ team, openPhone }) => {
   await captureSheet(phone, 'Edit the caption', 'caption-editor');
 });
 
-test('failed caption', async ({ team, openPhone }) => {
+test('failed caption and after photo', async ({ team, openPhone }) => {
   const { api } = team.member;
   const project = await createProject(team.member);
   const capture = await uploadCapture(team.member, { projectId: project.id, scene: 'gutter' });
@@ -136,4 +136,10 @@ test('failed caption', async ({ team, openPhone }) => {
 
   await phone.setConnectionType('none');
   await captureState(phone, 'caption-failed-offline');
+
+  await phone.getButton('Pair with another photo').scrollIntoViewIfNeeded();
+  await captureState(phone, 'unpaired');
+  await phone.getButton(/^Take the after photo/).click();
+  await expect(phone.getButton('Take photo')).toBeEnabled();
+  await captureState(phone, 'after-photo');
 });

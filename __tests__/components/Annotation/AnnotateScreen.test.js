@@ -83,6 +83,21 @@ it('lays the flattened view out at the target size divided by the pixel ratio', 
   });
 });
 
+it('downloads the photo once, however long flattening takes', async () => {
+  const { phone, user, getServerCapture } = await openEditor();
+  await drawAndSave(user);
+  await screen.findByTestId('flatten-photo', HIDDEN);
+  phone.controls.advanceClock(60_000);
+  await phone.finishSync();
+
+  fireEvent(await screen.findByTestId('flatten-photo', HIDDEN), 'display');
+
+  await waitFor(async () =>
+    expect((await getServerCapture()).annotation.uploadState).toBe('uploaded'),
+  );
+  expect(phone.requests.filter(({ path }) => path.endsWith('variant=jpeg'))).toHaveLength(1);
+});
+
 it('asks before discarding a drawing', async () => {
   const { user } = await openEditor();
   dragArrow();
