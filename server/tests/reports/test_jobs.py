@@ -5,6 +5,7 @@ from django.db import OperationalError
 from django.utils import timezone
 
 from captures.models import Capture
+from config.celery import app as celery_app
 from exports.tasks import generate_export_task
 from reports.jobs.models import JobState
 from reports.jobs.recovery import MAX_ATTEMPT_COUNT, STALL_TIMEOUT
@@ -27,7 +28,7 @@ def create_stalled_report(**fields):
 
 @pytest.mark.parametrize("task", [generate_report_task, generate_export_task], ids=["pdf", "zip"])
 def test_job_is_routed_to_the_slow_queue(task):
-    assert task.queue == "slow"
+    assert celery_app.amqp.router.route({}, task.name, task_type=task)["queue"].name == "slow"
 
 
 def test_repeated_task_stores_no_second_file(storage):
