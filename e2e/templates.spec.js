@@ -25,6 +25,19 @@ test('a template pasted offline reaches the server', async ({ team, openPhone })
   await pollTitles(team.admin, 'Solar').toEqual(['Array', 'Inverter', 'Meter']);
 });
 
+test("an item moved from its handle's menu is saved there", async ({ team, openPhone }) => {
+  await createTemplate(team.member, { name: 'Solar', items: ['Array', 'Inverter', 'Meter'] });
+  const phone = await openPhone({ account: team.member });
+  await openTemplates(phone);
+  await phone.getText('Solar').click();
+
+  await phone.getButton('Move or remove Array').click();
+  await phone.getButton('Move to bottom').click();
+  await phone.getButton('Save template').click();
+
+  await pollTitles(team.admin, 'Solar').toEqual(['Inverter', 'Meter', 'Array']);
+});
+
 test('a dragged item is saved at its new position', async ({ team, openPhone }) => {
   await createTemplate(team.member, { name: 'Solar', items: ['Array', 'Inverter', 'Meter'] });
   const phone = await openPhone({ account: team.member });

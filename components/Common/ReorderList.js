@@ -37,7 +37,7 @@ const ReorderHandle = ({ label, actions, onOpenMenu, onStartDrag }) => (
 const ReorderList = ({ data, describeItem, renderRow, onMove, ...listProps }) => {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const [menu, setMenu] = useState(null);
+  const [menuIndex, setMenuIndex] = useState(null);
 
   const buildMoveActions = (index) =>
     [
@@ -53,15 +53,20 @@ const ReorderList = ({ data, describeItem, renderRow, onMove, ...listProps }) =>
         onPress: () => onMove(index, toIndex),
       }));
 
+  const describeRow = (item, index) => {
+    const { actions, ...labels } = describeItem(item, index);
+    return { ...labels, actions: [...buildMoveActions(index), ...actions] };
+  };
+  const menu = menuIndex in data && describeRow(data[menuIndex], menuIndex);
+
   const renderItem = ({ item, drag, isActive }) => {
     const index = data.indexOf(item);
-    const { title, handleLabel, actions: itemActions } = describeItem(item, index);
-    const actions = [...buildMoveActions(index), ...itemActions];
+    const { title, handleLabel, actions } = describeRow(item, index);
     const handle = (
       <ReorderHandle
         label={handleLabel}
         actions={actions}
-        onOpenMenu={() => setMenu({ title, actions })}
+        onOpenMenu={() => setMenuIndex(index)}
         onStartDrag={drag}
       />
     );
@@ -84,7 +89,14 @@ const ReorderList = ({ data, describeItem, renderRow, onMove, ...listProps }) =>
         style={styles.list}
         {...listProps}
       />
-      {menu && <ActionSheet isVisible {...menu} onClose={() => setMenu(null)} />}
+      {menu && (
+        <ActionSheet
+          isVisible
+          title={menu.title}
+          actions={menu.actions}
+          onClose={() => setMenuIndex(null)}
+        />
+      )}
     </>
   );
 };

@@ -1,3 +1,4 @@
+import { createProject } from '../../dev/apiClient/projects';
 import { seedTeam } from '../../dev/seed/seedTeam';
 import {
   chooseRowAction,
@@ -8,7 +9,6 @@ import {
 } from '../support/checklistSteps';
 import { expect, test } from '../support/fixtures';
 import { captureState } from '../support/screenshots/capture';
-import { createProject } from '../../dev/apiClient/projects';
 
 const closeSheet = (phone) => phone.page.getByRole('dialog').getByLabel('Close').click();
 
@@ -24,6 +24,7 @@ test('a checklist in progress', async ({ team, openPhone }) => {
   await captureState(phone, 'checklist');
 
   await getItemRow(phone, 'Chimney flashing').click();
+  await expect(phone.getButton(/^Photo, /)).toBeVisible();
   await captureState(phone, 'photo-item');
   await phone.getButton(/^Photo, /).click();
   await expect(phone.getText('Checklist item')).toBeVisible();
@@ -94,22 +95,23 @@ test('a new checklist', async ({ team, openPhone }) => {
   await captureState(phone, 'add-items');
 });
 
-test('templates', async ({ team, openPhone }) => {
-  const phone = await openPhone({
-    account: team.member,
-    beforeLaunch: (newPhone) => newPhone.stallRequests('/sync'),
-  });
+test('templates that are loading', async ({ team, openPhone }) => {
+  const beforeLaunch = (phone) => phone.stallRequests('/sync');
+  const phone = await openPhone({ account: team.member, beforeLaunch });
   await openTemplates(phone);
   await captureState(phone, 'templates-loading');
+});
 
-  await phone.failRequests('/sync');
-  await phone.restartApp();
+test('templates that failed to load', async ({ team, openPhone }) => {
+  const beforeLaunch = (phone) => phone.failRequests('/sync');
+  const phone = await openPhone({ account: team.member, beforeLaunch });
   await openTemplates(phone);
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureState(phone, 'templates-error');
+});
 
-  await phone.restoreRequests();
-  await phone.restartApp();
+test('templates', async ({ team, openPhone }) => {
+  const phone = await openPhone({ account: team.member });
   await openTemplates(phone);
   await expect(phone.getText('Water damage')).toBeVisible();
   await captureState(phone, 'templates');

@@ -6,6 +6,7 @@ import { listCapturesByIds } from '../../../tools/database/captures';
 import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import AppText from '../../Common/AppText';
+import Skeleton from '../../Common/Skeleton';
 import Touchable from '../../Common/Touchable';
 import CaptureBadges from '../../Grid/CaptureBadges';
 import CaptureImage from '../../Grid/CaptureImage';
@@ -40,6 +41,9 @@ const ItemPhotos = ({ captureIds, onOpenCapture }) => {
           renderItem={({ item }) => (
             <ItemPhoto capture={item} onPress={() => openCapture(item.id)} />
           )}
+          ListEmptyComponent={
+            <Skeleton width={PHOTO_SIZE} height={PHOTO_SIZE} borderRadius={radius.sm} />
+          }
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.strip}

@@ -1,7 +1,11 @@
 import { SYMBOLOGY_NAMES, TYPED_SCAN_FORMAT } from '../../../constants/checklists';
 
-const describeCompletion = ({ doneByName, doneAt }, { t, formatSiteDateTime }) =>
-  [doneByName ?? t('common.formerMember'), formatSiteDateTime(doneAt)].filter(Boolean).join(' · ');
+const NO_BREAK_SPACE = '\u00a0';
+
+const describeCompletion = ({ doneByName, doneAt }, { t, formatSiteDateTime }) => {
+  const time = formatSiteDateTime(doneAt).replaceAll(' ', NO_BREAK_SPACE);
+  return [doneByName ?? t('common.formerMember'), time].filter(Boolean).join(' · ');
+};
 
 export const describeScanFormat = (scanFormat, { t }) => {
   if (scanFormat === TYPED_SCAN_FORMAT) return t('checklists.scan.typed');
