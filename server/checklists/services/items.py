@@ -53,7 +53,9 @@ def update_item(
         checklist = get_writable_checklist(team_id=membership.team_id, checklist_id=checklist_id)
         item = get_item(checklist=checklist, item_id=item_id)
         _check_completion_fields(item, fields)
-        changes = {name: fields[name] for name in ("title", "is_not_applicable") if name in fields}
+        changes: dict[str, Any] = {
+            name: fields[name] for name in ("title", "is_not_applicable") if name in fields
+        }
         changes |= _build_completion_changes(item, fields, user_id=membership.user_id)
         _save_item(checklist, item, changes)
     return checklist
