@@ -48,9 +48,15 @@ const LibraryFilters = ({ filters, onChange }) => {
       />
     );
 
+  // On a narrow phone a set filter must not hide off screen: it comes first, and the key scrolls back.
+  const activeEntries = Object.entries(filters).filter(([, value]) => value);
+  const inactiveEntries = Object.entries(filters).filter(([, value]) => !value);
+
   return (
     <>
-      <ChipRow>{Object.entries(filters).map(renderChip)}</ChipRow>
+      <ChipRow key={activeEntries.length}>
+        {[...activeEntries, ...inactiveEntries].map(renderChip)}
+      </ChipRow>
       <ProjectPickerSheet
         {...getSheetProps('project')}
         status={projectStatus}
