@@ -27,7 +27,12 @@ module.exports = {
         './__tests__/support/mockNativeViews.js',
       ],
       // The React Native builds of these packages need globals that Jest's environment lacks.
-      moduleNameMapper: { '^axios$': require.resolve('axios'), '^uuid$': require.resolve('uuid') },
+      moduleNameMapper: {
+        '^axios$': require.resolve('axios'),
+        '^uuid$': require.resolve('uuid'),
+        // Metro also uses this source. The prebuilt files use a JSX transform that React warns about.
+        '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+      },
       transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
         pattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES}|`),
       ),

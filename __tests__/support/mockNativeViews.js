@@ -21,3 +21,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
+
+// react-native-draggable-flatlist reads this deprecated export, whose getter prints a warning.
+Object.defineProperty(require('react-native'), 'InteractionManager', {
+  value: { runAfterInteractions: (callback) => setImmediate(callback) },
+});
