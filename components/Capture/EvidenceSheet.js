@@ -29,10 +29,11 @@ const FieldRow = ({ values }) => {
 };
 
 const EvidenceSheet = ({ capture, ...sheetProps }) => {
-  const { t, formatBytes, formatDistance, formatSiteDateTime } = useTranslation();
+  const { t, formatBytes, formatDistance, formatSiteDate, formatSiteTime } = useTranslation();
   const { accuracyM, width, height, sha256 } = capture;
   const receivedAt = getReceivedSiteTime(capture);
   const notRecorded = t('capture.evidence.notRecorded');
+  const formatTimestamp = (isoTime) => `${formatSiteDate(isoTime)}\n${formatSiteTime(isoTime)}`;
   const fileDetails = [formatBytes(capture.sizeBytes), width && `${width}×${height}`];
 
   return (
@@ -47,8 +48,8 @@ const EvidenceSheet = ({ capture, ...sheetProps }) => {
       <Card hasDividers>
         <FieldRow
           values={{
-            takenAt: formatSiteDateTime(capture.takenAt),
-            receivedAt: receivedAt ? formatSiteDateTime(receivedAt) : t('capture.evidence.notYet'),
+            takenAt: formatTimestamp(capture.takenAt),
+            receivedAt: receivedAt ? formatTimestamp(receivedAt) : t('capture.evidence.notYet'),
           }}
         />
         <FieldRow

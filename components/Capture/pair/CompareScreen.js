@@ -25,7 +25,7 @@ const PhotoSummary = ({ stage, capture }) => {
       <AppText variant="overline" style={textStyle}>
         {t(`grid.stages.${stage}`)}
       </AppText>
-      <AppText variant="strong" style={textStyle}>
+      <AppText variant="label" color="text" style={textStyle}>
         {formatSiteDateTime(capture.takenAt)}
       </AppText>
       <AppText variant="detail" numberOfLines={2} style={textStyle}>

@@ -49,6 +49,7 @@ const CaptureViewer = ({ sequence, isExpanded, onToggleExpanded }) => {
           <OriginalToggle
             isOriginalShown={isOriginalShown}
             isAvailable={hasOriginal}
+            hasLabel={isExpanded || isOriginalShown}
             onPress={() => setOriginalShownId(isOriginalShown ? null : capture.annotation.id)}
             style={styles.toggle}
           />
