@@ -61,7 +61,7 @@ const ReorderList = ({ data, describeItem, renderRow, onMove, ...listProps }) =>
 
   const renderItem = ({ item, drag, isActive }) => {
     const index = data.indexOf(item);
-    const { title, handleLabel, actions } = describeRow(item, index);
+    const { handleLabel, actions } = describeRow(item, index);
     const handle = (
       <ReorderHandle
         label={handleLabel}

@@ -7,6 +7,8 @@ from uuid import UUID
 
 from django.utils.translation import gettext, gettext_lazy, pgettext_lazy
 
+from captures.models import Capture
+
 STAGE_LABELS = {
     "before": pgettext_lazy("job stage", "Before"),
     "during": pgettext_lazy("job stage", "During"),
@@ -28,7 +30,8 @@ class SectionedCapture(Protocol):
     def before_capture_id(self) -> UUID | None: ...
 
 
-CaptureT = TypeVar("CaptureT", bound=SectionedCapture)
+# mypy does not match a model's field descriptors against a protocol.
+CaptureT = TypeVar("CaptureT", bound=Capture | SectionedCapture)
 
 
 @dataclass(frozen=True)
@@ -70,9 +73,9 @@ def build_sections(captures: Sequence[CaptureT]) -> list[CaptureSection[CaptureT
     return sections
 
 
-def _get_area(group: Sequence[SectionedCapture]) -> str:
+def _get_area(group: Sequence[CaptureT]) -> str:
     return group[0].area or group[-1].area
 
 
-def _get_subsection(group: Sequence[SectionedCapture]) -> str:
+def _get_subsection(group: Sequence[CaptureT]) -> str:
     return PAIR_KEY if len(group) == 2 else group[0].stage or ""
