@@ -106,7 +106,7 @@ class ReportViewLinkView(TeamView):
 
 
 # Browsers show a PDF through a plug-in, which the site's object-src policy would block.
-@csp_exempt()
+@csp_exempt()  # type: ignore[arg-type]  # django-csp types a view as having no URL parameters.
 @require_safe
 def show_linked_report(request: HttpRequest, token: str) -> HttpResponseBase:
     report = find_linked_report(token=token)
