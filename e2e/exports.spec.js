@@ -23,7 +23,7 @@ const uploadAnnotation = async (account, { id: captureId, width, height }, conte
   await account.api.uploadFile(`/annotations/${id}/file`, content);
 };
 
-test('check 12: the ZIP holds the photos, annotated copies and reports', async ({
+test('acceptance check 12: the ZIP holds the photos, annotated copies and reports', async ({
   team,
   openPhone,
 }) => {

@@ -34,7 +34,7 @@ const createPdf = async (phone) => {
   };
 };
 
-test('check 9: a report holds 4 photos and the logo, and lists the pending one', async ({
+test('acceptance check 9: a report holds 4 photos and the logo, and lists the pending one', async ({
   team,
   openPhone,
 }) => {
