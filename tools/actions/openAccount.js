@@ -5,7 +5,7 @@ import { createSyncEngine } from '../sync/createSyncEngine';
 import { startSyncTriggers } from '../sync/startSyncTriggers';
 import { closeAccount } from './closeAccount';
 import { maintainLocalFiles } from './maintainLocalFiles';
-import { recoverInterruptedSaves } from './recoverInterruptedSaves';
+import { excludeCachedCameraFiles, recoverInterruptedSaves } from './recoverInterruptedSaves';
 import { saveProfile, saveTokens } from './savedAccount';
 import { buildProfileState, refreshAccount } from './updateAccount';
 
@@ -73,6 +73,7 @@ export const openAccount = async (runtime, { tokens, user, teamId }) => {
 /** Takes the reply of a sign-in route. */
 export const completeSignIn = async (runtime, { accessToken, refreshToken, user }) => {
   const tokens = { accessToken, refreshToken };
+  await excludeCachedCameraFiles(runtime.services);
   await saveTokens(runtime.services, { userId: user.id, ...tokens });
   await saveProfile(runtime.services, { user, teamId: null });
   await openAccount(runtime, { tokens, user, teamId: null });

@@ -5,16 +5,17 @@ const getCameraFileKind = (file) => (/\.(mov|mp4)$/i.test(file.uri) ? 'video' : 
 
 /**
  * Pairs the files left in the camera's cache with interrupted saves, given oldest first. A file
- * belongs to the latest save of its kind that began before the file was written. An older file
- * matches nothing, since another account may have taken it.
+ * belongs to the latest save of its kind that began before the file was written.
  *
  * @returns {Map<string, string>} file URIs by save id
  */
 export const matchCameraFiles = (saves, cameraFiles) => {
   const urisBySaveId = new Map();
   const newestFirst = [...cameraFiles].sort((a, b) => b.modifiedAtMs - a.modifiedAtMs);
+  // The clock may have been set back between two saves.
+  const savesByTime = [...saves].sort((a, b) => a.createdAtMs - b.createdAtMs);
   for (const file of newestFirst.filter(({ sizeBytes }) => sizeBytes > 0)) {
-    const save = saves.findLast(
+    const save = savesByTime.findLast(
       ({ id, kind, createdAtMs }) =>
         !urisBySaveId.has(id) &&
         kind === getCameraFileKind(file) &&

@@ -1,14 +1,17 @@
+import { closeAccount } from '../../../tools/actions/closeAccount';
+import { completeSignIn } from '../../../tools/actions/openAccount';
 import { saveCapture } from '../../../tools/actions/saveCapture';
 import { getCapture, listCaptures } from '../../../tools/database/captures';
 import { getProject } from '../../../tools/database/projects';
 import { listUploadsInState } from '../../../tools/database/uploads';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
+let team;
 let phone;
 let projectId;
 
 beforeEach(async () => {
-  ({ phone, projectId } = await startMemberPhone());
+  ({ team, phone, projectId } = await startMemberPhone());
   phone.controls.setConnectionType('none');
 });
 
@@ -68,4 +71,16 @@ it('drops the row of a shot that never produced a file', async () => {
   await phone.restartApp();
 
   expect(await phone.runQuery(listUploadsInState, { state: 'saving' })).toEqual([]);
+});
+
+it('does not recover a shot that another account left in the camera’s cache', async () => {
+  await startFailingSave(crashApp);
+  await closeAccount(phone.runtime);
+  await completeSignIn(phone.runtime, team.admin);
+  await startFailingSave(() => phone.controls.writeCameraFile().then(crashApp));
+  await closeAccount(phone.runtime);
+
+  await completeSignIn(phone.runtime, team.member);
+
+  expect(await phone.runQuery(listCaptures, { projectId })).toEqual([]);
 });

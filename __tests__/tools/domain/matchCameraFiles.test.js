@@ -19,3 +19,11 @@ it('leaves a file that is older than every save', () => {
 it('does not give a video file to a photo', () => {
   expect(matchCameraFiles([buildSave('save', 10_000)], [buildFile('a.mov', 10_400)]).size).toBe(0);
 });
+
+it('matches by time when the clock was set back between two saves', () => {
+  const saves = [buildSave('first', 60_000), buildSave('second', 10_000)];
+
+  const urisBySaveId = matchCameraFiles(saves, [buildFile('a.jpg', 60_400)]);
+
+  expect(Object.fromEntries(urisBySaveId)).toEqual({ first: 'a.jpg' });
+});
