@@ -38,7 +38,10 @@ export const openChangeSocket = ({ services, authorizer }, teamId, onSignal) => 
 
   return () => {
     cancelReconnect?.();
+    socket.onmessage = null;
     socket.onclose = null;
+    // Android ignores close() on a socket that is still connecting.
+    socket.onopen = () => socket.close();
     socket.close();
   };
 };
