@@ -9,6 +9,16 @@ export const canReachServer = ({ stores, signal }) =>
 export const isMediaAllowed = ({ stores }) =>
   isMediaConnection({ ...stores.network.getState(), ...stores.settings.getState() });
 
+/** A suspended app gets no network events, and Android delays them, so the store can be out of date. */
+export const refreshConnectionType = async ({ services, stores }) => {
+  const previousState = stores.network.getState();
+  const connectionType = await services.network.getConnectionType();
+  const isLatestReading = stores.network.getState() === previousState;
+  if (isLatestReading && connectionType !== previousState.connectionType) {
+    stores.network.setState({ connectionType, isServerReachable: true });
+  }
+};
+
 /** Sends one small request, and records and returns whether our server answered it. */
 export const probeServer = async ({ createClient, stores, signal }) => {
   const isServerReachable = await fetchCurrentUser(createClient()).then(

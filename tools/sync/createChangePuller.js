@@ -1,18 +1,26 @@
 import { findStaleProject, listUnfollowedProjectIds } from '../database/syncScopes';
 import { coalesceCalls } from '../domain/coalesceCalls';
+import { selectRole } from '../stores/accountStore';
 import { canReachServer, classifyFailure } from './connectivity';
 import { dropProjectScope } from './dropScopes';
 import { pullProjectPage, pullTeamPage } from './pullPage';
 
-const isAccountChange = ({ entityType, entityId }, userId) =>
-  entityType === 'team' || (entityType === 'membership' && entityId === userId);
+// The user's own membership also changes with each report of unsent captures.
+const isAccountChange = ({ entityType, entityId, entity }, accountState) => {
+  if (entityType !== 'membership') return entityType === 'team';
+  const { id, displayName } = accountState.user;
+  return (
+    entityId === id &&
+    (entity?.role !== selectRole(accountState) || entity?.displayName !== displayName)
+  );
+};
 
 /**
  * Returns pullChanges, which brings the active team up to date. It works a page at a time, so that
  * a new signal or a project that was just opened doesn't wait behind a long first pull.
  */
 export const createChangePuller = (account, { refreshAccount, onError }) => {
-  const { database, services, stores, userId } = account;
+  const { database, services, stores } = account;
   let isTeamScopeStale = true;
   // Stays true until a refresh succeeds, because the change that set it is not pulled twice.
   let isAccountStale = true;
@@ -27,7 +35,8 @@ export const createChangePuller = (account, { refreshAccount, onError }) => {
     isTeamScopeStale = false;
     const { changes, hasMore } = await pullTeamPage(account, teamId);
     if (hasMore) isTeamScopeStale = true;
-    if (changes.some((change) => isAccountChange(change, userId))) isAccountStale = true;
+    if (changes.some((change) => isAccountChange(change, stores.account.getState())))
+      isAccountStale = true;
     await refreshStaleAccount();
   };
 
@@ -81,6 +90,7 @@ export const createChangePuller = (account, { refreshAccount, onError }) => {
 
   return () => {
     isTeamScopeStale = true;
+    isAccountStale ||= !stores.account.getState().teamId;
     return runPull();
   };
 };

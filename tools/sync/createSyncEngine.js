@@ -23,6 +23,7 @@ export const createSyncEngine = (account, { refreshAccount }) => {
 
   const createRunner = (concurrency, findSendableItem, sendItem) =>
     createQueueRunner({
+      clock: services.clock,
       concurrency,
       findItem: (excludedIds) =>
         canReachServer(account) &&

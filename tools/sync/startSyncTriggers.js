@@ -17,10 +17,11 @@ export const startSyncTriggers = (account) => {
 
   const resumeSync = () => {
     const { teamId } = stores.account.getState();
-    const shouldListen = teamId && canReachServer(account) && services.appState.isForeground();
+    const isActive = canReachServer(account) && services.appState.isForeground();
     closeSocket?.();
-    closeSocket = shouldListen ? openChangeSocket(account, teamId, sync.pullChanges) : null;
-    if (shouldListen) sync.pullChanges();
+    closeSocket = isActive && teamId ? openChangeSocket(account, teamId, sync.pullChanges) : null;
+    // Without a team the pull refreshes the account, which may have joined one on another phone.
+    if (isActive) sync.pullChanges();
     areRenditionsStale = true;
     sync.startDueItems();
     sync.reportUnsentCaptures();

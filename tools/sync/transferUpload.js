@@ -10,7 +10,7 @@ import {
 } from '../database/uploads';
 import { computeBackOff, increaseChunkSize, reduceChunkSize } from '../domain/retryPolicy';
 import { clearUploadProgress, setUploadProgress } from '../stores/uploadsStore';
-import { classifyFailure, isMediaAllowed } from './connectivity';
+import { classifyFailure, isMediaAllowed, refreshConnectionType } from './connectivity';
 
 const RESOURCES_BY_KIND = {
   photo: 'captures',
@@ -106,7 +106,9 @@ export const transferUpload = async (account, queuedUpload) => {
   let upload = queuedUpload;
   let receivedChunkCount = 0;
   try {
-    while (upload?.state === 'pending' && !upload.deletedAtMs && !signal.aborted) {
+    while (upload?.state === 'pending' && !upload.deletedAtMs) {
+      await refreshConnectionType(account);
+      if (signal.aborted) return;
       await sendNextChunk(account, upload, signal);
       receivedChunkCount += 1;
       const chunkSizeBytes = increaseChunkSize(upload.chunkSizeBytes, receivedChunkCount);

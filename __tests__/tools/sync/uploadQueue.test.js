@@ -236,3 +236,24 @@ it('keeps a refused file with the reason', async () => {
 
   expect(await phone.runQuery(listUnsentUploads)).toMatchObject([{ refusalCode: 'invalid_media' }]);
 });
+
+it('starts no transfer on cellular when the network event is late', async () => {
+  phone.session.services.network.getConnectionType = async () => 'cellular';
+
+  await phone.takePhoto({ projectId });
+  await phone.finishSync();
+
+  expect(countFileUploads()).toBe(0);
+});
+
+it('does not send a file again at each tick while the disk is too full to record it', async () => {
+  phone.controls.setConnectionType('none');
+  await phone.takePhoto({ projectId });
+  phone.session.database.runStatement = () => Promise.reject(new Error('database or disk is full'));
+  phone.controls.setConnectionType('wifi');
+  await phone.finishSync();
+
+  await advanceAndSync(60_000);
+
+  expect(countFileUploads()).toBe(1);
+});
