@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { router, validator } from './openApi';
-import { buildJsonResponse, HttpError } from './responses';
+import { buildEmptyResponse, buildJsonResponse, HttpError } from './responses';
 import { getTeamOfUser, getUserByToken } from './users';
 
 const HANDLER_DIRECTORY = path.join(__dirname, 'handlers');
@@ -75,7 +75,7 @@ export const handleRequest = async (state, request) => {
     if (result instanceof Response) {
       return result;
     }
-    return result ? buildJsonResponse(result) : new Response(null, { status: 204 });
+    return result ? buildJsonResponse(result) : buildEmptyResponse();
   } catch (error) {
     if (error instanceof HttpError) {
       return buildJsonResponse(error.body, error.status);

@@ -1,6 +1,9 @@
 import uuid
 
-from changes.models import SyncEpoch
+from django.db import transaction
+from django.db.models import F
+
+from changes.models import ChangeCounter, SyncEpoch
 
 EPOCH_ROW_ID = 1
 
@@ -10,8 +13,15 @@ def get_epoch() -> str:
     return epoch.value.hex
 
 
+def get_epoch_start_version(team_id: uuid.UUID) -> int:
+    counter = ChangeCounter.objects.filter(team_id=team_id).first()
+    return counter.epoch_start_version if counter else 0
+
+
+@transaction.atomic
 def start_new_epoch() -> str:
     """Voids every cursor and upload acknowledgement that phones hold."""
     value = uuid.uuid4()
     SyncEpoch.objects.update_or_create(id=EPOCH_ROW_ID, defaults={"value": value})
+    ChangeCounter.objects.update(epoch_start_version=F("version"))
     return value.hex

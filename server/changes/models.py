@@ -30,6 +30,8 @@ class ChangeCounter(models.Model):
 
     team_id = models.UUIDField(primary_key=True)
     version = models.BigIntegerField(default=0)
+    # The last version that the restored backup held. Phones send their later changes again.
+    epoch_start_version = models.BigIntegerField(default=0, db_default=0)
 
 
 class SyncChange(models.Model):

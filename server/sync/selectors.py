@@ -2,7 +2,7 @@ from collections import defaultdict
 from typing import Any
 from uuid import UUID
 
-from changes.epoch import get_epoch
+from changes.epoch import get_epoch, get_epoch_start_version
 from changes.models import SyncChange
 from changes.registry import entity_types
 from common.database import open_snapshot
@@ -31,6 +31,7 @@ def get_change_page(
         "cursor": encode_cursor(epoch=epoch, version=last_version),
         "has_more": len(rows) > PAGE_SIZE,
         "epoch": epoch,
+        "epoch_start_version": None if cursor_version else get_epoch_start_version(team_id),
     }
 
 

@@ -36,6 +36,10 @@ class ChangePageSerializer(serializers.Serializer):
     cursor = serializers.CharField()
     has_more = serializers.BooleanField()
     epoch = serializers.CharField()
+    epoch_start_version = serializers.IntegerField(
+        allow_null=True,
+        help_text="The team's last version in the restored backup. Only a first page has it.",
+    )
 
 
 class ChangeQuerySerializer(serializers.Serializer):

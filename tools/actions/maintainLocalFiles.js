@@ -1,4 +1,5 @@
 import { TRASH_RETENTION_DAYS } from '../../constants/trash';
+import { deleteEntriesOfRecord } from '../database/outbox';
 import { getRenditionFile } from '../database/renditionFiles';
 import { listUploadsDeletedBefore, listUploadsInState } from '../database/uploads';
 import { deleteOrphanedRenditionFiles, deleteUploadFiles } from '../sync/deleteLocalFiles';
@@ -22,7 +23,10 @@ export const maintainLocalFiles = async (account) => {
   const { database, services } = account;
   const timestampMs = services.clock.getNowMs() - TRASH_RETENTION_MS;
   await services.files.deleteDirectory(getDownloadsDirectory(account));
-  await deleteUploadFiles(account, await listUploadsDeletedBefore(database, { timestampMs }));
+  for (const upload of await listUploadsDeletedBefore(database, { timestampMs })) {
+    await deleteEntriesOfRecord(database, upload);
+    await deleteUploadFiles(account, [upload]);
+  }
   await deleteOrphanedRenditionFiles(account);
   await createMissingThumbnails(account);
 };

@@ -1,6 +1,6 @@
 import { AxiosError, create, getAdapter } from 'axios';
 
-import { ApiError } from './errors';
+import { ApiError, createUnreachableError } from './errors';
 import { parseResponse } from './parseResponse';
 
 const REQUEST_TIMEOUT_MS = 15_000;
@@ -27,6 +27,10 @@ export const createHttpClient = (
     const response = await sendThroughAdapter(config).catch((error) => {
       throw createTransportError(error);
     });
+    // A 204 has no body by which to tell our server from a captive portal.
+    if (response.status === 204 && !response.headers['x-request-id']) {
+      throw createUnreachableError('Response with status 204 has no X-Request-Id');
+    }
     return { ...response, data: parseResponse({ status: response.status, body: response.data }) };
   };
 

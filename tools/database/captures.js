@@ -93,6 +93,9 @@ export const listCapturesOfSize = (database, { teamId, projectId, sizeBytes }) =
     params: [projectId, sizeBytes],
   });
 
+export const listCapturesChangedAfter = (database, { teamId, version }) =>
+  selectCaptures(database, { teamId, clauses: `AND body ->> 'version' > ?`, params: [version] });
+
 export const getCapture = async (database, { teamId, captureId }) => {
   const captures = await listCapturesByIds(database, { teamId, captureIds: [captureId] });
   return captures[0] ?? null;

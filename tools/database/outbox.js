@@ -100,6 +100,16 @@ export const deleteOutboxEntry = (database, { id }) =>
 export const deleteEntriesOfRecord = (database, { id }) =>
   database.runStatement(`DELETE FROM outbox WHERE entity_id = ?1 OR payload ->> 'id' = ?1`, [id]);
 
+export const recordEntryBaseVersion = (database, { id }) =>
+  database.runStatement(
+    `UPDATE outbox SET base_version = coalesce((
+       SELECT version FROM server_copies
+       WHERE (team_id, entity_type, entity_id) = (outbox.team_id, outbox.entity_type, outbox.entity_id)
+     ), 0)
+     WHERE id = ? AND base_version IS NULL`,
+    [id],
+  );
+
 export const markEntryRefused = (database, { id, refusalCode }) =>
   database.runStatement('UPDATE outbox SET refusal_code = ? WHERE id = ?', [refusalCode, id]);
 

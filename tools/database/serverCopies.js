@@ -26,11 +26,16 @@ export const upsertServerCopies = (database, { teamId, entityType, copies }) =>
     [teamId, entityType, JSON.stringify(copies)],
   );
 
-/** Turns a copy into a tombstone after the server confirmed its deletion without a version. */
-export const markServerCopyDeleted = (database, { teamId, entityType, entityId }) =>
+/**
+ * Turns a copy into a tombstone after the server confirmed an outbox entry's deletion without a
+ * version. A copy that arrived since the first attempt may be a later restore, so pulls decide it.
+ */
+export const markServerCopyDeleted = (database, { id }) =>
   database.runStatement(
-    'UPDATE server_copies SET body = NULL WHERE team_id = ? AND entity_type = ? AND entity_id = ?',
-    [teamId, entityType, entityId],
+    `UPDATE server_copies SET body = NULL WHERE (team_id, entity_type, entity_id, version) = (
+       SELECT team_id, entity_type, entity_id, base_version FROM outbox WHERE id = ?
+     )`,
+    [id],
   );
 
 export const listServerEntities = async (database, { teamId, entityType, entityIds }) => {
@@ -43,8 +48,15 @@ export const listServerEntities = async (database, { teamId, entityType, entityI
   return rows.map((row) => JSON.parse(row.body));
 };
 
-export const deleteProjectServerCopies = (database, { projectId }) =>
-  database.runStatement('DELETE FROM server_copies WHERE scope_id = ?', [projectId]);
+export const deleteProjectServerCopies = async (database, { projectId }) => {
+  // An entity with an unanswered edit keeps its version, or a replayed reply would bring it back.
+  await database.runStatement(
+    `UPDATE server_copies SET scope_id = '', body = NULL
+     WHERE scope_id = ? AND entity_id IN (SELECT entity_id FROM outbox)`,
+    [projectId],
+  );
+  await database.runStatement('DELETE FROM server_copies WHERE scope_id = ?', [projectId]);
+};
 
 export const deleteTeamServerCopies = (database, { teamId }) =>
   database.runStatement('DELETE FROM server_copies WHERE team_id = ?', [teamId]);

@@ -43,13 +43,28 @@ export const listUnconfirmedUploads = (database, { teamId, epoch }) =>
     [teamId, epoch],
   );
 
+export const listVoidedUploads = (database, { teamId, epoch }) =>
+  selectUploads(
+    database,
+    `WHERE state = 'uploaded' AND team_id = ? AND epoch != ? AND deleted_at_ms IS NULL
+     ORDER BY sequence`,
+    [teamId, epoch],
+  );
+
 export const listPendingAnnotationUploads = (database, { captureId }) =>
   selectUploads(database, `WHERE entity_id = ? AND kind = 'annotation' AND state = 'pending'`, [
     captureId,
   ]);
 
+/** Leaves out a file whose deletion is still on its way, since the server may refuse that. */
 export const listUploadsDeletedBefore = (database, { timestampMs }) =>
-  selectUploads(database, 'WHERE deleted_at_ms < ?', [timestampMs]);
+  selectUploads(
+    database,
+    `WHERE deleted_at_ms < ? AND entity_id NOT IN (
+       SELECT entity_id FROM outbox GROUP BY entity_id HAVING count(refusal_code) = 0
+     )`,
+    [timestampMs],
+  );
 
 /** Returns the oldest due upload whose entity has no outbox entry left. */
 export const findSendableUpload = async (database, { nowMs, isMediaAllowed, excludedIds }) => {
@@ -84,13 +99,12 @@ export const insertSavingUpload = (database, upload) =>
     ],
   );
 
-/** Queues the file to be sent from its first byte. */
-export const markUploadPending = (database, { id, payload }) =>
+export const markUploadPending = (database, { id, payload, receivedBytes = 0 }) =>
   database.runStatement(
-    `UPDATE uploads SET state = 'pending', size_bytes = ?, payload = ?, received_bytes = 0,
+    `UPDATE uploads SET state = 'pending', size_bytes = ?, payload = ?, received_bytes = ?,
        uploaded_at_ms = NULL, epoch = NULL, ${CLEAR_BACK_OFF_SQL}
      WHERE id = ?`,
-    [payload.sizeBytes, JSON.stringify(payload), id],
+    [payload.sizeBytes, JSON.stringify(payload), receivedBytes, id],
   );
 
 export const markChunkReceived = (database, { id, receivedBytes }) =>
@@ -142,6 +156,24 @@ export const markUploadsRestored = (database, { entityId }) =>
   database.runStatement(
     'UPDATE uploads SET deleted_at_ms = NULL, deleted_entity = NULL WHERE entity_id = ?',
     [entityId],
+  );
+
+/**
+ * Keeps what a later create needs of captures that the phone may stop following: their project, their
+ * team-only mark, and that a teammate took them out of the trash.
+ */
+export const copyCaptureStateToUploads = (database, { teamId, captureIds }) =>
+  database.runStatement(
+    `UPDATE uploads SET
+       payload = json_set(payload, '$.projectId', project_id, '$.isInternal', body -> 'isInternal'),
+       deleted_at_ms = iif(state = 'uploaded', NULL, deleted_at_ms)
+     FROM captures
+     WHERE uploads.id IN (SELECT value FROM json_each(?)) AND captures.team_id = ?
+       AND captures.id = uploads.id AND (
+         payload ->> 'projectId' != project_id OR deleted_at_ms IS NOT NULL
+         OR coalesce(payload ->> 'isInternal', false) != body ->> 'isInternal'
+       )`,
+    [JSON.stringify(captureIds), teamId],
   );
 
 export const deleteUpload = (database, { id }) =>

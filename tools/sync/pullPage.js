@@ -2,11 +2,10 @@ import { fetchChanges } from '../api/sync';
 import { ENTITY_TYPES } from '../database/entities';
 import { upsertServerCopies } from '../database/serverCopies';
 import { getSyncScope, upsertSyncScope } from '../database/syncScopes';
-import { listUnconfirmedUploads } from '../database/uploads';
-import { dropTeamScopes } from './dropScopes';
+import { adoptEpoch } from './adoptEpoch';
 import { redirectMergedEntries } from './redirectMergedEntries';
 import { refreshEntities } from './refreshEntities';
-import { requeueUpload } from './requeueUpload';
+import { requeueVoidedUploads } from './requeueUpload';
 
 const TEAM_CONTENT_VERSION = 0;
 
@@ -27,24 +26,16 @@ const storePage = async (transaction, { teamId, scopeId, contentVersion }, page)
   });
 };
 
-// A new epoch means a restored backup: earlier versions and acknowledgements no longer hold.
-const adoptEpoch = async (transaction, services, { teamId, epoch, isFirstPull }) => {
-  for (const upload of await listUnconfirmedUploads(transaction, { teamId, epoch })) {
-    if (!isFirstPull || upload.state === 'uploaded') {
-      await requeueUpload(transaction, services, upload);
-    }
-  }
-  if (!isFirstPull) await dropTeamScopes(transaction, { teamId });
-};
-
 /** Pulls one page of the team scope, commits it with its cursor, and returns it. */
-export const pullTeamPage = async ({ createClient, database, services }, teamId) => {
+export const pullTeamPage = async ({ createClient, database, services, userId }, teamId) => {
   const scope = await getSyncScope(database, { scopeId: teamId });
   const page = await fetchChanges(createClient(teamId), { cursor: scope?.cursor });
   await database.runTransaction(async (transaction) => {
-    if (page.epoch !== scope?.epoch) {
-      await adoptEpoch(transaction, services, { teamId, epoch: page.epoch, isFirstPull: !scope });
+    if (scope && page.epoch !== scope.epoch) {
+      await adoptEpoch(transaction, { services, teamId, userId }, page);
     }
+    // A file can leave the trash, or get a late acknowledgement, after the epoch was adopted.
+    await requeueVoidedUploads(transaction, services, { teamId, epoch: page.epoch });
     const contentVersion = TEAM_CONTENT_VERSION;
     await storePage(transaction, { teamId, scopeId: teamId, contentVersion }, page);
     await redirectMergedEntries(transaction, { teamId, changes: page.changes });

@@ -1,10 +1,17 @@
 import { createUnreachableError } from '../api/errors';
-import { deleteOutboxEntry, markEntryFailed, markEntryRefused } from '../database/outbox';
+import { fetchCurrentUser } from '../api/sync';
+import {
+  deleteOutboxEntry,
+  markEntryFailed,
+  markEntryRefused,
+  recordEntryBaseVersion,
+} from '../database/outbox';
 import {
   buildServerCopy,
   markServerCopyDeleted,
   upsertServerCopies,
 } from '../database/serverCopies';
+import { getSyncScope } from '../database/syncScopes';
 import { computeBackOff } from '../domain/retryPolicy';
 import { classifyFailure } from './connectivity';
 import { getOperation } from './operations/getOperation';
@@ -13,21 +20,23 @@ import { refreshEntities } from './refreshEntities';
 const sendEntry = async (account, entry) => {
   const client = account.createClient(entry.teamId, { 'Idempotency-Key': entry.idempotencyKey });
   const { sendRequest, isDelete } = getOperation(entry.operation);
+  if (isDelete) await recordEntryBaseVersion(account.database, entry);
   const entity = await sendRequest(client, entry);
   const isConfirmed = isDelete ? entity === null : Number.isInteger(entity?.version);
   if (!isConfirmed) throw createUnreachableError(`Reply does not confirm ${entry.operation}`);
   return entity;
 };
 
+const storeDeletion = async (transaction, entry) => {
+  await markServerCopyDeleted(transaction, entry);
+  await deleteOutboxEntry(transaction, entry);
+  await refreshEntities(transaction, entry.teamId, [entry]);
+};
+
 // The reply's id differs from entityId when the server matched an existing entity by name.
 const storeReply = async (transaction, entry, reply) => {
   const { teamId, entityType } = entry;
   await deleteOutboxEntry(transaction, entry);
-  if (reply === null) {
-    await markServerCopyDeleted(transaction, entry);
-    await refreshEntities(transaction, teamId, [entry]);
-    return;
-  }
   const { relatedEntities, ...entity } = reply;
   const copies = Object.entries({ ...relatedEntities, [entityType]: entity }).map(([type, value]) =>
     buildServerCopy(teamId, type, value),
@@ -39,7 +48,7 @@ const storeReply = async (transaction, entry, reply) => {
 };
 
 const handleRefusal = async ({ database, stores }, entry, error) => {
-  const { isCreate, onRefused } = getOperation(entry.operation);
+  const { isCreate, isAutomatic, onRefused } = getOperation(entry.operation);
   if (isCreate) {
     await markEntryRefused(database, { id: entry.id, refusalCode: error.code });
     return;
@@ -49,16 +58,30 @@ const handleRefusal = async ({ database, stores }, entry, error) => {
     await onRefused?.(transaction, entry);
     await refreshEntities(transaction, entry.teamId, [entry]);
   });
-  stores.sync.setState({ refusedEditError: error });
+  if (!isAutomatic) stores.sync.setState({ refusedEditError: error });
 };
+
+// A server that was restored from a backup lacks records that the next pull will queue again.
+const isEpochCurrent = async ({ createClient, database }, teamId) => {
+  const scope = await getSyncScope(database, { scopeId: teamId });
+  const [{ value: user }] = await Promise.allSettled([fetchCurrentUser(createClient())]);
+  return !scope || user?.epoch === scope.epoch;
+};
+
+const classifyEntryFailure = async (account, { teamId }, error) =>
+  error.code === 'not_found' && !(await isEpochCurrent(account, teamId))
+    ? 'failed'
+    : classifyFailure(account, error);
 
 export const pushOutboxEntry = async (account, entry) => {
   const { database, services } = account;
   try {
     const entity = await sendEntry(account, entry);
-    await database.runTransaction((transaction) => storeReply(transaction, entry, entity));
+    await database.runTransaction((transaction) =>
+      entity ? storeReply(transaction, entry, entity) : storeDeletion(transaction, entry),
+    );
   } catch (error) {
-    const outcome = await classifyFailure(account, error);
+    const outcome = await classifyEntryFailure(account, entry, error);
     if (outcome === 'refused') await handleRefusal(account, entry, error);
     if (outcome === 'failed') {
       const backOff = computeBackOff(entry.failureCount, services.clock.getNowMs());

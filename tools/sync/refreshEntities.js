@@ -1,6 +1,7 @@
 import { deleteEntities, ENTITY_TYPES, upsertEntities } from '../database/entities';
 import { listEntityEntries } from '../database/outbox';
 import { listServerEntities } from '../database/serverCopies';
+import { copyCaptureStateToUploads } from '../database/uploads';
 import { getOperation } from './operations/getOperation';
 
 const refreshEntitiesOfType = async (transaction, { teamId, entityType, entityIds }) => {
@@ -17,6 +18,9 @@ const refreshEntitiesOfType = async (transaction, { teamId, entityType, entityId
   const deletedIds = entityIds.filter((id) => !entitiesById.get(id));
   await upsertEntities(transaction, { teamId, entityType, entities });
   await deleteEntities(transaction, { teamId, entityType, entityIds: deletedIds });
+  if (entityType === 'capture') {
+    await copyCaptureStateToUploads(transaction, { teamId, captureIds: entityIds });
+  }
 };
 
 /**

@@ -1,7 +1,7 @@
-import { listConfirmedUploads, listUnconfirmedUploads } from '../database/uploads';
+import { listConfirmedUploads } from '../database/uploads';
 import { deleteOrphanedRenditionFiles, deleteUploadFiles } from './deleteLocalFiles';
 import { dropTeamScopes } from './dropScopes';
-import { requeueUpload } from './requeueUpload';
+import { requeueVoidedUploads } from './requeueUpload';
 
 /** Files that were downloaded to be opened or shared, and that nothing else refers to. */
 export const getDownloadsDirectory = ({ directory }) => `${directory}/downloads`;
@@ -16,9 +16,7 @@ export const removeTeamData = async (account, { teamId, epoch }) => {
   await services.files.deleteDirectory(getDownloadsDirectory(account));
   await services.images.clearCache();
   await database.runTransaction(async (transaction) => {
-    for (const upload of await listUnconfirmedUploads(transaction, { teamId, epoch })) {
-      if (upload.state === 'uploaded') await requeueUpload(transaction, services, upload);
-    }
+    await requeueVoidedUploads(transaction, services, { teamId, epoch });
     await dropTeamScopes(transaction, { teamId });
   });
   await deleteOrphanedRenditionFiles(account);

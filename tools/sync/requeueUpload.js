@@ -1,11 +1,11 @@
 import { getEntity } from '../database/entities';
 import { clearEntryBackOff, getCreateEntry, hasEntryCreatingRecord } from '../database/outbox';
-import { markUploadPending } from '../database/uploads';
+import { listVoidedUploads, markUploadPending } from '../database/uploads';
 import { enqueueEdits } from './enqueueEdits';
 import { CAPTURE_CREATE_DEFAULTS } from './operations/captureOperations';
 import { pickKnownFields } from './operations/pickKnownFields';
 
-const requeueProjectCreate = async (transaction, { services, teamId }, projectId) => {
+export const requeueProjectCreate = async (transaction, { services, teamId }, projectId) => {
   const project = await getEntity(transaction, { teamId, entityType: 'project', id: projectId });
   if (!project || (await getCreateEntry(transaction, { entityId: projectId }))) return;
   await enqueueEdits(transaction, { services, teamId }, [
@@ -14,8 +14,8 @@ const requeueProjectCreate = async (transaction, { services, teamId }, projectId
 };
 
 /**
- * Queues a file from its first byte, after the creates of its record and project, which the server
- * may have lost. A create changes nothing where the record exists.
+ * Queues a file again, after the creates of its record and project, which the server may have
+ * lost. A create changes nothing where the record exists.
  */
 export const requeueUpload = async (transaction, services, upload) => {
   const { id, teamId, entityId, operation } = upload;
@@ -30,5 +30,14 @@ export const requeueUpload = async (transaction, services, upload) => {
     await enqueueEdits(transaction, { services, teamId }, [{ operation, entityId, payload }]);
   }
   await clearEntryBackOff(transaction, { entityIds: [entityId, payload.projectId] });
-  await markUploadPending(transaction, { id, payload });
+  // The last byte alone gets an acknowledgement from a server that kept the file, or else its offset.
+  const receivedBytes = upload.state === 'uploaded' ? upload.sizeBytes - 1 : 0;
+  await markUploadPending(transaction, { id, payload, receivedBytes });
+};
+
+/** Queues again the files that only the server of another epoch has acknowledged. */
+export const requeueVoidedUploads = async (transaction, services, { teamId, epoch }) => {
+  for (const upload of await listVoidedUploads(transaction, { teamId, epoch })) {
+    await requeueUpload(transaction, services, upload);
+  }
 };

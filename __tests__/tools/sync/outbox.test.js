@@ -5,6 +5,7 @@ import {
   updateCapture,
 } from '../../../tools/actions/editCaptures';
 import { createProject, updateProject } from '../../../tools/actions/editProjects';
+import { maintainLocalFiles } from '../../../tools/actions/maintainLocalFiles';
 import { discardUpload } from '../../../tools/actions/manageUploads';
 import { getCapture } from '../../../tools/database/captures';
 import { getProject } from '../../../tools/database/projects';
@@ -170,4 +171,16 @@ describe('a capture deleted before its upload', () => {
       uploadState: 'uploaded',
     });
   });
+});
+
+it('keeps a deleted capture’s file past the trash period until the deletion is answered', async () => {
+  phone.controls.setConnectionType('none');
+  const captureId = await phone.takePhoto({ projectId, content: 'photo' });
+  const { originalPath } = await phone.runQuery(getCapture, { captureId });
+  await deleteCaptures(phone.session, { captureIds: [captureId] });
+
+  phone.controls.setNowMs(Date.parse('2100-01-01'));
+  await maintainLocalFiles(phone.session);
+
+  expect(await phone.session.services.files.getSizeBytes(originalPath)).toBe(5);
 });

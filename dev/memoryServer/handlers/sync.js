@@ -12,5 +12,6 @@ export const pullChanges = ({ state, team, query: { cursor = '', projectId } }) 
     cursor: `${state.epoch}:${changes.at(-1)?.version ?? afterVersion}`,
     hasMore: false,
     epoch: state.epoch,
+    epochStartVersion: afterVersion ? null : (state.epochStartVersion ?? 0),
   };
 };

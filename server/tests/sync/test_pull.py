@@ -124,6 +124,19 @@ def test_new_epoch_restarts_a_cursor(viewer_client, project):
     assert second_page["changes"] == first_page["changes"]
 
 
+def test_first_page_names_the_last_version_before_the_epoch(viewer_client, project):
+    record_change(project)
+    restored_version = project.version
+    call_command("start_new_epoch", stdout=StringIO())
+    record_change(project)
+
+    assert pull_changes(viewer_client)["epochStartVersion"] == restored_version
+
+
+def test_page_may_not_be_stored_in_an_http_cache(viewer_client):
+    assert viewer_client.get("/sync").headers["Cache-Control"] == "no-store"
+
+
 def test_malformed_cursor_is_refused(viewer_client):
     assert pull_changes(viewer_client, cursor="12")["fields"] == {"cursor": ["invalid"]}
 

@@ -34,6 +34,7 @@ CREATE TABLE sync_scopes (
   content_version INTEGER
 );
 
+-- base_version is the version of the server copy when a deletion was first sent.
 CREATE TABLE outbox (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
   idempotency_key TEXT NOT NULL,
@@ -43,6 +44,7 @@ CREATE TABLE outbox (
   operation TEXT NOT NULL,
   is_create INTEGER NOT NULL,
   parent_ids TEXT NOT NULL,
+  base_version INTEGER,
   ${BACK_OFF_COLUMNS},
   payload TEXT NOT NULL
 );

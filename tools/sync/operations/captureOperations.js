@@ -44,6 +44,13 @@ const SERVER_FIELD_DEFAULTS = {
 const getParentIds = ({ projectId, beforeCaptureId }) =>
   [projectId, beforeCaptureId].filter(Boolean);
 
+const updateCapture = {
+  entityType: 'capture',
+  getParentIds,
+  applyPayload: (capture, fields) => capture && { ...capture, ...fields },
+  sendRequest: (client, { entityId, payload }) => patchCapture(client, entityId, payload),
+};
+
 export const captureOperations = {
   createCapture: {
     entityType: 'capture',
@@ -54,12 +61,8 @@ export const captureOperations = {
     sendRequest: (client, { payload }) =>
       postCapture(client, pickKnownFields(payload, CAPTURE_CREATE_DEFAULTS)),
   },
-  updateCapture: {
-    entityType: 'capture',
-    getParentIds,
-    applyPayload: (capture, fields) => capture && { ...capture, ...fields },
-    sendRequest: (client, { entityId, payload }) => patchCapture(client, entityId, payload),
-  },
+  updateCapture,
+  repeatCaptureUpdate: { ...updateCapture, isAutomatic: true },
   deleteCapture: {
     entityType: 'capture',
     isDelete: true,
