@@ -4523,10 +4523,16 @@ components:
           type: boolean
         epoch:
           type: string
+        epochStartVersion:
+          type: integer
+          nullable: true
+          description: The team's last version in the restored backup. Only a first
+            page has it.
       required:
       - changes
       - cursor
       - epoch
+      - epochStartVersion
       - hasMore
     Checklist:
       type: object

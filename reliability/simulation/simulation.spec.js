@@ -1,0 +1,43 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { LOCAL_DIRECTORY } from '../../dev/stack/paths';
+import { expect, test } from '../support/fixtures';
+import { runSimulation } from './runSimulation';
+
+const { SIMULATION_SEED, SIMULATION_FAULT_COUNT, SIMULATION_SHRINK } = process.env;
+const FIRST_SEED = Number(SIMULATION_SEED ?? 1);
+const QUICK_FAULT_COUNT = 250;
+// A seed alone replays that one run.
+const MIN_FAULT_COUNT = Number(SIMULATION_FAULT_COUNT ?? (SIMULATION_SEED ? 1 : QUICK_FAULT_COUNT));
+const TRACE_DIRECTORY = path.join(LOCAL_DIRECTORY, 'simulation');
+
+const addCounts = (totals, counts) => {
+  for (const [name, count] of Object.entries(counts)) totals[name] = (totals[name] ?? 0) + count;
+};
+
+const sumCounts = (counts) => Object.values(counts).reduce((sum, count) => sum + count, 0);
+
+test(`no capture is lost or leaked in ${MIN_FAULT_COUNT} faults`, async ({ stack }) => {
+  test.setTimeout(0);
+  fs.mkdirSync(TRACE_DIRECTORY, { recursive: true });
+  const shouldShrink = Boolean(SIMULATION_SHRINK);
+  const faultCounts = {};
+  const totals = {};
+  const failedSeeds = [];
+
+  for (let seed = FIRST_SEED; sumCounts(faultCounts) < MIN_FAULT_COUNT; seed += 1) {
+    const { history, error } = await runSimulation(stack, { seed, shouldShrink });
+    const { shots, requestCount, trace } = history;
+    fs.writeFileSync(path.join(TRACE_DIRECTORY, `seed-${seed}.log`), trace.join('\n'));
+    addCounts(faultCounts, history.faultCounts);
+    addCounts(totals, { runCount: 1, shotCount: shots.size, requestCount });
+    if (error) failedSeeds.push(seed);
+    console.log(
+      `Seed ${seed}, ${sumCounts(history.faultCounts)} faults: ${error?.stack ?? 'passed'}`,
+    );
+  }
+
+  console.log({ ...totals, faultCount: sumCounts(faultCounts), faultCounts });
+  expect(failedSeeds).toEqual([]);
+});
