@@ -1,8 +1,5 @@
-import {
-  MAX_NAME_LENGTH,
-  MIN_PASSWORD_LENGTH,
-  isValidEmail,
-} from '../../tools/domain/accountInput';
+import maxLengths from '../../constants/maxLengths.json';
+import { MIN_PASSWORD_LENGTH, isValidEmail } from '../../tools/domain/accountInput';
 
 // The label, keyboard, autofill and rules of each input that appears in more than one form.
 
@@ -20,7 +17,7 @@ export const getDisplayNameFieldProps = (t) => ({
   hint: t('auth.displayNameHint'),
   autoCapitalize: 'words',
   autoComplete: 'name',
-  maxLength: MAX_NAME_LENGTH,
+  maxLength: maxLengths.PatchedAccountUpdateRequest.displayName,
   isRequired: true,
 });
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { MAX_NAME_LENGTH } from '../../constants/checklists';
 import { createChecklist } from '../../tools/actions/editChecklists';
 import { listTemplates } from '../../tools/database/checklists';
-import { MAX_NAME_LENGTH } from '../../tools/domain/accountInput';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';

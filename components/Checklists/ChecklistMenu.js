@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { MAX_NAME_LENGTH } from '../../constants/checklists';
 import { deleteChecklist, renameChecklist } from '../../tools/actions/editChecklists';
 import { createTemplate } from '../../tools/actions/editTemplates';
-import { MAX_NAME_LENGTH } from '../../tools/domain/accountInput';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';

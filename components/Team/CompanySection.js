@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import maxLengths from '../../constants/maxLengths.json';
 import { updateTeam } from '../../tools/actions/manageTeam';
-import { MAX_NAME_LENGTH } from '../../tools/domain/accountInput';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -14,22 +14,17 @@ const FIELDS = [
   {
     name: 'name',
     icon: 'business-outline',
-    inputProps: { autoCapitalize: 'words', maxLength: MAX_NAME_LENGTH },
+    inputProps: { autoCapitalize: 'words' },
   },
   {
     name: 'phone',
     icon: 'call-outline',
-    inputProps: { isRequired: false, inputMode: 'tel', autoComplete: 'tel', maxLength: 40 },
+    inputProps: { isRequired: false, inputMode: 'tel', autoComplete: 'tel' },
   },
   {
     name: 'licenceNumber',
     icon: 'ribbon-outline',
-    inputProps: {
-      isRequired: false,
-      autoCapitalize: 'characters',
-      autoCorrect: false,
-      maxLength: 60,
-    },
+    inputProps: { isRequired: false, autoCapitalize: 'characters', autoCorrect: false },
   },
 ];
 
@@ -60,6 +55,7 @@ const CompanySection = ({ team }) => {
           label={t(`team.fields.${editedField.name}`)}
           hint={t('team.companyHint')}
           initialValue={team[editedField.name]}
+          maxLength={maxLengths.PatchedTeamUpdateRequest[editedField.name]}
           needsNetwork
           onSubmit={(text) => updateTeam(session, { [editedField.name]: text })}
           onClose={() => setEditedField(null)}

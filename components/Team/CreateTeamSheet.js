@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
+import maxLengths from '../../constants/maxLengths.json';
 import { createTeam } from '../../tools/actions/teamMembership';
-import { MAX_NAME_LENGTH } from '../../tools/domain/accountInput';
 import { useRuntime } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import PromptSheet from '../Common/PromptSheet';
@@ -19,7 +19,7 @@ const CreateTeamSheet = (sheetProps) => {
       hint={t('team.create.hint')}
       submitLabel={t('team.create.submit')}
       autoCapitalize="words"
-      maxLength={MAX_NAME_LENGTH}
+      maxLength={maxLengths.TeamCreateRequest.name}
       needsNetwork
       onSubmit={(name) => createTeam(runtime, { id, name })}
       {...sheetProps}

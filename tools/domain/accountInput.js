@@ -1,6 +1,5 @@
 export const SIGN_IN_CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
-export const MAX_NAME_LENGTH = 80;
 
 const EMAIL_PATTERN = /^[^\s@]+@[^\s@]+\.[^\s@]+$/;
 const LINK_TOKEN_PATTERN = /join\/([0-9a-f]{32})/i;

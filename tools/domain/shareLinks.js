@@ -3,8 +3,6 @@ import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 export const MIN_LINK_PASSWORD_LENGTH = 6;
-export const MAX_LINK_PASSWORD_LENGTH = 128;
-export const MAX_LINK_LABEL_LENGTH = 80;
 export const MAX_LINK_CAPTURE_COUNT = 5_000;
 
 const PREVIEW_CAPTURE_COUNT = 3;

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
+import { MAX_NAME_LENGTH } from '../../../constants/checklists';
 import { GUTTER, spacing } from '../../../constants/theme';
 import { saveTemplate } from '../../../tools/actions/editTemplates';
 import { getTemplate } from '../../../tools/database/checklists';
-import { MAX_NAME_LENGTH } from '../../../tools/domain/accountInput';
 import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';

@@ -1,5 +1,5 @@
+import { MAX_NAME_LENGTH } from '../../../constants/checklists';
 import { createTemplate, deleteTemplate } from '../../../tools/actions/editTemplates';
-import { MAX_NAME_LENGTH } from '../../../tools/domain/accountInput';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import ActionSheet from '../../Common/ActionSheet';
 import { useToast } from '../../Common/useToast';

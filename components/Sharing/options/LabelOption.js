@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { MAX_LINK_LABEL_LENGTH } from '../../../tools/domain/shareLinks';
+import maxLengths from '../../../constants/maxLengths.json';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import ListRow from '../../Common/ListRow';
 import PromptSheet from '../../Common/PromptSheet';
@@ -25,7 +25,7 @@ const LabelOption = ({ link, needsNetwork, onChange }) => {
         placeholder={t('sharing.label.placeholder')}
         initialValue={link.label}
         isRequired={false}
-        maxLength={MAX_LINK_LABEL_LENGTH}
+        maxLength={maxLengths.ShareLinkCreateRequest.label}
         needsNetwork={needsNetwork}
         errorArea="sharing"
         onSubmit={(label) => onChange({ label })}

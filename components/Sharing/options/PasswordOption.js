@@ -1,9 +1,7 @@
 import { useState } from 'react';
 
-import {
-  MAX_LINK_PASSWORD_LENGTH,
-  MIN_LINK_PASSWORD_LENGTH,
-} from '../../../tools/domain/shareLinks';
+import maxLengths from '../../../constants/maxLengths.json';
+import { MIN_LINK_PASSWORD_LENGTH } from '../../../tools/domain/shareLinks';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import ActionSheet from '../../Common/ActionSheet';
 import PromptSheet from '../../Common/PromptSheet';
@@ -61,7 +59,7 @@ const PasswordOption = ({ link, needsNetwork, onChange }) => {
         hint={t('sharing.password.hint', { count: MIN_LINK_PASSWORD_LENGTH })}
         submitLabel={t('sharing.password.submit')}
         rules={{ validate: validateLength }}
-        maxLength={MAX_LINK_PASSWORD_LENGTH}
+        maxLength={maxLengths.ShareLinkCreateRequest.password}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
