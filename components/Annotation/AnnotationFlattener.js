@@ -1,12 +1,12 @@
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
 import { flattenAnnotation } from '../../tools/actions/flattenAnnotation';
 import { findRunnableFlattenJob, hasFlattenJobs } from '../../tools/database/flattenJobs';
 import { isMediaConnection } from '../../tools/domain/uploadStatus';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { useIsForeground } from '../../tools/hooks/useIsForeground';
 import { useNowMs } from '../../tools/hooks/useNowMs';
-import { useServices } from '../../tools/hooks/useRuntime';
 import { useSession } from '../../tools/hooks/useSession';
 import { useSettings } from '../../tools/hooks/useStores';
 import FlattenView from './FlattenView';
@@ -59,8 +59,7 @@ const FlattenQueue = () => {
  * system draws no views in the background, so the work pauses there.
  */
 const AnnotationFlattener = () => {
-  const { appState } = useServices();
-  const isForeground = useSyncExternalStore(appState.subscribe, appState.isForeground);
+  const isForeground = useIsForeground();
   const { data: hasJobs } = useDatabaseQuery(hasFlattenJobs);
 
   return isForeground && hasJobs ? <FlattenQueue /> : null;

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { isAccuratePosition } from '../../tools/domain/distance';
 import { formatCoordinates } from '../../tools/domain/formatCoordinates';
+import { useIsScreenActive } from '../../tools/hooks/useIsScreenActive';
 import { useServices } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Banner from '../Common/Banner';
@@ -14,16 +15,17 @@ import Spinner from '../Common/Spinner';
 const PinField = ({ value: pin, onChange }) => {
   const { t } = useTranslation();
   const { location, permissions } = useServices();
+  const isScreenActive = useIsScreenActive();
   const [status, setStatus] = useState('idle');
 
   useEffect(() => {
-    if (status !== 'locating') return undefined;
+    if (status !== 'locating' || !isScreenActive) return undefined;
     return location.watchPosition((position) => {
       if (!isAccuratePosition(position)) return;
       onChange({ lat: position.lat, lng: position.lng });
       setStatus('idle');
     });
-  }, [location, onChange, status]);
+  }, [isScreenActive, location, onChange, status]);
 
   const startLocating = async () => {
     const permission = await permissions.requestPermission('location');

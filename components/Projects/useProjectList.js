@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 
 import {
@@ -8,6 +7,7 @@ import {
 } from '../../tools/database/projects';
 import { NEARBY_RADIUS_M, listNearbyProjects } from '../../tools/domain/distance';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { useIsScreenActive } from '../../tools/hooks/useIsScreenActive';
 import { usePosition } from '../../tools/hooks/usePosition';
 import { usePageLimit } from '../Grid/usePageLimit';
 
@@ -27,7 +27,7 @@ export const useProjectList = () => {
   const [search, setSearch] = useState('');
   const [status, setStatus] = useState('active');
   const { limit, loadMore } = usePageLimit(PAGE_SIZE);
-  const position = usePosition(useIsFocused());
+  const position = usePosition(useIsScreenActive());
 
   const query = useDatabaseQuery(listProjects, { status, search, limit });
   const { data: counts } = useDatabaseQuery(countProjectsByStatus);

@@ -1,11 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
 
-import { useServices } from './useRuntime';
+import { useIsForeground } from './useIsForeground';
 
 /** Whether this screen is the focused one and the app is in the foreground. */
 export const useIsScreenActive = () => {
-  const { appState } = useServices();
-  const isForeground = useSyncExternalStore(appState.subscribe, appState.isForeground);
+  const isForeground = useIsForeground();
   return useIsFocused() && isForeground;
 };
