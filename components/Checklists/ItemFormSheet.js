@@ -7,8 +7,8 @@ import { parseItemTitles } from '../../tools/domain/parseItemTitles';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
 import FormField from '../Common/FormField';
+import FormSheet, { useUnsavedText } from '../Common/FormSheet';
 import SegmentedControl from '../Common/SegmentedControl';
-import Sheet from '../Common/Sheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 
 const MAX_INPUT_HEIGHT = 168;
@@ -17,7 +17,9 @@ const TITLE_PREVIEW_LENGTH = 24;
 const ItemForm = ({ item, maxCount, onSubmit, onClose }) => {
   const { t, getErrorMessage } = useTranslation();
   const [type, setType] = useState(item?.type ?? 'photo');
-  const { control, handleSubmit } = useForm({ defaultValues: { text: item?.title ?? '' } });
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { text: item?.title ?? '' },
+  });
   const titleCount = parseItemTitles(useWatch({ control, name: 'text' })).length;
   const { runAction, isPending, error } = useAsyncAction(
     async ({ text }) => {
@@ -43,6 +45,8 @@ const ItemForm = ({ item, maxCount, onSubmit, onClose }) => {
     }
     return true;
   };
+
+  useUnsavedText(formState.isDirty);
 
   return (
     <>
@@ -78,14 +82,13 @@ const ItemFormSheet = ({ isVisible, ...formProps }) => {
   const { t } = useTranslation();
 
   return (
-    <Sheet
+    <FormSheet
       isVisible={isVisible}
       title={t(formProps.item ? 'checklists.itemForm.editTitle' : 'checklists.itemForm.addTitle')}
-      hasForm
       onClose={formProps.onClose}
     >
       <ItemForm {...formProps} />
-    </Sheet>
+    </FormSheet>
   );
 };
 

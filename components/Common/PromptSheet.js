@@ -3,8 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from './Button';
 import FormField from './FormField';
+import FormSheet, { useUnsavedText } from './FormSheet';
 import OnlineButton from './OnlineButton';
-import Sheet from './Sheet';
 import { useAsyncAction } from './useAsyncAction';
 
 const PromptForm = ({
@@ -17,7 +17,9 @@ const PromptForm = ({
   ...fieldProps
 }) => {
   const { t, getErrorMessage } = useTranslation();
-  const { control, handleSubmit } = useForm({ defaultValues: { text: initialValue ?? '' } });
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { text: initialValue ?? '' },
+  });
   const SubmitButton = needsNetwork ? OnlineButton : Button;
   const { runAction, isPending, error } = useAsyncAction(
     async ({ text }) => {
@@ -27,6 +29,8 @@ const PromptForm = ({
     { hasErrorToast: false },
   );
   const submitForm = handleSubmit(runAction);
+
+  useUnsavedText(formState.isDirty);
 
   return (
     <>
@@ -50,9 +54,9 @@ const PromptForm = ({
 
 /** Asks for one text. Closes once `onSubmit` has resolved, and keeps the text if it rejects. */
 const PromptSheet = ({ isVisible, title, subtitle, onClose, ...formProps }) => (
-  <Sheet isVisible={isVisible} title={title} subtitle={subtitle} hasForm onClose={onClose}>
+  <FormSheet isVisible={isVisible} title={title} subtitle={subtitle} onClose={onClose}>
     <PromptForm onClose={onClose} {...formProps} />
-  </Sheet>
+  </FormSheet>
 );
 
 export default PromptSheet;

@@ -6,19 +6,19 @@ import { ThemeContext, useTheme } from '../../tools/hooks/useTheme';
 import SheetPanel from './SheetPanel';
 import { SheetContext } from './SheetProvider';
 
-const SheetPortal = ({ hasForm = false, ...panelProps }) => {
+const SheetPortal = ({ onBackPress, onScrimPress, ...panelProps }) => {
   const id = useId();
   const { showSheet, hideSheet } = useContext(SheetContext);
   const theme = useTheme();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
+  const closeSheet = () => panelProps.onClose();
 
   // The panel renders under SheetProvider, so the contexts of its screen are provided again.
   useLayoutEffect(() => {
     showSheet(id, {
-      onClose: panelProps.onClose,
-      // A stray tap beside a form must not discard its text.
-      onScrimPress: () => (hasForm ? Keyboard.dismiss() : panelProps.onClose()),
+      onBackPress: onBackPress ?? closeSheet,
+      onScrimPress: onScrimPress ?? closeSheet,
       panel: (
         <ThemeContext value={theme}>
           <NavigationContext value={navigation}>

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
@@ -12,12 +12,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useBackButton } from './useBackButton';
 
 const TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 const SLIDE_DISTANCE = 160;
 
 /** The scrim and motion of one sheet. Reanimated skips the timing under reduced motion. */
-const SheetTransition = ({ id, isOpen, isTop, onClose, onScrimPress, onExited, children }) => {
+const SheetTransition = ({ id, isOpen, isTop, onBackPress, onScrimPress, onExited, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const progress = useSharedValue(0);
@@ -30,14 +31,7 @@ const SheetTransition = ({ id, isOpen, isTop, onClose, onScrimPress, onExited, c
     );
   }, [id, isOpen, onExited, progress]);
 
-  useEffect(() => {
-    if (!isTop || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isTop, onClose]);
+  useBackButton(isTop, onBackPress);
 
   const scrimStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const slideStyle = useAnimatedStyle(() => ({

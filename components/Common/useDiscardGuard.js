@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
-import { useTranslation } from '../../tools/hooks/useTranslation';
-import ConfirmSheet from './ConfirmSheet';
+import DiscardChangesSheet from './DiscardChangesSheet';
 
 /**
  * Asks before a screen with unsaved changes is removed. Render `discardSheet`, and call
@@ -10,7 +9,6 @@ import ConfirmSheet from './ConfirmSheet';
  */
 export const useDiscardGuard = (hasUnsavedChanges) => {
   const navigation = useNavigation();
-  const { t } = useTranslation();
   const [blockedAction, setBlockedAction] = useState(null);
   const isLeavingAllowedRef = useRef(false);
 
@@ -24,12 +22,8 @@ export const useDiscardGuard = (hasUnsavedChanges) => {
   };
 
   const discardSheet = (
-    <ConfirmSheet
+    <DiscardChangesSheet
       isVisible={blockedAction !== null}
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

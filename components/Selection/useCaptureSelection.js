@@ -1,6 +1,7 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+
+import { useBackButton } from '../Common/useBackButton';
 
 const toggleEntries = (capturesById, captures) => {
   const result = new Map(capturesById);
@@ -14,6 +15,7 @@ const toggleEntries = (capturesById, captures) => {
 
 /** A grid's selection mode. selectedIds is undefined outside it, as CaptureGrid expects. */
 export const useCaptureSelection = () => {
+  const isFocused = useIsFocused();
   const [capturesById, setCapturesById] = useState(null);
   const isSelecting = capturesById !== null;
 
@@ -24,16 +26,7 @@ export const useCaptureSelection = () => {
   );
   const toggleCapture = useCallback((capture) => toggleCaptures([capture]), [toggleCaptures]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return undefined;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setCapturesById(null);
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting]),
-  );
+  useBackButton(isSelecting && isFocused, () => setCapturesById(null));
 
   return useMemo(
     () => ({

@@ -7,9 +7,9 @@ import { getEmailFieldProps } from '../Auth/fieldProps';
 import AppText from '../Common/AppText';
 import ErrorBanner from '../Common/ErrorBanner';
 import FormField from '../Common/FormField';
+import FormSheet, { useUnsavedText } from '../Common/FormSheet';
 import OnlineButton from '../Common/OnlineButton';
 import SegmentedControl from '../Common/SegmentedControl';
-import Sheet from '../Common/Sheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
 import RolePicker from './RolePicker';
@@ -23,7 +23,7 @@ const InviteForm = ({ onLinkCreated, onClose }) => {
   const { createInvite } = useInviteActions();
   const [kind, setKind] = useState('email');
   const [role, setRole] = useState('member');
-  const { control, handleSubmit } = useForm({ defaultValues: { email: '' } });
+  const { control, formState, handleSubmit } = useForm({ defaultValues: { email: '' } });
   const isEmailInvite = kind === 'email';
 
   const {
@@ -40,6 +40,8 @@ const InviteForm = ({ onLinkCreated, onClose }) => {
     { hasErrorToast: false },
   );
   const submitEmail = handleSubmit(({ email }) => runCreate(normalizeEmail(email)));
+
+  useUnsavedText(formState.isDirty);
 
   return (
     <>
@@ -80,9 +82,9 @@ const NewInviteSheet = ({ isVisible, onLinkCreated, onClose }) => {
   const { t } = useTranslation();
 
   return (
-    <Sheet isVisible={isVisible} hasForm title={t('team.invite.title')} onClose={onClose}>
+    <FormSheet isVisible={isVisible} title={t('team.invite.title')} onClose={onClose}>
       <InviteForm onLinkCreated={onLinkCreated} onClose={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 };
 

@@ -7,6 +7,7 @@ import { BackHandler, Platform, View } from 'react-native';
 import AppProviders from '../../../components/Common/AppProviders';
 import Button from '../../../components/Common/Button';
 import ConfirmSheet from '../../../components/Common/ConfirmSheet';
+import PromptSheet from '../../../components/Common/PromptSheet';
 import SheetProvider from '../../../components/Common/SheetProvider';
 import { useAsyncAction } from '../../../components/Common/useAsyncAction';
 import { useDiscardGuard } from '../../../components/Common/useDiscardGuard';
@@ -94,6 +95,36 @@ describe('ConfirmSheet', () => {
     act(() => void handleBackPress());
 
     expect(await screen.findByRole('button', { name: 'Behind' })).toBeOnTheScreen();
+  });
+});
+
+describe('PromptSheet on Android', () => {
+  const openPrompt = async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onClose = jest.fn();
+    await renderControl(<PromptSheet isVisible title="Edit" label="Caption" onClose={onClose} />);
+    const pressBackButton = () => act(() => void addListener.mock.lastCall[1]());
+    return { onClose, pressBackButton };
+  };
+
+  it('closes on the back button while its text is unchanged', async () => {
+    const { onClose, pressBackButton } = await openPrompt();
+
+    pressBackButton();
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps typed text when the user declines to discard it', async () => {
+    const { onClose, pressBackButton } = await openPrompt();
+    await userEvent.paste(await screen.findByLabelText('Caption'), 'Cracked flashing');
+
+    pressBackButton();
+    await pressButton('Keep editing');
+
+    expect(await screen.findByLabelText('Caption')).toHaveDisplayValue('Cracked flashing');
+    expect(onClose).not.toHaveBeenCalled();
   });
 });
 

@@ -6,6 +6,7 @@ import { TOUCH_TARGET } from '../../../constants/theme';
 import { addComment } from '../../../tools/actions/editComments';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
+import { useUnsavedText } from '../../Common/FormSheet';
 import IconButton from '../../Common/IconButton';
 import TextField from '../../Common/TextField';
 import { useAsyncAction } from '../../Common/useAsyncAction';
@@ -21,6 +22,8 @@ const CommentForm = ({ captureId }) => {
     },
     { hasErrorToast: false },
   );
+
+  useUnsavedText(text.trim() !== '');
 
   return (
     <TextField

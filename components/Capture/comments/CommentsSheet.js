@@ -1,5 +1,6 @@
 import { usePermission } from '../../../tools/hooks/usePermission';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
+import FormSheet from '../../Common/FormSheet';
 import ListRow from '../../Common/ListRow';
 import Sheet from '../../Common/Sheet';
 import CommentForm from './CommentForm';
@@ -9,13 +10,13 @@ import CommentRow from './CommentRow';
 const CommentsSheet = ({ capture, ...sheetProps }) => {
   const canEdit = usePermission('edit');
   const { t } = useTranslation();
+  const Container = canEdit ? FormSheet : Sheet;
 
   return (
-    <Sheet
+    <Container
       title={t('capture.comments.title')}
       subtitle={t('capture.comments.hint')}
       isPadded={false}
-      hasForm={canEdit}
       footer={canEdit && <CommentForm captureId={capture.id} />}
       {...sheetProps}
     >
@@ -25,7 +26,7 @@ const CommentsSheet = ({ capture, ...sheetProps }) => {
       {[...capture.comments].reverse().map((comment) => (
         <CommentRow key={comment.id} captureId={capture.id} comment={comment} />
       ))}
-    </Sheet>
+    </Container>
   );
 };
 
