@@ -46,6 +46,11 @@ const ProjectScreen = ({ route }) => {
     followProject(session, { projectId });
   }, [projectId, session]);
 
+  const handleTabFocus = (tabName) => {
+    setActiveTabName(tabName);
+    if (tabName !== 'Photos') selection.stopSelecting();
+  };
+
   const renderProject = (project) => (
     <View style={styles.screen}>
       <View style={styles.column}>
@@ -58,7 +63,7 @@ const ProjectScreen = ({ route }) => {
         <Tabs.Navigator
           backBehavior="none"
           tabBar={(props) => <ProjectTabBar {...props} />}
-          screenListeners={({ route: tab }) => ({ focus: () => setActiveTabName(tab.name) })}
+          screenListeners={({ route: tab }) => ({ focus: () => handleTabFocus(tab.name) })}
           screenOptions={({ route: tab }) => ({
             title: t(`projects.tabs.${tab.name}`),
             headerShown: false,
