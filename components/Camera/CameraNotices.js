@@ -7,6 +7,7 @@ import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
 import IconButton from '../Common/IconButton';
 import Touchable from '../Common/Touchable';
+import { useErrorAnnouncement } from '../Common/useErrorAnnouncement';
 import OverlayPill from './OverlayPill';
 import { useCameraNotices } from './useCameraNotices';
 
@@ -17,6 +18,8 @@ const Notice = ({ tone = 'warning', icon, message, actionLabel, onAction, onDism
   const styles = useStyles();
   const { t } = useTranslation();
   const Body = actionLabel ? Touchable : View;
+
+  useErrorAnnouncement(tone === 'danger' && message);
 
   return (
     <OverlayPill

@@ -5,6 +5,7 @@ import { useTheme } from '../../tools/hooks/useTheme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const DEFAULT_ICONS = {
   accent: 'information-circle-outline',
@@ -28,6 +29,8 @@ const Banner = ({
     backgroundColor: colors[`${tone}Tint`],
     borderColor: colors[`${tone}Border`],
   };
+
+  useErrorAnnouncement(tone === 'danger' && (title ?? message));
 
   return (
     <View

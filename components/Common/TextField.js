@@ -13,6 +13,7 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconButton from './IconButton';
+import { useErrorAnnouncement } from './useErrorAnnouncement';
 
 const TextField = ({
   label,
@@ -42,6 +43,8 @@ const TextField = ({
     setIsFocused(false);
     onBlur?.(event);
   };
+
+  useErrorAnnouncement(error);
 
   return (
     <View style={[styles.field, style]}>
