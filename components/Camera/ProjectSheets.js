@@ -6,6 +6,7 @@ import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
 import PromptSheet from '../Common/PromptSheet';
+import DuplicateAddressBanner from '../Projects/DuplicateAddressBanner';
 import ProjectPickerSheet from './ProjectPickerSheet';
 
 /** openSheet is 'picker', 'address' or null. */
@@ -19,6 +20,20 @@ const ProjectSheets = ({ openSheet, suggestion, position, onChangeSheet }) => {
     const fields = parseProjectFormValues({ ...buildProjectFormValues(), address, pin });
     suggestion.chooseProject(await createProject(session, fields));
   };
+
+  const chooseExistingProject = (projectId) => {
+    closeSheet();
+    suggestion.chooseProject(projectId);
+  };
+
+  const renderDuplicateBanner = (address) =>
+    address.trim() !== '' && (
+      <DuplicateAddressBanner
+        address={address}
+        actionLabel={t('camera.newProject.useExisting')}
+        onSelectProject={chooseExistingProject}
+      />
+    );
 
   return (
     <>
@@ -48,6 +63,7 @@ const ProjectSheets = ({ openSheet, suggestion, position, onChangeSheet }) => {
         autoComplete="street-address"
         enterKeyHint="done"
         maxLength={maxLengths.ProjectCreateRequest.address}
+        renderNotice={renderDuplicateBanner}
         onSubmit={createProjectAtAddress}
         onClose={closeSheet}
       />

@@ -1,4 +1,4 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from './Button';
@@ -14,12 +14,14 @@ const PromptForm = ({
   onClose,
   needsNetwork = false,
   errorArea,
+  renderNotice,
   ...fieldProps
 }) => {
   const { t, getErrorMessage } = useTranslation();
   const { control, formState, handleSubmit } = useForm({
     defaultValues: { text: initialValue ?? '' },
   });
+  const typedText = useWatch({ control, name: 'text' });
   const SubmitButton = needsNetwork ? OnlineButton : Button;
   const { runAction, isPending, error } = useAsyncAction(
     async ({ text }) => {
@@ -43,6 +45,7 @@ const PromptForm = ({
         onSubmitEditing={fieldProps.multiline ? undefined : submitForm}
         {...fieldProps}
       />
+      {renderNotice?.(typedText)}
       <SubmitButton
         label={submitLabel ?? t('common.save')}
         isLoading={isPending}

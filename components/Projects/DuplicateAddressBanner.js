@@ -3,7 +3,7 @@ import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Banner from '../Common/Banner';
 
-const DuplicateAddressBanner = ({ address, excludedProjectId, onOpenProject }) => {
+const DuplicateAddressBanner = ({ address, excludedProjectId, actionLabel, onSelectProject }) => {
   const { t } = useTranslation();
   const { data: project } = useDatabaseQuery(findProjectAtAddress, { address, excludedProjectId });
 
@@ -11,8 +11,8 @@ const DuplicateAddressBanner = ({ address, excludedProjectId, onOpenProject }) =
   return (
     <Banner
       message={t('projects.form.duplicate', { name: project.name })}
-      actionLabel={t('projects.form.openDuplicate')}
-      onAction={() => onOpenProject(project.id)}
+      actionLabel={actionLabel}
+      onAction={() => onSelectProject(project.id)}
     />
   );
 };

@@ -80,7 +80,8 @@ const ProjectForm = ({ project }) => {
         <DuplicateAddressBanner
           address={address}
           excludedProjectId={project?.id}
-          onOpenProject={openProject}
+          actionLabel={t('projects.form.openDuplicate')}
+          onSelectProject={openProject}
         />
       )}
       <FormField

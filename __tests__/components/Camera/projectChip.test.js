@@ -86,3 +86,13 @@ it('keeps team-only on for another project', async () => {
 
   expect(await screen.findByRole('switch', { name: 'Team only' })).toBeChecked();
 });
+
+it('offers the existing project when a new one has its address', async () => {
+  await user.press(await findButton(/^Project: /));
+  await user.press(await findButton('New project'));
+  await user.paste(await screen.findByLabelText('Address'), '48 birch ln');
+
+  await user.press(await findButton('Use it'));
+
+  expect(await findButton(/^Project: 48 Birch Ln\. Your choice/)).toBeOnTheScreen();
+});
