@@ -58,6 +58,7 @@ export const createFakeServices = ({ deviceState, clock, transport, createStorag
       playSuccess: () => recordHaptic('success'),
       playError: () => recordHaptic('error'),
     },
+    appearance: { setTheme: () => {} },
     keepAwake: { keepScreenAwake: () => () => {} },
     clipboard: {
       copyText: async (clipboardText) => deviceState.setState({ clipboardText }),

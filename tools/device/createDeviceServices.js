@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CameraView } from 'expo-camera';
 import Constants from 'expo-constants';
 
+import { appearance } from './appearance';
 import { appState } from './appState';
 import { audio } from './audio';
 import { clock } from './clock';
@@ -34,6 +35,7 @@ export const createDeviceServices = () => {
     createSocket: (url) => new WebSocket(url),
     createId,
     CameraView,
+    appearance,
     appState,
     audio,
     clipboard,
