@@ -37,7 +37,8 @@ const CaptureMenu = ({ capture, project, onOpenEvidence, ...sheetProps }) => {
       capture.kind === 'photo' && {
         icon: 'camera-outline',
         label: t('camera.after.title'),
-        onPress: () => navigation.push('ProjectCamera', { projectId, beforeCaptureId: capture.id }),
+        onPress: () =>
+          navigation.navigate('ProjectCamera', { projectId, beforeCaptureId: capture.id }),
       },
     {
       icon: 'home-outline',

@@ -47,7 +47,7 @@ const PairCard = ({ capture }) => {
           title={t('camera.after.title')}
           subtitle={t('capture.pair.takeHint')}
           onPress={() =>
-            navigation.push('ProjectCamera', { projectId, beforeCaptureId: captureId })
+            navigation.navigate('ProjectCamera', { projectId, beforeCaptureId: captureId })
           }
         />
         <ListRow
