@@ -6,6 +6,8 @@ import { createBrowserServices } from './fakes/browser/createBrowserServices';
 import PhoneStatusBar from './panel/PhoneStatusBar';
 import PreviewPage from './panel/PreviewPage';
 
+import './preview.css';
+
 const MIN_FRAME_WINDOW_WIDTH_PX = 700;
 
 const shouldShowFrame = () => {

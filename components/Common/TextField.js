@@ -125,8 +125,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.lg - 2,
     color: colors.text,
     fontSize: typography.body.fontSize,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   inputAfterIcon: { paddingLeft: spacing.sm },
   multiline: { minHeight: 2 * TOUCH_TARGET, paddingVertical: spacing.md, textAlignVertical: 'top' },
