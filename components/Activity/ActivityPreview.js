@@ -6,7 +6,7 @@ import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import ListRow from '../Common/ListRow';
 import CaptureImage from '../Grid/CaptureImage';
-import ThumbnailStrip from './ThumbnailStrip';
+import ThumbnailStrip from '../Grid/ThumbnailStrip';
 
 const getQuotedText = ({ type, details }, capture) =>
   type === 'comment_added'

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, spacing } from '../../constants/theme';
 import { getActivityFeed } from '../../tools/database/activities';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { usePageLimit } from '../../tools/hooks/usePageLimit';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import EmptyState from '../Common/EmptyState';
 import ErrorState from '../Common/ErrorState';
@@ -11,7 +12,6 @@ import FirstPullGate from '../Common/FirstPullGate';
 import SectionLabel from '../Common/SectionLabel';
 import SkeletonList from '../Common/SkeletonList';
 import { usePullToRefresh } from '../Common/usePullToRefresh';
-import { usePageLimit } from '../Grid/usePageLimit';
 import ActivityEntry from './ActivityEntry';
 
 const PAGE_SIZE = 300;

@@ -11,8 +11,8 @@ import ErrorBanner from '../Common/ErrorBanner';
 import FormField from '../Common/FormField';
 import OnlineButton from '../Common/OnlineButton';
 import Screen from '../Common/Screen';
+import StepHeading from '../Common/StepHeading';
 import { useAsyncAction } from '../Common/useAsyncAction';
-import StepHeading from './StepHeading';
 import { getDisplayNameFieldProps, getNewPasswordFieldProps } from './fieldProps';
 
 const ProfileSetupScreen = () => {

@@ -9,10 +9,10 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import ErrorBanner from '../Common/ErrorBanner';
 import OnlineButton from '../Common/OnlineButton';
 import Screen from '../Common/Screen';
+import StepHeading from '../Common/StepHeading';
 import TextField from '../Common/TextField';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
-import StepHeading from './StepHeading';
 
 const FIELD_ERROR_CODES = ['wrong_code', 'code_expired', 'too_many_attempts'];
 

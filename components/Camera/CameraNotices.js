@@ -6,9 +6,9 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
 import IconButton from '../Common/IconButton';
+import OverlayPill from '../Common/OverlayPill';
 import Touchable from '../Common/Touchable';
 import { useErrorAnnouncement } from '../Common/useErrorAnnouncement';
-import OverlayPill from './OverlayPill';
 import { useCameraNotices } from './useCameraNotices';
 
 // Below this height the tool rail reaches up to the notices.

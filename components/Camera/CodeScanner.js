@@ -10,9 +10,9 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import DarkTheme from '../Common/DarkTheme';
 import IconButton from '../Common/IconButton';
+import OverlayPill from '../Common/OverlayPill';
 import CameraDeniedMessage from './CameraDeniedMessage';
 import CameraOverlay from './CameraOverlay';
-import OverlayPill from './OverlayPill';
 import ScannerFrame from './ScannerFrame';
 import TitlePill from './TitlePill';
 

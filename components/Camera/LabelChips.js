@@ -6,10 +6,10 @@ import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
+import OverlayPill from '../Common/OverlayPill';
 import Touchable from '../Common/Touchable';
-import AreaSheet from './AreaSheet';
-import OverlayPill from './OverlayPill';
-import StageSheet from './StageSheet';
+import AreaSheet from '../Labels/AreaSheet';
+import StageSheet from '../Labels/StageSheet';
 
 const PickerChip = ({ labelName, value, style, onPress }) => {
   const styles = useStyles();

@@ -6,10 +6,10 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import CaptionCard from '../Capture/CaptionCard';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
+import OverlayPill from '../Common/OverlayPill';
 import Sheet from '../Common/Sheet';
 import Touchable from '../Common/Touchable';
 import CaptureImage from '../Grid/CaptureImage';
-import OverlayPill from './OverlayPill';
 
 const LastShotSheet = ({ isVisible, capture, onClose }) => {
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { TOUCH_TARGET } from '../../constants/theme';
 import { useTheme } from '../../tools/hooks/useTheme';
 import Icon from '../Common/Icon';
-import OverlayPill from './OverlayPill';
+import OverlayPill from '../Common/OverlayPill';
 
 /** `value` runs from 0 to 1. */
 const OverlaySlider = ({ label, minimumIcon, maximumIcon, value, onValueChange }) => {

@@ -1,9 +1,9 @@
 import { getCapture } from '../../tools/database/captures';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import { useCloseScreen } from '../Common/useCloseScreen';
 import { useToast } from '../Common/useToast';
 import CaptureCamera from './CaptureCamera';
-import { useCloseScreen } from './useCloseScreen';
 
 const AfterPhotoCamera = ({ beforeCaptureId, onClose, ...cameraProps }) => {
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
 import PromptSheet from '../Common/PromptSheet';
 import DuplicateAddressBanner from '../Projects/DuplicateAddressBanner';
-import ProjectPickerSheet from './ProjectPickerSheet';
+import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 
 /** openSheet is 'picker', 'address' or null. */
 const ProjectSheets = ({ openSheet, suggestion, position, onChangeSheet }) => {

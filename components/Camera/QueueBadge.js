@@ -8,7 +8,7 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import { useUnsentCount } from '../../tools/hooks/useUploadQueue';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
-import OverlayPill from './OverlayPill';
+import OverlayPill from '../Common/OverlayPill';
 
 const getIconProps = ({ count, isOnline, isSending }) => {
   if (count === 0) return { name: 'cloud-done-outline', color: 'success' };

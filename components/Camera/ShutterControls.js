@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
+import OverlayPill from '../Common/OverlayPill';
+import RecordingTimer from '../Common/RecordingTimer';
+import MicrophoneButton from '../Voice/MicrophoneButton';
+import VoiceRecordingBar from '../Voice/VoiceRecordingBar';
 import LabelChips from './LabelChips';
 import LastShotButton from './LastShotButton';
-import MicrophoneButton from './MicrophoneButton';
 import ModeSwitch from './ModeSwitch';
-import OverlayPill from './OverlayPill';
-import RecordingTimer from './RecordingTimer';
 import ShutterButton from './ShutterButton';
 import { MAX_VIDEO_DURATION_S } from './useCameraDevice';
-import VoiceRecordingBar from './VoiceRecordingBar';
 
 const ShutterControls = ({ camera, isPhotoOnly, hasLabelPickers, onMissingProject }) => {
   const { t, formatDuration } = useTranslation();

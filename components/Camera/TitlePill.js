@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, spacing } from '../../constants/theme';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
-import OverlayPill from './OverlayPill';
+import OverlayPill from '../Common/OverlayPill';
 
 const TitlePill = ({ icon, title, subtitle, ...pillProps }) => (
   <OverlayPill style={styles.pill} {...pillProps}>

@@ -6,13 +6,13 @@ import { useDevicePermission } from '../../tools/hooks/useDevicePermission';
 import { useIsScreenActive } from '../../tools/hooks/useIsScreenActive';
 import { usePosition } from '../../tools/hooks/usePosition';
 import { useSession } from '../../tools/hooks/useSession';
+import { useVoiceRecorder } from '../Voice/useVoiceRecorder';
 import { useCameraDevice } from './useCameraDevice';
 import { useCaptureLabels } from './useCaptureLabels';
 import { useDeferredExit } from './useDeferredExit';
 import { useProjectSuggestion } from './useProjectSuggestion';
 import { useShutter } from './useShutter';
 import { useViewfinderSettings } from './useViewfinderSettings';
-import { useVoiceRecorder } from './useVoiceRecorder';
 
 const getLastCapture = async (database, params) =>
   params.projectId ? (await listCaptures(database, { ...params, limit: 1 }))[0] : null;

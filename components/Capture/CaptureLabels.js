@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import AreaSheet from '../Camera/AreaSheet';
-import StageSheet from '../Camera/StageSheet';
 import Chip from '../Common/Chip';
+import AreaSheet from '../Labels/AreaSheet';
+import StageSheet from '../Labels/StageSheet';
 import TagSheet from '../Tags/TagSheet';
 import { useCaptureUpdate } from './useCaptureUpdate';
 

@@ -5,10 +5,10 @@ import { updateProject } from '../../tools/actions/editProjects';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import ProjectPickerSheet from '../Camera/ProjectPickerSheet';
 import ActionSheet from '../Common/ActionSheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
+import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 import { useBulkActions } from '../Selection/useBulkActions';
 
 const CaptureMenu = ({ capture, project, onOpenEvidence, ...sheetProps }) => {

@@ -6,11 +6,11 @@ import { GUTTER, spacing } from '../../constants/theme';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import { useVoiceRecorder } from '../Camera/useVoiceRecorder';
-import VoiceRecordingBar from '../Camera/VoiceRecordingBar';
 import Button from '../Common/Button';
 import Toolbar from '../Common/Toolbar';
 import { useBulkActions } from '../Selection/useBulkActions';
+import { useVoiceRecorder } from '../Voice/useVoiceRecorder';
+import VoiceRecordingBar from '../Voice/VoiceRecordingBar';
 import { useCanDelete } from './useCanDelete';
 
 const CaptureToolbar = ({ capture, onOpenSheet, onDeleted }) => {

@@ -1,10 +1,10 @@
 import { listCapturesByIds } from '../../tools/database/captures';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import ThumbnailStrip from '../Activity/ThumbnailStrip';
 import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import SectionLabel from '../Common/SectionLabel';
+import ThumbnailStrip from '../Grid/ThumbnailStrip';
 import SkippedFilesRow from './SkippedFilesRow';
 
 const ImportSummary = ({ summary }) => {

@@ -5,11 +5,11 @@ import { listMembers } from '../../tools/database/teams';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import ProjectPickerSheet from '../Camera/ProjectPickerSheet';
 import Chip from '../Common/Chip';
 import ChipRow from '../Common/ChipRow';
 import OptionSheet from '../Common/OptionSheet';
 import SegmentedControl from '../Common/SegmentedControl';
+import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 import TagPickerSheet from '../Tags/TagPickerSheet';
 import DateFilterSheet from './DateFilterSheet';
 

@@ -2,7 +2,7 @@ import { listCapturesByIds } from '../../tools/database/captures';
 import { searchHeldCaptures } from '../../tools/database/library';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
-import { usePageLimit } from '../Grid/usePageLimit';
+import { usePageLimit } from '../../tools/hooks/usePageLimit';
 import { useServerSearch } from './useServerSearch';
 
 const PAGE_SIZE = 60;

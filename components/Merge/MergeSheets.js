@@ -5,9 +5,9 @@ import { mergeProjects } from '../../tools/actions/mergeProjects';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import ProjectPickerSheet from '../Camera/ProjectPickerSheet';
 import ConfirmSheet from '../Common/ConfirmSheet';
 import { useToast } from '../Common/useToast';
+import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 import MergeConsequences from './MergeConsequences';
 
 /** Asks which project takes the contents of `project`, confirms, and then opens that project. */

@@ -8,8 +8,8 @@ import {
 import { NEARBY_RADIUS_M, listNearbyProjects } from '../../tools/domain/distance';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useIsScreenActive } from '../../tools/hooks/useIsScreenActive';
+import { usePageLimit } from '../../tools/hooks/usePageLimit';
 import { usePosition } from '../../tools/hooks/usePosition';
-import { usePageLimit } from '../Grid/usePageLimit';
 
 const PAGE_SIZE = 40;
 

@@ -5,11 +5,11 @@ import { spacing } from '../../constants/theme';
 import { parseJoinToken } from '../../tools/domain/accountInput';
 import { useServices } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import StepHeading from '../Auth/StepHeading';
 import Button from '../Common/Button';
 import FormField from '../Common/FormField';
 import OnlineButton from '../Common/OnlineButton';
 import Screen from '../Common/Screen';
+import StepHeading from '../Common/StepHeading';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useJoinTeam } from './useJoinTeam';
 

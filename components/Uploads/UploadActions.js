@@ -7,11 +7,11 @@ import { isUploadBlocked } from '../../tools/domain/uploadSummary';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import ProjectPickerSheet from '../Camera/ProjectPickerSheet';
 import ListRow from '../Common/ListRow';
 import Sheet from '../Common/Sheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
+import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 import DiscardSheet from './DiscardSheet';
 import { useUploadDescription } from './useUploadDescription';
 

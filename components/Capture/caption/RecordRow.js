@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
-import MicrophoneButton from '../../Camera/MicrophoneButton';
-import { useVoiceRecorder } from '../../Camera/useVoiceRecorder';
-import VoiceRecordingBar from '../../Camera/VoiceRecordingBar';
 import AppText from '../../Common/AppText';
+import MicrophoneButton from '../../Voice/MicrophoneButton';
+import { useVoiceRecorder } from '../../Voice/useVoiceRecorder';
+import VoiceRecordingBar from '../../Voice/VoiceRecordingBar';
 
 const RecordRow = ({ captureId }) => {
   const { t } = useTranslation();

@@ -1,6 +1,7 @@
 import { pairCaptures } from '../../../tools/actions/pairCaptures';
 import { listCaptures } from '../../../tools/database/captures';
 import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
+import { usePageLimit } from '../../../tools/hooks/usePageLimit';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import EmptyState from '../../Common/EmptyState';
@@ -9,7 +10,6 @@ import Sheet from '../../Common/Sheet';
 import { useAsyncAction } from '../../Common/useAsyncAction';
 import CaptureGrid from '../../Grid/CaptureGrid';
 import GridSkeleton from '../../Grid/GridSkeleton';
-import { usePageLimit } from '../../Grid/usePageLimit';
 
 const PAGE_SIZE = 120;
 

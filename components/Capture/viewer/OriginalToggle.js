@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
-import OverlayPill from '../../Camera/OverlayPill';
 import AppText from '../../Common/AppText';
 import Icon from '../../Common/Icon';
+import OverlayPill from '../../Common/OverlayPill';
 
 /** Without hasLabel it is only an icon, which covers less of a small picture. */
 const OriginalToggle = ({ isOriginalShown, isAvailable, hasLabel, onPress, style }) => {

@@ -6,8 +6,8 @@ import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import CodeScanner from '../../Camera/CodeScanner';
-import { useCloseScreen } from '../../Camera/useCloseScreen';
 import { useAsyncAction } from '../../Common/useAsyncAction';
+import { useCloseScreen } from '../../Common/useCloseScreen';
 import TypedCodeSheet from '../TypedCodeSheet';
 import OverlayButton from './OverlayButton';
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import OverlayPill from '../../Camera/OverlayPill';
 import AppText from '../../Common/AppText';
 import Icon from '../../Common/Icon';
+import OverlayPill from '../../Common/OverlayPill';
 
 const OverlayButton = ({ icon, label, style, onPress }) => (
   <OverlayPill onPress={onPress} style={[styles.button, style]}>

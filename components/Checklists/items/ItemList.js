@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GUTTER, spacing } from '../../../constants/theme';
+import CardSegment from '../../Common/CardSegment';
 import { usePullToRefresh } from '../../Common/usePullToRefresh';
 import AddItemsButton from '../AddItemsButton';
-import CardSegment from '../CardSegment';
 import ItemRow from './ItemRow';
 import ItemSheet from './ItemSheet';
 

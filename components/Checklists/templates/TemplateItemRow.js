@@ -1,8 +1,8 @@
 import { ITEM_TYPE_ICONS } from '../../../constants/checklists';
 import { createThemedStyles } from '../../../tools/hooks/useTheme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
+import CardSegment from '../../Common/CardSegment';
 import ListRow from '../../Common/ListRow';
-import CardSegment from '../CardSegment';
 
 const TemplateItemRow = ({ item, handle, isFirst, isLast, isDragged, onStartDrag, onEdit }) => {
   const styles = useStyles();

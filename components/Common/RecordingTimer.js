@@ -4,7 +4,7 @@ import { radius, spacing } from '../../constants/theme';
 import { useNowMs } from '../../tools/hooks/useNowMs';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import AppText from '../Common/AppText';
+import AppText from './AppText';
 
 const TICK_INTERVAL_MS = 250;
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import AppText from '../Common/AppText';
-import CaptureImage from '../Grid/CaptureImage';
+import CaptureImage from './CaptureImage';
 
 const SLOT_COUNT = 4;
 

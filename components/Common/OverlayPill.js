@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { radius, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
-import Touchable from '../Common/Touchable';
+import Touchable from './Touchable';
 
 /** A row on a translucent ground, which keeps its text readable over any scene. */
 const OverlayPill = ({ style, ...containerProps }) => {

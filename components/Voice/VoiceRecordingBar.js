@@ -6,7 +6,7 @@ import { useTheme } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import IconButton from '../Common/IconButton';
-import RecordingTimer from './RecordingTimer';
+import RecordingTimer from '../Common/RecordingTimer';
 
 const BAR_WIDTH = 3;
 const MAX_BAR_HEIGHT = 30;

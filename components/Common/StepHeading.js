@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import AppText from '../Common/AppText';
+import AppText from './AppText';
 
 const StepHeading = ({ title, message }) => (
   <View style={styles.heading}>

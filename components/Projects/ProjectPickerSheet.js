@@ -6,6 +6,7 @@ import { listProjects, listProjectsByDistance } from '../../tools/database/proje
 import { getProjectSubtitle, getProjectTitle } from '../../tools/domain/projectDisplay';
 import { getDistanceFromPosition } from '../../tools/domain/projectSuggestion';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import { usePageLimit } from '../../tools/hooks/usePageLimit';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import EmptyState from '../Common/EmptyState';
 import ErrorState from '../Common/ErrorState';
@@ -14,7 +15,6 @@ import SearchField from '../Common/SearchField';
 import Sheet from '../Common/Sheet';
 import SkeletonList from '../Common/SkeletonList';
 import CaptureImage from '../Grid/CaptureImage';
-import { usePageLimit } from '../Grid/usePageLimit';
 
 const PAGE_SIZE = 30;
 
