@@ -1,11 +1,11 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { isUploadBlocked } from '../../tools/domain/uploadSummary';
-import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import { useSentBytes } from '../../tools/hooks/useUploadQueue';
 import AppText from '../Common/AppText';
+import CardSegment from '../Common/CardSegment';
 import Icon from '../Common/Icon';
 import IconButton from '../Common/IconButton';
 import ProgressBar from '../Common/ProgressBar';
@@ -24,9 +24,7 @@ const STATUS_ICONS = {
   refused: { name: 'alert-circle', color: 'danger' },
 };
 
-/** One row of a card. The list is virtualized, so the first and last rows draw the card's ends. */
 const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
-  const styles = useStyles();
   const { t } = useTranslation();
   const description = useUploadDescription(upload);
   const sentBytes = useSentBytes(upload);
@@ -35,7 +33,7 @@ const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
   const hasProgress = !isBlocked && (upload.status === 'sending' || sentBytes > 0);
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
+    <CardSegment isFirst={isFirst} isLast={isLast}>
       <Touchable onPress={onPress} style={styles.body}>
         <UploadThumbnail upload={upload} />
         <View style={styles.texts}>
@@ -69,21 +67,11 @@ const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
           style={styles.retry}
         />
       )}
-    </View>
+    </CardSegment>
   );
 };
 
-const useStyles = createThemedStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    backgroundColor: colors.surface,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderTopWidth: 0,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
-  last: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
+const styles = StyleSheet.create({
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -94,6 +82,6 @@ const useStyles = createThemedStyles((colors) => ({
   texts: { flex: 1 },
   progress: { marginTop: spacing.xs + 2 },
   retry: { marginRight: spacing.md },
-}));
+});
 
 export default UploadRow;
