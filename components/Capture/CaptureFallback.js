@@ -35,7 +35,7 @@ const CaptureFallback = ({ query: { isLoading, error, retry }, projectId }) => {
           icon="trash-outline"
           title={t('capture.missing.title')}
           message={t('capture.missing.message')}
-          actionLabel={t('capture.missing.action')}
+          actionLabel={t('common.goBack')}
           onAction={() => navigation.goBack()}
         />
       </FirstPullGate>

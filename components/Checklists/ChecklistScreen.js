@@ -15,11 +15,11 @@ import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
 import EmptyState from '../Common/EmptyState';
+import FallbackScreen from '../Common/FallbackScreen';
 import OfflineBanner from '../Common/OfflineBanner';
 import Screen from '../Common/Screen';
 import ChecklistMenu from './ChecklistMenu';
 import ChecklistProgress from './ChecklistProgress';
-import FallbackScreen from './FallbackScreen';
 import ItemFormSheet from './ItemFormSheet';
 import ItemList from './items/ItemList';
 

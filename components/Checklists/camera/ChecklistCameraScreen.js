@@ -6,9 +6,9 @@ import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import CaptureCamera from '../../Camera/CaptureCamera';
 import DarkTheme from '../../Common/DarkTheme';
+import FallbackScreen from '../../Common/FallbackScreen';
 import Screen from '../../Common/Screen';
 import { useCloseScreen } from '../../Common/useCloseScreen';
-import FallbackScreen from '../FallbackScreen';
 import OverlayButton from './OverlayButton';
 import { useItemSequence } from './useItemSequence';
 

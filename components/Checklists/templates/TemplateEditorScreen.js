@@ -11,12 +11,12 @@ import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import Button from '../../Common/Button';
+import FallbackScreen from '../../Common/FallbackScreen';
 import FormField from '../../Common/FormField';
 import Screen from '../../Common/Screen';
 import { useAsyncAction } from '../../Common/useAsyncAction';
 import { useDiscardGuard } from '../../Common/useDiscardGuard';
 import { useToast } from '../../Common/useToast';
-import FallbackScreen from '../FallbackScreen';
 import TemplateItemList from './TemplateItemList';
 
 const TemplateForm = ({ template }) => {

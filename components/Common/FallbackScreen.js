@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import EmptyState from '../Common/EmptyState';
-import ErrorState from '../Common/ErrorState';
-import Screen from '../Common/Screen';
-import SkeletonList from '../Common/SkeletonList';
+import EmptyState from './EmptyState';
+import ErrorState from './ErrorState';
+import Screen from './Screen';
+import SkeletonList from './SkeletonList';
 
-/** The screen of a checklist or template whose `query` is loading, failed or found nothing. */
-const FallbackScreen = ({ query, goneTitle, goneMessage }) => {
+/** The screen of a record whose `query` is loading, failed or found nothing. */
+const FallbackScreen = ({ query, goneTitle, goneMessage, goneAction }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
 
@@ -20,8 +20,9 @@ const FallbackScreen = ({ query, goneTitle, goneMessage }) => {
           icon="trash-outline"
           title={goneTitle}
           message={goneMessage}
-          actionLabel={t('checklists.gone.action')}
+          actionLabel={t('common.goBack')}
           onAction={() => navigation.goBack()}
+          {...goneAction}
         />
       )}
     </Screen>
