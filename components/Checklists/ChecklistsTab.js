@@ -1,12 +1,11 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
 
-import { GUTTER, spacing } from '../../constants/theme';
 import { listChecklists } from '../../tools/database/checklists';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
+import CardList from '../Common/CardList';
 import EmptyState from '../Common/EmptyState';
 import ErrorState from '../Common/ErrorState';
 import FirstPullGate from '../Common/FirstPullGate';
@@ -43,28 +42,25 @@ const ChecklistsTab = ({ projectId }) => {
   };
 
   return (
-    <View style={styles.container}>
-      <FlatList
+    <>
+      <CardList
         data={checklists}
-        renderItem={({ item }) => <ChecklistCard checklist={item} />}
+        renderCard={(checklist) => <ChecklistCard checklist={checklist} />}
         ListEmptyComponent={renderEmptyList()}
-        contentContainerStyle={styles.list}
+        footer={
+          canEdit && (
+            <Button
+              label={t('checklists.add.title')}
+              icon="add"
+              onPress={() => setIsAdding(true)}
+            />
+          )
+        }
         {...refreshProps}
       />
-      {canEdit && (
-        <View style={styles.footer}>
-          <Button label={t('checklists.add.title')} icon="add" onPress={() => setIsAdding(true)} />
-        </View>
-      )}
       {isAdding && <AddChecklistSheet projectId={projectId} onClose={() => setIsAdding(false)} />}
-    </View>
+    </>
   );
 };
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  list: { flexGrow: 1, gap: spacing.md, padding: GUTTER },
-  footer: { paddingHorizontal: GUTTER, paddingTop: spacing.md, paddingBottom: spacing.lg },
-});
 
 export default ChecklistsTab;

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlatList, StyleSheet, View } from 'react-native';
 
-import { GUTTER, spacing } from '../../constants/theme';
 import { fetchReports } from '../../tools/api/reports';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import CardList from '../Common/CardList';
 import EmptyState from '../Common/EmptyState';
 import ErrorBanner from '../Common/ErrorBanner';
 import OnlineButton from '../Common/OnlineButton';
@@ -21,52 +20,40 @@ const ReportsTab = ({ projectId }) => {
   const { isOnline } = useConnectivity();
   const { data: reports, error, refetch } = useJobQuery('reports', fetchReports, { projectId });
 
+  const emptyContent = reports ? (
+    <EmptyState
+      icon="document-text-outline"
+      title={t('reports.empty.title')}
+      message={t(canReport ? 'reports.empty.message' : 'reports.empty.viewerMessage')}
+    />
+  ) : (
+    <QueryFallback
+      area="reports"
+      error={error}
+      onRetry={refetch}
+      skeleton={<SkeletonList rowCount={3} hasThumbnail />}
+    />
+  );
+
   return (
-    <View style={styles.container}>
-      {reports ? (
-        <FlatList
-          data={reports}
-          renderItem={({ item }) => <ReportCard report={item} />}
-          contentContainerStyle={styles.list}
-          ListHeaderComponent={
-            isOnline && error ? <ErrorBanner error={error} onRetry={refetch} /> : null
-          }
-          ListEmptyComponent={
-            <EmptyState
-              icon="document-text-outline"
-              title={t('reports.empty.title')}
-              message={t(canReport ? 'reports.empty.message' : 'reports.empty.viewerMessage')}
-            />
-          }
-        />
-      ) : (
-        <View style={styles.fallback}>
-          <QueryFallback
-            area="reports"
-            error={error}
-            onRetry={refetch}
-            skeleton={<SkeletonList rowCount={3} hasThumbnail />}
-          />
-        </View>
-      )}
-      {canReport && (
-        <View style={styles.footer}>
+    <CardList
+      data={reports}
+      renderCard={(report) => <ReportCard report={report} />}
+      ListHeaderComponent={
+        reports && isOnline && error && <ErrorBanner error={error} onRetry={refetch} />
+      }
+      ListEmptyComponent={emptyContent}
+      footer={
+        canReport && (
           <OnlineButton
             label={t('reports.newReport')}
             icon="add"
             onPress={() => navigation.navigate('ReportBuilder', { projectId })}
           />
-        </View>
-      )}
-    </View>
+        )
+      }
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  container: { flex: 1 },
-  fallback: { flex: 1, padding: GUTTER, overflow: 'hidden' },
-  list: { flexGrow: 1, gap: spacing.md, padding: GUTTER },
-  footer: { paddingHorizontal: GUTTER, paddingTop: spacing.md, paddingBottom: spacing.lg },
-});
 
 export default ReportsTab;
