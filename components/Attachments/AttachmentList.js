@@ -14,6 +14,7 @@ import EmptyState from '../Common/EmptyState';
 import ErrorState from '../Common/ErrorState';
 import FirstPullGate from '../Common/FirstPullGate';
 import SkeletonList from '../Common/SkeletonList';
+import SlidingRow from '../Common/SlidingRow';
 import { usePullToRefresh } from '../Common/usePullToRefresh';
 import AttachmentRow from './AttachmentRow';
 
@@ -32,12 +33,14 @@ const AttachmentList = ({ projectId }) => {
     </View>
   );
 
-  const renderAttachment = ({ item: attachment }) => (
-    <AttachmentRow
-      attachment={attachment}
-      upload={uploads.find(({ id }) => id === attachment.id)}
-      onDelete={() => setAttachmentToDelete(attachment)}
-    />
+  const renderAttachment = ({ item: attachment, index }) => (
+    <SlidingRow id={attachment.id} index={index}>
+      <AttachmentRow
+        attachment={attachment}
+        upload={uploads.find(({ id }) => id === attachment.id)}
+        onDelete={() => setAttachmentToDelete(attachment)}
+      />
+    </SlidingRow>
   );
 
   if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;

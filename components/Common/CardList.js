@@ -1,12 +1,17 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { GUTTER, spacing } from '../../constants/theme';
+import SlidingRow from './SlidingRow';
 
 /** A project tab's cards above a pinned `footer`. Other props go to the list. */
 const CardList = ({ renderCard, footer, ...listProps }) => (
   <View style={styles.container}>
     <FlatList
-      renderItem={({ item }) => renderCard(item)}
+      renderItem={({ item, index }) => (
+        <SlidingRow id={item.id} index={index}>
+          {renderCard(item)}
+        </SlidingRow>
+      )}
       contentContainerStyle={styles.list}
       {...listProps}
     />

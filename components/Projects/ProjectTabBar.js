@@ -1,5 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { TOUCH_TARGET, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
@@ -10,12 +11,13 @@ import Touchable from '../Common/Touchable';
 const ProjectTabBar = ({ state, descriptors, navigation }) => {
   const styles = useStyles();
   const scrollRef = useRef(null);
+  const animated = !useReducedMotion();
   const isInSecondHalf = state.index >= Math.floor(state.routes.length / 2);
 
   useEffect(() => {
-    if (isInSecondHalf) scrollRef.current.scrollToEnd();
-    else scrollRef.current.scrollTo({ x: 0 });
-  }, [isInSecondHalf]);
+    if (isInSecondHalf) scrollRef.current.scrollToEnd({ animated });
+    else scrollRef.current.scrollTo({ x: 0, animated });
+  }, [animated, isInSecondHalf]);
 
   return (
     <ScrollView

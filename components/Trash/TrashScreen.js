@@ -12,6 +12,7 @@ import QueryFallback from '../Common/QueryFallback';
 import Screen from '../Common/Screen';
 import SectionLabel from '../Common/SectionLabel';
 import SkeletonList from '../Common/SkeletonList';
+import SlidingRow from '../Common/SlidingRow';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import TrashRow from './TrashRow';
 import { useTrash } from './useTrash';
@@ -48,14 +49,16 @@ const TrashScreen = () => {
     </>
   );
 
-  const renderCapture = ({ item: capture }) => (
-    <TrashRow
-      capture={capture}
-      title={capture.caption || t(`grid.${capture.kind}`)}
-      detail={formatSiteDateTime(capture.takenAt)}
-      deletedAt={capture.deletedAt}
-      onRestore={() => restoreCaptures([capture])}
-    />
+  const renderCapture = ({ item: capture, index }) => (
+    <SlidingRow id={capture.id} index={index}>
+      <TrashRow
+        capture={capture}
+        title={capture.caption || t(`grid.${capture.kind}`)}
+        detail={formatSiteDateTime(capture.takenAt)}
+        deletedAt={capture.deletedAt}
+        onRestore={() => restoreCaptures([capture])}
+      />
+    </SlidingRow>
   );
 
   const renderContent = () => {

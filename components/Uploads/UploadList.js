@@ -9,6 +9,7 @@ import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Card from '../Common/Card';
 import SectionLabel from '../Common/SectionLabel';
+import SlidingRow from '../Common/SlidingRow';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import QueueSummary from './QueueSummary';
 import RefusedRecordRow from './RefusedRecordRow';
@@ -42,7 +43,7 @@ const UploadList = ({ uploads, refusedEntries }) => {
     ...buildSectionRows('waiting', waitingUploads),
   ];
 
-  const renderRow = ({ item: { type, id, ...rowProps } }) =>
+  const renderRow = ({ item: { type, id, ...rowProps }, index }) =>
     type === 'heading' ? (
       <SectionLabel
         label={t(`uploads.sections.${id}`)}
@@ -52,11 +53,13 @@ const UploadList = ({ uploads, refusedEntries }) => {
         style={styles.heading}
       />
     ) : (
-      <UploadRow
-        {...rowProps}
-        onPress={() => setSelectedUploadId(id)}
-        onRetry={() => retryNow([rowProps.upload])}
-      />
+      <SlidingRow id={id} index={index}>
+        <UploadRow
+          {...rowProps}
+          onPress={() => setSelectedUploadId(id)}
+          onRetry={() => retryNow([rowProps.upload])}
+        />
+      </SlidingRow>
     );
 
   const header = (

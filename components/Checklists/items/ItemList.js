@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { GUTTER, spacing } from '../../../constants/theme';
 import CardSegment from '../../Common/CardSegment';
+import SlidingRow from '../../Common/SlidingRow';
 import { usePullToRefresh } from '../../Common/usePullToRefresh';
 import AddItemsButton from '../AddItemsButton';
 import ItemRow from './ItemRow';
@@ -16,14 +17,16 @@ const ItemList = ({ checklist, onAddItems }) => {
   const selectedItem = items.find(({ id }) => id === selectedItemId);
 
   const renderItem = ({ item, index }) => (
-    <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
-      <ItemRow
-        item={item}
-        checklistId={checklistId}
-        projectId={projectId}
-        onSelect={setSelectedItemId}
-      />
-    </CardSegment>
+    <SlidingRow id={item.id} index={index}>
+      <CardSegment isFirst={index === 0} isLast={index === items.length - 1}>
+        <ItemRow
+          item={item}
+          checklistId={checklistId}
+          projectId={projectId}
+          onSelect={setSelectedItemId}
+        />
+      </CardSegment>
+    </SlidingRow>
   );
 
   return (

@@ -14,6 +14,7 @@ import FirstPullGate from '../../Common/FirstPullGate';
 import OfflineBanner from '../../Common/OfflineBanner';
 import Screen from '../../Common/Screen';
 import SkeletonList from '../../Common/SkeletonList';
+import SlidingRow from '../../Common/SlidingRow';
 import { usePullToRefresh } from '../../Common/usePullToRefresh';
 import RowMenuButton from '../RowMenuButton';
 import TemplateMenu from './TemplateMenu';
@@ -27,17 +28,19 @@ const TemplatesScreen = ({ navigation }) => {
   const openEditor = (templateId) => navigation.navigate('TemplateEditor', { templateId });
 
   const renderTemplate = ({ item: template, index }) => (
-    <CardSegment isFirst={index === 0} isLast={index === templates.length - 1}>
-      <TemplateRow
-        template={template}
-        icon="checkbox-outline"
-        iconColor="accent"
-        hasChevron={false}
-        onPress={() => openEditor(template.id)}
-        style={styles.row}
-      />
-      <RowMenuButton title={template.name} onPress={() => setMenuTemplate(template)} />
-    </CardSegment>
+    <SlidingRow id={template.id} index={index}>
+      <CardSegment isFirst={index === 0} isLast={index === templates.length - 1}>
+        <TemplateRow
+          template={template}
+          icon="checkbox-outline"
+          iconColor="accent"
+          hasChevron={false}
+          onPress={() => openEditor(template.id)}
+          style={styles.row}
+        />
+        <RowMenuButton title={template.name} onPress={() => setMenuTemplate(template)} />
+      </CardSegment>
+    </SlidingRow>
   );
 
   const renderEmptyList = () => {
