@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { signOut, signOutOtherDevices } from '../../tools/actions/signOut';
 import { useRuntime } from '../../tools/hooks/useRuntime';
 import { useSession } from '../../tools/hooks/useSession';
@@ -9,6 +7,7 @@ import Banner from '../Common/Banner';
 import Card from '../Common/Card';
 import ConfirmSheet from '../Common/ConfirmSheet';
 import ListRow from '../Common/ListRow';
+import { useSheets } from '../Common/useSheets';
 import { useToast } from '../Common/useToast';
 
 const SignOutSection = () => {
@@ -17,8 +16,7 @@ const SignOutSection = () => {
   const showToast = useToast();
   const { t } = useTranslation();
   const unsentCount = useUnsentCount();
-  const [visibleSheet, setVisibleSheet] = useState(null);
-  const closeSheet = () => setVisibleSheet(null);
+  const { openSheet, getSheetProps } = useSheets();
 
   const confirmOtherDevices = async () => {
     await signOutOtherDevices(session);
@@ -32,30 +30,28 @@ const SignOutSection = () => {
           icon="phone-portrait-outline"
           title={t('account.signOutOthers.action')}
           needsNetwork
-          onPress={() => setVisibleSheet('otherDevices')}
+          onPress={() => openSheet('otherDevices')}
         />
         <ListRow
           icon="log-out-outline"
           title={t('account.signOut.action')}
-          onPress={() => setVisibleSheet('thisDevice')}
+          onPress={() => openSheet('thisDevice')}
         />
       </Card>
       <ConfirmSheet
-        isVisible={visibleSheet === 'otherDevices'}
+        {...getSheetProps('otherDevices')}
         title={t('account.signOutOthers.title')}
         message={t('account.signOutOthers.message')}
         confirmLabel={t('account.signOutOthers.confirm')}
         needsNetwork
         onConfirm={confirmOtherDevices}
-        onClose={closeSheet}
       />
       <ConfirmSheet
-        isVisible={visibleSheet === 'thisDevice'}
+        {...getSheetProps('thisDevice')}
         title={t('account.signOut.title')}
         message={t('account.signOut.message')}
         confirmLabel={t('account.signOut.action')}
         onConfirm={() => signOut(runtime)}
-        onClose={closeSheet}
       >
         {unsentCount > 0 && (
           <Banner

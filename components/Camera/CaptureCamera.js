@@ -36,11 +36,11 @@ const CameraContent = ({
   const styles = useStyles();
   const { t, getErrorMessage } = useTranslation();
   const camera = useCamera(cameraOptions);
-  const [openSheet, setOpenSheet] = useState(null);
+  const [visibleSheet, setVisibleSheet] = useState(null);
   const [beforeOpacity, setBeforeOpacity] = useState(DEFAULT_BEFORE_OPACITY);
   const { suggestion, settings } = camera;
   const { project } = suggestion;
-  const openProjectSheet = () => setOpenSheet(project ? 'picker' : 'address');
+  const openProjectSheet = () => setVisibleSheet(project ? 'picker' : 'address');
 
   if (camera.permissions.camera === 'denied') return <CameraDeniedMessage onClose={onClose} />;
   if (suggestion.error) {
@@ -119,10 +119,10 @@ const CameraContent = ({
         />
       </CameraOverlay>
       <ProjectSheets
-        openSheet={openSheet}
+        visibleSheet={visibleSheet}
         suggestion={suggestion}
         position={camera.position}
-        onChangeSheet={setOpenSheet}
+        onChangeSheet={setVisibleSheet}
       />
     </View>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
@@ -8,6 +7,7 @@ import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
 import OverlayPill from '../Common/OverlayPill';
 import Touchable from '../Common/Touchable';
+import { useSheets } from '../Common/useSheets';
 import AreaSheet from '../Labels/AreaSheet';
 import StageSheet from '../Labels/StageSheet';
 
@@ -41,8 +41,7 @@ const PickerChip = ({ labelName, value, style, onPress }) => {
 const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, getSheetProps } = useSheets();
   const { area, stage, isInternal } = labels;
   const teamOnlyColor = isInternal ? 'background' : 'text';
 
@@ -53,13 +52,13 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
           <PickerChip
             labelName="area"
             value={area}
-            onPress={() => setOpenSheet('area')}
+            onPress={() => openSheet('area')}
             style={styles.shrinking}
           />
           <PickerChip
             labelName="stage"
             value={stage && t(`grid.stages.${stage}`)}
-            onPress={() => setOpenSheet('stage')}
+            onPress={() => openSheet('stage')}
           />
         </>
       )}
@@ -84,18 +83,16 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
         </OverlayPill>
       </Touchable>
       <AreaSheet
-        isVisible={openSheet === 'area'}
+        {...getSheetProps('area')}
         subtitle={t('camera.area.subtitle')}
         projectId={projectId}
         value={area}
         onChange={(value) => onChange({ area: value })}
-        onClose={closeSheet}
       />
       <StageSheet
-        isVisible={openSheet === 'stage'}
+        {...getSheetProps('stage')}
         value={stage}
         onChange={(value) => onChange({ stage: value })}
-        onClose={closeSheet}
       />
     </View>
   );

@@ -9,8 +9,8 @@ import PromptSheet from '../Common/PromptSheet';
 import DuplicateAddressBanner from '../Projects/DuplicateAddressBanner';
 import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 
-/** openSheet is 'picker', 'address' or null. */
-const ProjectSheets = ({ openSheet, suggestion, position, onChangeSheet }) => {
+/** visibleSheet is 'picker', 'address' or null. */
+const ProjectSheets = ({ visibleSheet, suggestion, position, onChangeSheet }) => {
   const session = useSession();
   const { t } = useTranslation();
   const closeSheet = () => onChangeSheet(null);
@@ -38,7 +38,7 @@ const ProjectSheets = ({ openSheet, suggestion, position, onChangeSheet }) => {
   return (
     <>
       <ProjectPickerSheet
-        isVisible={openSheet === 'picker'}
+        isVisible={visibleSheet === 'picker'}
         title={t('camera.picker.title')}
         position={position}
         selectedProjectId={suggestion.project?.id}
@@ -54,7 +54,7 @@ const ProjectSheets = ({ openSheet, suggestion, position, onChangeSheet }) => {
         onClose={closeSheet}
       />
       <PromptSheet
-        isVisible={openSheet === 'address'}
+        isVisible={visibleSheet === 'address'}
         title={t('camera.newProject.title')}
         subtitle={t('camera.newProject.subtitle')}
         label={t('camera.newProject.address')}

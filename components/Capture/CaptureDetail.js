@@ -9,6 +9,7 @@ import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import IconButton from '../Common/IconButton';
 import Screen from '../Common/Screen';
+import { useSheets } from '../Common/useSheets';
 import CaptionCard from './CaptionCard';
 import CaptureFacts from './CaptureFacts';
 import CaptureLabels from './CaptureLabels';
@@ -25,17 +26,11 @@ import StepBar from './viewer/StepBar';
 const CaptureDetail = ({ sequence, initialSheet = null }) => {
   const navigation = useNavigation();
   const { t, formatNumber } = useTranslation();
-  const [visibleSheet, setVisibleSheet] = useState(initialSheet);
+  const { openSheet, getSheetProps } = useSheets(initialSheet);
   const [isExpanded, setIsExpanded] = useState(false);
   const { capture, previousCapture, nextCapture, index, count, showCapture } = sequence;
   const { data: project } = useDatabaseQuery(getProject, { projectId: capture.projectId });
   const position = { number: formatNumber(index + 1), total: formatNumber(count) };
-
-  const getSheetProps = (name) => ({
-    capture,
-    isVisible: visibleSheet === name,
-    onClose: () => setVisibleSheet(null),
-  });
 
   const leaveCapture = () => {
     const adjacentCapture = nextCapture ?? previousCapture;
@@ -51,7 +46,7 @@ const CaptureDetail = ({ sequence, initialSheet = null }) => {
         <IconButton
           icon="ellipsis-horizontal"
           label={t('common.more')}
-          onPress={() => setVisibleSheet('menu')}
+          onPress={() => openSheet('menu')}
         />
       }
       contentStyle={styles.content}
@@ -70,21 +65,22 @@ const CaptureDetail = ({ sequence, initialSheet = null }) => {
           <CaptureFacts
             capture={capture}
             project={project}
-            onOpenEvidence={() => setVisibleSheet('evidence')}
+            onOpenEvidence={() => openSheet('evidence')}
           />
           {capture.kind === 'photo' && <PairCard capture={capture} />}
-          <TeamCard capture={capture} onOpenComments={() => setVisibleSheet('comments')} />
+          <TeamCard capture={capture} onOpenComments={() => openSheet('comments')} />
         </ScrollView>
       )}
-      <CaptureToolbar capture={capture} onOpenSheet={setVisibleSheet} onDeleted={leaveCapture} />
+      <CaptureToolbar capture={capture} onOpenSheet={openSheet} onDeleted={leaveCapture} />
       <CaptureMenu
         {...getSheetProps('menu')}
+        capture={capture}
         project={project}
-        onOpenEvidence={() => setVisibleSheet('evidence')}
+        onOpenEvidence={() => openSheet('evidence')}
       />
-      <CommentsSheet {...getSheetProps('comments')} />
-      <EvidenceSheet {...getSheetProps('evidence')} />
-      <ShareFileSheet {...getSheetProps('share')} />
+      <CommentsSheet {...getSheetProps('comments')} capture={capture} />
+      <EvidenceSheet {...getSheetProps('evidence')} capture={capture} />
+      <ShareFileSheet {...getSheetProps('share')} capture={capture} />
     </Screen>
   );
 };

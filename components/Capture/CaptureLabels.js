@@ -1,10 +1,10 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Chip from '../Common/Chip';
+import { useSheets } from '../Common/useSheets';
 import AreaSheet from '../Labels/AreaSheet';
 import StageSheet from '../Labels/StageSheet';
 import TagSheet from '../Tags/TagSheet';
@@ -15,7 +15,7 @@ const CaptureLabels = ({ capture }) => {
   const canEdit = usePermission('edit');
   const { t } = useTranslation();
   const updateFields = useCaptureUpdate(capture.id);
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const { openSheet, getSheetProps } = useSheets();
   const { area, stage, tags } = capture;
 
   const buildAddChip = (sheet, label) => ({
@@ -34,18 +34,13 @@ const CaptureLabels = ({ capture }) => {
     canEdit && !stage && buildAddChip('stage', t('camera.stage.title')),
   ].filter(Boolean);
 
-  const getSheetProps = (name) => ({
-    isVisible: visibleSheet === name,
-    onClose: () => setVisibleSheet(null),
-  });
-
   if (chips.length === 0) return null;
   return (
     <View style={[styles.chips, canEdit && styles.tappableChips]}>
       {chips.map(({ sheet, ...chipProps }) => (
         <Chip
           key={`${sheet}:${chipProps.icon}:${chipProps.label}`}
-          onPress={canEdit ? () => setVisibleSheet(sheet) : undefined}
+          onPress={canEdit ? () => openSheet(sheet) : undefined}
           {...chipProps}
         />
       ))}

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { MAX_NAME_LENGTH } from '../../constants/checklists';
 import { deleteChecklist, renameChecklist } from '../../tools/actions/editChecklists';
@@ -10,6 +9,7 @@ import ActionSheet from '../Common/ActionSheet';
 import ConfirmSheet from '../Common/ConfirmSheet';
 import IconButton from '../Common/IconButton';
 import PromptSheet from '../Common/PromptSheet';
+import { useSheets } from '../Common/useSheets';
 import { useToast } from '../Common/useToast';
 
 const ChecklistMenu = ({ checklist, onAddItems }) => {
@@ -17,13 +17,8 @@ const ChecklistMenu = ({ checklist, onAddItems }) => {
   const session = useSession();
   const showToast = useToast();
   const { t } = useTranslation();
-  const [openSheet, setOpenSheet] = useState(null);
+  const { openSheet, getSheetProps } = useSheets();
   const checklistId = checklist.id;
-
-  const getSheetProps = (name) => ({
-    isVisible: openSheet === name,
-    onClose: () => setOpenSheet(null),
-  });
 
   const saveAsTemplate = async (name) => {
     await createTemplate(session, { name, items: checklist.items });
@@ -40,7 +35,7 @@ const ChecklistMenu = ({ checklist, onAddItems }) => {
       <IconButton
         icon="ellipsis-horizontal"
         label={t('common.more')}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
       <ActionSheet
         {...getSheetProps('menu')}
@@ -54,18 +49,18 @@ const ChecklistMenu = ({ checklist, onAddItems }) => {
           {
             label: t('checklists.rename'),
             icon: 'pencil-outline',
-            onPress: () => setOpenSheet('rename'),
+            onPress: () => openSheet('rename'),
           },
           checklist.items.length > 0 && {
             label: t('checklists.saveAsTemplate'),
             icon: 'copy-outline',
-            onPress: () => setOpenSheet('template'),
+            onPress: () => openSheet('template'),
           },
           {
             label: t('checklists.delete.action'),
             icon: 'trash-outline',
             isDanger: true,
-            onPress: () => setOpenSheet('delete'),
+            onPress: () => openSheet('delete'),
           },
         ]}
       />

@@ -9,6 +9,7 @@ import Chip from '../Common/Chip';
 import ChipRow from '../Common/ChipRow';
 import OptionSheet from '../Common/OptionSheet';
 import SegmentedControl from '../Common/SegmentedControl';
+import { useSheets } from '../Common/useSheets';
 import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 import TagPickerSheet from '../Tags/TagPickerSheet';
 import DateFilterSheet from './DateFilterSheet';
@@ -18,15 +19,9 @@ const PROJECT_STATUSES = ['active', 'archived'];
 /** A chip for each filter. A tap opens its picker, or clears it when it is set. */
 const LibraryFilters = ({ filters, onChange }) => {
   const { t } = useTranslation();
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const { openSheet, getSheetProps } = useSheets();
   const [projectStatus, setProjectStatus] = useState('active');
   const { data: members = [] } = useDatabaseQuery(listMembers);
-
-  const getSheetProps = (name) => ({
-    title: t(`library.filters.${name}`),
-    isVisible: visibleSheet === name,
-    onClose: () => setVisibleSheet(null),
-  });
 
   const renderChip = ([name, value]) =>
     value ? (
@@ -44,7 +39,7 @@ const LibraryFilters = ({ filters, onChange }) => {
         key={name}
         label={t(`library.filters.${name}`)}
         trailingIcon="chevron-down"
-        onPress={() => setVisibleSheet(name)}
+        onPress={() => openSheet(name)}
       />
     );
 
@@ -59,6 +54,7 @@ const LibraryFilters = ({ filters, onChange }) => {
       </ChipRow>
       <ProjectPickerSheet
         {...getSheetProps('project')}
+        title={t('library.filters.project')}
         status={projectStatus}
         footer={
           <SegmentedControl
@@ -75,9 +71,14 @@ const LibraryFilters = ({ filters, onChange }) => {
           onChange('project', { id: project.id, name: getProjectTitle(project) })
         }
       />
-      <TagPickerSheet {...getSheetProps('tag')} onSelect={(tag) => onChange('tag', tag)} />
+      <TagPickerSheet
+        {...getSheetProps('tag')}
+        title={t('library.filters.tag')}
+        onSelect={(tag) => onChange('tag', tag)}
+      />
       <OptionSheet
         {...getSheetProps('author')}
+        title={t('library.filters.author')}
         options={members.map(({ userId, displayName }) => ({
           value: userId,
           label: displayName,
@@ -87,7 +88,11 @@ const LibraryFilters = ({ filters, onChange }) => {
           onChange('author', { id, name: members.find(({ userId }) => userId === id).displayName })
         }
       />
-      <DateFilterSheet {...getSheetProps('dates')} onSelect={(dates) => onChange('dates', dates)} />
+      <DateFilterSheet
+        {...getSheetProps('dates')}
+        title={t('library.filters.dates')}
+        onSelect={(dates) => onChange('dates', dates)}
+      />
     </>
   );
 };

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +6,7 @@ import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import IconButton from '../Common/IconButton';
 import ScreenHeader from '../Common/ScreenHeader';
+import { useSheets } from '../Common/useSheets';
 import ProjectHero from './ProjectHero';
 import ProjectMenu from './ProjectMenu';
 import ProjectShareSheet from './ProjectShareSheet';
@@ -15,8 +15,7 @@ const ProjectHeader = ({ project, isExpanded, onImport, onSelectPhotos }) => {
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const canShare = usePermission('share');
-  const [visibleSheet, setVisibleSheet] = useState(null);
-  const closeSheet = () => setVisibleSheet(null);
+  const { openSheet, getSheetProps } = useSheets();
   const variant = isExpanded ? 'overlay' : 'plain';
 
   const actions = (
@@ -26,14 +25,14 @@ const ProjectHeader = ({ project, isExpanded, onImport, onSelectPhotos }) => {
           icon="share-outline"
           variant={variant}
           label={t('projects.share.title')}
-          onPress={() => setVisibleSheet('share')}
+          onPress={() => openSheet('share')}
         />
       )}
       <IconButton
         icon="ellipsis-horizontal"
         variant={variant}
         label={t('common.more')}
-        onPress={() => setVisibleSheet('menu')}
+        onPress={() => openSheet('menu')}
       />
     </>
   );
@@ -51,17 +50,12 @@ const ProjectHeader = ({ project, isExpanded, onImport, onSelectPhotos }) => {
           />
         </View>
       )}
-      <ProjectShareSheet
-        projectId={project.id}
-        isVisible={visibleSheet === 'share'}
-        onClose={closeSheet}
-      />
+      <ProjectShareSheet projectId={project.id} {...getSheetProps('share')} />
       <ProjectMenu
         project={project}
         onImport={onImport}
         onSelectPhotos={onSelectPhotos}
-        isVisible={visibleSheet === 'menu'}
-        onClose={closeSheet}
+        {...getSheetProps('menu')}
       />
     </>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { GUTTER } from '../../constants/theme';
@@ -9,6 +8,7 @@ import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import IconButton from '../Common/IconButton';
 import Toolbar from '../Common/Toolbar';
+import { useSheets } from '../Common/useSheets';
 import AreaSheet from '../Labels/AreaSheet';
 import StageSheet from '../Labels/StageSheet';
 import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
@@ -20,7 +20,7 @@ import { useBulkActions } from './useBulkActions';
 const SelectionBar = ({ selection, onSelectAll, style }) => {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const { openSheet, getSheetProps } = useSheets();
   const { selectedCaptures: captures, stopSelecting } = selection;
   const { projectIds, moveToProject, updateFields, moveToTrash } = useBulkActions(
     captures,
@@ -28,11 +28,7 @@ const SelectionBar = ({ selection, onSelectAll, style }) => {
   );
   const soleProjectId = projectIds.length === 1 ? projectIds[0] : null;
 
-  const getSheetProps = (name) => ({
-    isVisible: visibleSheet === name,
-    onClose: () => setVisibleSheet(null),
-  });
-  const buildAction = (name, icon, onPress = () => setVisibleSheet(name)) => ({
+  const buildAction = (name, icon, onPress = () => openSheet(name)) => ({
     icon,
     label: t(`selection.actions.${name}`),
     isDisabled: captures.length === 0,

@@ -12,6 +12,7 @@ import Icon from '../Common/Icon';
 import OfflineBanner from '../Common/OfflineBanner';
 import PromptSheet from '../Common/PromptSheet';
 import Screen from '../Common/Screen';
+import { useSheets } from '../Common/useSheets';
 import TagList from './TagList';
 
 const TagsScreen = ({ navigation }) => {
@@ -19,18 +20,13 @@ const TagsScreen = ({ navigation }) => {
   const session = useSession();
   const [tag, setTag] = useState({ name: '' });
   const [targetName, setTargetName] = useState('');
-  const [visibleSheet, setVisibleSheet] = useState(null);
+  const { openSheet, getSheetProps } = useSheets();
 
-  // The rename sheet closes itself after it has opened the merge sheet.
-  const getSheetProps = (name) => ({
-    isVisible: visibleSheet === name,
-    onClose: () => setVisibleSheet((current) => (current === name ? null : current)),
-  });
   const openLibrary = (params) => navigation.popTo('Tabs', { screen: 'Library', params });
 
   const openMenu = (pressedTag) => {
     setTag(pressedTag);
-    setVisibleSheet('menu');
+    openSheet('menu');
   };
 
   const submitName = async (name) => {
@@ -40,7 +36,7 @@ const TagsScreen = ({ navigation }) => {
       return;
     }
     setTargetName(targetTag.name);
-    setVisibleSheet('merge');
+    openSheet('merge');
   };
 
   return (
@@ -62,13 +58,13 @@ const TagsScreen = ({ navigation }) => {
           {
             icon: 'create-outline',
             label: t('common.rename'),
-            onPress: () => setVisibleSheet('rename'),
+            onPress: () => openSheet('rename'),
           },
           {
             icon: 'trash-outline',
             label: t('common.delete'),
             isDanger: true,
-            onPress: () => setVisibleSheet('delete'),
+            onPress: () => openSheet('delete'),
           },
         ]}
       />

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { discardRefusedCreate, retryRefusedCreate } from '../../tools/actions/manageUploads';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -7,6 +5,7 @@ import ActionSheet from '../Common/ActionSheet';
 import AppText from '../Common/AppText';
 import ListRow from '../Common/ListRow';
 import { useAsyncAction } from '../Common/useAsyncAction';
+import { useSheets } from '../Common/useSheets';
 import DiscardSheet from './DiscardSheet';
 
 const NAMED_ENTITY_TYPES = ['project', 'checklist', 'checklistTemplate'];
@@ -15,9 +14,8 @@ const NAMED_ENTITY_TYPES = ['project', 'checklist', 'checklistTemplate'];
 const RefusedRecordRow = ({ entry }) => {
   const session = useSession();
   const { t, getErrorMessage } = useTranslation();
-  const [openSheet, setOpenSheet] = useState(null);
+  const { openSheet, getSheetProps } = useSheets();
   const { runAction: retryCreate } = useAsyncAction(() => retryRefusedCreate(session, { entry }));
-  const closeSheet = () => setOpenSheet(null);
   const kindName = t(
     `uploads.kinds.${NAMED_ENTITY_TYPES.includes(entry.entityType) ? entry.entityType : 'other'}`,
   );
@@ -31,14 +29,14 @@ const RefusedRecordRow = ({ entry }) => {
         iconColor="danger"
         title={title}
         subtitle={kindName}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => openSheet('menu')}
       >
         <AppText variant="detail" color="danger">
           {getErrorMessage(entry.refusalCode, 'uploads')}
         </AppText>
       </ListRow>
       <ActionSheet
-        isVisible={openSheet === 'menu'}
+        {...getSheetProps('menu')}
         title={title}
         actions={[
           { icon: 'refresh', label: t('uploads.retry'), onPress: retryCreate },
@@ -46,15 +44,13 @@ const RefusedRecordRow = ({ entry }) => {
             icon: 'trash-outline',
             label: t('uploads.discard.action'),
             isDanger: true,
-            onPress: () => setOpenSheet('discard'),
+            onPress: () => openSheet('discard'),
           },
         ]}
-        onClose={closeSheet}
       />
       <DiscardSheet
-        isVisible={openSheet === 'discard'}
+        {...getSheetProps('discard')}
         onConfirm={() => discardRefusedCreate(session, { entry })}
-        onClose={closeSheet}
       />
     </>
   );

@@ -21,7 +21,7 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
   const { t } = translator;
   const canEdit = usePermission('edit');
   const actions = useItemActions({ item, checklistId, projectId });
-  const [openSheet, setOpenSheet] = useState('details');
+  const [visibleSheet, setVisibleSheet] = useState('details');
   const { isNotApplicable } = item;
   const ids = { checklistId, itemId: item.id };
 
@@ -47,7 +47,7 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
       {
         title: t('checklists.scan.type'),
         icon: 'keypad-outline',
-        onPress: () => setOpenSheet('code'),
+        onPress: () => setVisibleSheet('code'),
       },
       item.done && {
         title: t('checklists.scan.clear'),
@@ -66,7 +66,7 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
       icon: isNotApplicable ? 'arrow-undo-outline' : 'remove-circle-outline',
       onPress: closeAndRun(actions.toggleNotApplicable),
     },
-    { title: t('common.rename'), icon: 'pencil-outline', onPress: () => setOpenSheet('rename') },
+    { title: t('common.rename'), icon: 'pencil-outline', onPress: () => setVisibleSheet('rename') },
     {
       title: t('checklists.item.remove'),
       subtitle: item.captureId && t('checklists.gone.message'),
@@ -79,7 +79,7 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
   return (
     <>
       <Sheet
-        isVisible={openSheet === 'details'}
+        isVisible={visibleSheet === 'details'}
         title={item.title}
         subtitle={describeItemState(item, translator)}
         isPadded={false}
@@ -93,7 +93,7 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
           ))}
       </Sheet>
       <PromptSheet
-        isVisible={openSheet === 'rename'}
+        isVisible={visibleSheet === 'rename'}
         title={t('common.rename')}
         label={t('checklists.itemForm.title')}
         initialValue={item.title}
@@ -102,7 +102,7 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
         onClose={onClose}
       />
       <TypedCodeSheet
-        isVisible={openSheet === 'code'}
+        isVisible={visibleSheet === 'code'}
         item={item}
         onSubmit={(scan) => saveItemScan(session, { ...ids, ...scan })}
         onClose={onClose}
