@@ -6,15 +6,17 @@ import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import EmptyState from '../Common/EmptyState';
 import IconButton from '../Common/IconButton';
+import { useBottomInset } from '../Common/useBottomInset';
 
 /** Replaces the viewfinder when there is nothing to shoot with or for. */
 const CameraMessage = ({ onClose, ...emptyStateProps }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const { t } = useTranslation();
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View style={[styles.screen, { paddingTop: insets.top, paddingBottom: bottomInset }]}>
       {onClose && (
         <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
       )}

@@ -1,6 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { LinearGradient } from 'expo-linear-gradient';
-import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,16 +6,17 @@ import { CONTROL_HEIGHT, GUTTER, spacing } from '../../constants/theme';
 import { useTheme } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import IconButton from '../Common/IconButton';
+import { useBottomInset } from '../Common/useBottomInset';
 
 /** Lays controls over a viewfinder, inside the safe area. Touches between them pass through. */
 const CameraOverlay = ({ header, onClose, children }) => {
   const { colors } = useTheme();
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomInset = useBottomInset();
   const safeAreaStyle = {
     paddingTop: insets.top + spacing.sm,
-    paddingBottom: (isAboveTabBar ? 0 : insets.bottom) + spacing.lg,
+    paddingBottom: bottomInset + spacing.lg,
   };
 
   return (

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
+import { clampNumber } from '../../tools/domain/geometry';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useLayoutSize } from '../Common/useLayoutSize';
 import BeforePhoto from './BeforePhoto';
@@ -33,7 +34,7 @@ const Viewfinder = ({ camera, beforeCapture, beforeOpacity }) => {
   const pinchGesture = Gesture.Pinch()
     .runOnJS(true)
     .onChange(({ scaleChange }) =>
-      settings.setZoom((zoom) => Math.min(Math.max(zoom + Math.log10(scaleChange), 0), 1)),
+      settings.setZoom((zoom) => clampNumber(zoom + Math.log10(scaleChange), 0, 1)),
     );
 
   // The shutter animation ends only when the photo is on disk and in the database.

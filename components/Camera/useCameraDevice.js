@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { useEffect, useState } from 'react';
 
 import { MAX_VIDEO_MINUTES } from '../../constants/fileLimits';
+import { clampNumber } from '../../tools/domain/geometry';
 import { matchCameraFiles } from '../../tools/domain/matchCameraFiles';
 import { useServices } from '../../tools/hooks/useRuntime';
 
@@ -46,7 +47,7 @@ export const useCameraDevice = ({ isScreenActive }) => {
         .recordAsync(RECORDING_OPTIONS)
         .catch((error) => findInterruptedRecording(startedAtMs, error));
       const elapsedS = Math.round((clock.getNowMs() - startedAtMs) / 1000);
-      return { uri, durationS: Math.min(Math.max(elapsedS, 1), MAX_VIDEO_DURATION_S) };
+      return { uri, durationS: clampNumber(elapsedS, 1, MAX_VIDEO_DURATION_S) };
     } finally {
       setRecordingStartedAtMs(null);
       releaseScreen();

@@ -6,6 +6,7 @@ import { getReceivedSiteTime } from '../../tools/domain/captureTime';
 import { NEARBY_RADIUS_M, computeDistanceMeters } from '../../tools/domain/distance';
 import { formatCoordinates } from '../../tools/domain/formatCoordinates';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
+import { isUploadBlocked } from '../../tools/domain/uploadSummary';
 import { useLocalUpload } from '../../tools/hooks/useLocalUpload';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import { useSentBytes } from '../../tools/hooks/useUploadQueue';
@@ -51,7 +52,7 @@ const UnsentRow = ({ upload }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const sentBytes = useSentBytes(upload);
-  const isBlocked = ['refused', 'failed'].includes(upload.status);
+  const isBlocked = isUploadBlocked(upload);
 
   return (
     <FactRow

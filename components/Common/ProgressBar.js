@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { radius } from '../../constants/theme';
+import { clampNumber } from '../../tools/domain/geometry';
 import { createThemedStyles, useTheme } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 
@@ -10,7 +11,7 @@ const ProgressBar = ({ progress, color = 'primary', label, style }) => {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const percent = Math.round(100 * Math.min(Math.max(progress || 0, 0), 1));
+  const percent = Math.round(100 * clampNumber(progress || 0, 0, 1));
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%`) }));
 
   return (

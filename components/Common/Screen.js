@@ -1,5 +1,3 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import ScreenHeader from './ScreenHeader';
+import { useBottomInset } from './useBottomInset';
 import { useLayoutSize } from './useLayoutSize';
 
 // Space kept between the caret and the keyboard, for the field's error message.
@@ -25,8 +24,7 @@ const Screen = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerSize, handleFooterLayout] = useLayoutSize();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
   const footerPadding = Math.max(bottomInset, spacing.lg);
 

@@ -2,28 +2,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { CONTROL_HEIGHT, spacing } from '../../constants/theme';
 import { describeExportFile } from '../../tools/api/exports';
-import { useServices } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import OnlineButton from '../Common/OnlineButton';
-import { useAsyncAction } from '../Common/useAsyncAction';
-import { useToast } from '../Common/useToast';
+import { useCopyText } from '../Common/useCopyText';
 import JobProgress from '../FileJobs/JobProgress';
 import { useJobFile } from '../FileJobs/useJobFile';
 
 const ExportDownload = ({ exportJob }) => {
   const { t, formatBytes, formatLongDate } = useTranslation();
-  const { clipboard } = useServices();
-  const showToast = useToast();
   const { shareFile, cancelDownload, isDownloading, receivedBytes } = useJobFile(
     describeExportFile(exportJob),
     { errorArea: 'exports' },
   );
-  const { runAction: copyLink } = useAsyncAction(async () => {
-    await clipboard.copyText(exportJob.url);
-    showToast({ tone: 'success', message: t('exports.linkCopied') });
-  });
+  const copyLink = useCopyText(exportJob.url, t('exports.linkCopied'));
 
   const progressLabel = t('exports.downloading', {
     received: formatBytes(receivedBytes),

@@ -6,8 +6,7 @@ import AppText from '../Common/AppText';
 import ProgressBar from '../Common/ProgressBar';
 
 const JobProgress = ({ label, progress, style }) => {
-  const { localeTag } = useTranslation();
-  const percentage = new Intl.NumberFormat(localeTag, { style: 'percent' }).format(progress);
+  const { formatPercent } = useTranslation();
 
   return (
     <View style={[styles.container, style]}>
@@ -16,7 +15,7 @@ const JobProgress = ({ label, progress, style }) => {
           {label}
         </AppText>
         <AppText variant="detail" style={styles.percentage}>
-          {percentage}
+          {formatPercent(progress)}
         </AppText>
       </View>
       <ProgressBar progress={progress} label={label} />

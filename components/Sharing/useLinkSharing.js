@@ -1,17 +1,13 @@
 import { useServices } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import { useAsyncAction } from '../Common/useAsyncAction';
-import { useToast } from '../Common/useToast';
+import { useCopyText } from '../Common/useCopyText';
 
 export const useLinkSharing = (link) => {
   const { t } = useTranslation();
-  const { clipboard, sharing } = useServices();
-  const showToast = useToast();
+  const { sharing } = useServices();
 
-  const { runAction: copyLink } = useAsyncAction(async () => {
-    await clipboard.copyText(link.url);
-    showToast({ tone: 'success', message: t('sharing.copied') });
-  });
+  const copyLink = useCopyText(link?.url, t('sharing.copied'));
   const { runAction: shareLink } = useAsyncAction(() => sharing.shareText(link.url));
 
   return { copyLink, shareLink };

@@ -19,6 +19,8 @@ const formatDuration = (durationS) => {
 export const createUnitFormatters = ({ t, localeTag, measurementSystem }) => {
   const numberFormat = new Intl.NumberFormat(localeTag, { maximumFractionDigits: 1 });
   const formatNumber = (value) => numberFormat.format(value);
+  const percentFormat = new Intl.NumberFormat(localeTag, { style: 'percent' });
+  const formatPercent = (fraction) => percentFormat.format(fraction);
 
   // A decimal is informative in "3.4 MB" and noise in "46.2 MB".
   const formatQuantity = (key, value) =>
@@ -44,5 +46,5 @@ export const createUnitFormatters = ({ t, localeTag, measurementSystem }) => {
   const isImperial = IMPERIAL_SYSTEMS.includes(measurementSystem);
   const formatDistance = isImperial ? formatImperialDistance : formatMetricDistance;
 
-  return { formatNumber, formatBytes, formatDuration, formatDistance };
+  return { formatNumber, formatPercent, formatBytes, formatDuration, formatDistance };
 };

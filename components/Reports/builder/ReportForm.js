@@ -57,7 +57,7 @@ const ReportForm = ({ project, initialCaptureIds }) => {
         label={t('reports.fields.title')}
         isRequired
         maxLength={maxLengths.ReportCreateRequest.title}
-        returnKeyType="done"
+        enterKeyHint="done"
         selectTextOnFocus
       />
       <PhotoSelection draft={draft} isLoading={loadState.isLoading} onChange={changeDraft} />

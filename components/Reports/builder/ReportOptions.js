@@ -1,9 +1,8 @@
 import { useController } from 'react-hook-form';
 
-import { getEntity } from '../../../tools/database/entities';
 import { countProjectChecklists } from '../../../tools/database/fileJobInputs';
+import { getTeam } from '../../../tools/database/teams';
 import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
-import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import Card from '../../Common/Card';
 import SwitchRow from '../../Common/SwitchRow';
@@ -25,8 +24,7 @@ const OptionRow = ({ control, name, isDisabled = false, ...rowProps }) => {
 
 const ReportOptions = ({ control, projectId, photos }) => {
   const { t } = useTranslation();
-  const { teamId } = useSession();
-  const { data: team } = useDatabaseQuery(getEntity, { entityType: 'team', id: teamId });
+  const { data: team } = useDatabaseQuery(getTeam);
   const { data: checklistCount } = useDatabaseQuery(countProjectChecklists, { projectId });
   const isLogoMissing = Boolean(team) && !team.logoId;
   const hasSections = photos.some(({ area, stage }) => area || stage);
