@@ -28,7 +28,7 @@ const NewAdminSheet = ({ team, onPromoted, onClose }) => {
 
   const promotion = useAsyncAction(
     async () => {
-      await patchMember(createClient(team.id), { userId: selectedUserId, role: 'admin' });
+      await patchMember(createClient(team.id), selectedUserId, { role: 'admin' });
       await onPromoted();
     },
     { hasErrorToast: false },

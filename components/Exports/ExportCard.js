@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { deleteExport, postExportRetry } from '../../tools/api/exports';
+import { postExportRetry, requestExportDeletion } from '../../tools/api/exports';
 import { isJobRunning } from '../../tools/domain/fileJobs';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -27,7 +27,7 @@ const ExportCard = ({ exportJob }) => {
   const isReady = state === 'ready';
 
   const handleDelete = async () => {
-    await deleteExport(client, { exportId });
+    await requestExportDeletion(client, exportId);
     await refreshJobs();
   };
 
@@ -70,7 +70,7 @@ const ExportCard = ({ exportJob }) => {
           <JobFailure
             job={exportJob}
             area="exports"
-            onRetry={() => postExportRetry(client, { exportId })}
+            onRetry={() => postExportRetry(client, exportId)}
           />
         )}
         {isReady && (

@@ -1,4 +1,4 @@
-import { deleteReport } from '../../tools/api/reports';
+import { requestReportDeletion } from '../../tools/api/reports';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ConfirmSheet from '../Common/ConfirmSheet';
@@ -8,7 +8,7 @@ const DeleteReportSheet = ({ isVisible, report, onDeleted, onClose }) => {
   const { client } = useSession();
 
   const handleConfirm = async () => {
-    await deleteReport(client, { reportId: report.id });
+    await requestReportDeletion(client, report.id);
     await onDeleted();
   };
 

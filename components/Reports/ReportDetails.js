@@ -46,7 +46,7 @@ const ReportDetails = ({ report }) => {
         job={report}
         area="reports"
         canRetry={canReport}
-        onRetry={() => postReportRetry(client, { reportId: report.id })}
+        onRetry={() => postReportRetry(client, report.id)}
       />
     ),
     ready: (

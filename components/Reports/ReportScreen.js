@@ -13,7 +13,7 @@ import ReportDetails from './ReportDetails';
 const ReportScreen = ({ route }) => {
   const { reportId } = route.params;
   const { t } = useTranslation();
-  const { data: report, error, refetch } = useJobQuery('report', fetchReport, { reportId });
+  const { data: report, error, refetch } = useJobQuery('report', fetchReport, reportId);
   const isDeleted = error?.code === 'not_found';
 
   if (report && !isDeleted) return <ReportDetails report={report} />;

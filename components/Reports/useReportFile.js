@@ -7,7 +7,7 @@ export const useReportFile = (report) => {
   const { client, services } = useSession();
   const jobFile = useJobFile(describeReportFile(report), { errorArea: 'reports' });
   const { runAction: openFile, isPending: isOpening } = useAsyncAction(
-    async () => services.sharing.openUrl(await fetchReportViewUrl(client, { reportId: report.id })),
+    async () => services.sharing.openUrl(await fetchReportViewUrl(client, report.id)),
     { errorArea: 'reports' },
   );
 

@@ -10,8 +10,8 @@ import SectionLabel from '../Common/SectionLabel';
 import SkeletonList from '../Common/SkeletonList';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
-import RevokeInviteSheet from './RevokeInviteSheet';
 import { describeInvite } from './describeInvite';
+import RevokeInviteSheet from './RevokeInviteSheet';
 import { useInviteActions, useInvites } from './useInvites';
 
 const InviteList = ({ onSelect }) => {
@@ -56,7 +56,7 @@ const InviteSection = ({ onOpenLink }) => {
 
   const { runAction: runResend } = useAsyncAction(
     async (invite) => {
-      await resendInvite(invite);
+      await resendInvite(invite.id);
       showToast({ tone: 'success', message: t('team.invite.sent', { email: invite.email }) });
     },
     { errorArea: 'team' },

@@ -13,7 +13,7 @@ const RevokeInviteSheet = ({ invite, onClose }) => {
       message={t('team.invite.revokeMessage')}
       confirmLabel={t('team.invite.revokeConfirm')}
       needsNetwork
-      onConfirm={() => revokeInvite(invite)}
+      onConfirm={() => revokeInvite(invite.id)}
       onClose={onClose}
     />
   );

@@ -29,8 +29,8 @@ export const useInviteActions = () => {
   const { client, teamId } = useSession();
   const queryClient = useQueryClient();
 
-  const createAction = (sendRequest) => async (invite) => {
-    const reply = await sendRequest(client, invite);
+  const createAction = (sendRequest) => async (fieldsOrId) => {
+    const reply = await sendRequest(client, fieldsOrId);
     await queryClient.invalidateQueries({ queryKey: getQueryKey(teamId) });
     return reply;
   };

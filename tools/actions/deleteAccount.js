@@ -1,7 +1,6 @@
 import { createHttpClient } from '../api/client';
 import { ApiError, isUnansweredError } from '../api/errors';
-import { requestAccountDeletion } from '../api/me';
-import { fetchCurrentUser } from '../api/sync';
+import { fetchCurrentUser, requestAccountDeletion } from '../api/me';
 import { countUnsentUploads } from '../database/uploadQueue';
 import { eraseAccountData } from './closeAccount';
 

@@ -16,12 +16,12 @@ export const updateTeam = async (session, fields) => {
 };
 
 export const changeMemberRole = async (session, { userId, role }) => {
-  await patchMember(session.client, { userId, role });
+  await patchMember(session.client, userId, { role });
   session.sync.pullChanges();
 };
 
 export const removeMember = async (session, { userId }) => {
-  await requestMemberRemoval(session.client, { userId });
+  await requestMemberRemoval(session.client, userId);
   session.sync.pullChanges();
 };
 

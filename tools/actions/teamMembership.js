@@ -22,6 +22,6 @@ export const joinTeam = async (runtime, { token }) => {
 export const leaveTeam = async (runtime) => {
   const { session } = runtime.stores.account.getState();
   await session.sync.flushOutbox();
-  await requestMemberRemoval(session.client, { userId: session.userId });
+  await requestMemberRemoval(session.client, session.userId);
   await refreshAccount(runtime);
 };

@@ -1,4 +1,4 @@
-import { fetchCurrentUser } from '../api/sync';
+import { fetchCurrentUser } from '../api/me';
 import { listHeldTeamIds } from '../database/syncScopes';
 import { removeTeamData } from '../sync/removeTeamData';
 import { saveProfile } from './savedAccount';

@@ -13,12 +13,12 @@ export const postExport = async (client, exportJob) => {
 };
 
 /** @returns {Promise<ExportJob>} */
-export const postExportRetry = async (client, { exportId }) => {
+export const postExportRetry = async (client, exportId) => {
   const { data } = await client.post(`/exports/${exportId}/retry`);
   return data;
 };
 
-export const deleteExport = (client, { exportId }) => client.delete(`/exports/${exportId}`);
+export const requestExportDeletion = (client, exportId) => client.delete(`/exports/${exportId}`);
 
 export const describeExportFile = (exportJob) => ({
   job: exportJob,

@@ -11,9 +11,10 @@ export const postInvite = async (client, { kind, role, email }) => {
   return data;
 };
 
-export const postInviteResend = (client, { id }) => client.post(`/invites/${id}/resend`);
+export const postInviteResend = (client, inviteId) => client.post(`/invites/${inviteId}/resend`);
 
-export const postInviteRevocation = (client, { id }) => client.post(`/invites/${id}/revoke`);
+export const postInviteRevocation = (client, inviteId) =>
+  client.post(`/invites/${inviteId}/revoke`);
 
 /** @returns {Promise<import('./schema').components['schemas']['AcceptedInvite']>} */
 export const postInviteAcceptance = async (client, { token }) => {

@@ -3,7 +3,7 @@ import { fetchAllPages } from './fetchAllPages';
 /** @returns {Promise<import('./schema').components['schemas']['Membership'][]>} */
 export const fetchMembers = (client) => fetchAllPages(client, '/members');
 
-export const patchMember = (client, { userId, role }) =>
+export const patchMember = (client, userId, { role }) =>
   client.patch(`/members/${userId}`, { role });
 
-export const requestMemberRemoval = (client, { userId }) => client.delete(`/members/${userId}`);
+export const requestMemberRemoval = (client, userId) => client.delete(`/members/${userId}`);

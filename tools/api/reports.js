@@ -7,7 +7,7 @@ export const fetchReports = (client, { projectId }) =>
   fetchAllPages(client, '/reports', { projectId });
 
 /** @returns {Promise<Report>} */
-export const fetchReport = async (client, { reportId }) => {
+export const fetchReport = async (client, reportId) => {
   const { data } = await client.get(`/reports/${reportId}`);
   return data;
 };
@@ -19,15 +19,15 @@ export const postReport = async (client, report) => {
 };
 
 /** @returns {Promise<Report>} */
-export const postReportRetry = async (client, { reportId }) => {
+export const postReportRetry = async (client, reportId) => {
   const { data } = await client.post(`/reports/${reportId}/retry`);
   return data;
 };
 
-export const deleteReport = (client, { reportId }) => client.delete(`/reports/${reportId}`);
+export const requestReportDeletion = (client, reportId) => client.delete(`/reports/${reportId}`);
 
 /** @returns {Promise<string>} An address that shows the PDF in a browser for 10 minutes. */
-export const fetchReportViewUrl = async (client, { reportId }) => {
+export const fetchReportViewUrl = async (client, reportId) => {
   const { data } = await client.get(`/reports/${reportId}/view-link`);
   return data.url;
 };

@@ -1,5 +1,5 @@
 import { ApiError, isRefusalError, isUnansweredError } from '../api/errors';
-import { fetchCurrentUser } from '../api/sync';
+import { fetchCurrentUser } from '../api/me';
 import { isMediaConnection } from '../domain/uploadStatus';
 import { selectIsOnline } from '../stores/networkStore';
 

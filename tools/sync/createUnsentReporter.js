@@ -1,5 +1,5 @@
 import { ApiError } from '../api/errors';
-import { putUnsentCaptures } from '../api/sync';
+import { putUnsentCaptures } from '../api/me';
 import { countUnsentCapturesByProject } from '../database/uploadQueue';
 import { coalesceCalls } from '../domain/coalesceCalls';
 import { canReachServer } from './connectivity';
