@@ -1,9 +1,9 @@
 import AccountScreen from '../Account/AccountScreen';
-import { cameraTabs } from '../Camera/cameraTabs';
-import { libraryTabs } from '../Library/libraryTabs';
-import { projectTabs } from '../Projects/projectTabs';
+import CameraScreen from '../Camera/CameraScreen';
+import LibraryScreen from '../Library/LibraryScreen';
+import ProjectsScreen from '../Projects/ProjectsScreen';
 import TeamSetupScreen from '../Team/TeamSetupScreen';
-import { uploadTabs } from '../Uploads/uploadTabs';
+import UploadsScreen from '../Uploads/UploadsScreen';
 
 export const TAB_APPEARANCES = {
   Projects: { icon: 'home', labelKey: 'navigation.projects' },
@@ -15,14 +15,12 @@ export const TAB_APPEARANCES = {
 };
 
 /** Unsent files keep Uploads reachable for a viewer and for a user who is in no team. */
-export const listTabs = ({ hasTeam, canCapture, hasUnsentUploads }) => {
-  const visibleUploadTabs = canCapture || hasUnsentUploads ? uploadTabs : [];
-  if (!hasTeam) return [{ name: 'TeamSetup', component: TeamSetupScreen }, ...visibleUploadTabs];
-  return [
-    ...projectTabs,
-    ...libraryTabs,
-    ...(canCapture ? cameraTabs : []),
-    ...visibleUploadTabs,
-    { name: 'Account', component: AccountScreen },
-  ];
-};
+export const listTabs = ({ hasTeam, canCapture, hasUnsentUploads }) =>
+  [
+    !hasTeam && { name: 'TeamSetup', component: TeamSetupScreen },
+    hasTeam && { name: 'Projects', component: ProjectsScreen },
+    hasTeam && { name: 'Library', component: LibraryScreen },
+    hasTeam && canCapture && { name: 'Camera', component: CameraScreen },
+    (canCapture || hasUnsentUploads) && { name: 'Uploads', component: UploadsScreen },
+    hasTeam && { name: 'Account', component: AccountScreen },
+  ].filter(Boolean);

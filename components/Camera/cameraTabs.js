@@ -1,3 +1,0 @@
-import CameraScreen from './CameraScreen';
-
-export const cameraTabs = [{ name: 'Camera', component: CameraScreen }];

@@ -1,3 +1,0 @@
-import LibraryScreen from './LibraryScreen';
-
-export const libraryTabs = [{ name: 'Library', component: LibraryScreen }];

@@ -1,3 +1,0 @@
-import ProjectsScreen from './ProjectsScreen';
-
-export const projectTabs = [{ name: 'Projects', component: ProjectsScreen }];

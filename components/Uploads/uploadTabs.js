@@ -1,3 +1,0 @@
-import UploadsScreen from './UploadsScreen';
-
-export const uploadTabs = [{ name: 'Uploads', component: UploadsScreen }];
