@@ -58,7 +58,7 @@ const FileRow = ({ capture, record, variant, icon, onShared }) => {
     >
       {error && (
         <AppText role="alert" variant="detail" color="danger">
-          {getErrorMessage(error, 'capture')}
+          {getErrorMessage(error)}
         </AppText>
       )}
     </ListRow>

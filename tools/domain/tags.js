@@ -5,7 +5,7 @@ export const cleanTagName = (text) =>
   text.replace(/\s+/g, ' ').replace(INVISIBLE_CHARACTERS, '').normalize('NFC').trim();
 
 /** Names with the same key are one tag. The server applies the same rule. */
-export const getTagKey = (name) => cleanTagName(name).toLowerCase();
+const getTagKey = (name) => cleanTagName(name).toLowerCase();
 
 export const isSameTagName = (first, second) => getTagKey(first) === getTagKey(second);
 
