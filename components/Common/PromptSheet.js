@@ -45,7 +45,7 @@ const PromptForm = ({
         onSubmitEditing={fieldProps.multiline ? undefined : submitForm}
         {...fieldProps}
       />
-      {renderNotice?.(typedText)}
+      {!isPending && !formState.isSubmitSuccessful && renderNotice?.(typedText)}
       <SubmitButton
         label={submitLabel ?? t('common.save')}
         isLoading={isPending}
