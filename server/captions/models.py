@@ -5,7 +5,7 @@ from django.utils import timezone
 
 from captions.errors import FailureReason
 from captures.models import Capture
-from common.models import Locale, UuidModel
+from common.models import LeasedJob, Locale, UuidModel
 from mediafiles.models import UploadedFile
 from teams.models import Team
 
@@ -17,7 +17,7 @@ class TranscribeState(models.TextChoices):
     FAILED = "failed"
 
 
-class VoiceCaption(UuidModel, UploadedFile):
+class VoiceCaption(UuidModel, UploadedFile, LeasedJob):
     team = models.ForeignKey(Team, models.CASCADE, related_name="+")
     capture = models.ForeignKey(Capture, models.CASCADE, related_name="voice_captions")
     author = models.ForeignKey(
@@ -32,9 +32,6 @@ class VoiceCaption(UuidModel, UploadedFile):
     )
     text = models.TextField(null=True)  # noqa: DJ001
     failure_reason = models.CharField(max_length=20, choices=FailureReason, null=True)  # noqa: DJ001
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    # While queued, the time from which a worker may claim the transcription.
-    available_at = models.DateTimeField(null=True)
 
     class Meta:
         ordering = ["created_at", "id"]

@@ -1,10 +1,10 @@
-from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
 
 from captions.services.transcription import requeue_stalled_transcriptions, transcribe_voice_caption
 from common.jobs import schedule_periodic_task
+from common.leases import REQUEUE_INTERVAL
 
 
 @shared_task
@@ -17,4 +17,4 @@ def requeue_stalled_transcriptions_task() -> None:
     requeue_stalled_transcriptions()
 
 
-schedule_periodic_task(requeue_stalled_transcriptions_task, interval=timedelta(minutes=1))
+schedule_periodic_task(requeue_stalled_transcriptions_task, interval=REQUEUE_INTERVAL)

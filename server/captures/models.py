@@ -7,7 +7,7 @@ from django.db.models import Q
 from django.utils import timezone
 
 from changes.models import SyncedModel
-from common.models import UuidModel
+from common.models import LeasedJob, UuidModel
 from mediafiles.fields import StorageKeyField
 from mediafiles.models import UploadedFile, UploadState
 from projects.models import Project
@@ -169,16 +169,26 @@ class RenditionKind(models.TextChoices):
     PLAYBACK = "playback"
 
 
-class RenditionJob(models.Model):
+FIRST_LEASE_DURATIONS: dict[str, timedelta] = {
+    RenditionKind.IMAGES: timedelta(minutes=1),
+    RenditionKind.PLAYBACK: timedelta(minutes=20),
+}
+
+
+class RenditionJob(LeasedJob):
     """Renditions that a capture, or one of its annotations, lacks. Success deletes the row."""
+
+    max_attempt_count = 10
 
     capture = models.ForeignKey(Capture, models.CASCADE, related_name="rendition_jobs")
     annotation = models.ForeignKey(Annotation, models.CASCADE, null=True, related_name="+")
     kind = models.CharField(max_length=8, choices=RenditionKind)
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    # The time from which a worker may claim the job; None once the job has failed for good.
-    available_at = models.DateTimeField(null=True, default=timezone.now)
     failure_reason = models.TextField(blank=True)
 
     def __str__(self) -> str:
         return f"{self.kind} of capture {self.capture_id}"
+
+    @property
+    def lease_duration(self) -> timedelta:
+        """Doubles with each attempt, so that the attempts outlast a long storage outage."""
+        return FIRST_LEASE_DURATIONS[self.kind] * 2**self.attempt_count

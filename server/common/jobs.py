@@ -5,6 +5,7 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Task, current_app
+from django.conf import settings
 from django.db import transaction
 
 logger = logging.getLogger(__name__)
@@ -16,6 +17,8 @@ publish_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="publish
 
 class SlowTask(Task):
     """The base of long tasks. They have their own queue, so thumbnails never wait for them."""
+
+    time_limit = settings.SLOW_TASK_TIME_LIMIT_S
 
 
 def route_task(*args: Any, task: Task | None = None, **kwargs: Any) -> dict[str, str] | None:

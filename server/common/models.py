@@ -1,8 +1,10 @@
 import uuid
 from collections.abc import Mapping
-from typing import Any
+from datetime import timedelta
+from typing import Any, ClassVar
 
 from django.db import models
+from django.utils import timezone
 
 
 class Locale(models.TextChoices):
@@ -16,6 +18,28 @@ class UuidModel(models.Model):
 
     class Meta:
         abstract = True
+
+
+class LeasedJob(models.Model):
+    """A row that a worker processes through common.leases."""
+
+    max_attempt_count: ClassVar[int] = 3
+
+    attempt_count = models.PositiveSmallIntegerField(default=0)
+    # The time from which a worker may claim the unfinished job. None means never.
+    available_at = models.DateTimeField(null=True, default=timezone.now)
+
+    class Meta:
+        abstract = True
+
+    @property
+    def lease_duration(self) -> timedelta:
+        """How long an attempt may run, or pause between renewals, before it is presumed dead."""
+        return timedelta(minutes=3)
+
+    @property
+    def has_exhausted_attempts(self) -> bool:
+        return self.attempt_count > self.max_attempt_count
 
 
 class AttemptCounter(models.Model):

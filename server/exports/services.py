@@ -9,7 +9,7 @@ from exports.generation import build_export_zip
 from exports.models import ExportJob
 from mediafiles.deletion import delete_with_files
 from projects.selectors import get_writable_project
-from reports.jobs.models import JobState
+from reports.jobs.models import UNFINISHED_STATES
 from reports.jobs.recovery import retry_failed_job
 from reports.jobs.runner import run_job
 from reports.selectors import list_excluded_captures
@@ -73,7 +73,7 @@ def delete_obsolete_exports() -> None:
 
 def _check_unfinished_export_count(membership: Membership) -> None:
     exports = selectors.list_exports(membership=membership)
-    unfinished_count = exports.filter(state__in=[JobState.QUEUED, JobState.RUNNING]).count()
+    unfinished_count = exports.filter(state__in=UNFINISHED_STATES).count()
     if unfinished_count >= MAX_UNFINISHED_EXPORT_COUNT:
         message = f"A member may have at most {MAX_UNFINISHED_EXPORT_COUNT} unfinished exports"
         raise ApiError("too_many_exports", message, status_code=429)

@@ -4,9 +4,10 @@ from uuid import UUID
 from celery import shared_task
 
 from common.jobs import SlowTask, schedule_periodic_task
+from common.leases import REQUEUE_INTERVAL
 from exports import services
 from exports.models import ExportJob
-from reports.jobs.recovery import RECOVERY_INTERVAL, requeue_stalled_jobs
+from reports.jobs.recovery import requeue_stalled_jobs
 
 
 @shared_task(base=SlowTask)
@@ -24,5 +25,5 @@ def delete_obsolete_exports_task() -> None:
     services.delete_obsolete_exports()
 
 
-schedule_periodic_task(requeue_stalled_exports_task, interval=RECOVERY_INTERVAL)
+schedule_periodic_task(requeue_stalled_exports_task, interval=REQUEUE_INTERVAL)
 schedule_periodic_task(delete_obsolete_exports_task, interval=timedelta(minutes=15))

@@ -3,8 +3,9 @@ from uuid import UUID
 from celery import shared_task
 
 from common.jobs import SlowTask, schedule_periodic_task
+from common.leases import REQUEUE_INTERVAL
 from reports import services
-from reports.jobs.recovery import RECOVERY_INTERVAL, requeue_stalled_jobs
+from reports.jobs.recovery import requeue_stalled_jobs
 from reports.models import Report
 
 
@@ -18,4 +19,4 @@ def requeue_stalled_reports_task() -> None:
     requeue_stalled_jobs(jobs=Report.objects.all(), task=generate_report_task)
 
 
-schedule_periodic_task(requeue_stalled_reports_task, interval=RECOVERY_INTERVAL)
+schedule_periodic_task(requeue_stalled_reports_task, interval=REQUEUE_INTERVAL)

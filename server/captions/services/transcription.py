@@ -1,11 +1,5 @@
-"""Transcription. Its state is in PostgreSQL, and so outlives a lost message or a killed worker."""
-
 import logging
-from datetime import timedelta
 from uuid import UUID
-
-from django.db import transaction
-from django.utils import timezone
 
 from activity.models import ActivityType
 from captions.errors import FailureReason, TranscriptionError
@@ -17,26 +11,16 @@ from captures.models import MAX_CAPTION_LENGTH
 from captures.services.activity import record_capture_activity
 from changes.services import lock_team
 from common.jobs import enqueue_on_commit
+from common.leases import build_reset_fields, claim_job, list_stalled_jobs
 from common.models import apply_changes
 from mediafiles.storage import open_file
 
 logger = logging.getLogger(__name__)
 
-MAX_ATTEMPT_COUNT = 3
-# How long an attempt may run before another worker can claim the transcription.
-LEASE_DURATION = timedelta(minutes=3)
-STALL_TIMEOUT = timedelta(seconds=30)
-REQUEUE_BATCH_SIZE = 500
-
 
 def mark_queued(voice_caption: VoiceCaption) -> None:
-    changes = {
-        "transcribe_state": TranscribeState.QUEUED,
-        "failure_reason": None,
-        "attempt_count": 0,
-        "available_at": timezone.now(),
-    }
-    apply_changes(voice_caption, changes)
+    changes = {"transcribe_state": TranscribeState.QUEUED, "failure_reason": None}
+    apply_changes(voice_caption, changes | build_reset_fields())
 
 
 def enqueue_transcription(voice_caption: VoiceCaption) -> None:
@@ -47,8 +31,7 @@ def enqueue_transcription(voice_caption: VoiceCaption) -> None:
 
 
 def requeue_stalled_transcriptions() -> None:
-    stalled = list_queued_voice_captions().filter(available_at__lt=timezone.now() - STALL_TIMEOUT)
-    for voice_caption in stalled.order_by("available_at")[:REQUEUE_BATCH_SIZE]:
+    for voice_caption in list_stalled_jobs(list_queued_voice_captions()):
         enqueue_transcription(voice_caption)
 
 
@@ -81,24 +64,13 @@ def transcribe_voice_caption(*, voice_caption_id: UUID) -> None:
         save_transcript(voice_caption, text[:MAX_CAPTION_LENGTH])
 
 
-@transaction.atomic
 def claim_transcription(voice_caption_id: UUID) -> VoiceCaption | None:
-    """Leases the transcription, or returns None if it has ended or another worker holds it."""
-    now = timezone.now()
-    available = list_queued_voice_captions().filter(id=voice_caption_id, available_at__lte=now)
-    voice_caption = available.select_for_update().first()
-    if voice_caption is not None:
-        changes = {
-            "attempt_count": voice_caption.attempt_count + 1,
-            "available_at": now + LEASE_DURATION,
-        }
-        apply_changes(voice_caption, changes)
-    return voice_caption
+    return claim_job(list_queued_voice_captions(), voice_caption_id)
 
 
 def attempt_transcription(voice_caption: VoiceCaption) -> str:
-    if voice_caption.attempt_count > MAX_ATTEMPT_COUNT:
-        message = f"None of {MAX_ATTEMPT_COUNT} attempts finished"
+    if voice_caption.has_exhausted_attempts:
+        message = f"None of {voice_caption.max_attempt_count} attempts finished"
         raise TranscriptionError(FailureReason.SERVER_ERROR, message)
     # Imported here so that API processes do not load the engines' native libraries.
     from captions.speech.pipeline import transcribe_file

@@ -28,6 +28,8 @@ CHANNEL_LAYERS = {
     }
 }
 
+SLOW_TASK_TIME_LIMIT_S = 6 * 60 * 60
+
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
@@ -35,13 +37,15 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": REDIS_CONNECT_TIMEOUT_S,
     # Applies to publishing only. Periodic tasks requeue the jobs that were not published.
     "max_retries": 0,
-    # Redis redelivers a task that is unacknowledged for this long, so it exceeds any export.
-    "visibility_timeout": 6 * 60 * 60,
+    # Redis redelivers a task that is unacknowledged for this long.
+    "visibility_timeout": SLOW_TASK_TIME_LIMIT_S,
 }
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_DEFAULT_QUEUE = "default"
 CELERY_TASK_IGNORE_RESULT = True
 CELERY_TASK_ROUTES = ["common.jobs.route_task"]
+# A crafted file can keep a decoder busy for hours. SlowTask has a longer limit.
+CELERY_TASK_TIME_LIMIT = 5 * 60
 CELERY_WORKER_CANCEL_LONG_RUNNING_TASKS_ON_CONNECTION_LOSS = True
 CELERY_WORKER_HIJACK_ROOT_LOGGER = False
 CELERY_WORKER_PREFETCH_MULTIPLIER = 1

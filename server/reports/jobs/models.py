@@ -4,7 +4,7 @@ from typing import ClassVar
 from django.db import models
 from django.utils import timezone
 
-from common.models import Locale, UuidModel
+from common.models import LeasedJob, Locale, UuidModel
 from mediafiles.fields import StorageKeyField
 from teams.models import Team
 
@@ -16,6 +16,9 @@ class JobState(models.TextChoices):
     FAILED = "failed"
 
 
+UNFINISHED_STATES = [JobState.QUEUED, JobState.RUNNING]
+
+
 class JobFailureReason(models.TextChoices):
     NO_PHOTOS = "no_photos", "Every chosen capture was deleted, moved or marked team-only"
     FILE_UNREADABLE = "file_unreadable", "A source file is missing or cannot be decoded"
@@ -24,7 +27,7 @@ class JobFailureReason(models.TextChoices):
     INTERNAL_ERROR = "internal_error", "An unexpected error, which the server log holds"
 
 
-class FileJob(UuidModel):
+class FileJob(UuidModel, LeasedJob):
     """A background job that makes one file: the base of Report and ExportJob."""
 
     content_type: ClassVar[str]
@@ -42,10 +45,6 @@ class FileJob(UuidModel):
     state = models.CharField(max_length=7, choices=JobState, default=JobState.QUEUED, db_index=True)
     progress = models.FloatField(default=0)
     failure_reason = models.CharField(max_length=20, choices=JobFailureReason, blank=True)
-    # The one attempt that may write to this row. Any other worker stops at its next heartbeat.
-    attempt_id = models.UUIDField(null=True)
-    attempt_count = models.PositiveSmallIntegerField(default=0)
-    heartbeat_at = models.DateTimeField(default=timezone.now)
 
     storage_key = StorageKeyField()
     size_bytes = models.PositiveBigIntegerField(null=True)

@@ -8,12 +8,13 @@ from typing import Any, TypeVar
 
 from botocore.exceptions import BotoCoreError, ClientError
 from django.db import InterfaceError, OperationalError
-from django.db.models import F, QuerySet
-from django.utils import timezone, translation
+from django.db.models import QuerySet
+from django.utils import translation
 
+from common.leases import claim_job, update_leased_job
 from mediafiles.deletion import schedule_file_deletion
 from mediafiles.errors import RefusedFileError
-from reports.jobs.models import FileJob, JobFailureReason, JobState
+from reports.jobs.models import UNFINISHED_STATES, FileJob, JobFailureReason, JobState
 
 logger = logging.getLogger(__name__)
 
@@ -30,23 +31,19 @@ class NoPhotosError(Exception):
 
 
 class AttemptRevokedError(Exception):
-    """The job was deleted or requeued while this attempt was running."""
+    """The job was deleted or claimed again while this attempt was running."""
 
 
-class JobAttempt:
-    def __init__(self, rows: QuerySet[Any]) -> None:
-        self._rows = rows
+class JobHeartbeat:
+    def __init__(self, job: FileJob) -> None:
+        self._job = job
         self._next_heartbeat_s = time.monotonic()
-
-    def update_job(self, **fields: Any) -> bool:
-        """Return False, with no change, if this attempt no longer holds the job."""
-        return self._rows.update(heartbeat_at=timezone.now(), **fields) == 1
 
     def report_progress(self, progress: float) -> None:
         if time.monotonic() < self._next_heartbeat_s:
             return
         self._next_heartbeat_s = time.monotonic() + HEARTBEAT_INTERVAL_S
-        if not self.update_job(progress=progress):
+        if not update_leased_job(self._job, progress=progress):
             raise AttemptRevokedError
 
 
@@ -57,22 +54,17 @@ def run_job(
     build_file: Callable[[JobT, ProgressCallback], JobResult],
 ) -> JobT | None:
     """Claim and run the job in its own language. Return it if this call made it ready."""
-    attempt_id = uuid.uuid4()
-    jobs.filter(id=job_id, state=JobState.QUEUED).update(
-        state=JobState.RUNNING,
-        attempt_id=attempt_id,
-        attempt_count=F("attempt_count") + 1,
-        heartbeat_at=timezone.now(),
-    )
-    claimed_rows = jobs.filter(id=job_id, attempt_id=attempt_id)
-    job = claimed_rows.first()
+    job = claim_job(jobs.filter(state__in=UNFINISHED_STATES), job_id)
     if job is None:
         return None
+    if job.has_exhausted_attempts:
+        update_leased_job(job, state=JobState.FAILED, failure_reason=JobFailureReason.INTERRUPTED)
+        return None
 
-    attempt = JobAttempt(claimed_rows)
+    update_leased_job(job, state=JobState.RUNNING, progress=0)
     try:
         with translation.override(job.language):
-            result = build_file(job, attempt.report_progress)
+            result = build_file(job, JobHeartbeat(job).report_progress)
     except AttemptRevokedError:
         return None
     except (InterfaceError, OperationalError):
@@ -80,10 +72,10 @@ def run_job(
         raise
     except Exception as error:
         logger.exception("%s %s failed", type(job).__name__, job.id)
-        attempt.update_job(state=JobState.FAILED, failure_reason=_get_failure_reason(error))
+        update_leased_job(job, state=JobState.FAILED, failure_reason=_get_failure_reason(error))
         return None
 
-    if not attempt.update_job(state=JobState.READY, progress=1, **result):
+    if not update_leased_job(job, state=JobState.READY, progress=1, **result):
         schedule_file_deletion([result["storage_key"]])
         return None
     return job

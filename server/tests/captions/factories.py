@@ -1,7 +1,6 @@
 import uuid
 
 import factory
-from django.utils import timezone
 
 from captions.errors import FailureReason
 from captions.models import TranscribeState, VoiceCaption
@@ -34,7 +33,6 @@ class QueuedVoiceCaptionFactory(UploadedFileFactory, VoiceCaptionFactory):
     content_type = "audio/mp4"
     duration_s = 2
     transcribe_state = TranscribeState.QUEUED
-    available_at = factory.LazyFunction(timezone.now)
 
 
 class TranscribedVoiceCaptionFactory(QueuedVoiceCaptionFactory):

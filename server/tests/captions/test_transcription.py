@@ -6,15 +6,14 @@ from django.utils import timezone
 
 from activity.models import Activity
 from captions.errors import FailureReason
+from captions.models import VoiceCaption
 from captions.services.transcription import (
-    LEASE_DURATION,
-    MAX_ATTEMPT_COUNT,
-    STALL_TIMEOUT,
     claim_transcription,
     save_failure,
     save_transcript,
 )
 from captions.tasks import requeue_stalled_transcriptions_task, transcribe_voice_caption_task
+from common.leases import STALL_TIMEOUT
 from tests.captions.factories import (
     FailedVoiceCaptionFactory,
     QueuedVoiceCaptionFactory,
@@ -78,7 +77,9 @@ def test_undecodable_stored_audio_fails_with_damaged_audio():
 
 
 def test_retry_transcribes_a_failed_caption(member_client, capture):
-    voice_caption = FailedVoiceCaptionFactory(capture=capture, attempt_count=MAX_ATTEMPT_COUNT)
+    voice_caption = FailedVoiceCaptionFactory(
+        capture=capture, attempt_count=VoiceCaption.max_attempt_count
+    )
 
     member_client.post(f"/voice-captions/{voice_caption.id}/retry")
 
@@ -104,7 +105,7 @@ def test_periodic_task_recovers_a_lost_task_message(requeue_after):
 def test_periodic_task_recovers_from_a_killed_worker(requeue_after):
     voice_caption = claim_transcription(QueuedVoiceCaptionFactory().id)
 
-    requeue_after(LEASE_DURATION + STALL_TIMEOUT)
+    requeue_after(voice_caption.lease_duration + STALL_TIMEOUT)
 
     assert read_outcome(voice_caption) == ("done", None)
 
@@ -115,13 +116,13 @@ def test_periodic_task_recovers_from_a_storage_outage(requeue_after, storage):
     assert transcribe_voice_caption_task.delay(str(voice_caption.id)).failed()
     storage.is_broken = False
 
-    requeue_after(LEASE_DURATION + STALL_TIMEOUT)
+    requeue_after(voice_caption.lease_duration + STALL_TIMEOUT)
 
     assert read_outcome(voice_caption) == ("done", None)
 
 
 def test_transcription_fails_after_the_last_attempt(requeue_after):
-    voice_caption = QueuedVoiceCaptionFactory(attempt_count=MAX_ATTEMPT_COUNT)
+    voice_caption = QueuedVoiceCaptionFactory(attempt_count=VoiceCaption.max_attempt_count)
 
     requeue_after(STALL_TIMEOUT)
 

@@ -8,7 +8,6 @@ from PIL import Image
 
 from captures.models import RenditionJob, RenditionKind
 from captures.services.rendition_jobs import (
-    MAX_ATTEMPT_COUNT,
     claim_rendition_job,
     requeue_stalled_rendition_jobs,
 )
@@ -82,7 +81,7 @@ def test_leased_job_cannot_be_claimed_again(job):
 
 
 def test_job_fails_after_its_last_attempt(job):
-    RenditionJob.objects.update(attempt_count=MAX_ATTEMPT_COUNT)
+    RenditionJob.objects.update(attempt_count=RenditionJob.max_attempt_count)
 
     generate_renditions(job_id=job.id)
 

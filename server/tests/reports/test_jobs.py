@@ -5,10 +5,10 @@ from django.db import OperationalError
 from django.utils import timezone
 
 from captures.models import Capture
+from common.leases import STALL_TIMEOUT
 from config.celery import app as celery_app
 from exports.tasks import generate_export_task
 from reports.jobs.models import JobState
-from reports.jobs.recovery import MAX_ATTEMPT_COUNT, STALL_TIMEOUT
 from reports.jobs.runner import run_job
 from reports.models import Report
 from reports.services import generate_report
@@ -23,7 +23,7 @@ def read_outcome(report):
 
 
 def create_stalled_report(**fields):
-    return ReportFactory(heartbeat_at=timezone.now() - STALL_TIMEOUT, **fields)
+    return ReportFactory(available_at=timezone.now() - STALL_TIMEOUT, **fields)
 
 
 @pytest.mark.parametrize("task", [generate_report_task, generate_export_task], ids=["pdf", "zip"])
@@ -141,10 +141,11 @@ def test_job_with_a_recent_heartbeat_keeps_running(run_commit_hooks):
     assert read_outcome(report) == ("running", "")
 
 
-def test_job_that_stalls_on_every_attempt_fails():
-    report = create_stalled_report(state=JobState.RUNNING, attempt_count=MAX_ATTEMPT_COUNT)
+def test_job_that_stalls_on_every_attempt_fails(run_commit_hooks):
+    report = create_stalled_report(state=JobState.RUNNING, attempt_count=Report.max_attempt_count)
 
-    requeue_stalled_reports_task()
+    with run_commit_hooks():
+        requeue_stalled_reports_task()
 
     assert read_outcome(report) == ("failed", "interrupted")
 
@@ -163,3 +164,13 @@ def test_retry_keeps_the_file_of_a_ready_job(member_client, project):
     member_client.post(f"/reports/{report.id}/retry")
 
     assert Report.objects.get().storage_key == report.storage_key
+
+
+def test_undecodable_photo_does_not_fail_the_job(storage):
+    report = ReportFactory()
+    Capture.objects.update(preview_key="")
+    storage.contents[Capture.objects.get().storage_key] = b"damaged"
+
+    generate_report(report_id=report.id)
+
+    assert read_outcome(report) == ("ready", "")
