@@ -69,9 +69,9 @@ def list_exported_reports(*, export: ExportJob) -> QuerySet[Report]:
     reports = reports.filter(state=JobState.READY).order_by("created_at")
     if export.with_internal:
         return reports
-    # A PDF keeps a photo that was marked team-only after the PDF was made.
-    internal_captures = Capture.objects.filter(team_id=export.team_id, is_internal=True)
-    return reports.exclude(capture_ids__overlap=ArraySubquery(internal_captures.values("id")))
+    # A PDF keeps a photo that was since marked team-only, deleted or moved to another project.
+    exported_ids = ArraySubquery(list_exported_captures(export=export).values("id"))
+    return reports.filter(capture_ids__contained_by=exported_ids)
 
 
 def _list_accessible_exports() -> QuerySet[ExportJob]:

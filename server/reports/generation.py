@@ -3,9 +3,11 @@
 import tempfile
 from pathlib import Path
 
+from django.utils.translation import gettext
 from reportlab.lib.pagesizes import A4, LETTER
 
 from captures.models import Capture, CaptureKind
+from mediafiles.errors import RefusedFileError
 from mediafiles.images import decode_image
 from mediafiles.renditions import PREVIEW_SHORT_EDGE_PX, encode_renditions
 from mediafiles.storage import build_key, iterate_file, open_local_path, save_file
@@ -15,7 +17,12 @@ from reports.jobs.runner import JobResult, NoPhotosError, ProgressCallback
 from reports.models import Report
 from reports.pdf.content import ImageFile
 from reports.pdf.document import write_pdf
-from reports.pdf.images import get_photo_budget_bytes, write_logo_copy, write_photo_copy
+from reports.pdf.images import (
+    draw_placeholder,
+    get_photo_budget_bytes,
+    write_logo_copy,
+    write_photo_copy,
+)
 from reports.selectors import list_reportable_captures
 
 # The territories whose paper size is US-Letter in the Unicode CLDR.
@@ -76,8 +83,11 @@ def _read_preview(capture: Capture) -> bytes:
         return b"".join(iterate_file(source.preview_key))
     with open_local_path(source.storage_key) as path, path.open("rb") as file:
         is_video = capture.kind == CaptureKind.VIDEO
-        image = decode_poster(file) if is_video else decode_image(file, PREVIEW_SHORT_EDGE_PX)
-        return encode_renditions(image).preview
+        try:
+            image = decode_poster(file) if is_video else decode_image(file, PREVIEW_SHORT_EDGE_PX)
+        except RefusedFileError:
+            image = draw_placeholder(gettext("This file is damaged and can’t be shown."))
+    return encode_renditions(image).preview
 
 
 def _copy_logo(report: Report, directory: Path) -> ImageFile | None:

@@ -5,9 +5,11 @@ import math
 from functools import lru_cache
 from pathlib import Path
 
-from PIL import Image, ImageCms
+import fontpkg
+from PIL import Image, ImageCms, ImageDraw, ImageFont
 
 from reports.pdf.content import ImageFile
+from reports.pdf.theme import MUTED_COLOR, PANEL_COLOR
 
 # reportlab holds about three copies of the images while it saves, so this also bounds memory.
 TOTAL_BUDGET_BYTES = 16_000_000
@@ -18,6 +20,8 @@ EXPECTED_BYTES_PER_PIXEL = 0.3
 JPEG_QUALITIES = (75, 60, 45)
 SHRINK_FACTOR = 0.8
 MAX_LOGO_SIZE_PX = (1040, 304)
+PLACEHOLDER_SIZE_PX = (1440, 1080)
+PLACEHOLDER_FONT_SIZE_PX = 48
 
 
 def get_photo_budget_bytes(photo_count: int) -> int:
@@ -47,6 +51,14 @@ def write_logo_copy(logo: bytes, *, output_path: Path) -> ImageFile:
         image.thumbnail(MAX_LOGO_SIZE_PX)
         image.convert("RGBA").save(output_path)
         return ImageFile(output_path, image.width, image.height)
+
+
+def draw_placeholder(text: str) -> Image.Image:
+    image = Image.new("RGB", PLACEHOLDER_SIZE_PX, PANEL_COLOR.bitmap_rgb())
+    font = ImageFont.truetype(fontpkg.path("Fira Sans", weight=400), PLACEHOLDER_FONT_SIZE_PX)
+    center = (image.width / 2, image.height / 2)
+    ImageDraw.Draw(image).text(center, text, MUTED_COLOR.bitmap_rgb(), font, anchor="mm")
+    return image
 
 
 def _encode_within_budget(image: Image.Image, budget_bytes: int) -> tuple[Image.Image, bytes]:

@@ -104,6 +104,20 @@ def test_report_showing_a_team_only_capture_is_left_out(viewer_client, project):
     assert list_paths(create_zip(viewer_client, project), "Reports") == []
 
 
+def test_report_showing_a_deleted_capture_is_left_out(viewer_client, project):
+    capture = create_timed_capture(project, deleted_at=timezone.now())
+    ReadyReportFactory(project=project, capture_ids=[capture.id])
+
+    assert list_paths(create_zip(viewer_client, project), "Reports") == []
+
+
+def test_report_showing_a_moved_capture_is_left_out(viewer_client, project):
+    capture = create_timed_capture(ProjectFactory(team=project.team))
+    ReadyReportFactory(project=project, capture_ids=[capture.id])
+
+    assert list_paths(create_zip(viewer_client, project), "Reports") == []
+
+
 def test_team_only_capture_is_left_out_by_default(viewer_client, project):
     create_timed_capture(project, is_internal=True)
 
