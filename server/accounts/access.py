@@ -1,6 +1,8 @@
 from typing import Any, cast
 from uuid import UUID
 
+from django.db import DatabaseError, IntegrityError
+from rest_framework.exceptions import AuthenticationFailed
 from rest_framework.permissions import IsAuthenticated
 from rest_framework.response import Response
 from rest_framework.views import APIView
@@ -28,3 +30,10 @@ class AccountView(APIView):
     @property
     def session_id(self) -> UUID:
         return UUID(cast(Token, self.request.auth)[SESSION_ID_CLAIM])
+
+    def handle_exception(self, exc: Exception) -> Response:
+        # A write fails with these errors if the account was deleted after its authentication.
+        is_missing_row = type(exc) in (DatabaseError, IntegrityError, User.DoesNotExist)
+        if is_missing_row and not User.objects.filter(id=self.user.id).exists():
+            exc = AuthenticationFailed()
+        return super().handle_exception(exc)

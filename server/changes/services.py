@@ -1,4 +1,4 @@
-from collections.abc import Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
 from contextvars import ContextVar
 from typing import Any
@@ -14,6 +14,17 @@ BATCH_SIZE = 500
 PROJECT_ENTITY_TYPE = "project"
 
 _locked_counters: ContextVar[dict[str, ChangeCounter]] = ContextVar("locked_counters")
+_lock_precondition: ContextVar[Callable[[], None]] = ContextVar("lock_precondition")
+
+
+@contextmanager
+def set_lock_precondition(check_precondition: Callable[[], None]) -> Iterator[None]:
+    """Within the block, `lock_team` calls `check_precondition` each time that it takes the lock."""
+    reset_token = _lock_precondition.set(check_precondition)
+    try:
+        yield
+    finally:
+        _lock_precondition.reset(reset_token)
 
 
 @contextmanager
@@ -31,6 +42,8 @@ def lock_team(team_id: UUID) -> Iterator[ChangeCounter]:
 
     with transaction.atomic():
         counter, _ = ChangeCounter.objects.select_for_update().get_or_create(team_id=team_id)
+        if check_precondition := _lock_precondition.get(None):
+            check_precondition()
         initial_version = counter.version
         reset_token = _locked_counters.set({**locked_counters, str(team_id): counter})
         try:

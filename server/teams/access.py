@@ -4,18 +4,21 @@ from collections.abc import Mapping
 from typing import Any, ClassVar
 from uuid import UUID
 
+from django.http import HttpRequest
+from django.http.response import HttpResponseBase
 from drf_spectacular.utils import OpenApiParameter
 from rest_framework.exceptions import MethodNotAllowed, PermissionDenied
 from rest_framework.permissions import SAFE_METHODS
 from rest_framework.request import Request
 
 from accounts.access import AccountView
+from changes.services import set_lock_precondition
 from common.body_limit import is_file_upload
 from common.errors import ApiError
 from common.schema import ApiSchema
 from teams.idempotency import IDEMPOTENCY_KEY_HEADER, make_idempotent
 from teams.models import Membership
-from teams.selectors import get_own_membership
+from teams.selectors import get_current_role, get_own_membership
 
 TEAM_ID_HEADER = "X-Team-Id"
 
@@ -35,6 +38,10 @@ class TeamView(AccountView):
     minimum_roles: ClassVar[Mapping[str, str]] = {}
     membership: Membership
 
+    def dispatch(self, request: HttpRequest, *args: Any, **kwargs: Any) -> HttpResponseBase:
+        with set_lock_precondition(self._recheck_access):
+            return super().dispatch(request, *args, **kwargs)
+
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
         method = "GET" if request.method == "HEAD" else str(request.method)
@@ -49,6 +56,11 @@ class TeamView(AccountView):
             handler = getattr(self, method.lower())
             idempotent_handler = make_idempotent(handler, membership=self.membership, key=key)
             setattr(self, method.lower(), idempotent_handler)
+
+    def _recheck_access(self) -> None:
+        """The member can be removed or demoted while the request waits for the team lock."""
+        self.membership.role = get_current_role(membership=self.membership)
+        self._check_role(str(self.request.method))
 
     def _check_role(self, method: str) -> None:
         minimum_role = self.minimum_roles.get(method)

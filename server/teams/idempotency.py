@@ -36,13 +36,15 @@ def make_idempotent(handler: Handler, *, membership: Membership, key: str) -> Ha
             if record is not None:
                 return _replay_response(record, request_line)
             response = handler(request, *args, **kwargs)
-            IdempotencyRecord.objects.create(
-                membership=membership,
-                key=key,
-                request_line=request_line,
-                status_code=response.status_code,
-                response_body=response.data,
-            )
+            # A member who has just left the team has no membership for a record to refer to.
+            if request.method != "DELETE" or Membership.objects.contains(membership):
+                IdempotencyRecord.objects.create(
+                    membership=membership,
+                    key=key,
+                    request_line=request_line,
+                    status_code=response.status_code,
+                    response_body=response.data,
+                )
             return response
 
     return handle_once

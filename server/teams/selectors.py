@@ -17,6 +17,14 @@ def get_own_membership(*, user: User, team_id: UUID) -> Membership:
         raise ApiError("not_a_member", message, status_code=404) from error
 
 
+def get_current_role(*, membership: Membership) -> str:
+    role = Membership.objects.filter(id=membership.id).values_list("role", flat=True).first()
+    if role is None:
+        message = f"The user is no longer a member of team {membership.team_id}"
+        raise ApiError("not_a_member", message, status_code=404)
+    return role
+
+
 def list_teams(*, team_id: UUID) -> QuerySet[Team]:
     return Team.objects.filter(id=team_id)
 

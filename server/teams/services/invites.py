@@ -20,7 +20,8 @@ MAILS_PER_INVITER = AttemptLimit(scope="invite_mails", max_count=100, window=tim
 
 
 def create_link_invite(*, inviter: Membership, role: str) -> Invite:
-    return _create_invite(inviter, kind=InviteKind.LINK, role=role, email="")
+    with lock_team(inviter.team_id):
+        return _create_invite(inviter, kind=InviteKind.LINK, role=role, email="")
 
 
 def create_email_invite(*, inviter: Membership, role: str, email: str) -> Invite:
