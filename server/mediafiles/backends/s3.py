@@ -1,18 +1,45 @@
+import errno
 import io
+from threading import Lock
 from typing import Any
 
 from boto3.s3.transfer import TransferConfig
+from botocore.config import Config
 from django.core.files import File
 from storages.backends.s3 import S3Storage
+
+# botocore's defaults wait five minutes for a store that hangs, and keep only ten connections.
+CLIENT_CONFIG = Config(
+    connect_timeout=5,
+    read_timeout=30,
+    retries={"mode": "standard", "total_max_attempts": 3},
+    max_pool_connections=100,
+)
+
+_connection_lock = Lock()
 
 
 class StreamingS3Storage(S3Storage):
     """S3 storage whose memory use does not depend on the size of a file."""
 
+    _shared_connection: Any = None
+
     def get_default_settings(self) -> dict[str, Any]:
-        # A threaded transfer buffers ten 8 MiB parts; a sequential one buffers one.
-        transfer_config = TransferConfig(use_threads=False)
-        return {**super().get_default_settings(), "transfer_config": transfer_config}
+        return {
+            **super().get_default_settings(),
+            "client_config": CLIENT_CONFIG,
+            # A threaded transfer buffers ten 8 MiB parts; a sequential one buffers one.
+            "transfer_config": TransferConfig(use_threads=False),
+        }
+
+    @property
+    def connection(self) -> Any:
+        # S3Storage builds a boto3 session for each thread, and under ASGI each request is a new
+        # thread. It already shares one `bucket`, and with it one client, between threads.
+        with _connection_lock:
+            if self._shared_connection is None:
+                self._shared_connection = super().connection
+            return self._shared_connection
 
     def _open(self, name: str, mode: str = "rb") -> Any:
         s3_file = super()._open(name, mode)
@@ -49,7 +76,7 @@ class S3ObjectReader(io.RawIOBase):
         if self._position >= self._size_bytes:
             return 0
         if self._body is None:
-            self._body = self._s3_object.get(Range=f"bytes={self._position}-")["Body"]
+            self._body = self._open_body()
         block = self._body.read(len(buffer))
         buffer[: len(block)] = block
         self._position += len(block)
@@ -58,6 +85,12 @@ class S3ObjectReader(io.RawIOBase):
     def close(self) -> None:
         self._close_body()
         super().close()
+
+    def _open_body(self) -> Any:
+        try:
+            return self._s3_object.get(Range=f"bytes={self._position}-")["Body"]
+        except self._s3_object.meta.client.exceptions.NoSuchKey as error:
+            raise FileNotFoundError(errno.ENOENT, "No such key", self._s3_object.key) from error
 
     def _close_body(self) -> None:
         if self._body is not None:

@@ -1,12 +1,12 @@
 import io
 import os
 
-import boto3
 import pytest
 from botocore.stub import Stubber
 
-from mediafiles.backends.s3 import S3ObjectReader
+from mediafiles.backends.s3 import S3ObjectReader, StreamingS3Storage
 from mediafiles.storage import iterate_file, open_local_path, save_bytes, save_chunks
+from tests.concurrency import run_concurrently
 
 
 def generate_chunks_then_fail():
@@ -46,11 +46,30 @@ def test_local_path_of_a_remote_file_is_a_temporary_copy():
     assert not path.exists()
 
 
-def test_s3_reader_requests_only_the_bytes_from_its_position():
-    session = boto3.Session(
-        aws_access_key_id="test", aws_secret_access_key="test", region_name="us-east-1"
+@pytest.fixture
+def s3_storage():
+    return StreamingS3Storage(
+        bucket_name="media", access_key="test", secret_key="test", region_name="us-east-1"
     )
-    s3_object = session.resource("s3").Object("media", "video.mp4")
+
+
+def test_threads_share_one_s3_connection(s3_storage):
+    first, second = run_concurrently([lambda: s3_storage.connection] * 2)
+
+    assert first is second
+
+
+def test_s3_object_deleted_after_opening_is_a_missing_file(s3_storage):
+    with Stubber(s3_storage.connection.meta.client) as stubber:
+        stubber.add_response("head_object", {"ContentLength": 10})
+        stubber.add_client_error("get_object", "NoSuchKey", http_status_code=404)
+
+        with pytest.raises(FileNotFoundError):
+            s3_storage.open("part").read(1)
+
+
+def test_s3_reader_requests_only_the_bytes_from_its_position(s3_storage):
+    s3_object = s3_storage.bucket.Object("video.mp4")
     expected_request = {"Bucket": "media", "Key": "video.mp4", "Range": "bytes=6-"}
     with Stubber(s3_object.meta.client) as stubber:
         stubber.add_response("head_object", {"ContentLength": 10})
