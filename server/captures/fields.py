@@ -1,18 +1,18 @@
-from datetime import MAXYEAR, MINYEAR, datetime, timedelta
+from datetime import MAXYEAR, MINYEAR, datetime
 from typing import Any
 
 from rest_framework import serializers
 
 from common.fields import FiniteFloatField
+from common.times import has_storable_offset
 
 
 class OffsetDateTimeField(serializers.DateTimeField):
     """A time that keeps its own UTC offset, where DateTimeField converts it to UTC."""
 
     def enforce_timezone(self, value: datetime) -> datetime:
-        offset = value.utcoffset()
         # In the first and last year, the conversion to UTC can overflow.
-        if offset is None or offset % timedelta(minutes=1) or value.year in (MINYEAR, MAXYEAR):
+        if not has_storable_offset(value) or value.year in (MINYEAR, MAXYEAR):
             self.fail("invalid", format="YYYY-MM-DDThh:mm:ss+HH:MM")
         return value
 

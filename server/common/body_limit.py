@@ -1,10 +1,13 @@
 """Caps request bodies in front of Django, which reads a whole body before authentication."""
 
 import json
+import logging
 from collections.abc import Awaitable, Callable
 from typing import Any
 
 from django.conf import settings
+
+logger = logging.getLogger(__name__)
 
 Message = dict[str, Any]
 Receive = Callable[[], Awaitable[Message]]
@@ -24,6 +27,7 @@ class BodyLimitMiddleware:
             return
 
         received_bytes = 0
+        has_responded = False
 
         # A body in chunked transfer encoding has no Content-Length, so its bytes are counted.
         async def receive_within_limit() -> Message:
@@ -35,7 +39,19 @@ class BodyLimitMiddleware:
             await _send_refusal(send, limit_bytes)
             return {"type": "http.disconnect"}
 
-        await self.application(scope, receive_within_limit, send)
+        async def send_response(message: Message) -> None:
+            nonlocal has_responded
+            has_responded = True
+            await send(message)
+
+        try:
+            await self.application(scope, receive_within_limit, send_response)
+        except OSError:
+            # Django writes the body to a temporary file outside of its exception handling.
+            if has_responded:
+                raise
+            logger.exception("The request body could not be stored")
+            await _send_error(send, 503, "service_unavailable", "The temporary disk is unavailable")
 
 
 def is_file_upload(method: str, path: str) -> bool:
@@ -49,8 +65,11 @@ def _get_limit_bytes(scope: Message) -> int:
 
 
 async def _send_refusal(send: Send, limit_bytes: int) -> None:
-    error = {"code": "too_large", "message": f"The request body exceeds {limit_bytes} bytes"}
-    body = json.dumps(error).encode()
+    await _send_error(send, 413, "too_large", f"The request body exceeds {limit_bytes} bytes")
+
+
+async def _send_error(send: Send, status_code: int, code: str, message: str) -> None:
+    body = json.dumps({"code": code, "message": message}).encode()
     headers = [(b"content-type", b"application/json"), (b"content-length", b"%d" % len(body))]
-    await send({"type": "http.response.start", "status": 413, "headers": headers})
+    await send({"type": "http.response.start", "status": status_code, "headers": headers})
     await send({"type": "http.response.body", "body": body})

@@ -9,6 +9,7 @@ from typing import IO
 from django.utils import timezone
 from PIL import ExifTags, Image
 
+from common.times import has_storable_offset
 from mediafiles.containers import open_media
 from mediafiles.images import open_image
 from mediafiles.media_info import RecordedLocation, RecordedTime
@@ -72,7 +73,6 @@ def parse_time(text: str) -> datetime | None:
         time = datetime.fromisoformat(text)
     except ValueError:
         return None
-    offset = time.utcoffset()
-    if offset is None or offset % timedelta(minutes=1):
+    if not has_storable_offset(time):
         return None
     return time if time.year >= MIN_YEAR and time <= timezone.now() + MAX_CLOCK_SKEW else None

@@ -13,6 +13,8 @@ JPEG_SEGMENT_HEADER = struct.Struct(">2sH")
 
 BOX_HEADER = struct.Struct(">I4s")
 BOX_SIZE_IS_64_BIT = 1
+# Five minutes at 60 frames a second, with a fragment for each frame, is 36,000 boxes.
+MAX_BOX_COUNT = 100_000
 REQUIRED_BOX_TYPES = {b"mdat", b"moov", b"meta"}
 
 
@@ -42,7 +44,9 @@ def has_truncated_box(file: IO[bytes]) -> bool:
     """Return whether an ISO base media file (MP4, MOV, M4A, HEIC) ends inside a required box."""
     size_bytes = file.seek(0, io.SEEK_END)
     offset = 0
-    while offset + BOX_HEADER.size <= size_bytes:
+    for _ in range(MAX_BOX_COUNT):
+        if offset + BOX_HEADER.size > size_bytes:
+            return False
         file.seek(offset)
         box_size, box_type = BOX_HEADER.unpack(file.read(BOX_HEADER.size))
         if box_size == BOX_SIZE_IS_64_BIT:

@@ -37,6 +37,8 @@ def inspect_video(file: IO[bytes]) -> MediaInfo:
     with open_media(file) as container:
         if not container.streams.video or not container.streams.video[0].codec_context:
             raise InvalidMediaError("The file holds no decodable video stream")
+        if not any(packet.size for packet in container.demux(video=0)):
+            raise InvalidMediaError("The video stream holds no frame")
         duration_s = measure_duration_s(container)
         return MediaInfo(get_video_content_type(container), duration_s=duration_s)
 

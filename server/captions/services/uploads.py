@@ -7,12 +7,13 @@ from captures.changes import record_capture_change
 from common.models import apply_changes
 from mediafiles.containers import inspect_audio
 from mediafiles.errors import check_limit
+from mediafiles.isolation import run_isolated
 from mediafiles.media_info import MediaInfo
 from mediafiles.upload_handlers import UploadHandler
 
 
 def inspect_recording(voice_caption: VoiceCaption, file: IO[bytes]) -> MediaInfo:
-    media_info = inspect_audio(file)
+    media_info = run_isolated(inspect_audio, file)
     check_limit("Audio duration in seconds", media_info.duration_s or 0, MAX_DURATION_S)
     return media_info
 

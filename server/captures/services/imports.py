@@ -9,6 +9,7 @@ from typing import IO, Any
 from captures.models import Capture, CaptureKind
 from captures.services.creation import get_utc_offset_minutes
 from common.models import apply_changes
+from mediafiles.isolation import run_isolated
 from mediafiles.media_info import MediaInfo
 from mediafiles.recording import (
     parse_video_location,
@@ -21,7 +22,7 @@ from mediafiles.recording import (
 def add_recorded_fields(media_info: MediaInfo, *, kind: str, file: IO[bytes]) -> MediaInfo:
     if kind == CaptureKind.PHOTO:
         return replace(media_info, recorded_time=read_photo_time(file))
-    tags = read_video_tags(file)
+    tags = run_isolated(read_video_tags, file)
     return replace(
         media_info,
         recorded_time=parse_video_time(tags),

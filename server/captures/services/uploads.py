@@ -13,13 +13,15 @@ from captures.services.rendition_jobs import create_rendition_job
 from common.models import apply_changes
 from mediafiles.errors import check_limit
 from mediafiles.images import inspect_image
+from mediafiles.isolation import run_isolated
 from mediafiles.media_info import MediaInfo
 from mediafiles.upload_handlers import UploadHandler
 from mediafiles.videos import inspect_video
 
 
 def inspect_capture_file(capture: Capture, file: IO[bytes]) -> MediaInfo:
-    media_info = inspect_image(file) if capture.kind == CaptureKind.PHOTO else inspect_video(file)
+    is_photo = capture.kind == CaptureKind.PHOTO
+    media_info = inspect_image(file) if is_photo else run_isolated(inspect_video, file)
     check_limit("Video duration in seconds", media_info.duration_s or 0, MAX_VIDEO_DURATION_S)
     if capture.source == CaptureSource.IMPORT:
         return add_recorded_fields(media_info, kind=capture.kind, file=file)

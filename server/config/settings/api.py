@@ -6,6 +6,8 @@ MAX_JSON_BODY_BYTES = 1024 * 1024
 MAX_FILE_BODY_BYTES = 32 * 1024 * 1024
 # BodyLimitMiddleware applies the lower limit of the routes that take no file.
 DATA_UPLOAD_MAX_MEMORY_SIZE = MAX_FILE_BODY_BYTES
+# Each request body in transit holds this much memory before it moves to a temporary file.
+FILE_UPLOAD_MAX_MEMORY_SIZE = 256 * 1024
 
 REST_FRAMEWORK = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["accounts.authentication.DeviceSessionAuthentication"],

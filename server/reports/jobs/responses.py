@@ -3,6 +3,7 @@ from http import HTTPStatus
 from django.http import HttpRequest
 from django.http.response import HttpResponseBase
 from django.shortcuts import render
+from django.utils.translation import gettext
 
 from common.errors import ApiError
 from mediafiles.responses import build_file_response
@@ -26,4 +27,5 @@ def build_job_file_response(
 
 
 def build_unavailable_link_response(request: HttpRequest, *, hint: str) -> HttpResponseBase:
-    return render(request, "reports/unavailable.html", {"hint": hint}, status=HTTPStatus.GONE)
+    context = {"title": gettext("This link is no longer available."), "hint": hint}
+    return render(request, "common/notice.html", context, status=HTTPStatus.GONE)

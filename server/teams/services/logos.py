@@ -11,6 +11,7 @@ from common.errors import ApiError
 from mediafiles.deletion import schedule_file_deletion
 from mediafiles.errors import check_limit
 from mediafiles.images import (
+    MAX_REQUEST_PIXEL_COUNT,
     TRANSPOSITIONS,
     convert_to_rgb,
     convert_to_srgb,
@@ -23,8 +24,6 @@ from teams.models import Team
 from teams.services.teams import update_team
 
 MAX_LOGO_BYTES = 10 * 1000 * 1000
-# The request itself decodes a logo, so the limit is far below that of a photo.
-MAX_DECODED_PIXEL_COUNT = 25_000_000
 STORED_SIZE_PX = (1024, 1024)
 
 
@@ -52,7 +51,7 @@ def _set_logo(team_id: UUID, *, logo_id: UUID | None, logo_key: str) -> Team:
 def _convert_to_png(content: bytes) -> bytes:
     with open_image(io.BytesIO(content)) as source:
         source.draft(None, STORED_SIZE_PX)
-        check_limit("Logo pixel count", source.width * source.height, MAX_DECODED_PIXEL_COUNT)
+        check_limit("Logo pixel count", source.width * source.height, MAX_REQUEST_PIXEL_COUNT)
         transposition = TRANSPOSITIONS.get(get_orientation(source))
         logo = _convert_colors(source)
     logo.thumbnail(STORED_SIZE_PX, Image.Resampling.LANCZOS)

@@ -37,3 +37,9 @@ async def test_body_with_no_declared_length_is_refused_at_the_limit():
 
 async def test_file_over_1_mib_reaches_authentication():
     assert await get_status("PUT", "/team/logo", chunks=[bytes(2 * MEBIBYTE)]) == 401
+
+
+async def test_unwritable_temporary_disk_returns_503(monkeypatch, tmp_path):
+    monkeypatch.setattr("tempfile.tempdir", str(tmp_path / "missing"))
+
+    assert await get_status("PUT", "/team/logo", chunks=[bytes(MEBIBYTE)]) == 503

@@ -2,10 +2,13 @@ from unittest.mock import Mock
 
 import pytest
 from django.db import OperationalError
+from pytest_django.asserts import assertContains
 
 from projects.views import ProjectListView
+from tests.captures.factories import UploadedCaptureFactory
 from tests.clients import create_user_client
 from tests.replies import get_error
+from tests.sharing.factories import ShareLinkFactory
 
 
 @pytest.mark.parametrize(
@@ -49,3 +52,21 @@ def test_database_outage_returns_503(member_client, monkeypatch):
     monkeypatch.setattr("projects.selectors.list_projects", Mock(side_effect=OperationalError))
 
     assert get_error(member_client.get("/projects")) == (503, "service_unavailable")
+
+
+def test_storage_outage_on_a_browser_route_returns_a_503_page(client, project, storage):
+    link = ShareLinkFactory(project=project)
+    capture = UploadedCaptureFactory(project=project)
+    storage.is_broken = True
+
+    response = client.get(f"/g/{link.slug}/download/{capture.id}/original")
+
+    assertContains(response, "Try again in a few minutes", status_code=503)
+
+
+def test_charset_that_is_no_text_encoding_is_ignored(member_client):
+    response = member_client.generic(
+        "GET", "/me?a=%41", b"{}", content_type="application/json; charset=zlib"
+    )
+
+    assert response.status_code == 200

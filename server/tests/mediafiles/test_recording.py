@@ -25,6 +25,7 @@ def test_photo_time_has_its_exif_offset():
         {},
         {"DateTimeOriginal": "2024:07:04 20:25:08"},
         {"DateTimeOriginal": "2024:07:04 20:25:08", "OffsetTimeOriginal": "   :  "},
+        {"DateTimeOriginal": "2024:07:04 20:25:08", "OffsetTimeOriginal": "+18:00"},
         {"DateTimeOriginal": "0000:00:00 00:00:00", "OffsetTimeOriginal": "+00:00"},
     ],
 )

@@ -1,0 +1,12 @@
+from datetime import datetime, timedelta
+
+# PostgreSQL refuses a larger offset, where Python accepts up to 24 hours.
+MAX_UTC_OFFSET = timedelta(hours=15, minutes=59)
+
+
+def has_storable_offset(time: datetime) -> bool:
+    """Returns whether `time` has a UTC offset of whole minutes, within MAX_UTC_OFFSET."""
+    offset = time.utcoffset()
+    return (
+        offset is not None and abs(offset) <= MAX_UTC_OFFSET and not offset % timedelta(minutes=1)
+    )
