@@ -5,7 +5,7 @@ import path from 'node:path';
 import { LOCAL_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 const DEFAULT_PORT = 8000;
-const E2E_PORT_OFFSET = 10;
+export const E2E_PORT_OFFSET = 10;
 const REDIS_DATABASE_COUNT = 16;
 const LOOPBACK_HOSTNAMES = ['127.0.0.1', 'localhost'];
 const ENV_FILE_PATH = path.join(ROOT_DIRECTORY, '.env');

@@ -20,3 +20,12 @@ export const readMemoryUsage = ({ pid }) => {
   const readBytes = (name) => 1024 * Number(status.match(new RegExp(`${name}:\\s+(\\d+) kB`))[1]);
   return { residentBytes: readBytes('VmRSS'), peakBytes: readBytes('VmHWM') };
 };
+
+export const resetPeakMemory = ({ pid }) => fs.writeFileSync(`/proc/${pid}/clear_refs`, '5');
+
+export const listChildPids = ({ pid }) =>
+  fs.readFileSync(`/proc/${pid}/task/${pid}/children`, 'utf8').match(/\d+/g)?.map(Number) ?? [];
+
+/** Sets a soft limit, such as `data` or `fsize`, on a running process. */
+export const setResourceLimit = (pid, resourceName, limit) =>
+  runProgram('prlimit', [`--pid=${pid}`, `--${resourceName}=${limit}:`]);
