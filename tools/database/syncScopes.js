@@ -1,6 +1,8 @@
 const MAX_FOLLOWED_CAPTURE_COUNT = 100_000;
 const FOLLOW_AFTER_OPENING_MS = 7 * 24 * 60 * 60 * 1000;
 const SEARCH_RESULT_RETENTION_MS = 24 * 60 * 60 * 1000;
+// Finding stale projects reads every project, so one query serves this many pulls.
+const STALE_PROJECT_BATCH_SIZE = 100;
 
 // Parameters: ?1 is teamId and ?2 is nowMs.
 const FOLLOWED_PROJECTS_SQL = `
@@ -50,13 +52,13 @@ export const upsertSyncScope = (database, { teamId, scopeId, epoch, cursor, cont
     [teamId, scopeId, epoch, cursor, contentVersion],
   );
 
-/** Returns the most recently used followed project that has changes to pull, or null. */
-export const findStaleProject = (database, { teamId, nowMs }) =>
-  database.selectRow(
+/** Lists the followed projects that have changes to pull, most recently used first. */
+export const listStaleProjects = (database, { teamId, nowMs }) =>
+  database.selectRows(
     `SELECT followed.id AS projectId, followed.content_version AS contentVersion
      FROM (${FOLLOWED_PROJECTS_SQL}) AS followed LEFT JOIN sync_scopes ON scope_id = followed.id
      WHERE followed.content_version > coalesce(sync_scopes.content_version, 0)
-     ORDER BY used_at_ms DESC LIMIT 1`,
+     ORDER BY used_at_ms DESC LIMIT ${STALE_PROJECT_BATCH_SIZE}`,
     [teamId, nowMs],
   );
 

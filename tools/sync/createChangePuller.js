@@ -1,4 +1,4 @@
-import { findStaleProject, listUnfollowedProjectIds } from '../database/syncScopes';
+import { listStaleProjects, listUnfollowedProjectIds } from '../database/syncScopes';
 import { coalesceCalls } from '../domain/coalesceCalls';
 import { selectRole } from '../stores/accountStore';
 import { canReachServer, classifyFailure } from './connectivity';
@@ -50,21 +50,24 @@ export const createChangePuller = (account, { refreshAccount, onError }) => {
   };
 
   const pullStaleScopes = async (teamId) => {
+    let staleProjects = [];
     while (canReachServer(account) && stores.account.getState().teamId === teamId) {
       if (isTeamScopeStale) {
         await pullTeamScope(teamId);
+        staleProjects = [];
         continue;
       }
-      const project = await findStaleProject(database, {
-        teamId,
-        nowMs: services.clock.getNowMs(),
-      });
-      if (!project) {
+      if (staleProjects.length === 0) {
+        const nowMs = services.clock.getNowMs();
+        staleProjects = await listStaleProjects(database, { teamId, nowMs });
+      }
+      if (staleProjects.length === 0) {
         await dropUnfollowedProjects(teamId);
         return;
       }
-      const isStored = await pullProjectPage(account, { teamId, ...project });
-      if (!isStored) isTeamScopeStale = true;
+      const page = await pullProjectPage(account, { teamId, ...staleProjects[0] });
+      if (!page) isTeamScopeStale = true;
+      else if (!page.hasMore) staleProjects.shift();
     }
   };
 

@@ -43,7 +43,7 @@ export const pullTeamPage = async ({ createClient, database, services, userId },
   return page;
 };
 
-/** Pulls one page of a project scope. Returns false, storing nothing, if the epoch has changed. */
+/** Pulls and returns a page of a project scope, or null, storing nothing, if the epoch changed. */
 export const pullProjectPage = async (
   { createClient, database },
   { teamId, projectId, contentVersion },
@@ -52,8 +52,8 @@ export const pullProjectPage = async (
   const page = await fetchChanges(createClient(teamId), { cursor: scope?.cursor, projectId });
   return database.runTransaction(async (transaction) => {
     const teamScope = await getSyncScope(transaction, { scopeId: teamId });
-    if (page.epoch !== teamScope?.epoch) return false;
+    if (page.epoch !== teamScope?.epoch) return null;
     await storePage(transaction, { teamId, scopeId: projectId, contentVersion }, page);
-    return true;
+    return page;
   });
 };
