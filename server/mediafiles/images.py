@@ -186,9 +186,11 @@ def convert_to_srgb(image: Image.Image) -> Image.Image:
     return srgb_image
 
 
-def encode_jpeg(image: Image.Image, *, quality: int) -> bytes:
+def encode_jpeg(image: Image.Image, *, quality: int, optimize: bool = False) -> bytes:
     """Return `image` as a JPEG whose only metadata is the ICC profile."""
     output = io.BytesIO()
     icc_profile = image.info.get("icc_profile")
-    image.save(output, "JPEG", quality=quality, icc_profile=icc_profile, comment=None)
+    image.save(
+        output, "JPEG", quality=quality, optimize=optimize, icc_profile=icc_profile, comment=None
+    )
     return output.getvalue()
