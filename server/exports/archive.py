@@ -21,6 +21,8 @@ class ArchivePaths:
 
     def __init__(self) -> None:
         self._reserved_paths: set[str] = set()
+        # Without it, a burst of captures with one name would take quadratic time.
+        self._last_copy_numbers: dict[tuple[str, str], int] = {}
 
     def reserve_path(self, directories: Sequence[str], stem: str, extension: str = "") -> str:
         """Return `directories/stem.ext`, or `stem (2).ext` and so on if that path is taken.
@@ -29,10 +31,12 @@ class ArchivePaths:
         """
         base_path = "/".join([*directories, stem])
         path = f"{base_path}{extension}"
-        copy_number = 1
+        copy_number = self._last_copy_numbers.get((base_path, extension), 1)
         while path.casefold() in self._reserved_paths:
             copy_number += 1
             path = f"{base_path} ({copy_number}){extension}"
+        if copy_number > 1:
+            self._last_copy_numbers[base_path, extension] = copy_number
         self._reserved_paths.add(path.casefold())
         return path
 
