@@ -1,12 +1,13 @@
 import os
 import uuid
 from pathlib import Path
-from typing import Any
+from typing import IO, Any
 
 from django.core.files import File
 from django.core.files.storage import FileSystemStorage
 
 WRITE_BLOCK_BYTES = 1024 * 1024
+BLOCKS_PER_WRITEBACK = 16
 
 
 class DurableFileSystemStorage(FileSystemStorage):
@@ -21,7 +22,10 @@ class DurableFileSystemStorage(FileSystemStorage):
         temporary_path = path.with_name(f"{uuid.uuid4().hex}.tmp")
         try:
             with temporary_path.open("xb") as output_file:
-                output_file.writelines(content.chunks(WRITE_BLOCK_BYTES))
+                for block_number, block in enumerate(content.chunks(WRITE_BLOCK_BYTES), start=1):
+                    output_file.write(block)
+                    if block_number % BLOCKS_PER_WRITEBACK == 0:
+                        start_writeback(output_file)
                 output_file.flush()
                 os.fsync(output_file.fileno())
             temporary_path.replace(path)
@@ -30,6 +34,15 @@ class DurableFileSystemStorage(FileSystemStorage):
             raise
         sync_directory(path.parent)
         return name
+
+
+def start_writeback(file: IO[bytes]) -> None:
+    """Have Linux write `file` to the disk now, and not only in the final fsync.
+
+    It also keeps a large export from pushing the thumbnails out of the page cache.
+    """
+    if hasattr(os, "posix_fadvise"):
+        os.posix_fadvise(file.fileno(), 0, 0, os.POSIX_FADV_DONTNEED)
 
 
 def create_directory(directory: Path) -> None:
