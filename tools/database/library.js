@@ -4,6 +4,9 @@ import { selectCaptures } from './captures';
 import { parseEntityRow } from './entities';
 import { listTags } from './tags';
 
+// A search can read every capture, and the shutter's write waits for the statement in progress.
+const SLICE_CAPTURE_COUNT = 4000;
+
 const FILTER_CONDITIONS = {
   projectId: 'project_id = ?',
   authorId: 'author_id = ?',
@@ -52,28 +55,50 @@ const buildTermCondition = (teamId, term, tags) => {
   );
 };
 
+const findSliceStartMs = async (database, { teamId, endMs }) => {
+  const row = await database.selectRow(
+    `SELECT taken_at_ms FROM captures WHERE team_id = ? AND taken_at_ms < ?
+     ORDER BY taken_at_ms DESC LIMIT 1 OFFSET ${SLICE_CAPTURE_COUNT}`,
+    [teamId, endMs],
+  );
+  return row?.taken_at_ms ?? Number.MIN_SAFE_INTEGER;
+};
+
+/** Selects the matching captures newest first, with one statement for each slice of time. */
+const selectInSlices = async (database, { teamId, condition, limit }) => {
+  const captures = [];
+  let endMs = Number.MAX_SAFE_INTEGER;
+  while (endMs > Number.MIN_SAFE_INTEGER && captures.length < limit) {
+    const startMs = await findSliceStartMs(database, { teamId, endMs });
+    const slice = await selectCaptures(database, {
+      teamId,
+      clauses: `AND taken_at_ms >= ? AND taken_at_ms < ? AND ${condition.sql}
+        ORDER BY taken_at_ms DESC, captures.id DESC LIMIT ?`,
+      params: [startMs, endMs, ...condition.params, limit - captures.length],
+    });
+    captures.push(...slice);
+    endMs = startMs;
+  }
+  return captures;
+};
+
 /** Lists the captures on the phone that GET /library's rules match, newest first. */
 export const searchHeldCaptures = async (
   database,
-  { teamId, search = '', tagName, limit = -1, ...filters },
+  { teamId, search = '', tagName, limit = Number.MAX_SAFE_INTEGER, ...filters },
 ) => {
   const tags = await listTags(database, { teamId });
   const conditions = [
-    buildProjectCondition(teamId),
     ...Object.entries(FILTER_CONDITIONS)
       .filter(([name]) => filters[name])
       .map(([name, sql]) => ({ sql, params: [filters[name]] })),
     ...parseSearchTerms(search).map((term) => buildTermCondition(teamId, term, tags)),
+    buildProjectCondition(teamId),
   ];
   if (tagName)
     conditions.push(buildTagCondition(findTagByName(tags, tagName) ?? { ids: [], name: tagName }));
 
-  const { sql, params } = joinConditions(conditions, 'AND');
-  return selectCaptures(database, {
-    teamId,
-    clauses: `AND ${sql} ORDER BY taken_at_ms DESC, captures.id DESC LIMIT ?`,
-    params: [...params, limit],
-  });
+  return selectInSlices(database, { teamId, condition: joinConditions(conditions, 'AND'), limit });
 };
 
 export const getProjectsById = async (database, { teamId, projectIds }) => {

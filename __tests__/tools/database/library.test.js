@@ -3,6 +3,7 @@ import { addTag } from '../../../dev/apiClient/tags';
 import searchCases from '../../../server/tests/library/search_cases.json';
 import { deleteProject, updateProject } from '../../../tools/actions/editProjects';
 import { addTagToCaptures, renameTag } from '../../../tools/actions/editTags';
+import { upsertEntities } from '../../../tools/database/entities';
 import { searchHeldCaptures } from '../../../tools/database/library';
 import { listTags } from '../../../tools/database/tags';
 import { startMemberPhone } from '../../support/startMemberPhone';
@@ -26,6 +27,20 @@ it.each(searchCases)(
     expect(await searchIds({ search })).toEqual(isMatch ? [id] : []);
   },
 );
+
+it('finds each match once, newest first, among more captures than one statement reads', async () => {
+  const entities = Array.from({ length: 4100 }, (_, index) => ({
+    id: String(9999 - index),
+    projectId,
+    uploadState: 'uploaded',
+    caption: 'Crack',
+    // Three captures share each time, so a slice ends among equal times.
+    takenAt: new Date(Date.UTC(2026, 0) - 1000 * Math.floor(index / 3)).toISOString(),
+  }));
+  await phone.runQuery(upsertEntities, { entityType: 'capture', entities });
+
+  expect(await searchIds({ search: 'crack' })).toEqual(entities.map(({ id }) => id));
+});
 
 describe('with two projects, offline', () => {
   let capture;
