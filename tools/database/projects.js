@@ -20,6 +20,12 @@ const COUNT_CHANGES_SQL = `
     SELECT project_id, 1 FROM captures WHERE team_id = ?1 AND id IN edited AND is_uploaded
   ) GROUP BY project_id`;
 
+// Null unless the project has been pulled. Unlike the server's count, it already includes the edits
+// that were acknowledged since the last pull.
+const HELD_COUNT_SQL = `
+  SELECT (SELECT count(*) FROM captures WHERE team_id = ?1 AND project_id = scope_id AND is_uploaded)
+  FROM sync_scopes WHERE scope_id = projectId AND content_version IS NOT NULL`;
+
 // Parameter ?2 is a JSON array of words. A word may also match a value scanned into a checklist.
 const MATCHES_SEARCH_SQL = `NOT EXISTS (
   SELECT 1 FROM json_each(?2) AS word
@@ -39,8 +45,10 @@ const RECENCY_ORDER_SQL = 'max(active_at_ms, coalesce(unsent.taken_at_ms, 0)) DE
 
 // The server's count, cover and time don't include the captures that are still on this phone.
 const parseProjectRow = (row) => {
-  const project = JSON.parse(row.body);
-  const captureCount = Math.max(0, project.captureCount + row.countChange) + row.unsentCount;
+  // These rise with each change inside the project, which would render its screens again.
+  const { version, contentVersion, ...project } = JSON.parse(row.body);
+  const uploadedCount = row.heldCount ?? Math.max(0, project.captureCount + row.countChange);
+  const captureCount = uploadedCount + row.unsentCount;
   const cover = {
     id: row.coverId,
     renditionKey: row.coverId === project.cover?.id ? project.cover.renditionKey : null,
@@ -62,13 +70,14 @@ const selectProjects = async (database, clauses, params) => {
      SELECT *, (
        SELECT json_group_object(variant, json_object('path', path, 'renditionKey', rendition_key))
        FROM rendition_files WHERE capture_id = coverId
-     ) AS coverFiles, (
+     ) AS coverFiles, (${HELD_COUNT_SQL}) AS heldCount, (
        SELECT json_object(
          'renditionKey', captures.body -> 'renditionKey', 'annotation', captures.body -> 'annotation'
        ) FROM captures WHERE captures.team_id = ?1 AND captures.id = coverId
      ) AS coverFields
      FROM (
-       SELECT body, coalesce(unsent.count, 0) AS unsentCount, unsent.taken_at AS unsentTakenAt,
+       SELECT projects.id AS projectId, body,
+         coalesce(unsent.count, 0) AS unsentCount, unsent.taken_at AS unsentTakenAt,
          coalesce(count_changes.change, 0) AS countChange,
          unsent.taken_at_ms >= active_at_ms AS isUnsentNewest,
          coalesce((${CHOSEN_COVER_ID_SQL}), body ->> '$.cover.id', unsent.capture_id) AS coverId
