@@ -2,6 +2,8 @@ import { Mutex } from 'async-mutex';
 
 import { migrateDatabase } from './migrateDatabase';
 
+// The default of 2 MB is smaller than one index of 100,000 captures.
+const CACHE_SIZE_KIB = 16_000;
 const WRITTEN_TABLE_PATTERN = /\b(?:INTO|UPDATE|DELETE FROM)\s+(\w+)/;
 
 const createTransaction = (connection, changedTables) => ({
@@ -22,6 +24,7 @@ const createTransaction = (connection, changedTables) => ({
 export const openDatabase = async (databaseService, name) => {
   const connection = await databaseService.openDatabase(name);
   await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await connection.execAsync(`PRAGMA cache_size = -${CACHE_SIZE_KIB}`);
   // There is one connection, so reads take the mutex too, or they would see uncommitted rows.
   const mutex = new Mutex();
   const listeners = new Set();

@@ -21,7 +21,9 @@ const KEPT_RENDITIONS_SQL = `
 const ACTIVE_THUMBNAILS_SQL = `
   SELECT id AS capture_id, 'thumbnail' AS variant, rendition_key, taken_at_ms FROM captures
   WHERE team_id = ?1
-    AND +project_id IN (SELECT id FROM projects WHERE team_id = ?1 AND status = 'active')`;
+    AND +project_id IN (
+      SELECT id FROM projects INDEXED BY projects_by_activity WHERE team_id = ?1 AND status = 'active'
+    )`;
 
 // A thumbnail that the phone made has no key, and shows the capture with no annotation.
 const IS_HELD_SQL = `EXISTS (
@@ -62,7 +64,8 @@ export const listMissingThumbnails = (database, { minTakenAtMs, ...query }) =>
 
 // The downloaded files that are neither a cover nor part of a project that is kept offline.
 const FROM_BUDGETED_FILES_SQL = `
-  FROM rendition_files AS file CROSS JOIN captures ON captures.team_id = ?1 AND id = capture_id
+  FROM rendition_files AS file
+  CROSS JOIN captures INDEXED BY captures_by_id ON captures.team_id = ?1 AND id = capture_id
   WHERE file.rendition_key IS NOT NULL AND project_id NOT IN (${KEPT_PROJECT_IDS_SQL})
     AND (variant = 'preview' OR capture_id NOT IN (SELECT capture_id FROM (${COVERS_SQL})))`;
 

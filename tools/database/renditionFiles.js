@@ -19,7 +19,9 @@ export const listOrphanedRenditionFiles = (database) =>
     `SELECT capture_id AS captureId, variant, path FROM rendition_files AS file
      WHERE NOT EXISTS (SELECT 1 FROM captures WHERE team_id = file.team_id AND id = capture_id)
        AND NOT EXISTS (SELECT 1 FROM uploads WHERE id = capture_id)
-       AND capture_id NOT IN (SELECT cover_id FROM projects WHERE cover_id IS NOT NULL)`,
+       AND capture_id NOT IN (
+         SELECT cover_id FROM projects INDEXED BY projects_by_activity WHERE cover_id IS NOT NULL
+       )`,
   );
 
 export const deleteRenditionFile = (database, { captureId, variant }) =>

@@ -8,11 +8,12 @@ const STALE_PROJECT_BATCH_SIZE = 100;
 const FOLLOWED_PROJECTS_SQL = `
   SELECT id, content_version, used_at_ms FROM (
     SELECT *, sum(iif(status = 'active', capture_count, 0))
-      OVER (ORDER BY used_at_ms DESC, id) AS cumulative_capture_count
+      OVER (ORDER BY used_at_ms DESC, id ROWS UNBOUNDED PRECEDING) AS cumulative_capture_count
     FROM (
       SELECT id, status, capture_count, content_version, opened_at_ms, is_kept_offline,
         max(active_at_ms, coalesce(opened_at_ms, 0)) AS used_at_ms
-      FROM projects LEFT JOIN project_preferences ON project_id = id
+      FROM projects INDEXED BY projects_by_activity
+      LEFT JOIN project_preferences ON project_id = id
       WHERE team_id = ?1
     )
   )

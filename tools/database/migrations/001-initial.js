@@ -121,7 +121,9 @@ CREATE TABLE projects (
   ) STORED,
   ${ENTITY_COLUMNS}
 );
-CREATE INDEX projects_by_activity ON projects (team_id, status, active_at_ms);
+-- Here and on captures, an index's trailing columns let a long scan skip the wide table rows.
+CREATE INDEX projects_by_activity
+  ON projects (team_id, status, active_at_ms, id, capture_count, content_version, cover_id);
 CREATE INDEX projects_by_latitude ON projects (team_id, status, lat, lng);
 
 CREATE TABLE captures (
@@ -139,8 +141,10 @@ CREATE TABLE captures (
   taken_at_ms INTEGER AS (round(unixepoch(body ->> 'takenAt', 'subsec') * 1000)) STORED,
   ${ENTITY_COLUMNS}
 );
-CREATE INDEX captures_by_time ON captures (team_id, taken_at_ms, id);
-CREATE INDEX captures_by_project ON captures (team_id, project_id, taken_at_ms, id);
+CREATE INDEX captures_by_time ON captures (team_id, taken_at_ms, id, project_id, rendition_key);
+CREATE INDEX captures_by_project
+  ON captures (team_id, project_id, taken_at_ms, id, is_uploaded, site_date, area, stage, author_id);
+CREATE INDEX captures_by_id ON captures (id, team_id, project_id, taken_at_ms);
 CREATE INDEX captures_by_checklist_item ON captures (team_id, checklist_item_id)
   WHERE checklist_item_id IS NOT NULL;
 CREATE INDEX captures_by_before_capture ON captures (team_id, before_capture_id)
