@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { radius, spacing } from '../../constants/theme';
 import { useServices } from '../../tools/hooks/useRuntime';
@@ -12,6 +11,7 @@ import CopyField from '../Common/CopyField';
 import OnlineButton from '../Common/OnlineButton';
 import Sheet from '../Common/Sheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
+import QrCode from './QrCode';
 import RevokeInviteSheet from './RevokeInviteSheet';
 import { describeInvite } from './describeInvite';
 
@@ -47,7 +47,7 @@ const JoinLinkSheet = ({ invite, teamName, onClose }) => {
       }
     >
       <View accessible role="img" aria-label={t('team.link.qrCode')} style={styles.code}>
-        <QRCode value={invite.url} size={codeSize} />
+        <QrCode value={invite.url} size={codeSize} />
       </View>
       <AppText variant="detail" isCentered>
         {t('team.link.hint')}
