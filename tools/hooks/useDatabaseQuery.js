@@ -1,8 +1,17 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { useEffect, useReducer, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { observeQuery } from '../database/observeQuery';
 import { useSession } from './useSession';
+
+// replaceEqualDeep alone compares by index, so a row that only moved would lose its identity.
+const reuseUnchangedRows = (previous, next) => {
+  if (!Array.isArray(previous) || !next?.[0]?.id) return replaceEqualDeep(previous, next);
+  const previousById = new Map(previous.map((row) => [row.id, row]));
+  const rows = next.map((row) => replaceEqualDeep(previousById.get(row.id), row));
+  return shallow(previous, rows) ? previous : rows;
+};
 
 /**
  * Returns the live result of runQuery(database, {teamId, ...params}). runQuery must be a
@@ -20,7 +29,7 @@ export const useDatabaseQuery = (runQuery, params = {}) => {
     let latestData;
     return observeQuery(session.database, (reader) => runQuery(reader, queryParams), {
       onData: (data) => {
-        const sharedData = replaceEqualDeep(latestData, data ?? null);
+        const sharedData = reuseUnchangedRows(latestData, data ?? null);
         if (sharedData !== latestData) setResult({ session, data: sharedData });
         latestData = sharedData;
       },
