@@ -23,7 +23,7 @@ const roundPosition = ({ lat, lng, accuracyM }) => ({
   accuracyM: Math.floor(accuracyM / 10) * 10,
 });
 
-const loadSuggestion = async (database, params) => {
+export const loadSuggestion = async (database, params) => {
   const { teamId, position, chosenProjectId, lastProjectId, isFixed, isShooting } = params;
   const chosenProject = await getProject(database, { teamId, projectId: chosenProjectId });
   if (isFixed) return { chosenProjectId, project: chosenProject };

@@ -18,8 +18,9 @@ const API_ARGUMENTS = [
 /**
  * Creates an empty, migrated database and an SMTP server for settings from getIsolatedSettings.
  * The caller starts the server's processes. `overrides` replaces variables for one process.
+ * With isDataKept, the database of an earlier run is not emptied.
  */
-export const createStack = async (settings) => {
+export const createStack = async (settings, { isDataKept = false } = {}) => {
   const { ports, dataDirectory, environment } = settings;
   const inbox = createInbox();
   const children = [];
@@ -50,7 +51,7 @@ export const createStack = async (settings) => {
   };
 
   await checkPortsAreFree([ports.api, ports.smtp]);
-  await eraseData();
+  if (!isDataKept) await eraseData();
   await runPython(['manage.py', 'create_database']);
   await runPython(['manage.py', 'migrate']);
   const smtpServer = await startSmtpServer({ port: ports.smtp, inbox });
