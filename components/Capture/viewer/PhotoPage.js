@@ -54,6 +54,8 @@ const PhotoPage = ({ capture, isCurrent, isOriginalShown, onTap, onZoomChange })
         contentHeight={contentSize.height}
         visualTouchFeedbackEnabled={false}
         animatePin={false}
+        // The default, true, cancels the pager's swipe on Android.
+        onShouldBlockNativeResponder={() => isZoomed}
         onSingleTap={onTap}
         onDoubleTapBefore={toggleZoom}
         onTransform={handleTransform}
