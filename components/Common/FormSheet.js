@@ -25,9 +25,8 @@ const OpenFormSheet = ({ footer, onClose, children, ...sheetProps }) => {
         footer={
           footer && <UnsavedTextContext value={setHasUnsavedText}>{footer}</UnsavedTextContext>
         }
-        onBackPress={hasUnsavedText ? () => setIsConfirming(true) : undefined}
         onScrimPress={() => Keyboard.dismiss()}
-        onClose={onClose}
+        onClose={hasUnsavedText ? () => setIsConfirming(true) : onClose}
       >
         <UnsavedTextContext value={setHasUnsavedText}>{children}</UnsavedTextContext>
       </Sheet>
@@ -40,7 +39,7 @@ const OpenFormSheet = ({ footer, onClose, children, ...sheetProps }) => {
   );
 };
 
-/** A Sheet whose text survives a stray tap on the scrim and Android's back button. */
+/** A Sheet that ignores a stray tap on its scrim, and asks before it closes with unsaved text. */
 const FormSheet = ({ isVisible, ...sheetProps }) =>
   isVisible ? <OpenFormSheet {...sheetProps} /> : null;
 

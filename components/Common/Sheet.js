@@ -6,7 +6,7 @@ import { ThemeContext, useTheme } from '../../tools/hooks/useTheme';
 import SheetPanel from './SheetPanel';
 import { SheetContext } from './SheetProvider';
 
-const SheetPortal = ({ onBackPress, onScrimPress, ...panelProps }) => {
+const SheetPortal = ({ onScrimPress, ...panelProps }) => {
   const id = useId();
   const { showSheet, hideSheet } = useContext(SheetContext);
   const theme = useTheme();
@@ -17,7 +17,7 @@ const SheetPortal = ({ onBackPress, onScrimPress, ...panelProps }) => {
   // The panel renders under SheetProvider, so the contexts of its screen are provided again.
   useLayoutEffect(() => {
     showSheet(id, {
-      onBackPress: onBackPress ?? closeSheet,
+      onBackPress: closeSheet,
       onScrimPress: onScrimPress ?? closeSheet,
       panel: (
         <ThemeContext value={theme}>

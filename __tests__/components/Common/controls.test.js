@@ -98,6 +98,19 @@ describe('ConfirmSheet', () => {
   });
 });
 
+describe('PromptSheet', () => {
+  it('closes with typed text once the user confirms the discard', async () => {
+    const onClose = jest.fn();
+    await renderControl(<PromptSheet isVisible title="Edit" label="Caption" onClose={onClose} />);
+    await userEvent.paste(await screen.findByLabelText('Caption'), 'Cracked flashing');
+    await pressButton('Close');
+
+    await pressButton('Discard');
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('PromptSheet on Android', () => {
   const openPrompt = async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
