@@ -2,16 +2,16 @@ import { getAttachmentFileRoute } from '../../tools/api/attachments';
 import { sanitizeFileName } from '../../tools/domain/fileNames';
 import { useServices } from '../../tools/hooks/useRuntime';
 import { useAsyncAction } from '../Common/useAsyncAction';
-import { useJobFile } from '../FileJobs/useJobFile';
+import { useServerFile } from '../Common/useServerFile';
 
 /** Opens the share sheet with this phone's copy of a project file, or else with a download. */
 export const useAttachmentFile = ({ id, name, sizeBytes, contentType, originalPath }) => {
   const { files, sharing } = useServices();
   const mimeType = contentType || undefined;
 
-  const download = useJobFile(
+  const download = useServerFile(
     {
-      job: { id, sizeBytes, fileName: sanitizeFileName(name) },
+      file: { id, sizeBytes, fileName: sanitizeFileName(name) },
       route: getAttachmentFileRoute(id),
       mimeType,
     },

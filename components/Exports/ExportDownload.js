@@ -7,12 +7,12 @@ import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import OnlineButton from '../Common/OnlineButton';
 import { useCopyText } from '../Common/useCopyText';
+import { useServerFile } from '../Common/useServerFile';
 import JobProgress from '../FileJobs/JobProgress';
-import { useJobFile } from '../FileJobs/useJobFile';
 
 const ExportDownload = ({ exportJob }) => {
   const { t, formatBytes, formatLongDate } = useTranslation();
-  const { shareFile, cancelDownload, isDownloading, receivedBytes } = useJobFile(
+  const { shareFile, cancelDownload, isDownloading, receivedBytes } = useServerFile(
     describeExportFile(exportJob),
     { errorArea: 'exports' },
   );

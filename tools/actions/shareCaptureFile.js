@@ -1,6 +1,6 @@
 import { getCaptureFileRoute } from '../api/captures';
 import { getSiteDate } from '../domain/captureTime';
-import { shareJobFile } from './shareJobFile';
+import { shareServerFile } from './shareServerFile';
 
 const JPEG_TYPE = 'image/jpeg';
 const EXTENSIONS_BY_SUBTYPE = { jpeg: 'jpg', quicktime: 'mov' };
@@ -21,9 +21,9 @@ export const shareCaptureFile = (session, { capture, variant, localPath, ...tran
   if (localPath) return sharing.shareFile(files.getUri(localPath), { mimeType });
 
   const fileName = `${getSiteDate(capture.takenAt)}-${capture.id.slice(-6)}.${getExtension(mimeType)}`;
-  return shareJobFile(session, {
+  return shareServerFile(session, {
     ...transferOptions,
-    job: { id: `${capture.id}-${variant}`, fileName, sizeBytes: capture.sizeBytes },
+    file: { id: `${capture.id}-${variant}`, fileName, sizeBytes: capture.sizeBytes },
     route: getCaptureFileRoute(capture.id, variant),
     mimeType,
   });

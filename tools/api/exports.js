@@ -21,7 +21,7 @@ export const postExportRetry = async (client, exportId) => {
 export const requestExportDeletion = (client, exportId) => client.delete(`/exports/${exportId}`);
 
 export const describeExportFile = (exportJob) => ({
-  job: exportJob,
+  file: exportJob,
   route: `/exports/${exportJob.id}/file`,
   mimeType: 'application/zip',
 });

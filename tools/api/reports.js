@@ -33,7 +33,7 @@ export const fetchReportViewUrl = async (client, reportId) => {
 };
 
 export const describeReportFile = (report) => ({
-  job: report,
+  file: report,
   route: `/reports/${report.id}/file`,
   mimeType: 'application/pdf',
 });

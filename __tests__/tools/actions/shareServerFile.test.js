@@ -1,5 +1,5 @@
 import { createExport } from '../../../dev/apiClient/fileJobs';
-import { shareJobFile } from '../../../tools/actions/shareJobFile';
+import { shareServerFile } from '../../../tools/actions/shareServerFile';
 import { describeExportFile } from '../../../tools/api/exports';
 import { createTestTeam } from '../../support/createTestTeam';
 import { startPhone } from '../../support/startPhone';
@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 it('shares the file under the name that the server gave it', async () => {
-  await shareJobFile(phone.session, file);
+  await shareServerFile(phone.session, file);
 
   expect(phone.controls.getSharedItems()).toEqual([
     { type: 'file', uri: expect.stringMatching(/\/Export\.zip$/), mimeType: 'application/zip' },
@@ -22,9 +22,9 @@ it('shares the file under the name that the server gave it', async () => {
 });
 
 it('downloads a file once when it is shared twice', async () => {
-  await shareJobFile(phone.session, file);
+  await shareServerFile(phone.session, file);
 
-  await shareJobFile(phone.session, file);
+  await shareServerFile(phone.session, file);
 
   expect(phone.requests.filter(({ path }) => path === file.route)).toHaveLength(1);
 });
@@ -32,7 +32,7 @@ it('downloads a file once when it is shared twice', async () => {
 it('refuses a download that would fill the phone', async () => {
   phone.controls.setFreeBytes(file.job.sizeBytes);
 
-  await expect(shareJobFile(phone.session, file)).rejects.toMatchObject({
+  await expect(shareServerFile(phone.session, file)).rejects.toMatchObject({
     code: 'not_enough_space',
   });
 });

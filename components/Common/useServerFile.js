@@ -1,11 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { shareJobFile } from '../../tools/actions/shareJobFile';
+import { shareServerFile } from '../../tools/actions/shareServerFile';
 import { useSession } from '../../tools/hooks/useSession';
-import { useAsyncAction } from '../Common/useAsyncAction';
+import { useAsyncAction } from './useAsyncAction';
 
-/** Downloads and shares a job's file. Leaving the screen cancels the download. */
-export const useJobFile = (file, { errorArea }) => {
+/** Runs shareServerFile with `params`. Leaving the screen cancels the download. */
+export const useServerFile = (params, { errorArea }) => {
   const session = useSession();
   const [receivedBytes, setReceivedBytes] = useState(0);
   const abortControllerRef = useRef(null);
@@ -19,8 +19,8 @@ export const useJobFile = (file, { errorArea }) => {
       const { signal } = abortControllerRef.current;
       setReceivedBytes(0);
       try {
-        await shareJobFile(session, {
-          ...file,
+        await shareServerFile(session, {
+          ...params,
           signal,
           onProgress: (count) => setReceivedBytes(count),
         });

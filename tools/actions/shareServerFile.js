@@ -13,15 +13,15 @@ const checkFreeSpace = async (files, sizeBytes) => {
   }
 };
 
-/** Downloads the file of a ready report or export, once, and opens the share sheet with it. */
-export const shareJobFile = async (session, { job, route, mimeType, signal, onProgress }) => {
+/** Downloads `route` as `file`, {id, fileName, sizeBytes}, once, and opens the share sheet with it. */
+export const shareServerFile = async (session, { file, route, mimeType, signal, onProgress }) => {
   const { files, keepAwake, sharing } = session.services;
-  // The recipient sees the last path segment, so the job's id goes in the directory name.
-  const path = `${getDownloadsDirectory(session)}/${job.id}/${job.fileName}`;
+  // The recipient sees the last path segment, so the file's id goes in the directory name.
+  const path = `${getDownloadsDirectory(session)}/${file.id}/${file.fileName}`;
 
-  if ((await files.getSizeBytes(path)) !== job.sizeBytes) {
-    await checkFreeSpace(files, job.sizeBytes);
-    const releaseWakeLock = keepAwake.keepScreenAwake(job.id);
+  if ((await files.getSizeBytes(path)) !== file.sizeBytes) {
+    await checkFreeSpace(files, file.sizeBytes);
+    const releaseWakeLock = keepAwake.keepScreenAwake(file.id);
     await downloadFile(session, { route, path, signal, onProgress }).finally(releaseWakeLock);
   }
   await sharing.shareFile(files.getUri(path), { mimeType });
