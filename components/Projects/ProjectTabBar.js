@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { TOUCH_TARGET, spacing } from '../../constants/theme';
@@ -7,11 +7,15 @@ import { createThemedStyles } from '../../tools/hooks/useTheme';
 import AppText from '../Common/AppText';
 import Touchable from '../Common/Touchable';
 
-/** Uppercase text tabs, which scroll sideways where the labels don't fit. */
+const MIN_UPPERCASE_WIDTH = 375;
+
+/** Text tabs, which scroll sideways where the labels don't fit. */
 const ProjectTabBar = ({ state, descriptors, navigation }) => {
   const styles = useStyles();
   const scrollRef = useRef(null);
   const animated = !useReducedMotion();
+  const { width, fontScale } = useWindowDimensions();
+  const isCompact = width / fontScale < MIN_UPPERCASE_WIDTH;
   const isInSecondHalf = state.index >= Math.floor(state.routes.length / 2);
 
   useEffect(() => {
@@ -42,7 +46,7 @@ const ProjectTabBar = ({ state, descriptors, navigation }) => {
               <AppText
                 variant="overline"
                 color={isSelected ? 'text' : 'muted'}
-                style={styles.label}
+                style={isCompact ? styles.compactLabel : styles.label}
               >
                 {descriptors[route.key].options.title}
               </AppText>
@@ -56,8 +60,8 @@ const ProjectTabBar = ({ state, descriptors, navigation }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomColor: colors.border, borderBottomWidth: 1 },
-  content: { flexGrow: 1, justifyContent: 'space-between', paddingHorizontal: spacing.sm },
-  tab: { paddingHorizontal: spacing.sm },
+  content: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
   labelBox: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
@@ -66,6 +70,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selectedLabelBox: { borderBottomColor: colors.text },
   label: { letterSpacing: 0.3 },
+  compactLabel: { letterSpacing: 0, textTransform: 'none' },
 }));
 
 export default ProjectTabBar;
