@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 it('shares the file under the name that the server gave it', async () => {
-  await shareServerFile(phone.session, file);
+  await shareServerFile(phone.session, download);
 
   expect(phone.controls.getSharedItems()).toEqual([
     { type: 'file', uri: expect.stringMatching(/\/Export\.zip$/), mimeType: 'application/zip' },
@@ -22,17 +22,17 @@ it('shares the file under the name that the server gave it', async () => {
 });
 
 it('downloads a file once when it is shared twice', async () => {
-  await shareServerFile(phone.session, file);
+  await shareServerFile(phone.session, download);
 
-  await shareServerFile(phone.session, file);
+  await shareServerFile(phone.session, download);
 
   expect(phone.requests.filter(({ path }) => path === file.route)).toHaveLength(1);
 });
 
 it('refuses a download that would fill the phone', async () => {
-  phone.controls.setFreeBytes(file.job.sizeBytes);
+  phone.controls.setFreeBytes(download.file.sizeBytes);
 
-  await expect(shareServerFile(phone.session, file)).rejects.toMatchObject({
+  await expect(shareServerFile(phone.session, download)).rejects.toMatchObject({
     code: 'not_enough_space',
   });
 });
