@@ -2,6 +2,16 @@ import { coalesceCalls } from '../domain/coalesceCalls';
 
 const READ_TABLE_PATTERN = /\b(?:FROM|JOIN)\s+(\w+)/g;
 
+// During a burst of commits, live queries would take most of the connection's time from the shutter
+// and the sync. A query therefore pauses between runs, in proportion to how long the last one took.
+const PAUSE_TO_RUN_RATIO = 4;
+const MAX_PAUSE_MS = 1_000;
+
+const pauseAfterRun = (durationMs) =>
+  new Promise((resolve) =>
+    setTimeout(resolve, Math.min(durationMs * PAUSE_TO_RUN_RATIO, MAX_PAUSE_MS)),
+  );
+
 /**
  * Runs runQuery now, and again after each commit to a table that its SQL names after FROM or JOIN.
  * Returns the function that stops observing.
@@ -20,12 +30,15 @@ export const observeQuery = (database, runQuery, { onData, onError }) => {
   };
 
   const refreshResult = coalesceCalls(async () => {
+    if (isStopped) return;
+    const startMs = performance.now();
     try {
       const data = await runQuery(reader);
       if (!isStopped) onData(data);
     } catch (error) {
       if (!isStopped) onError(error);
     }
+    await pauseAfterRun(performance.now() - startMs);
   });
 
   const unsubscribe = database.subscribe((changedTables) => {
