@@ -1,7 +1,7 @@
 import { clock } from '../../../tools/device/clock';
-import { database } from '../../../tools/device/database';
 import { createFakeServices } from '../createFakeServices';
 import { browserAudio } from './browserAudio';
+import { browserDatabase } from './browserDatabase';
 import { browserImages } from './browserImages';
 import { browserPickers } from './browserPickers';
 import { createBrowserCameraView } from './createBrowserCameraView';
@@ -37,7 +37,7 @@ export const createBrowserServices = async ({ deviceState, apiUrl, sceneUrl }) =
   return {
     ...services,
     apiUrl,
-    database,
+    database: browserDatabase,
     CameraView,
     files: createBrowserFiles({ deviceState, transport }),
     images: browserImages,
