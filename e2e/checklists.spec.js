@@ -14,7 +14,10 @@ import { expect, test } from './support/fixtures';
 const pollItems = (account, checklist) => expect.poll(() => fetchItems(account, checklist));
 
 for (const [state, connection] of Object.entries({ online: 'wifi', offline: 'none' })) {
-  test(`a photo item from a template is done once shot ${state}`, async ({ team, openPhone }) => {
+  test(`acceptance check 6: a photo item from a template is done once shot ${state}`, async ({
+    team,
+    openPhone,
+  }) => {
     const { id: projectId } = await createProject(team.member);
     const phone = await openPhone({ account: team.member });
     await openChecklistsTab(phone);
@@ -36,7 +39,10 @@ for (const [state, connection] of Object.entries({ online: 'wifi', offline: 'non
       .toMatchObject({ done: true, captureId: capture.id, doneBy: team.member.id });
   });
 
-  test(`a scan item stores the QR code PANEL-4 ${state}`, async ({ team, openPhone }) => {
+  test(`acceptance check 7: a scan item stores the QR code PANEL-4 ${state}`, async ({
+    team,
+    openPhone,
+  }) => {
     const checklist = await createProjectChecklist(team.member, [['Panel label', 'scan']]);
     const phone = await openPhone({ account: team.member });
     await openChecklist(phone);
