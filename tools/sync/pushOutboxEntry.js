@@ -1,5 +1,5 @@
 import { createUnreachableError } from '../api/errors';
-import { fetchCurrentUser } from '../api/sync';
+import { fetchCurrentUser } from '../api/me';
 import {
   deleteOutboxEntry,
   markEntryFailed,
