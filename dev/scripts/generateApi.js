@@ -11,6 +11,7 @@ import { LOCAL_DIRECTORY, ROOT_DIRECTORY } from '../stack/paths';
 const SCHEMA_FILE = 'server/openapi.yaml';
 const TYPES_FILE = 'tools/api/schema.d.ts';
 const MAX_LENGTHS_FILE = 'constants/maxLengths.json';
+const GENERATED_FILES = [SCHEMA_FILE, TYPES_FILE, MAX_LENGTHS_FILE];
 
 const getMaxLengths = (schemaPath) => {
   const { schemas } = parseYaml(fs.readFileSync(schemaPath, 'utf8')).components;
@@ -28,7 +29,9 @@ const getMaxLengths = (schemaPath) => {
 const generateFiles = (outputDirectory) => {
   const schemaPath = path.join(outputDirectory, SCHEMA_FILE);
   const typesPath = path.join(outputDirectory, TYPES_FILE);
-  fs.mkdirSync(path.dirname(schemaPath), { recursive: true });
+  for (const file of GENERATED_FILES) {
+    fs.mkdirSync(path.join(outputDirectory, path.dirname(file)), { recursive: true });
+  }
   runPython(['manage.py', 'spectacular', '--validate', '--fail-on-warn', '--file', schemaPath]);
   runCommand('openapi-typescript', [schemaPath, '--output', typesPath]);
   fs.writeFileSync(
@@ -42,7 +45,7 @@ const readText = (directory, file) => fs.readFileSync(path.join(directory, file)
 const checkFiles = () => {
   const expectedDirectory = path.join(LOCAL_DIRECTORY, 'api');
   generateFiles(expectedDirectory);
-  for (const file of [SCHEMA_FILE, TYPES_FILE, MAX_LENGTHS_FILE]) {
+  for (const file of GENERATED_FILES) {
     if (readText(ROOT_DIRECTORY, file) !== readText(expectedDirectory, file)) {
       exitWithMessage(`${file} is stale: run \`npm run api:generate\`.`);
     }
