@@ -5,11 +5,10 @@ import { LOCAL_DIRECTORY } from '../../dev/stack/paths';
 import { expect, test } from '../support/fixtures';
 import { runSimulation } from './runSimulation';
 
-const { SIMULATION_SEED, SIMULATION_FAULT_COUNT, SIMULATION_SHRINK } = process.env;
 // This seed gives about 400 steps, among which is every kind of fault.
 const DEFAULT_SEED = 4;
-const FIRST_SEED = Number(SIMULATION_SEED ?? DEFAULT_SEED);
-const MIN_FAULT_COUNT = Number(SIMULATION_FAULT_COUNT ?? 1);
+const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? DEFAULT_SEED);
+const MIN_FAULT_COUNT = Number(process.env.SIMULATION_FAULT_COUNT ?? 1);
 const TRACE_DIRECTORY = path.join(LOCAL_DIRECTORY, 'simulation');
 
 const addCounts = (totals, counts) => {
@@ -21,7 +20,7 @@ const sumCounts = (counts) => Object.values(counts).reduce((sum, count) => sum +
 test('no capture is lost or leaked, whatever the faults', async ({ stack }) => {
   test.setTimeout(0);
   fs.mkdirSync(TRACE_DIRECTORY, { recursive: true });
-  const shouldShrink = Boolean(SIMULATION_SHRINK);
+  const shouldShrink = Boolean(process.env.SIMULATION_SHRINK);
   const faultCounts = {};
   const totals = {};
   const failedSeeds = [];
