@@ -5,12 +5,12 @@ import { createTestTeam } from '../../support/createTestTeam';
 import { startPhone } from '../../support/startPhone';
 
 let phone;
-let file;
+let download;
 
 beforeEach(async () => {
   const { team } = await createTestTeam();
   phone = await startPhone({ account: team.viewer });
-  file = describeExportFile(await createExport(team.viewer));
+  download = describeExportFile(await createExport(team.viewer));
 });
 
 it('shares the file under the name that the server gave it', async () => {
@@ -26,7 +26,7 @@ it('downloads a file once when it is shared twice', async () => {
 
   await shareServerFile(phone.session, download);
 
-  expect(phone.requests.filter(({ path }) => path === file.route)).toHaveLength(1);
+  expect(phone.requests.filter(({ path }) => path === download.route)).toHaveLength(1);
 });
 
 it('refuses a download that would fill the phone', async () => {
