@@ -2,7 +2,9 @@ from dataclasses import dataclass
 from datetime import UTC, date, datetime, time, timedelta
 from uuid import UUID
 
-from django.db.models import Case, F, Q, QuerySet, Value, When
+from django.contrib.postgres.aggregates import ArrayAgg
+from django.db.models import BooleanField, Case, F, Func, Q, QuerySet, TextField, Value, When
+from django.db.models.functions import Cast
 
 from captures.models import Capture
 from captures.selectors import prefetch_entity_fields
@@ -31,6 +33,17 @@ class LibraryFilters:
     author_id: UUID | None = None
     taken_from: date | None = None
     taken_to: date | None = None
+
+
+class IsInProjects(Func):
+    """Takes one array literal, because Django is slow to compile IN with thousands of values."""
+
+    template = "(%(expressions)s::uuid[]))"
+    arg_joiner = " = ANY("
+    output_field: BooleanField = BooleanField()
+
+    def __init__(self, project_ids: str) -> None:
+        super().__init__(F("project_id"), Value(project_ids))
 
 
 def fetch_library_page(
@@ -89,8 +102,9 @@ def _build_term_condition(team_id: UUID, term: SearchTerm, tags: QuerySet[Tag]) 
     ]
     projects = ProjectEntry.objects.filter(HasAnyLexeme(operands), team_id=team_id)
     # PostgreSQL combines two indexes across OR for a list of values, but not for a subquery.
-    project_ids = list(projects.values_list("pk", flat=True))
-    return Q(HasAnyLexeme([*operands, *tag_lexemes])) | Q(project_id__in=project_ids)
+    project_ids = projects.aggregate(ids=Cast(ArrayAgg("pk"), TextField()))["ids"]
+    project_condition = Q(IsInProjects(project_ids)) if project_ids else Q()
+    return Q(HasAnyLexeme([*operands, *tag_lexemes])) | project_condition
 
 
 def _list_matching_ids(entries: QuerySet[CaptureEntry], condition: Q, *, count: int) -> list[UUID]:
