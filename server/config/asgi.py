@@ -1,7 +1,10 @@
+import gc
 import os
 import warnings
+from importlib import import_module
 
 from channels.routing import ProtocolTypeRouter, URLRouter
+from django.conf import settings
 from django.core.asgi import get_asgi_application
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
@@ -21,3 +24,7 @@ application = ProtocolTypeRouter(
         "websocket": URLRouter(websocket_urlpatterns),
     }
 )
+
+# A full garbage collection would otherwise stall a request while it visits every loaded module.
+import_module(settings.ROOT_URLCONF)
+gc.freeze()
