@@ -49,7 +49,7 @@ const storeReply = async (transaction, entry, reply) => {
 
 const handleRefusal = async ({ database, stores }, entry, error) => {
   const { isCreate, isAutomatic, onRefused } = getOperation(entry.operation);
-  if (isCreate) {
+  if (isCreate && !isAutomatic) {
     await markEntryRefused(database, { id: entry.id, refusalCode: error.code });
     return;
   }

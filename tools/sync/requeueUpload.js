@@ -9,7 +9,7 @@ export const requeueProjectCreate = async (transaction, { services, teamId }, pr
   const project = await getEntity(transaction, { teamId, entityType: 'project', id: projectId });
   if (!project || (await getCreateEntry(transaction, { entityId: projectId }))) return;
   await enqueueEdits(transaction, { services, teamId }, [
-    { operation: 'createProject', entityId: projectId, payload: project },
+    { operation: 'repeatProjectCreate', entityId: projectId, payload: project },
   ]);
 };
 

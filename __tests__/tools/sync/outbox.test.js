@@ -6,7 +6,7 @@ import {
 } from '../../../tools/actions/editCaptures';
 import { createProject, updateProject } from '../../../tools/actions/editProjects';
 import { maintainLocalFiles } from '../../../tools/actions/maintainLocalFiles';
-import { discardUpload } from '../../../tools/actions/manageUploads';
+import { discardUpload, retryUploads } from '../../../tools/actions/manageUploads';
 import { getCapture } from '../../../tools/database/captures';
 import { getProject } from '../../../tools/database/projects';
 import { listUnsentUploads } from '../../../tools/database/uploadQueue';
@@ -183,4 +183,18 @@ it('keeps a deleted capture’s file past the trash period until the deletion is
   await maintainLocalFiles(phone.session);
 
   expect(await phone.session.services.files.getSizeBytes(originalPath)).toBe(5);
+});
+
+it('does not keep a deleted project because a refused file in it was retried', async () => {
+  const refuseRequest = () => buildErrorResponse(409, 'project_deleted');
+  const isRefused = (request) => isFileUpload(request) || request.path === '/projects';
+  phone.interceptRequests(answerMatching(isRefused, refuseRequest));
+  await phone.takePhoto({ projectId });
+  await phone.finishSync();
+
+  await retryUploads(phone.session, { uploads: await phone.runQuery(listUnsentUploads) });
+  await team.admin.api.delete(`/projects/${projectId}`);
+  await phone.finishSync();
+
+  expect(await phone.runQuery(getProject, { projectId })).toBeNull();
 });

@@ -16,7 +16,7 @@ import { voiceCaptionOperations } from './voiceCaptionOperations';
  * @property {string} entityType The synced entity that it changes.
  * @property {boolean} [isCreate] It creates that entity, so a refusal keeps it for the user.
  * @property {boolean} [isDelete] It deletes that entity, so the server replies with no body.
- * @property {boolean} [isAutomatic] No user asked for it, so its refusal is not reported.
+ * @property {boolean} [isAutomatic] No user asked for it, so a refusal drops it silently.
  * @property {Function} [getParentIds] (payload) => ids of entities that must be created first.
  * @property {Function} applyPayload (entity or null, payload) => entity or null. It is pure, and
  *   changes nothing when the entity already holds the edit.

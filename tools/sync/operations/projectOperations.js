@@ -28,15 +28,18 @@ const SERVER_FIELD_DEFAULTS = {
   contentVersion: 0,
 };
 
+const createProject = {
+  entityType: 'project',
+  isCreate: true,
+  applyPayload: (project, payload) =>
+    project ?? { ...CREATE_FIELD_DEFAULTS, ...payload, ...SERVER_FIELD_DEFAULTS },
+  sendRequest: (client, { payload }) =>
+    postProject(client, pickKnownFields(payload, CREATE_FIELD_DEFAULTS)),
+};
+
 export const projectOperations = {
-  createProject: {
-    entityType: 'project',
-    isCreate: true,
-    applyPayload: (project, payload) =>
-      project ?? { ...CREATE_FIELD_DEFAULTS, ...payload, ...SERVER_FIELD_DEFAULTS },
-    sendRequest: (client, { payload }) =>
-      postProject(client, pickKnownFields(payload, CREATE_FIELD_DEFAULTS)),
-  },
+  createProject,
+  repeatProjectCreate: { ...createProject, isAutomatic: true },
   updateProject: {
     entityType: 'project',
     getParentIds: ({ coverCaptureId }) => (coverCaptureId ? [coverCaptureId] : []),
