@@ -48,7 +48,7 @@ const ChecklistMenu = ({ checklist, onAddItems }) => {
           },
           {
             label: t('checklists.rename'),
-            icon: 'pencil-outline',
+            icon: 'create-outline',
             onPress: () => openSheet('rename'),
           },
           checklist.items.length > 0 && {

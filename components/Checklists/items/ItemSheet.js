@@ -66,7 +66,7 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
       icon: isNotApplicable ? 'arrow-undo-outline' : 'remove-circle-outline',
       onPress: closeAndRun(actions.toggleNotApplicable),
     },
-    { title: t('common.rename'), icon: 'pencil-outline', onPress: () => setVisibleSheet('rename') },
+    { title: t('common.rename'), icon: 'create-outline', onPress: () => setVisibleSheet('rename') },
     {
       title: t('checklists.item.remove'),
       subtitle: item.captureId && t('checklists.gone.message'),
