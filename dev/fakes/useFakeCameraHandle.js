@@ -27,14 +27,20 @@ const createCameraHandle = ({ clock, writePhoto, writeVideo }) => {
   };
 };
 
-/** Gives a fake view the ref methods and the ready event of expo-camera's CameraView. */
-export const useFakeCameraHandle = ({ ref, onCameraReady }, output) => {
+/** Gives a fake view the ref methods and the ready or mount-error event of expo-camera's CameraView. */
+export const useFakeCameraHandle = (
+  { ref, onCameraReady, onMountError },
+  output,
+  isBroken = false,
+) => {
   const [handle] = useState(() => createCameraHandle(output));
-  const emitReady = useEffectEvent(() => onCameraReady?.());
+  const emitMountResult = useEffectEvent(() =>
+    isBroken ? onMountError({ message: 'isCameraBroken is true' }) : onCameraReady?.(),
+  );
 
   useImperativeHandle(ref, () => handle, [handle]);
   useEffect(() => {
-    emitReady();
+    emitMountResult();
     return handle.stopRecording;
   }, [handle]);
 };

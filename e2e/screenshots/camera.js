@@ -104,4 +104,9 @@ test('first project', async ({ openPhone, team }) => {
   await phone.getButton('Take photo').click();
   await expect(phone.getButton('Area')).toBeVisible();
   await captureState(phone, 'project camera');
+
+  await phone.setCameraBroken(true);
+  await phone.restartApp();
+  await expect(phone.page.getByText(phone.t('camera.notices.mountError'))).toBeVisible();
+  await captureState(phone, 'failed to start');
 });

@@ -1,4 +1,5 @@
 import { createProject } from '../../dev/apiClient/projects';
+import { MAX_ATTEMPT_COUNT } from '../../tools/domain/retryPolicy';
 import {
   getProjectChip,
   recordVideo,
@@ -8,6 +9,8 @@ import {
 } from '../support/cameraSteps';
 import { expect, test } from '../support/fixtures';
 import { captureState } from '../support/screenshots/capture';
+
+const HOUR_MS = 3_600_000;
 
 test('queue', async ({ openPhone, team }) => {
   const project = await createProject(team.admin);
@@ -60,4 +63,53 @@ test('problems', async ({ openPhone, team }) => {
 
   await phone.getButton('Discard').click();
   await captureState(phone, 'discard');
+});
+
+test('interrupted transfers', async ({ openPhone, team }) => {
+  await createProject(team.admin);
+  const phone = await openPhone({ account: team.member });
+  await expect(getProjectChip(phone)).toBeVisible();
+  // The first part lands, and each later one fails.
+  await phone.page.context().route('**/captures/*/file', (route, request) => {
+    const id = request.url().split('/').at(-2);
+    return request.headers()['content-range']
+      ? route.fulfill({ status: 500, json: { code: 'server_error' } })
+      : route.fulfill({ json: { id, uploadState: 'uploading', receivedBytes: 40_000 } });
+  });
+  await takeQueuedPhotos(phone, 1);
+  await phone.openTab('Uploads');
+  await expect(phone.getText('1 waiting to retry')).toBeVisible();
+
+  await phone.setConnectionType('cellular');
+  await expect(phone.getText(/^Paused at/)).toBeVisible();
+  await captureState(phone, 'paused');
+
+  await phone.setConnectionType('wifi');
+  let hourCount = 0;
+  await expect(async () => {
+    hourCount += 1;
+    await phone.page.clock.setSystemTime(Date.now() + hourCount * HOUR_MS);
+    await expect(phone.getText(`Stopped after ${MAX_ATTEMPT_COUNT} tries`)).toBeVisible({
+      timeout: 2_000,
+    });
+  }).toPass();
+  await captureState(phone, 'failed');
+});
+
+test('unreachable server and refused project', async ({ openPhone, team }) => {
+  const phone = await openPhone({ account: team.member });
+  await expect(phone.getText('Add your first job')).toBeVisible();
+  await phone.page.context().route('**/api/**', (route) => route.fulfill({ body: 'Guest Wi-Fi' }));
+  await phone.getButton('Take photo').click();
+  await phone.getField('Address').fill('12 Oak St');
+  await phone.getButton('Start shooting').click();
+  await takeQueuedPhotos(phone, 1);
+  await phone.openTab('Uploads');
+  await expect(phone.getText('1 waiting for a connection')).toBeVisible();
+  await captureState(phone, 'unreachable');
+
+  await phone.failRequests('/projects', { status: 403, code: 'permission_denied' });
+  await phone.page.context().unroute('**/api/**');
+  await expect(phone.getText('Needs attention')).toBeVisible();
+  await captureState(phone, 'refused project');
 });

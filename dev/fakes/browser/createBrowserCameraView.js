@@ -37,7 +37,7 @@ export const createBrowserCameraView = async ({ deviceState, clock, sceneUrl }) 
     const { style, zoom = 0, enableTorch, barcodeScannerSettings, onBarcodeScanned } = props;
     const scene = useStore(deviceState, selectScene);
     const codeToScan = useStore(deviceState, (state) => state.codeToScan);
-    useFakeCameraHandle(props, output);
+    useFakeCameraHandle(props, output, deviceState.getState().isCameraBroken);
 
     const sceneStyle = {
       position: 'absolute',
