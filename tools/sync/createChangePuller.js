@@ -79,6 +79,7 @@ export const createChangePuller = (account, { refreshAccount, onError }) => {
       stores.sync.setState({ pullError: null });
     } catch (error) {
       if (account.signal.aborted) return;
+      isTeamScopeStale = true;
       stores.sync.setState({ pullError: error });
       await classifyFailure(account, error);
       if (error.code === 'not_a_member') {
