@@ -77,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     gap: spacing.sm,
     paddingLeft: spacing.lg,
+    paddingRight: spacing.sm,
     paddingVertical: spacing.sm,
   },
   message: { flex: 1 },

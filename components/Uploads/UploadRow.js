@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1 },
   progress: { marginTop: spacing.xs + 2 },
-  retry: { marginRight: spacing.md },
+  retry: { alignSelf: 'center', marginRight: spacing.md },
 });
 
 export default UploadRow;
