@@ -12,7 +12,7 @@ import { readPdfPages, unpackZip } from '../../e2e/support/documents';
 import { defineStackFixture } from '../support/createPrivateStack';
 import { test as base, expect } from '../support/fixtures';
 import { computeSha256 } from '../support/media';
-import { listChildPids } from '../support/processes';
+import { isRunning, listChildPids } from '../support/processes';
 import { startDeployment } from './startDeployment';
 
 const REPEAT_COUNT = 3;
@@ -120,12 +120,17 @@ test('uploads continue after Redis is emptied', async ({ deployment }) => {
 });
 
 test('uploads continue while Redis is down', async ({ deployment }) => {
+  await waitForRunningExport(deployment);
   await deployment.redis.stop('SIGKILL');
   await sleep(OUTAGE_MS);
 
   await expectUploadsToContinue(deployment.load);
 
   await deployment.redis.start();
+});
+
+test('no process has exited for the loss of Redis', ({ deployment: { processes } }) => {
+  expect(Object.keys(processes).filter((name) => !isRunning(processes[name]))).toEqual([]);
 });
 
 test('an open socket gets signals again after Redis restarts', async ({ deployment }) => {

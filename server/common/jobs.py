@@ -5,20 +5,31 @@ from datetime import timedelta
 from typing import Any
 
 from celery import Task, current_app
-from django.conf import settings
 from django.db import transaction
 
 logger = logging.getLogger(__name__)
 
 SLOW_QUEUE = "slow"
+SLOW_TASK_TIME_LIMIT_S = 6 * 60 * 60
 
 publish_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="publish")
 
 
-class SlowTask(Task):
+class BaseTask(Task):
+    """The base of all tasks."""
+
+    def __call__(self, *args: Any, **kwargs: Any) -> Any:
+        try:
+            return self.run(*args, **kwargs)
+        except MemoryError as error:
+            # Celery stops the whole worker when a task raises MemoryError.
+            raise RuntimeError(f"{self.name} ran out of memory") from error
+
+
+class SlowTask(BaseTask):
     """The base of long tasks. They have their own queue, so thumbnails never wait for them."""
 
-    time_limit = settings.SLOW_TASK_TIME_LIMIT_S
+    time_limit = SLOW_TASK_TIME_LIMIT_S
 
 
 def route_task(*args: Any, task: Task | None = None, **kwargs: Any) -> dict[str, str] | None:

@@ -28,8 +28,6 @@ CHANNEL_LAYERS = {
     }
 }
 
-SLOW_TASK_TIME_LIMIT_S = 6 * 60 * 60
-
 CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_BROKER_CONNECTION_RETRY_ON_STARTUP = True
@@ -37,8 +35,9 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {
     "socket_connect_timeout": REDIS_CONNECT_TIMEOUT_S,
     # Applies to publishing only. Periodic tasks requeue the jobs that were not published.
     "max_retries": 0,
-    # Redis redelivers a task that is unacknowledged for this long.
-    "visibility_timeout": SLOW_TASK_TIME_LIMIT_S,
+    # Job leases redeliver instead. With this on, a busy worker exits when Redis stops, because
+    # kombu tries to restore its unacknowledged messages through the closed connection.
+    "ack_emulation": False,
 }
 CELERY_TASK_ACKS_LATE = True
 CELERY_TASK_DEFAULT_QUEUE = "default"

@@ -60,3 +60,10 @@ def test_task_is_routed_by_its_base_class(task, expected_queue):
     route = app.amqp.router.route({}, task.name, task_type=task)
 
     assert route["queue"].name == expected_queue
+
+
+def test_memory_error_does_not_reach_celery(monkeypatch):
+    monkeypatch.setattr("common.attempts.delete_expired_counters", Mock(side_effect=MemoryError))
+
+    with pytest.raises(RuntimeError, match="ran out of memory"):
+        delete_expired_counters()
