@@ -10,7 +10,6 @@ sequence = count(1)
 VALUE_BUILDERS = {
     "ArrayField": list,
     "BooleanField": bool,
-    "CharField": lambda: str(next(sequence)),
     "DateField": timezone.localdate,
     "DateTimeField": timezone.now,
     "JSONField": dict,
@@ -31,6 +30,8 @@ def build_value(field, rows_by_model):
         return get_or_create_row(field.related_model, rows_by_model)
     if field.choices:
         return field.choices[0][0]
+    if field.get_internal_type() == "CharField":
+        return str(next(sequence))[: field.max_length]
     return VALUE_BUILDERS.get(field.get_internal_type(), lambda: next(sequence))()
 
 

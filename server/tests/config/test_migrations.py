@@ -39,6 +39,7 @@ def test_rows_written_at_each_schema_version_survive_the_later_migrations():
 
     for migration, _ in executor.migration_plan(executor.loader.graph.leaf_nodes()):
         state = executor.apply_migration(state, migration)
+        state.clear_delayed_apps_cache()
         rows += populate_tables(state.apps, list_project_app_labels())
         # PostgreSQL can't alter a table that has deferred checks pending.
         connection.check_constraints()
