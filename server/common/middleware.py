@@ -11,13 +11,6 @@ from common.error_handlers import BACKEND_ERRORS
 logger = logging.getLogger(__name__)
 
 
-class Utf8RequestMiddleware(MiddlewareMixin):
-    """Ignores the charset of Content-Type, where Django accepts any Python codec, even zlib."""
-
-    def process_request(self, request: HttpRequest) -> None:
-        request.encoding = "utf-8"
-
-
 class OutagePageMiddleware(MiddlewareMixin):
     """Answers 503 on the browser routes. The API's exception handler does so on the others."""
 

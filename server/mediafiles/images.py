@@ -63,7 +63,7 @@ class ReadCountLimiter(FileProxyMixin):
     """Stops a file of millions of empty segments, which Pillow would parse for a minute."""
 
     def __init__(self, file: IO[bytes]) -> None:
-        self.file = file
+        self.file: IO[bytes] = file
         self._read_count = 0
 
     def read(self, size: int = -1) -> bytes:

@@ -7,11 +7,14 @@ from config.settings.environment import BASE_DIR, IS_DEVELOPMENT, env, get_requi
 DATABASE_URL = get_required_variable(
     "DATABASE_URL", development_default="postgres://127.0.0.1:5432/field_job_photo"
 )
+DATABASE_POOL_SIZE = env.int("DATABASE_POOL_SIZE", default=10)
+# Requests hold no connection during file and mail I/O, so more can run than the pool serves.
+MAX_CONCURRENT_REQUEST_COUNT = 2 * DATABASE_POOL_SIZE
 DATABASES = {"default": env.db_url_config(DATABASE_URL)}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
 DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    "max_size": DATABASE_POOL_SIZE,
     "max_idle": 60,
 }
 

@@ -62,11 +62,3 @@ def test_storage_outage_on_a_browser_route_returns_a_503_page(client, project, s
     response = client.get(f"/g/{link.slug}/download/{capture.id}/original")
 
     assertContains(response, "Try again in a few minutes", status_code=503)
-
-
-def test_charset_that_is_no_text_encoding_is_ignored(member_client):
-    response = member_client.generic(
-        "GET", "/me?a=%41", b"{}", content_type="application/json; charset=zlib"
-    )
-
-    assert response.status_code == 200
