@@ -24,7 +24,10 @@ export const createHistory = () => {
       return `edit-${editCount}`;
     },
 
-    addViolation: (message) => history.violations.push(message),
+    addViolation: (message) => {
+      history.violations.push(message);
+      history.trace.push(`  violation ${message}`);
+    },
 
     countFault: (name) => {
       history.faultCounts[name] = (history.faultCounts[name] ?? 0) + 1;

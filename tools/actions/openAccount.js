@@ -38,11 +38,11 @@ const createAccount = async (runtime, { tokens, user }) => {
     signal,
     abortWork: () => controller.abort(),
     authorizer,
-    createClient: (teamId, headers) =>
+    createClient: (teamId, headers, requestSignal = signal) =>
       createHttpClient(services, {
         sendAuthorized: authorizer.sendAuthorized,
         headers: { ...buildTeamHeaders(teamId), ...headers },
-        signal,
+        signal: requestSignal,
       }),
     databaseName,
     database: await openDatabase(services.database, databaseName),

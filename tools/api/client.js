@@ -22,6 +22,8 @@ export const createHttpClient = (
   { sendAuthorized = sendWithoutToken, headers, signal } = {},
 ) => {
   const sendRequest = async (config, authorizationHeaders) => {
+    // axios checks the signal before the first attempt only, and a 401 leads to a second.
+    if (config.signal?.aborted) throw createUnreachableError('Request signal is aborted');
     config.headers.set(authorizationHeaders);
     const sendThroughAdapter = getAdapter(httpAdapter, config);
     const response = await sendThroughAdapter(config).catch((error) => {

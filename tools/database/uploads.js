@@ -143,7 +143,9 @@ export const clearUploadBackOff = (database, { id }) =>
   database.runStatement(`UPDATE uploads SET ${CLEAR_BACK_OFF_SQL} WHERE id = ?`, [id]);
 
 export const allowCellularForPendingUploads = (database) =>
-  database.runStatement(`UPDATE uploads SET is_cellular_allowed = 1 WHERE state = 'pending'`);
+  database.runStatement(
+    `UPDATE uploads SET is_cellular_allowed = 1 WHERE state = 'pending' AND deleted_at_ms IS NULL`,
+  );
 
 /** Holds back an entity's files while it is in the trash, and keeps `entity` to restore it from. */
 export const markUploadsDeleted = (database, { entityId, entity, nowMs }) =>

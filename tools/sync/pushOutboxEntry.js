@@ -12,13 +12,16 @@ import {
   upsertServerCopies,
 } from '../database/serverCopies';
 import { getSyncScope } from '../database/syncScopes';
+import { getUpload } from '../database/uploads';
 import { computeBackOff } from '../domain/retryPolicy';
 import { classifyFailure } from './connectivity';
 import { getOperation } from './operations/getOperation';
 import { refreshEntities } from './refreshEntities';
+import { watchTransferRules } from './watchTransferRules';
 
-const sendEntry = async (account, entry) => {
-  const client = account.createClient(entry.teamId, { 'Idempotency-Key': entry.idempotencyKey });
+const sendEntry = async (account, entry, signal) => {
+  const headers = { 'Idempotency-Key': entry.idempotencyKey };
+  const client = account.createClient(entry.teamId, headers, signal);
   const { sendRequest, isDelete } = getOperation(entry.operation);
   if (isDelete) await recordEntryBaseVersion(account.database, entry);
   const entity = await sendRequest(client, entry);
@@ -75,12 +78,15 @@ const classifyEntryFailure = async (account, { teamId }, error) =>
 
 export const pushOutboxEntry = async (account, entry) => {
   const { database, services } = account;
+  const upload = await getUpload(database, { id: entry.entityId });
+  const { signal, stopWatching } = watchTransferRules(account, upload);
   try {
-    const entity = await sendEntry(account, entry);
+    const entity = await sendEntry(account, entry, signal).finally(stopWatching);
     await database.runTransaction((transaction) =>
       entity ? storeReply(transaction, entry, entity) : storeDeletion(transaction, entry),
     );
   } catch (error) {
+    if (signal.aborted) return;
     const outcome = await classifyEntryFailure(account, entry, error);
     if (outcome === 'refused') await handleRefusal(account, entry, error);
     if (outcome === 'failed') {

@@ -10,7 +10,8 @@ import {
 } from '../database/uploads';
 import { computeBackOff, increaseChunkSize, reduceChunkSize } from '../domain/retryPolicy';
 import { clearUploadProgress, setUploadProgress } from '../stores/uploadsStore';
-import { classifyFailure, isMediaAllowed, refreshConnectionType } from './connectivity';
+import { classifyFailure, refreshConnectionType } from './connectivity';
+import { watchTransferRules } from './watchTransferRules';
 
 const RESOURCES_BY_KIND = {
   photo: 'captures',
@@ -27,24 +28,6 @@ const isAcknowledgement = (reply, upload) =>
 
 const isChunkReceipt = (reply, upload, start) =>
   reply?.id === upload.id && reply.receivedBytes > start && reply.receivedBytes < upload.sizeBytes;
-
-/** Returns a signal that aborts when the account closes or the Wi-Fi rule forbids the upload. */
-const watchTransferRules = (account, upload) => {
-  const controller = new AbortController();
-  const checkRules = () => {
-    const isAllowed = upload.isCellularAllowed || isMediaAllowed(account);
-    if (account.signal.aborted || !isAllowed) controller.abort();
-  };
-  const { network, settings, account: accountStore } = account.stores;
-  const subscriptions = [network, settings, accountStore].map((store) =>
-    store.subscribe(checkRules),
-  );
-  checkRules();
-  return {
-    signal: controller.signal,
-    stopWatching: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
-  };
-};
 
 const putChunk = (account, upload, signal) => {
   const { id, path, sizeBytes, receivedBytes: start } = upload;

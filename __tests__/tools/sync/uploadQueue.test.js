@@ -1,3 +1,4 @@
+import { deleteCaptures } from '../../../tools/actions/editCaptures';
 import { createProject } from '../../../tools/actions/editProjects';
 import { retryUploads, sendQueuedUploadsOnCellular } from '../../../tools/actions/manageUploads';
 import { countUnsentUploads, listUnsentUploads } from '../../../tools/database/uploadQueue';
@@ -256,4 +257,28 @@ it('does not send a file again at each tick while the disk is too full to record
   await advanceAndSync(60_000);
 
   expect(countFileUploads()).toBe(1);
+});
+
+it('does not repeat a create after a token refresh during which Wi-Fi dropped', async () => {
+  phone.interceptRequests((request, forwardRequest) => {
+    if (request.path === '/auth/refresh') phone.controls.setConnectionType('cellular');
+    return isCaptureCreate(request)
+      ? buildErrorResponse(401, 'not_authenticated')
+      : forwardRequest();
+  });
+
+  await phone.takePhoto({ projectId });
+  await phone.finishSync();
+
+  expect(phone.requests.filter(isCaptureCreate)).toHaveLength(1);
+});
+
+it('holds a deleted capture when the user allows mobile data for the queue', async () => {
+  phone.controls.setConnectionType('cellular');
+  await deleteCaptures(phone.session, { captureIds: [await phone.takePhoto({ projectId })] });
+
+  await sendQueuedUploadsOnCellular(phone.session);
+  await phone.finishSync();
+
+  expect(phone.requests.filter(isCaptureCreate)).toEqual([]);
 });
