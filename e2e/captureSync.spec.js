@@ -22,6 +22,8 @@ test('a photo, caption, annotation and deletion show on a second phone with no r
 
   await test.step('photo', async () => {
     await phone.getButton('Take photo').click();
+    // The first photo becomes the cover, which moves the grid down.
+    await expect(secondPhone.getText(`${project.name} · 1 photo`)).toBeVisible();
     await getGridCaptures(secondPhone).click();
   });
   await test.step('caption', async () => {
