@@ -121,6 +121,11 @@ const checkShotsAreStoredOnce = async (world) => {
 export const checkInvariants = async (world) => {
   const { history } = world;
   world.phones.forEach((phone) => phone.clearFaults());
+  // A phone whose session was revoked in the last steps signs itself out here.
+  for (const phone of world.phones) {
+    await phone.launchApp();
+    await waitForSync(phone);
+  }
   await visitAccounts(world, async (phone, account) => {
     await waitForSync(phone);
     await checkUnsentFiles(phone, account);
