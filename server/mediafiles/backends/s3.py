@@ -41,6 +41,15 @@ class StreamingS3Storage(S3Storage):
                 self._shared_connection = super().connection
             return self._shared_connection
 
+    def _save(self, name: str, content: "File[bytes]") -> str:
+        if not content.seekable():
+            return super()._save(name, content)
+        # One PUT streams up to 5 GB. A multipart upload copies each 8 MiB part into memory, which
+        # glibc then keeps in the arena of each request thread.
+        content.seek(0)
+        self.bucket.Object(name).put(Body=content.file)
+        return name
+
     def _open(self, name: str, mode: str = "rb") -> Any:
         s3_file = super()._open(name, mode)
         if mode != "rb":

@@ -79,3 +79,13 @@ def test_s3_reader_requests_only_the_bytes_from_its_position(s3_storage):
         reader.seek(-4, io.SEEK_END)
 
         assert [reader.read(2), reader.read(2), reader.read(2)] == [b"67", b"89", b""]
+
+
+def test_large_file_goes_to_s3_in_one_request(s3_storage):
+    file = io.BytesIO(bytes(20_000_000))
+    with Stubber(s3_storage.connection.meta.client) as stubber:
+        stubber.add_response("put_object", {}, {"Bucket": "media", "Key": "a.jpg", "Body": file})
+
+        s3_storage.save("a.jpg", file)
+
+        stubber.assert_no_pending_responses()
