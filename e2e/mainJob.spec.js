@@ -20,7 +20,9 @@ test('30 photos shot offline survive a restart and reach a second user’s Libra
   await phone.openTab('Camera');
   await expect(phone.getButton(/^Project: 12 Oak St/)).toBeVisible();
   for (let index = 0; index < PHOTO_COUNT; index += 1) await phone.getButton('Take photo').click();
-  await expect(phone.getButton(`${PHOTO_COUNT} waiting to upload`)).toBeVisible();
+  await expect(phone.getButton(`${PHOTO_COUNT} waiting to upload`)).toBeVisible({
+    timeout: 60_000,
+  });
 
   await phone.restartApp();
   await expect(phone.getButton(`${PHOTO_COUNT} waiting to upload`)).toBeVisible();

@@ -27,7 +27,6 @@ export const useShutter = ({ device, kind, position, fields, onStart, onSaved, o
       onSaved?.(captureId);
     };
 
-    setFailedKind(null);
     setPendingCount((count) => count + 1);
     try {
       await saveCapture(session, {

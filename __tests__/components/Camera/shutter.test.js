@@ -56,7 +56,20 @@ describe('photo', () => {
 
     await user.press(await findButton('Take photo'));
 
-    expect(await screen.findByText(/That photo wasn’t saved/)).toBeOnTheScreen();
+    expect(await screen.findByText(/A photo wasn’t saved/)).toBeOnTheScreen();
+  });
+
+  it('keeps the message of a failed save while later shots succeed', async () => {
+    const { user } = await openCamera(phone);
+    phone.controls.setFreeBytes(0);
+    await user.press(await findButton('Take photo'));
+    await screen.findByText(/A photo wasn’t saved/);
+    phone.controls.setFreeBytes(32_000_000_000);
+
+    await user.press(await findButton('Take photo'));
+
+    await waitForCaptures(phone, 1);
+    expect(screen.getByText(/A photo wasn’t saved/)).toBeOnTheScreen();
   });
 
   it('reuses the spelling of a known area', async () => {
