@@ -2,11 +2,11 @@ import uuid
 
 from django.utils import timezone
 
+from common.leases import STALL_TIMEOUT
 from exports.models import ExportJob
 from exports.services import MAX_UNFINISHED_EXPORT_COUNT
 from exports.tasks import requeue_stalled_exports_task
 from reports.jobs.models import JobState
-from reports.jobs.recovery import STALL_TIMEOUT
 from tests.exports.archives import create_timed_capture, post_export
 from tests.exports.factories import ExportJobFactory, ReadyExportJobFactory
 
@@ -108,7 +108,7 @@ def test_retry_runs_a_failed_export(viewer_client, viewer):
 
 
 def test_stalled_export_is_run_again(run_commit_hooks):
-    ExportJobFactory(state=JobState.RUNNING, heartbeat_at=timezone.now() - STALL_TIMEOUT)
+    ExportJobFactory(state=JobState.RUNNING, available_at=timezone.now() - STALL_TIMEOUT)
 
     with run_commit_hooks():
         requeue_stalled_exports_task()
