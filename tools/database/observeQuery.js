@@ -7,11 +7,6 @@ const READ_TABLE_PATTERN = /\b(?:FROM|JOIN)\s+(\w+)/g;
 const PAUSE_TO_RUN_RATIO = 4;
 const MAX_PAUSE_MS = 1_000;
 
-const pauseAfterRun = (durationMs) =>
-  new Promise((resolve) =>
-    setTimeout(resolve, Math.min(durationMs * PAUSE_TO_RUN_RATIO, MAX_PAUSE_MS)),
-  );
-
 /**
  * Runs runQuery now, and again after each commit to a table that its SQL names after FROM or JOIN.
  * Returns the function that stops observing.
@@ -19,6 +14,8 @@ const pauseAfterRun = (durationMs) =>
 export const observeQuery = (database, runQuery, { onData, onError }) => {
   const readTables = new Set();
   let isStopped = false;
+  let pauseEndMs = 0;
+  let pauseTimer;
 
   const trackTables = (select) => (sql, params) => {
     for (const [, table] of sql.matchAll(READ_TABLE_PATTERN)) readTables.add(table);
@@ -29,7 +26,13 @@ export const observeQuery = (database, runQuery, { onData, onError }) => {
     selectRow: trackTables(database.selectRow),
   };
 
+  const waitForPauseEnd = () =>
+    new Promise((resolve) => {
+      pauseTimer = setTimeout(resolve, pauseEndMs - performance.now());
+    });
+
   const refreshResult = coalesceCalls(async () => {
+    if (!isStopped && performance.now() < pauseEndMs) await waitForPauseEnd();
     if (isStopped) return;
     const startMs = performance.now();
     try {
@@ -38,7 +41,8 @@ export const observeQuery = (database, runQuery, { onData, onError }) => {
     } catch (error) {
       if (!isStopped) onError(error);
     }
-    await pauseAfterRun(performance.now() - startMs);
+    const endMs = performance.now();
+    pauseEndMs = endMs + Math.min((endMs - startMs) * PAUSE_TO_RUN_RATIO, MAX_PAUSE_MS);
   });
 
   const unsubscribe = database.subscribe((changedTables) => {
@@ -48,6 +52,7 @@ export const observeQuery = (database, runQuery, { onData, onError }) => {
 
   return () => {
     isStopped = true;
+    clearTimeout(pauseTimer);
     unsubscribe();
   };
 };
