@@ -19,11 +19,13 @@ const createRefusedSocket = () => {
 /** Wraps `fetch` and `createSocket` so that both fail, also in flight, while the device is offline. */
 export const createFakeTransport = ({ deviceState, fetch, createSocket }) => {
   let connectionController = new AbortController();
+  const sockets = [];
   const isOffline = () => deviceState.getState().connectionType === 'none';
 
   const closeConnections = () => {
     connectionController.abort(createOfflineError());
     connectionController = new AbortController();
+    sockets.splice(0).forEach((socket) => socket.close());
   };
 
   subscribeToKey(deviceState, 'connectionType', () => {
@@ -75,7 +77,7 @@ export const createFakeTransport = ({ deviceState, fetch, createSocket }) => {
     createSocket: (url) => {
       if (isOffline() || !createSocket) return createRefusedSocket();
       const socket = createSocket(url);
-      connectionController.signal.addEventListener('abort', () => socket.close());
+      sockets.push(socket);
       return socket;
     },
   };

@@ -8,7 +8,6 @@ import { listHeldTeamIds } from '../../tools/database/syncScopes';
 import { listUnsentUploads } from '../../tools/database/uploadQueue';
 import { MAX_ATTEMPT_COUNT } from '../../tools/domain/retryPolicy';
 import { computeFileSha256, computeSha256 } from '../support/media';
-import { findEditTexts } from './createHistory';
 import { setRole } from './faultSteps';
 import { visitAccounts, waitForSync } from './settlePhones';
 
@@ -92,7 +91,6 @@ const checkQueuesAreEmpty = async (phone) => {
   for (const entry of await phone.runQuery(listTeamEntries)) {
     const json = JSON.stringify(entry);
     assert.ok(history.deletedIds.has(entry.entityId), `Outbox entry is stuck: ${json}`);
-    findEditTexts(json).forEach((text) => history.committedTexts.delete(text));
   }
 };
 
@@ -152,7 +150,9 @@ export const checkInvariants = async (world) => {
     await checkQueuesAreEmpty(phone);
   });
   await checkShotsAreStoredOnce(world);
-  const lostTexts = [...history.committedTexts].filter((text) => !history.deliveredTexts.has(text));
+  const lostTexts = [...history.committedTexts].filter(
+    ([text, entityId]) => !history.deliveredTexts.has(text) && !history.deletedIds.has(entityId),
+  );
   assert.deepEqual(lostTexts, []);
   assert.deepEqual(history.violations, []);
 };

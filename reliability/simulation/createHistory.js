@@ -1,6 +1,6 @@
 const EDIT_TEXT_PATTERN = /edit-\d+\b/g;
 
-export const findEditTexts = (text) => text.match(EDIT_TEXT_PATTERN) ?? [];
+const findEditTexts = (text) => text.match(EDIT_TEXT_PATTERN) ?? [];
 
 /** What users did and what the network saw in one run, kept independently of the app. */
 export const createHistory = () => {
@@ -12,7 +12,8 @@ export const createHistory = () => {
     /** The captures that a user asked to delete. */
     deletedIds: new Set(),
     deletedSha256s: new Set(),
-    committedTexts: new Set(),
+    /** The id of the edited record, by the edit's unique text. */
+    committedTexts: new Map(),
     deliveredTexts: new Set(),
     faultCounts: {},
     requestCount: 0,

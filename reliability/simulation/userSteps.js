@@ -30,10 +30,10 @@ export const pickRecent = (records, choice) => {
 const pickProject = async (phone, choice) =>
   pickRecent(await phone.runQuery(listEntities, { entityType: 'project' }), choice);
 
-const commitText = async ({ history }, commitEdit) => {
+const commitText = async ({ history }, entityId, commitEdit) => {
   const text = history.createEditText();
   await commitEdit(text);
-  history.committedTexts.add(text);
+  history.committedTexts.set(text, entityId);
 };
 
 const takePhoto = async ({ world, phone, session, choice, variant }) => {
@@ -93,19 +93,23 @@ export const USER_STEPS = {
     async ({ world, phone, session, choice }) => {
       const projectId = (await pickProject(phone, choice))?.id;
       if (!projectId) return;
-      await commitText(world, (notes) => updateProject(session, { projectId, fields: { notes } }));
+      await commitText(world, projectId, (notes) =>
+        updateProject(session, { projectId, fields: { notes } }),
+      );
     },
   ],
   editCaption: [
     3,
     withCapture(({ world, session, captureId }) =>
-      commitText(world, (caption) => updateCapture(session, { captureId, fields: { caption } })),
+      commitText(world, captureId, (caption) =>
+        updateCapture(session, { captureId, fields: { caption } }),
+      ),
     ),
   ],
   addComment: [
     2,
     withCapture(({ world, session, captureId }) =>
-      commitText(world, (text) => addComment(session, { captureId, text })),
+      commitText(world, captureId, (text) => addComment(session, { captureId, text })),
     ),
   ],
   addTag: [
