@@ -1,5 +1,5 @@
 import { getCapture } from '../database/captures';
-import { getCreateEntry, replaceEntryPayload } from '../database/outbox';
+import { deleteBlockedMoves, getCreateEntry, replaceEntryPayload } from '../database/outbox';
 import { clearUploadBackOff, markUploadsDeleted, markUploadsRestored } from '../database/uploads';
 import { commitEdits, enqueueEdits } from '../sync/enqueueEdits';
 import { getOperation } from '../sync/operations/getOperation';
@@ -26,6 +26,7 @@ const redirectPendingCreate = async (transaction, captureId, projectId) => {
 export const moveCaptures = (session, { captureIds, projectId }) =>
   session.database.runTransaction(async (transaction) => {
     for (const captureId of captureIds) {
+      await deleteBlockedMoves(transaction, { entityId: captureId });
       await redirectPendingCreate(transaction, captureId, projectId);
       await clearUploadBackOff(transaction, { id: captureId });
     }

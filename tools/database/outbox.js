@@ -110,6 +110,14 @@ export const recordEntryBaseVersion = (database, { id }) =>
     [id],
   );
 
+/** Deletes an entity's moves into projects that the server doesn't have yet. */
+export const deleteBlockedMoves = (database, { entityId }) =>
+  database.runStatement(
+    `DELETE FROM outbox WHERE entity_id = ? AND NOT is_create
+       AND payload ->> 'projectId' IN (SELECT entity_id FROM outbox WHERE operation = 'createProject')`,
+    [entityId],
+  );
+
 export const markEntryRefused = (database, { id, refusalCode }) =>
   database.runStatement('UPDATE outbox SET refusal_code = ? WHERE id = ?', [refusalCode, id]);
 

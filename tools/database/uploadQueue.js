@@ -29,8 +29,10 @@ const QUEUE_ITEMS_SQL = `
     ON thumbnail.capture_id = uploads.entity_id AND thumbnail.variant = 'thumbnail'
   LEFT JOIN outbox AS blocker ON blocker.id = (
     SELECT min(id) FROM outbox
-    WHERE (entity_id = uploads.entity_id OR (entity_id = projects.id AND is_create))
-      AND (refusal_code IS NOT NULL OR failure_count > 0)
+    WHERE (entity_id = uploads.entity_id OR (is_create AND entity_id IN (
+      SELECT value FROM outbox AS entry, json_each(entry.parent_ids)
+      WHERE entry.entity_id = uploads.entity_id
+    ))) AND (refusal_code IS NOT NULL OR failure_count > 0)
   )`;
 
 /** Lists every unsent file, oldest first. */

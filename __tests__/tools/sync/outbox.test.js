@@ -198,3 +198,33 @@ it('does not keep a deleted project because a refused file in it was retried', a
 
   expect(await phone.runQuery(getProject, { projectId })).toBeNull();
 });
+
+it('uploads a capture that was moved into a refused project and out again', async () => {
+  const isProjectCreate = ({ path }) => path === '/projects';
+  phone.interceptRequests(
+    answerMatching(isProjectCreate, () => buildErrorResponse(403, 'permission_denied')),
+  );
+  phone.controls.setConnectionType('none');
+  const captureIds = [await phone.takePhoto({ projectId })];
+  const refusedProjectId = await createProject(phone.session, { name: 'New build' });
+  await moveCaptures(phone.session, { captureIds, projectId: refusedProjectId });
+  await moveCaptures(phone.session, { captureIds, projectId });
+
+  phone.controls.setConnectionType('wifi');
+  await phone.finishSync();
+
+  expect(await phone.runQuery(listUnsentUploads)).toEqual([]);
+});
+
+it('gives an after photo the reason for which its before photo was refused', async () => {
+  phone.interceptRequests(
+    answerMatching(isCaptureCreate, () => buildErrorResponse(409, 'project_deleted')),
+  );
+  const beforeCaptureId = await phone.takePhoto({ projectId });
+  await phone.takePhoto({ projectId, beforeCaptureId });
+
+  await phone.finishSync();
+
+  const [, afterUpload] = await phone.runQuery(listUnsentUploads);
+  expect(afterUpload.refusalCode).toBe('project_deleted');
+});
