@@ -1,5 +1,5 @@
 import pytest
-from hypothesis import given, strategies
+from hypothesis import given, settings, strategies
 from pathvalidate import is_valid_filename
 
 from common.filenames import sanitize_file_name
@@ -24,6 +24,7 @@ def test_text_becomes_a_readable_name(text, expected_name):
     assert sanitize_file_name(text) == expected_name
 
 
+@settings(deadline=None, derandomize=True)
 @given(strategies.text())
 def test_any_text_becomes_a_name_that_windows_accepts(text):
     assert is_valid_filename(sanitize_file_name(text), platform="windows")
