@@ -38,7 +38,9 @@ const startRecording = async ({ onLevel } = {}) => {
       // Stopping resets the duration on both platforms.
       const durationS = recorder.getStatus().durationMillis / 1000;
       try {
-        await recorder.stop();
+        // Android resolves a failed stop with a status that has no url. iOS returns no status.
+        const status = await recorder.stop();
+        if (status && !status.url) throw new Error('recorder.stop returned a status without "url"');
         return { uri: recorder.uri, durationS };
       } finally {
         recorder.release();

@@ -57,6 +57,13 @@ it('returns the file and the duration from before the stop', async () => {
   });
 });
 
+it('rejects when Android stops without a valid file', async () => {
+  const recording = await audio.startRecording();
+  recorder.stop = async () => ({ canRecord: false, isRecording: false, durationMillis: 20 });
+
+  await expect(recording.stopRecording()).rejects.toThrow('status without "url"');
+});
+
 it('reports the input level from 0 to 1', async () => {
   const onLevel = jest.fn();
   await audio.startRecording({ onLevel });
