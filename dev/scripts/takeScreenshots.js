@@ -9,7 +9,7 @@ import {
   listGroupDirectories,
 } from '../../e2e/support/screenshots/screenshotFiles';
 import { writeContactSheets } from '../../e2e/support/screenshots/writeContactSheets';
-import { LANGUAGE_TAGS, THEMES, VIEWPORTS } from '../../e2e/support/variants';
+import { LANGUAGE_TAGS, SCREENSHOT_SIZES, THEMES } from '../../e2e/support/variants';
 import { exitWithMessage } from '../stack/commands';
 
 const SCENARIO_DIRECTORY = 'e2e/screenshots';
@@ -41,7 +41,7 @@ const selectValues = (name, choices) => {
 };
 
 const selectVariants = () =>
-  selectValues('size', Object.keys(VIEWPORTS)).flatMap((size) =>
+  selectValues('size', Object.keys(SCREENSHOT_SIZES)).flatMap((size) =>
     selectValues('language', Object.keys(LANGUAGE_TAGS)).flatMap((language) =>
       selectValues('theme', THEMES).map((theme) => ({ theme, language, size })),
     ),

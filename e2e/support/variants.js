@@ -8,4 +8,11 @@ export const VIEWPORTS = {
   tablet: { width: 820, height: 1180 },
 };
 
+export const SCREENSHOT_SIZES = {
+  phone: { viewport: VIEWPORTS.phone },
+  small: { viewport: VIEWPORTS.small },
+  tablet: { viewport: VIEWPORTS.tablet },
+  'large-text': { viewport: VIEWPORTS.phone, textScale: 1.3 },
+};
+
 export const DESKTOP_VIEWPORT = { width: 1280, height: 844 };

@@ -1,16 +1,18 @@
 import path from 'node:path';
 
 import { test } from '../fixtures';
-import { DESKTOP_VIEWPORT, LANGUAGE_TAGS, VIEWPORTS } from '../variants';
+import { DESKTOP_VIEWPORT, LANGUAGE_TAGS, SCREENSHOT_SIZES, VIEWPORTS } from '../variants';
 import { checkAppAccessibility, checkPageAccessibility } from './accessibility';
 import { saveScreenshot } from './screenshotFiles';
+import { setTextScale } from './setTextScale';
 import { takeStableScreenshot } from './takeStableScreenshot';
 
 const VARIANTS = JSON.parse(process.env.SCREENSHOT_VARIANTS);
 
-const applyAppearance = async (phone, { theme, language, viewport }) => {
+const applyAppearance = async (phone, { theme, language, viewport, textScale = 1 }) => {
   await phone.page.emulateMedia({ colorScheme: theme });
   await phone.page.setViewportSize(viewport);
+  await setTextScale(phone.page, textScale);
   await phone.setLocale(LANGUAGE_TAGS[language]);
 };
 
@@ -26,7 +28,7 @@ export const captureState = async (phone, state) => {
   const originalAppearance = { theme, language, viewport: page.viewportSize() };
   for (const variant of VARIANTS) {
     const group = `${variant.theme}-${variant.language}-${variant.size}`;
-    await applyAppearance(phone, { ...variant, viewport: VIEWPORTS[variant.size] });
+    await applyAppearance(phone, { ...variant, ...SCREENSHOT_SIZES[variant.size] });
     saveScreenshot({ area: getArea(), group, state }, await takeStableScreenshot(page));
     if (isFirstOfTheme(variant)) {
       await checkAppAccessibility(page, `${state} (${group})`);
