@@ -8,7 +8,6 @@ from activity.models import ActivityType
 from activity.services import delete_activities, record_activity
 from attachments.models import MAX_SIZE_BYTES, Attachment
 from attachments.selectors import get_attachment
-from captures.permissions import check_is_author_or_admin
 from changes.services import lock_team, record_change
 from common.models import apply_changes
 from mediafiles.errors import check_declared_size
@@ -16,6 +15,7 @@ from mediafiles.media_info import MediaInfo
 from mediafiles.upload_handlers import UploadHandler
 from projects.selectors import get_destination_project
 from teams.models import Membership
+from teams.permissions import check_is_author_or_admin
 
 SIGNATURE_BYTES = 8192
 UNKNOWN_CONTENT_TYPE = "application/octet-stream"

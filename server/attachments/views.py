@@ -10,13 +10,13 @@ from attachments.models import Attachment
 from attachments.selectors import get_attachment, list_uploaded_attachments
 from attachments.serializers import AttachmentCreateSerializer, AttachmentSerializer
 from attachments.services import create_attachment, delete_attachment
-from captures.permissions import check_is_author
 from common.validation import parse_input
 from mediafiles.responses import build_file_response
 from mediafiles.views import FILE_RESPONSES, FileUploadView
 from projects.selectors import get_writable_project
 from teams.access import TeamView
 from teams.models import Role
+from teams.permissions import check_is_author
 
 
 class AttachmentListView(TeamView):

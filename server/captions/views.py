@@ -13,7 +13,6 @@ from captions.services.editing import (
     delete_voice_caption,
     retry_transcription,
 )
-from captures.permissions import check_is_author
 from captures.serializers import CaptureSerializer, serialize_capture
 from common.validation import parse_input
 from mediafiles.media_info import get_extension
@@ -21,6 +20,7 @@ from mediafiles.responses import build_file_response
 from mediafiles.views import FILE_RESPONSES, FileUploadView
 from teams.access import TeamView
 from teams.models import Role
+from teams.permissions import check_is_author
 
 
 class VoiceCaptionListView(TeamView):

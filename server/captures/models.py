@@ -1,5 +1,4 @@
 from datetime import datetime, timedelta
-from datetime import timezone as fixed_timezone
 
 from django.conf import settings
 from django.db import models
@@ -8,6 +7,7 @@ from django.utils import timezone
 
 from changes.models import SyncedModel
 from common.models import LeasedJob, UuidModel
+from common.times import convert_to_utc_offset
 from mediafiles.fields import StorageKeyField
 from mediafiles.models import UploadedFile, UploadState
 from projects.models import Project
@@ -115,7 +115,7 @@ class Capture(SyncedModel, UploadedFile):
     @property
     def local_taken_at(self) -> datetime:
         """`taken_at` with the UTC offset of the job site."""
-        return self.taken_at.astimezone(fixed_timezone(timedelta(minutes=self.utc_offset_minutes)))
+        return convert_to_utc_offset(self.taken_at, self.utc_offset_minutes)
 
     @property
     def rendered_annotation(self) -> "Annotation | None":

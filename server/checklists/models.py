@@ -7,6 +7,7 @@ from django.utils import timezone
 
 from changes.models import SyncedModel
 from common.models import UuidModel
+from common.times import convert_to_utc_offset
 from projects.models import Project
 from teams.models import Team
 
@@ -91,5 +92,6 @@ class ChecklistItem(UuidModel):
     @property
     def local_completed_at(self) -> datetime | None:
         """`completed_at` with the UTC offset of the job site."""
-        site_timezone = timezone.get_fixed_timezone(self.utc_offset_minutes)
-        return self.completed_at.astimezone(site_timezone) if self.completed_at else None
+        if self.completed_at is None:
+            return None
+        return convert_to_utc_offset(self.completed_at, self.utc_offset_minutes)

@@ -7,9 +7,8 @@ from django.utils.translation import gettext, pgettext
 
 from checklists.models import TYPED_SCAN_FORMAT
 from checklists.results import ItemResult
+from documents.formats import format_author, format_item_status, format_utc_offset
 from exports.spreadsheet import CellValue
-from reports.checklist_tables import format_item_status
-from reports.formats import format_author, format_utc_offset
 
 
 def build_checklist_rows(

@@ -6,6 +6,8 @@ from collections.abc import Iterable, Iterator
 from django.db.models import Sum
 from django.utils.translation import ngettext
 
+from documents.formats import get_job_locale
+from documents.runner import JobResult, ProgressCallback
 from exports import selectors
 from exports.archive import ArchiveEntry, ArchivePaths, stream_archive
 from exports.index_pages import INDEX_PATH, IndexLink, build_team_index_entry
@@ -16,8 +18,6 @@ from exports.project_entries import ProjectExporter
 from exports.spreadsheet import Spreadsheet, build_spreadsheet_entry
 from mediafiles.storage import build_key, get_file_size, save_chunks
 from projects.models import Project
-from reports.formats import get_job_locale
-from reports.jobs.runner import JobResult, ProgressCallback
 
 MANIFEST_PATH = "manifest.csv"
 EXCLUDED_PATH = "excluded.csv"

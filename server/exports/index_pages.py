@@ -10,12 +10,12 @@ from django.template.loader import render_to_string
 
 from captures.models import CaptureKind
 from captures.variants import Variant
+from documents import formats
+from documents.sections import build_sections
 from exports.archive import ArchiveEntry, build_bytes_entry
 from exports.manifest import ExportedCapture
 from exports.models import ExportJob
 from projects.models import Project
-from reports import formats
-from reports.sections import build_sections
 
 INDEX_PATH = "index.html"
 

@@ -9,11 +9,11 @@ from django.utils.translation import gettext, gettext_lazy, pgettext_lazy
 
 from captures.models import Capture, CaptureKind, CaptureSource
 from captures.variants import Variant
+from documents.formats import format_author, format_utc_offset
+from documents.sections import STAGE_LABELS
 from exports.models import ExportJob
 from exports.spreadsheet import CellValue
 from projects.models import Project
-from reports.formats import format_author, format_utc_offset
-from reports.sections import STAGE_LABELS
 
 KIND_LABELS: dict[str, Promise] = {
     CaptureKind.PHOTO: gettext_lazy("Photo"),

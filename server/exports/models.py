@@ -7,9 +7,9 @@ from django.utils import timezone
 
 from accounts.models import User
 from common.filenames import sanitize_file_name
+from documents.models import FileJob, JobState
 from exports.naming import PROJECT_NAME_MAX_LENGTH, build_project_stem
 from projects.models import Project
-from reports.jobs.models import FileJob, JobState
 from teams.models import Membership
 
 EXPORT_RETENTION = timedelta(days=7)

@@ -5,8 +5,8 @@ import textwrap
 from datetime import datetime
 
 from common.filenames import sanitize_file_name
+from documents.sections import STAGE_LABELS
 from projects.models import Project
-from reports.sections import STAGE_LABELS
 
 # Together these keep a path near 170 characters. Windows Explorer refuses 260, which
 # includes the directory that the ZIP is extracted into.

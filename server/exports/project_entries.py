@@ -12,6 +12,7 @@ from captures.variants import Variant
 from checklists.results import list_item_results
 from checklists.selectors import get_display_caption, get_item_titles, list_checklists
 from common.filenames import sanitize_file_name
+from documents.formats import format_checklist_progress, get_job_locale
 from exports import selectors
 from exports.archive import ArchiveEntry, ArchivePaths, build_stored_entry
 from exports.capture_files import build_capture_entries
@@ -23,8 +24,6 @@ from exports.naming import split_file_name
 from exports.spreadsheet import Spreadsheet, build_spreadsheet_entry
 from mediafiles.media_info import get_extension
 from projects.models import Project
-from reports.checklist_tables import format_progress
-from reports.formats import get_job_locale
 from tags.selectors import get_tag_names_by_id, list_capture_tag_names
 
 CAPTURE_BATCH_SIZE = 200
@@ -116,7 +115,9 @@ class ProjectExporter:
             results = list_item_results(checklist)
             stem = sanitize_file_name(checklist.name)
             path = self._paths.reserve_path([gettext("Checklists")], stem, ".csv")
-            self._index.checklists.append(IndexLink(checklist.name, path, format_progress(results)))
+            self._index.checklists.append(
+                IndexLink(checklist.name, path, format_checklist_progress(results))
+            )
             rows = build_checklist_rows(results, capture_paths)
             yield build_spreadsheet_entry(path, rows, self._locale)
 

@@ -8,11 +8,11 @@ from django.utils import timezone
 from captures.models import Capture
 from captures.selectors import list_live_captures
 from common.errors import ApiError
+from documents.models import JobState
 from exports.models import ExportJob
 from mediafiles.models import UploadState
 from projects.models import Project
 from projects.selectors import list_projects
-from reports.jobs.models import JobState
 from reports.models import Report
 from reports.selectors import list_reports
 from teams.models import Membership

@@ -3,9 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from common.errors import InvalidFieldError
+from documents.models import JobState
+from documents.serializers import FileJobCreateSerializer, FileJobSerializer
 from exports.models import ExportScope
-from reports.jobs.models import JobState
-from reports.jobs.serializers import FileJobCreateSerializer, FileJobSerializer
 
 
 class ExportQuerySerializer(serializers.Serializer):

@@ -4,15 +4,15 @@ from uuid import UUID, uuid4
 from changes.services import lock_team
 from common.errors import ApiError
 from common.jobs import enqueue_on_commit
+from documents.models import UNFINISHED_STATES
+from documents.recovery import retry_failed_job
+from documents.runner import run_job
+from documents.selectors import list_excluded_captures
 from exports import selectors, tasks
 from exports.generation import build_export_zip
 from exports.models import ExportJob
 from mediafiles.deletion import delete_with_files
 from projects.selectors import get_writable_project
-from reports.jobs.models import UNFINISHED_STATES
-from reports.jobs.recovery import retry_failed_job
-from reports.jobs.runner import run_job
-from reports.selectors import list_excluded_captures
 from teams.models import Membership
 
 # Each export copies its projects in full, and occupies a worker while it does.

@@ -5,9 +5,9 @@ from celery import shared_task
 
 from common.jobs import SlowTask, schedule_periodic_task
 from common.leases import REQUEUE_INTERVAL
+from documents.recovery import requeue_stalled_jobs
 from exports import services
 from exports.models import ExportJob
-from reports.jobs.recovery import requeue_stalled_jobs
 
 
 @shared_task(base=SlowTask)

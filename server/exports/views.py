@@ -15,10 +15,10 @@ from common.pagination import (
     paginate_queryset,
 )
 from common.validation import parse_input
+from documents.responses import build_job_file_response, build_unavailable_link_response
 from exports import selectors, services
 from exports.serializers import ExportCreateSerializer, ExportJobSerializer, ExportQuerySerializer
 from mediafiles.views import FILE_RESPONSES
-from reports.jobs.responses import build_job_file_response, build_unavailable_link_response
 from teams.access import TeamView
 from teams.models import Role
 

@@ -1,35 +1,25 @@
 """Checklist results in words, in the active language."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from uuid import UUID
 
 from babel import Locale
 from django.utils.text import Truncator
-from django.utils.translation import gettext, pgettext
+from django.utils.translation import gettext
 
 from checklists.models import TYPED_SCAN_FORMAT, Checklist
 from checklists.results import ItemResult, list_item_results
 from common.text import clean_text
-from reports.formats import format_author, format_date_time
+from documents.formats import (
+    format_author,
+    format_checklist_progress,
+    format_date_time,
+    format_item_status,
+)
 from reports.pdf.content import ChecklistRow, ChecklistTable
 
 # A table row cannot continue on the next page.
 MAX_RESULT_LENGTH = 300
-
-
-def format_item_status(result: ItemResult) -> str:
-    if result.item.is_not_applicable:
-        return pgettext("checklist item", "Not applicable")
-    if result.is_done:
-        return pgettext("checklist item", "Done")
-    return pgettext("checklist item", "Not done")
-
-
-def format_progress(results: Sequence[ItemResult]) -> str:
-    return gettext("%(done_count)d of %(total_count)d done") % {
-        "done_count": sum(result.is_done for result in results),
-        "total_count": sum(not result.item.is_not_applicable for result in results),
-    }
 
 
 def compose_checklist_table(
@@ -47,7 +37,7 @@ def compose_checklist_table(
         )
         for result in results
     ]
-    return ChecklistTable(checklist.name, format_progress(results), rows)
+    return ChecklistTable(checklist.name, format_checklist_progress(results), rows)
 
 
 def _format_result(result: ItemResult, photo_numbers: Mapping[UUID, int]) -> str:

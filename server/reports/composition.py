@@ -8,11 +8,11 @@ from django.utils.translation import gettext, ngettext
 
 from captures.models import Capture, CaptureKind
 from checklists.selectors import get_display_caption, get_item_titles, list_checklists
-from reports import formats
+from documents import formats
+from documents.sections import STAGE_LABELS, CaptureSection, build_sections, pair_captures
 from reports.checklist_tables import compose_checklist_table
 from reports.models import Report
 from reports.pdf.content import ImageFile, Photo, PhotoSection, ReportContent
-from reports.sections import STAGE_LABELS, CaptureSection, build_sections, pair_captures
 
 PAIR_STAGES = ("before", "after")
 

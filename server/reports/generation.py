@@ -7,13 +7,13 @@ from django.utils.translation import gettext
 from reportlab.lib.pagesizes import A4, LETTER
 
 from captures.models import Capture, CaptureKind
+from documents.runner import JobResult, NoPhotosError, ProgressCallback
 from mediafiles.errors import RefusedFileError
 from mediafiles.images import decode_image
 from mediafiles.renditions import PREVIEW_SHORT_EDGE_PX, encode_renditions
 from mediafiles.storage import build_key, iterate_file, open_local_path, save_file
 from mediafiles.videos import decode_poster
 from reports.composition import compose_report
-from reports.jobs.runner import JobResult, NoPhotosError, ProgressCallback
 from reports.models import Report
 from reports.pdf.content import ImageFile
 from reports.pdf.document import write_pdf

@@ -3,8 +3,8 @@ from django.db import models
 
 from accounts.models import User
 from common.filenames import sanitize_file_name
+from documents.models import FileJob, JobState
 from projects.models import Project
-from reports.jobs.models import FileJob, JobState
 
 MAX_TITLE_LENGTH = 120
 MAX_SUMMARY_LENGTH = 4000

@@ -1,5 +1,4 @@
-from collections.abc import Mapping, Sequence
-from typing import Any
+from collections.abc import Sequence
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -7,7 +6,6 @@ from django.shortcuts import get_object_or_404
 
 from captures.models import Capture
 from captures.selectors import list_uploaded_captures
-from mediafiles.models import UploadState
 from reports.models import Report
 
 
@@ -32,17 +30,4 @@ def list_reportable_captures(
         captures_by_id[capture_id]
         for capture_id in dict.fromkeys(capture_ids)
         if capture_id in captures_by_id
-    ]
-
-
-def list_excluded_captures(
-    *, captures: QuerySet[Capture], pending_captures: Sequence[Mapping[str, Any]]
-) -> list[dict[str, str]]:
-    """Return the phone's `pending_captures` and the `captures` not uploaded yet, oldest first."""
-    times_by_id = {capture["id"]: capture["taken_at"] for capture in pending_captures}
-    for capture in captures.exclude(upload_state=UploadState.UPLOADED):
-        times_by_id[capture.id] = capture.local_taken_at
-    return [
-        {"id": str(capture_id), "taken_at": taken_at.isoformat()}
-        for capture_id, taken_at in sorted(times_by_id.items(), key=lambda item: item[1])
     ]

@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from common.fields import CleanTextField
-from reports.jobs.serializers import FileJobCreateSerializer, FileJobSerializer
+from documents.serializers import FileJobCreateSerializer, FileJobSerializer
 from reports.models import (
     MAX_CAPTURE_COUNT,
     MAX_SUMMARY_LENGTH,

@@ -7,13 +7,14 @@ from captures.selectors import list_live_captures
 from changes.services import lock_team
 from common.errors import InvalidFieldError
 from common.jobs import enqueue_on_commit
+from documents.recovery import retry_failed_job
+from documents.runner import run_job
+from documents.selectors import list_excluded_captures
 from mediafiles.deletion import delete_with_files
 from projects.models import Project
 from projects.selectors import get_writable_project
 from reports import selectors, tasks
 from reports.generation import build_report_pdf
-from reports.jobs.recovery import retry_failed_job
-from reports.jobs.runner import run_job
 from reports.models import Report
 from teams.models import Membership
 
@@ -86,7 +87,7 @@ def _select_captures(
     unlisted_ids = {*included_ids, *captures.filter(is_internal=True).values_list("id", flat=True)}
     return {
         "capture_ids": included_ids,
-        "excluded_captures": selectors.list_excluded_captures(
+        "excluded_captures": list_excluded_captures(
             captures=captures.filter(is_internal=False),
             pending_captures=[item for item in pending_captures if item["id"] not in unlisted_ids],
         ),

@@ -4,8 +4,8 @@ from celery import shared_task
 
 from common.jobs import SlowTask, schedule_periodic_task
 from common.leases import REQUEUE_INTERVAL
+from documents.recovery import requeue_stalled_jobs
 from reports import services
-from reports.jobs.recovery import requeue_stalled_jobs
 from reports.models import Report
 
 

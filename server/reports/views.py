@@ -16,9 +16,9 @@ from common.pagination import (
     paginate_queryset,
 )
 from common.validation import parse_input
+from documents.responses import build_job_file_response, build_unavailable_link_response
 from mediafiles.views import FILE_RESPONSES
 from reports import selectors, services
-from reports.jobs.responses import build_job_file_response, build_unavailable_link_response
 from reports.serializers import (
     ReportCreateSerializer,
     ReportQuerySerializer,

@@ -10,6 +10,7 @@ from django.utils import timezone
 from captures.models import Capture
 from checklists.selectors import ItemTitles, get_display_caption, get_item_titles
 from common.models import UuidModel
+from common.times import convert_to_utc_offset
 from projects.models import Project
 
 SLUG_SIZE_BYTES = 16
@@ -72,9 +73,7 @@ class ShareLink(UuidModel):
     def local_expires_at(self) -> datetime | None:
         if self.expires_at is None:
             return None
-        return self.expires_at.astimezone(
-            timezone.get_fixed_timezone(self.expiry_utc_offset_minutes)
-        )
+        return convert_to_utc_offset(self.expires_at, self.expiry_utc_offset_minutes)
 
     @property
     def project_name(self) -> str:

@@ -1,5 +1,4 @@
 from collections.abc import Mapping
-from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -13,6 +12,7 @@ from captures.models import Capture
 from changes.services import lock_team
 from common.errors import ApiError, InvalidFieldError
 from common.models import apply_changes
+from common.times import get_utc_offset_minutes
 from projects.models import Project
 from projects.selectors import get_writable_project
 from sharing.models import ShareLink
@@ -100,7 +100,7 @@ def _build_columns(options: Mapping[str, Any]) -> dict[str, Any]:
     if "expires_at" in options:
         columns["expires_at"] = options["expires_at"]
     if expires_at := options.get("expires_at"):
-        columns["expiry_utc_offset_minutes"] = expires_at.utcoffset() // timedelta(minutes=1)
+        columns["expiry_utc_offset_minutes"] = get_utc_offset_minutes(expires_at)
     return columns
 
 

@@ -11,12 +11,12 @@ from changes.models import SyncChange
 from changes.services import lock_team, record_change, record_changes, record_deletion
 from checklists.models import Checklist
 from common.errors import ApiError, InvalidFieldError
+from documents.models import JobState
 from exports.models import ExportJob
 from library.models import CaptureEntry
 from projects.models import MAX_NOTES_LENGTH, Project
 from projects.selectors import get_writable_project
 from projects.services import update_project
-from reports.jobs.models import JobState
 from reports.models import Report
 from sharing.services import merge_share_links
 

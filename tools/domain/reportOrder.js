@@ -1,4 +1,4 @@
-// Mirrors server/reports/sections.py, so that the builder shows the numbers that the PDF prints.
+// Mirrors server/documents/sections.py, so that the builder shows the numbers that the PDF prints.
 // A group is [photo] or [before, after].
 
 const SUBSECTION_ORDER = [null, 'before', 'during', 'after', 'pair'];

@@ -9,13 +9,13 @@ from captions.services.capture_caption import refresh_capture_caption
 from captions.services.transcription import enqueue_transcription, mark_queued
 from captures.changes import record_capture_change
 from captures.models import Capture
-from captures.permissions import check_is_author_or_admin
 from captures.selectors import get_editable_capture
 from changes.services import lock_team, record_deletions
 from mediafiles.deletion import delete_with_files
 from mediafiles.errors import check_declared_size, check_limit
 from projects.selectors import get_writable_project
 from teams.models import Membership
+from teams.permissions import check_is_author_or_admin
 
 
 def create_voice_caption(

@@ -5,11 +5,11 @@ from django.shortcuts import get_object_or_404
 from activity.models import Activity, ActivityType
 from captures.changes import record_capture_change
 from captures.models import Capture, Comment
-from captures.permissions import check_is_author_or_admin
 from captures.selectors import get_capture, get_editable_capture
 from captures.services.activity import record_capture_activity
 from changes.services import lock_team, record_deletion
 from teams.models import Membership
+from teams.permissions import check_is_author_or_admin
 
 
 def add_comment(

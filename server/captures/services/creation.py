@@ -1,4 +1,3 @@
-from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
@@ -8,6 +7,7 @@ from captures.limits import MAX_SIZE_BYTES, MAX_VIDEO_DURATION_S
 from captures.models import Capture
 from captures.selectors import get_capture, list_live_captures
 from changes.services import lock_team
+from common.times import get_utc_offset_minutes
 from mediafiles.errors import check_declared_size, check_limit
 from projects.selectors import get_destination_project
 from teams.models import Membership
@@ -42,7 +42,3 @@ def create_capture(*, membership: Membership, fields: dict[str, Any]) -> tuple[C
 def can_pair_with(capture: Capture, before_capture_id: UUID) -> bool:
     other_captures = list_live_captures(team_id=capture.team_id).exclude(id=capture.id)
     return other_captures.filter(id=before_capture_id).exists()
-
-
-def get_utc_offset_minutes(time: datetime) -> int:
-    return (time.utcoffset() or timedelta()) // timedelta(minutes=1)

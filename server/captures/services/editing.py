@@ -6,7 +6,6 @@ from activity.models import ActivityType
 from activity.services import move_activities
 from captures.changes import notify_checklist_item, record_capture_change
 from captures.models import Capture
-from captures.permissions import check_is_author
 from captures.selectors import get_editable_capture
 from captures.services.activity import record_capture_activity
 from captures.services.creation import can_pair_with
@@ -17,6 +16,7 @@ from common.models import apply_changes
 from projects.models import Project
 from projects.selectors import get_destination_project
 from teams.models import Membership
+from teams.permissions import check_is_author
 
 LOCATION_FIELDS = {"lat", "lng", "accuracy_m", "is_location_mocked"}
 

@@ -7,8 +7,8 @@ from dataclasses import replace
 from typing import IO, Any
 
 from captures.models import Capture, CaptureKind
-from captures.services.creation import get_utc_offset_minutes
 from common.models import apply_changes
+from common.times import get_utc_offset_minutes
 from mediafiles.isolation import run_isolated
 from mediafiles.media_info import MediaInfo
 from mediafiles.recording import (

@@ -5,13 +5,13 @@ from django.utils import timezone
 
 from captures.changes import notify_checklist_item, record_capture_change
 from captures.models import Capture
-from captures.permissions import check_is_author_or_admin
 from captures.selectors import get_capture
 from captures.services.project_summary import refresh_project_summary
 from changes.services import lock_team
 from common.models import apply_changes
 from projects.selectors import get_writable_project
 from teams.models import Membership
+from teams.permissions import check_is_author_or_admin
 
 
 def delete_capture(*, membership: Membership, capture_id: UUID) -> None:

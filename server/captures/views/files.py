@@ -8,7 +8,6 @@ from rest_framework.request import Request
 from captures.inputs import VariantQuerySerializer
 from captures.limits import MAX_SIZE_BYTES
 from captures.models import Annotation, Capture, CaptureKind
-from captures.permissions import check_is_author
 from captures.selectors import (
     get_annotation,
     get_capture,
@@ -25,6 +24,7 @@ from mediafiles.views import FILE_RESPONSES, FileUploadView
 from projects.selectors import get_writable_project
 from teams.access import TeamView
 from teams.models import Role
+from teams.permissions import check_is_author
 
 
 @extend_schema_view(put=extend_schema(operation_id="uploadCaptureFile"))

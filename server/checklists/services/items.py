@@ -3,7 +3,6 @@ from uuid import UUID
 
 from django.utils import timezone
 
-from captures.services.creation import get_utc_offset_minutes
 from changes.services import lock_team
 from checklists.models import (
     MAX_ITEM_COUNT,
@@ -16,6 +15,7 @@ from checklists.selectors import get_item, get_writable_checklist
 from checklists.services.publishing import publish_item_changes
 from common.errors import InvalidFieldError
 from common.models import apply_changes
+from common.times import get_utc_offset_minutes
 from teams.models import Membership
 
 # No field completes a photo item.

@@ -5,7 +5,7 @@ from django import forms
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import redirect, render
 
-from reports.sections import SUBSECTION_LABELS
+from documents.sections import SUBSECTION_LABELS
 from sharing.gallery.access import GalleryView
 from sharing.gallery.paging import fetch_gallery_page
 from sharing.gallery.passwords import render_password_prompt, unlock_link

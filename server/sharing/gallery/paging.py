@@ -30,7 +30,7 @@ from django.db.models.lookups import GreaterThan
 
 from captures.models import Capture
 from common.pagination import Row
-from reports.sections import PAIR_KEY, STAGE_LABELS, SUBSECTION_LABELS
+from documents.sections import PAIR_KEY, STAGE_LABELS, SUBSECTION_LABELS
 
 # Browsers fetch lazy images far below the fold, so the first page bounds the first screen's bytes.
 FIRST_PAGE_TILE_COUNT = 9

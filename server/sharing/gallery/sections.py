@@ -1,6 +1,6 @@
 from dataclasses import dataclass, field
 
-from reports.sections import PAIR_KEY, SUBSECTION_LABELS
+from documents.sections import PAIR_KEY, SUBSECTION_LABELS
 from sharing.gallery.paging import GalleryEntry
 from sharing.gallery.tiles import Tile, build_tile
 from sharing.models import ShareLink

@@ -1,4 +1,4 @@
-from reports.jobs.models import JobState
+from documents.models import JobState
 from tests.exports.factories import ExportJobFactory, ReadyExportJobFactory
 from tests.routes import ExampleRequest
 

@@ -1,7 +1,7 @@
 import factory
 
+from documents.models import JobState
 from exports.models import ExportJob, ExportScope
-from reports.jobs.models import JobState
 from tests.mediafiles.factories import store_team_file
 from tests.teams.factories import MembershipFactory
 

@@ -3,10 +3,10 @@ import uuid
 from django.utils import timezone
 
 from common.leases import STALL_TIMEOUT
+from documents.models import JobState
 from exports.models import ExportJob
 from exports.services import MAX_UNFINISHED_EXPORT_COUNT
 from exports.tasks import requeue_stalled_exports_task
-from reports.jobs.models import JobState
 from tests.exports.archives import create_timed_capture, post_export
 from tests.exports.factories import ExportJobFactory, ReadyExportJobFactory
 

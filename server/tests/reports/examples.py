@@ -1,4 +1,4 @@
-from reports.jobs.models import JobState
+from documents.models import JobState
 from tests.captures.factories import UploadedCaptureFactory
 from tests.reports.factories import ReadyReportFactory, ReportFactory
 from tests.routes import ExampleRequest

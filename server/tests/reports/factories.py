@@ -1,6 +1,6 @@
 import factory
 
-from reports.jobs.models import JobState
+from documents.models import JobState
 from reports.models import Report
 from tests.accounts.factories import UserFactory
 from tests.captures.factories import UploadedCaptureFactory

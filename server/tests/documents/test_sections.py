@@ -1,7 +1,7 @@
 import uuid
 
 from captures.models import Capture
-from reports.sections import build_sections, pair_captures
+from documents.sections import build_sections, pair_captures
 
 
 def build_capture(**fields):

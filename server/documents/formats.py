@@ -1,14 +1,16 @@
 """Wording and formats that reports and exports share. A time is shown in its own offset."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from babel import Locale, UnknownLocaleError, dates
-from django.utils.translation import gettext
+from django.utils.translation import gettext, pgettext
 
 from accounts.models import User
 from captures.models import Capture
+from checklists.results import ItemResult
+from documents.models import FileJob
 from projects.models import Project
-from reports.jobs.models import FileJob
 
 
 def get_job_locale(job: FileJob) -> Locale:
@@ -64,3 +66,18 @@ def format_excluded_captures(job: FileJob) -> list[str]:
     locale = get_job_locale(job)
     times = (datetime.fromisoformat(capture["taken_at"]) for capture in job.excluded_captures)
     return [gettext("Taken %(time)s") % {"time": format_date_time(time, locale)} for time in times]
+
+
+def format_item_status(result: ItemResult) -> str:
+    if result.item.is_not_applicable:
+        return pgettext("checklist item", "Not applicable")
+    if result.is_done:
+        return pgettext("checklist item", "Done")
+    return pgettext("checklist item", "Not done")
+
+
+def format_checklist_progress(results: Sequence[ItemResult]) -> str:
+    return gettext("%(done_count)d of %(total_count)d done") % {
+        "done_count": sum(result.is_done for result in results),
+        "total_count": sum(not result.item.is_not_applicable for result in results),
+    }

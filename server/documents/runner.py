@@ -12,9 +12,9 @@ from django.db.models import QuerySet
 from django.utils import translation
 
 from common.leases import claim_job, update_leased_job
+from documents.models import UNFINISHED_STATES, FileJob, JobFailureReason, JobState
 from mediafiles.deletion import schedule_file_deletion
 from mediafiles.errors import RefusedFileError
-from reports.jobs.models import UNFINISHED_STATES, FileJob, JobFailureReason, JobState
 
 logger = logging.getLogger(__name__)
 

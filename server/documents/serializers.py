@@ -2,7 +2,7 @@ from rest_framework import serializers
 
 from captures.fields import OffsetDateTimeField
 from common.models import Locale
-from reports.jobs.models import JobFailureReason
+from documents.models import JobFailureReason
 
 MAX_PENDING_CAPTURE_COUNT = 5000
 MAX_UTC_OFFSET_MINUTES = 14 * 60

@@ -8,7 +8,7 @@ from django.db.models import QuerySet
 
 from common.jobs import enqueue_on_commit
 from common.leases import build_reset_fields, list_stalled_jobs
-from reports.jobs.models import UNFINISHED_STATES, JobState
+from documents.models import UNFINISHED_STATES, JobState
 
 
 def requeue_stalled_jobs(*, jobs: QuerySet[Any], task: Task) -> None:

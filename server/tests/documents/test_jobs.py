@@ -7,9 +7,9 @@ from django.utils import timezone
 from captures.models import Capture
 from common.leases import STALL_TIMEOUT
 from config.celery import app as celery_app
+from documents.models import JobState
+from documents.runner import run_job
 from exports.tasks import generate_export_task
-from reports.jobs.models import JobState
-from reports.jobs.runner import run_job
 from reports.models import Report
 from reports.services import generate_report
 from reports.tasks import generate_report_task, requeue_stalled_reports_task

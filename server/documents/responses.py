@@ -6,8 +6,8 @@ from django.shortcuts import render
 from django.utils.translation import gettext
 
 from common.errors import ApiError
+from documents.models import FileJob, JobState
 from mediafiles.responses import build_file_response
-from reports.jobs.models import FileJob, JobState
 
 
 def build_job_file_response(

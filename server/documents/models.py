@@ -5,6 +5,7 @@ from django.db import models
 from django.utils import timezone
 
 from common.models import LeasedJob, Locale, UuidModel
+from common.times import convert_to_utc_offset
 from mediafiles.fields import StorageKeyField
 from teams.models import Team
 
@@ -59,7 +60,7 @@ class FileJob(UuidModel, LeasedJob):
     @property
     def local_created_at(self) -> datetime:
         """`created_at` with the requester's UTC offset."""
-        return self.created_at.astimezone(timezone.get_fixed_timezone(self.utc_offset_minutes))
+        return convert_to_utc_offset(self.created_at, self.utc_offset_minutes)
 
     @property
     def excluded_capture_ids(self) -> list[str]:
