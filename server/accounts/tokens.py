@@ -4,6 +4,7 @@ from uuid import UUID
 
 from rest_framework.exceptions import AuthenticationFailed
 from rest_framework_simplejwt.exceptions import TokenError
+from rest_framework_simplejwt.settings import api_settings
 from rest_framework_simplejwt.tokens import AccessToken, RefreshToken, Token
 
 from accounts.models import DeviceSession
@@ -18,6 +19,13 @@ class TokenPair:
     refresh_token: str
 
 
+@dataclass(frozen=True)
+class RefreshClaims:
+    user_id: UUID
+    session_id: UUID
+    refresh_count: int
+
+
 def issue_tokens(session: DeviceSession) -> TokenPair:
     refresh_token = RefreshToken.for_user(session.user)
     refresh_token[SESSION_ID_CLAIM] = str(session.id)
@@ -30,10 +38,14 @@ def parse_access_token(encoded_token: str) -> UUID:
     return UUID(_decode_token(AccessToken, encoded_token)[SESSION_ID_CLAIM])
 
 
-def parse_refresh_token(encoded_token: str) -> tuple[UUID, int]:
-    """Returns the session id and its refresh count at issue, or raises AuthenticationFailed."""
+def parse_refresh_token(encoded_token: str) -> RefreshClaims:
+    """Returns the token's claims, or raises AuthenticationFailed."""
     token = _decode_token(RefreshToken, encoded_token)
-    return UUID(token[SESSION_ID_CLAIM]), token[REFRESH_COUNT_CLAIM]
+    return RefreshClaims(
+        user_id=UUID(token[api_settings.USER_ID_CLAIM]),
+        session_id=UUID(token[SESSION_ID_CLAIM]),
+        refresh_count=token[REFRESH_COUNT_CLAIM],
+    )
 
 
 def _decode_token(token_class: type[Token], encoded_token: Any) -> Token:

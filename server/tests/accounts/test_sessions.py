@@ -5,6 +5,7 @@ from django.utils import timezone
 
 from accounts.models import DeviceSession
 from accounts.tasks import delete_expired_credentials
+from changes.epoch import get_epoch
 from tests.accounts.factories import UserFactory
 from tests.clients import CommittingClient, create_token_client, create_tokens
 from tests.replies import get_error
@@ -56,6 +57,15 @@ def test_refresh_token_survives_a_restored_backup(tokens):
     DeviceSession.objects.update(refresh_count=0)
 
     assert post_refresh(latest_token).status_code == 200
+
+
+def test_refresh_for_a_deleted_account_names_the_epoch(user, tokens):
+    user.delete()
+
+    response = post_refresh(tokens.refresh_token)
+
+    assert get_error(response) == (401, "account_deleted")
+    assert response.json()["epoch"] == get_epoch()
 
 
 def test_access_token_is_not_a_refresh_token(tokens):
