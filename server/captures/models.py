@@ -71,6 +71,7 @@ class Capture(SyncedModel, UploadedFile):
 
     # These renditions show no annotation. A video's preview is its poster.
     preview_key = StorageKeyField()
+    print_copy_key = StorageKeyField()
     thumbnail_key = StorageKeyField()
     jpeg_key = StorageKeyField()
     playback_key = StorageKeyField()
@@ -142,6 +143,7 @@ class Annotation(UuidModel, UploadedFile):
     )
     layer = models.JSONField()
     preview_key = StorageKeyField()
+    print_copy_key = StorageKeyField()
     thumbnail_key = StorageKeyField()
     created_at = models.DateTimeField(default=timezone.now)
 

@@ -7,8 +7,9 @@ from typing import IO, cast
 
 import pillow_heif
 from django.core.files.utils import FileProxyMixin
-from PIL import ExifTags, Image, ImageCms
+from PIL import ExifTags, Image
 
+from mediafiles.colors import convert_to_rgb
 from mediafiles.errors import InvalidMediaError, check_limit
 from mediafiles.media_info import JPEG_CONTENT_TYPE, MediaInfo
 from mediafiles.truncation import has_jpeg_end_marker, has_truncated_box
@@ -155,35 +156,6 @@ def get_orientation(image: Image.Image) -> int:
         if isinstance(orientation := exif.get(ExifTags.Base.Orientation), int):
             return orientation
     return UPRIGHT_ORIENTATION
-
-
-def convert_to_rgb(image: Image.Image) -> Image.Image:
-    icc_profile = image.info.get("icc_profile") if image.mode in ("RGB", "RGBA", "P") else None
-    if image.mode.startswith("I"):
-        # Image.convert clips 16-bit samples instead of scaling them.
-        image = image.point(lambda sample: sample / 256).convert("L")
-    if image.has_transparency_data:
-        foreground = image if image.mode == "RGBA" else image.convert("RGBA")
-        image = Image.new("RGB", image.size, "white")
-        image.paste(foreground, mask=foreground)
-    elif image.mode != "RGB":
-        image = convert_to_srgb(image)
-    image.info["icc_profile"] = icc_profile
-    return image
-
-
-def convert_to_srgb(image: Image.Image) -> Image.Image:
-    """Apply the ICC profile of `image`. A missing or unusable profile is taken to be sRGB."""
-    if icc_profile := image.info.get("icc_profile"):
-        with suppress(ImageCms.PyCMSError):
-            srgb_profile = ImageCms.createProfile("sRGB")
-            converted_image = ImageCms.profileToProfile(
-                image, io.BytesIO(icc_profile), srgb_profile, outputMode="RGB"
-            )
-            image = converted_image or image
-    srgb_image = image.convert("RGB")
-    srgb_image.info = {}
-    return srgb_image
 
 
 def encode_jpeg(image: Image.Image, *, quality: int, optimize: bool = False) -> bytes:

@@ -1,7 +1,9 @@
 """The work of a report job: copy the photos, write the PDF and store it."""
 
 import tempfile
+from collections.abc import Sequence
 from pathlib import Path
+from uuid import UUID
 
 from django.utils.translation import gettext
 from reportlab.lib.pagesizes import A4, LETTER
@@ -18,6 +20,7 @@ from reports.models import Report
 from reports.pdf.content import ImageFile
 from reports.pdf.document import write_pdf
 from reports.pdf.images import (
+    MIN_PREVIEW_BUDGET_BYTES,
     draw_placeholder,
     get_photo_budget_bytes,
     write_logo_copy,
@@ -44,16 +47,7 @@ def build_report_pdf(report: Report, report_progress: ProgressCallback) -> JobRe
 
     with tempfile.TemporaryDirectory(prefix="report-") as directory_name:
         directory = Path(directory_name)
-        budget_bytes = get_photo_budget_bytes(len(captures))
-        images = {}
-        for index, capture in enumerate(captures):
-            report_progress(PHOTO_PROGRESS_SHARE * index / len(captures))
-            images[capture.id] = write_photo_copy(
-                _read_preview(capture),
-                output_path=directory / f"{capture.id}.jpg",
-                budget_bytes=budget_bytes,
-            )
-
+        images = copy_photos(captures, directory, report_progress)
         pdf_path = directory / "report.pdf"
         page_count = write_pdf(
             compose_report(report, captures, images=images, logo=_copy_logo(report, directory)),
@@ -71,16 +65,31 @@ def build_report_pdf(report: Report, report_progress: ProgressCallback) -> JobRe
         }
 
 
+def copy_photos(
+    captures: Sequence[Capture], directory: Path, report_progress: ProgressCallback
+) -> dict[UUID, ImageFile]:
+    budget_bytes = get_photo_budget_bytes(len(captures))
+    images = {}
+    for index, capture in enumerate(captures):
+        report_progress(PHOTO_PROGRESS_SHARE * index / len(captures))
+        images[capture.id] = write_photo_copy(
+            _read_rendition(capture, needs_preview=budget_bytes >= MIN_PREVIEW_BUDGET_BYTES),
+            output_path=directory / f"{capture.id}.jpg",
+            budget_bytes=budget_bytes,
+        )
+    return images
+
+
 def _get_page_size(report: Report) -> tuple[float, float]:
     return LETTER if (report.region or DEFAULT_REGIONS[report.language]) in LETTER_REGIONS else A4
 
 
-def _read_preview(capture: Capture) -> bytes:
-    """Return the preview with the current annotation, making it if its own job hasn't run."""
+def _read_rendition(capture: Capture, *, needs_preview: bool) -> bytes:
+    """Return the preview or print copy with the current annotation, even before its own job ran."""
     annotation = capture.annotation
     source = annotation if annotation and annotation.is_uploaded else capture
-    if source.preview_key:
-        return b"".join(iterate_file(source.preview_key))
+    if key := source.preview_key if needs_preview else source.print_copy_key:
+        return b"".join(iterate_file(key))
     with open_local_path(source.storage_key) as path, path.open("rb") as file:
         is_video = capture.kind == CaptureKind.VIDEO
         try:

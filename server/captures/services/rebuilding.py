@@ -1,6 +1,6 @@
 from django.core.files.storage import default_storage
 
-from captures.models import Capture, CaptureKind, RenditionKind
+from captures.models import Annotation, Capture, CaptureKind, RenditionKind
 from captures.services.rendition_jobs import create_rendition_job
 from mediafiles.media_info import JPEG_CONTENT_TYPE
 from mediafiles.models import UploadState
@@ -17,7 +17,7 @@ def queue_missing_renditions() -> int:
         annotation = capture.annotation
         if annotation is None or not annotation.is_uploaded:
             continue
-        if has_missing_file([annotation.preview_key, annotation.thumbnail_key]):
+        if has_missing_file(list_image_keys(annotation)):
             create_rendition_job(
                 capture_id=capture.id, annotation_id=annotation.id, kind=RenditionKind.IMAGES
             )
@@ -25,8 +25,12 @@ def queue_missing_renditions() -> int:
     return job_count
 
 
+def list_image_keys(source: Capture | Annotation) -> list[str]:
+    return [source.preview_key, source.print_copy_key, source.thumbnail_key]
+
+
 def list_expected_keys(capture: Capture) -> list[str]:
-    keys = [capture.preview_key, capture.thumbnail_key]
+    keys = list_image_keys(capture)
     if capture.kind == CaptureKind.VIDEO and not capture.is_original_playable:
         keys.append(capture.playback_key)
     if capture.kind == CaptureKind.PHOTO and capture.content_type != JPEG_CONTENT_TYPE:

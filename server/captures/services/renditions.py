@@ -56,6 +56,7 @@ def store_images(image: Image.Image, directory: str) -> dict[str, Any]:
     renditions = encode_renditions(image)
     return {
         "preview_key": save_bytes(build_key(directory, ".jpg"), renditions.preview),
+        "print_copy_key": save_bytes(build_key(directory, ".jpg"), renditions.print_copy),
         "thumbnail_key": save_bytes(build_key(directory, ".jpg"), renditions.thumbnail),
     }
 

@@ -8,13 +8,12 @@ from PIL import Image
 from changes.services import lock_team
 from common.database import release_connection
 from common.errors import ApiError
+from mediafiles.colors import convert_to_rgb, convert_to_srgb
 from mediafiles.deletion import schedule_file_deletion
 from mediafiles.errors import check_limit
 from mediafiles.images import (
     MAX_REQUEST_PIXEL_COUNT,
     TRANSPOSITIONS,
-    convert_to_rgb,
-    convert_to_srgb,
     get_orientation,
     open_image,
 )

@@ -44,7 +44,7 @@ class CaptureFactory(factory.django.DjangoModelFactory):
 
 
 class RenderedFileFactory(UploadedFileFactory):
-    """Also stores a preview and a thumbnail of the `picture` parameter."""
+    """Also stores the renditions of the `picture` parameter."""
 
     class Meta:
         abstract = True
@@ -56,6 +56,9 @@ class RenderedFileFactory(UploadedFileFactory):
 
     preview_key = factory.LazyAttribute(
         lambda row: store_team_file(row.team, row.renditions.preview)
+    )
+    print_copy_key = factory.LazyAttribute(
+        lambda row: store_team_file(row.team, row.renditions.print_copy)
     )
     thumbnail_key = factory.LazyAttribute(
         lambda row: store_team_file(row.team, row.renditions.thumbnail)

@@ -26,7 +26,9 @@ def download_variant(client, capture, variant):
 def job(project):
     """A job whose task message was lost five minutes ago."""
     return RenditionJob.objects.create(
-        capture=UploadedCaptureFactory(project=project, preview_key="", thumbnail_key=""),
+        capture=UploadedCaptureFactory(
+            project=project, preview_key="", print_copy_key="", thumbnail_key=""
+        ),
         kind=RenditionKind.IMAGES,
         available_at=timezone.now() - timedelta(minutes=5),
     )
@@ -115,5 +117,6 @@ def test_rebuild_command_replaces_a_lost_rendition(capture, storage, run_commit_
     assert set(storage.contents) == {
         capture.storage_key,
         capture.preview_key,
+        capture.print_copy_key,
         capture.thumbnail_key,
     }

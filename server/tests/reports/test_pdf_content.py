@@ -4,6 +4,7 @@ from datetime import UTC, date, datetime
 import pytest
 
 from common.models import apply_changes
+from mediafiles.renditions import MAX_PRINT_COPY_BYTES
 from tests.captures.factories import (
     CommentFactory,
     UploadedAnnotationFactory,
@@ -125,6 +126,16 @@ def test_photo_shows_its_annotation(member_client, capture, rendition_fields):
     [photo] = list_drawn_images(create_pdf(member_client, [capture]).pages[1])
 
     assert photo.image.getpixel((0, 0)) == pytest.approx(BLUE, abs=JPEG_COLOR_TOLERANCE)
+
+
+def test_long_report_embeds_the_print_copy(member_client, capture, monkeypatch):
+    monkeypatch.setattr("reports.pdf.images.TOTAL_BUDGET_BYTES", MAX_PRINT_COPY_BYTES)
+    print_copy_key = store_team_file(capture.team, build_image(size=(32, 24)))
+    apply_changes(capture, {"print_copy_key": print_copy_key})
+
+    [photo] = list_drawn_images(create_pdf(member_client, [capture]).pages[1])
+
+    assert photo.image.size == (32, 24)
 
 
 @pytest.mark.parametrize(
