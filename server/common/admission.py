@@ -1,5 +1,6 @@
 import asyncio
 
+from asgiref.sync import sync_to_async
 from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
 from django.http import HttpRequest
@@ -21,6 +22,10 @@ class QueueingAsgiHandler(ASGIHandler):
         super().__init__()
         self._semaphore = asyncio.Semaphore(settings.MAX_CONCURRENT_REQUEST_COUNT)
 
+    def load_middleware(self, is_async: bool = False) -> None:
+        """All views are synchronous, and an asynchronous chain would switch threads per step."""
+        super().load_middleware(is_async=False)
+
     async def get_response_async(self, request: HttpRequest) -> HttpResponseBase:
         async with self._semaphore:
-            return await super().get_response_async(request)
+            return await sync_to_async(self.get_response)(request)
