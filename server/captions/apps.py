@@ -1,4 +1,5 @@
 from django.apps import AppConfig
+from django.db.models import Prefetch
 
 
 class CaptionsConfig(AppConfig):
@@ -14,8 +15,10 @@ class CaptionsConfig(AppConfig):
 
         register_entity_field(
             "voice_captions",
-            build_field=lambda: CaptureVoiceCaptionSerializer(many=True, read_only=True),
-            prefetch="voice_captions",
+            build_field=lambda: CaptureVoiceCaptionSerializer(
+                source="prefetched_voice_captions", many=True, read_only=True
+            ),
+            prefetch=Prefetch("voice_captions", to_attr="prefetched_voice_captions"),
         )
         Capture.user_lookups += ("voice_captions__author",)  # type: ignore[assignment]
         register_upload_handler(VoiceCaption, VOICE_CAPTION_UPLOAD_HANDLER)

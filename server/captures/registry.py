@@ -19,7 +19,7 @@ ChecklistItemListener = Callable[[Capture, UUID], object]
 @dataclass(frozen=True)
 class EntityField:
     build_field: Callable[[], "Field[Any, Any, Any, Any]"]
-    prefetch: "str | Prefetch[Any]"
+    prefetch: "Prefetch[Any]"
 
 
 entity_fields: dict[str, EntityField] = {}
@@ -32,7 +32,7 @@ def register_entity_field(
     name: str,
     *,
     build_field: Callable[[], "Field[Any, Any, Any, Any]"],
-    prefetch: "str | Prefetch[Any]",
+    prefetch: "Prefetch[Any]",
 ) -> None:
     """Add the field `name` to the capture entity. It must read only what `prefetch` loads."""
     entity_fields[name] = EntityField(build_field, prefetch)

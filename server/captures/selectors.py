@@ -28,8 +28,11 @@ def list_synced_captures(*, team_id: UUID) -> QuerySet[Capture]:
 
 def prefetch_entity_fields(captures: QuerySet[Capture]) -> QuerySet[Capture]:
     """Load all that CaptureSerializer reads, in a fixed number of queries."""
+    # Without to_attr, Django builds a QuerySet for each capture and relation.
     return captures.select_related("author", "annotation").prefetch_related(
-        Prefetch("comments", Comment.objects.select_related("author")),
+        Prefetch(
+            "comments", Comment.objects.select_related("author"), to_attr="prefetched_comments"
+        ),
         *(field.prefetch for field in registry.entity_fields.values()),
     )
 

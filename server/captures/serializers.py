@@ -36,7 +36,7 @@ class CaptureSerializer(serializers.ModelSerializer[Capture]):
     taken_at = OffsetDateTimeField(source="local_taken_at")
     rendition_key = serializers.CharField(allow_null=True)
     annotation = AnnotationSerializer(allow_null=True)
-    comments = CommentSerializer(many=True)
+    comments = CommentSerializer(source="prefetched_comments", many=True)
 
     class Meta:
         model = Capture

@@ -55,4 +55,11 @@ class Project(SyncedModel):
                 | models.Q(lat__isnull=False, lng__isnull=False),
             )
         ]
-        indexes = [models.Index(name="project_page_idx", fields=["team", "created_at", "id"])]
+        indexes = [
+            models.Index(name="project_page_idx", fields=["team", "created_at", "id"]),
+            models.Index(
+                name="project_deleted_idx",
+                fields=["team"],
+                condition=models.Q(deleted_at__isnull=False),
+            ),
+        ]

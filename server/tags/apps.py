@@ -1,4 +1,5 @@
 from django.apps import AppConfig
+from django.db.models import Prefetch
 
 
 class TagsConfig(AppConfig):
@@ -12,4 +13,8 @@ class TagsConfig(AppConfig):
         from tags.serializers import TagIdsField, TagSerializer
 
         register_entity_type(Tag, TagSerializer, list_tags)
-        register_entity_field("tag_ids", build_field=TagIdsField, prefetch="capture_tags")
+        register_entity_field(
+            "tag_ids",
+            build_field=TagIdsField,
+            prefetch=Prefetch("capture_tags", to_attr="prefetched_capture_tags"),
+        )

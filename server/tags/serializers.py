@@ -2,7 +2,6 @@ from typing import Any
 
 from rest_framework import serializers
 
-from captures.models import Capture
 from captures.serializers import CaptureSerializer
 from common.fields import CleanTextField
 from tags.models import MAX_TAG_NAME_LENGTH, Tag
@@ -39,5 +38,5 @@ class TagIdsField(serializers.ListField):
             help_text="Each is a tag's id, one of its mergedIds, or the id of a deleted tag.",
         )
 
-    def get_attribute(self, instance: Capture) -> list[Any]:
-        return [capture_tag.tag_id for capture_tag in instance.capture_tags.all()]
+    def get_attribute(self, instance: Any) -> list[Any]:
+        return [capture_tag.tag_id for capture_tag in instance.prefetched_capture_tags]
