@@ -40,6 +40,10 @@ class ShareLink(UuidModel):
     expires_at = models.DateTimeField(null=True)
     expiry_utc_offset_minutes = models.SmallIntegerField(default=0)
     revoked_at = models.DateTimeField(null=True)
+    # The people to whom the API has returned the URL.
+    disclosed_to = models.ManyToManyField(settings.AUTH_USER_MODEL, related_name="disclosed_links")
+    # One of those people has left the team, so the link may gain no capture.
+    is_frozen = models.BooleanField(default=False)
     # Set by a merge, so that the gallery shows no name or address of the other project.
     original_project_name = models.TextField(blank=True)
     original_project_address = models.TextField(blank=True)

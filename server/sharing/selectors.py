@@ -29,19 +29,18 @@ def list_visible_captures(*, link: ShareLink) -> QuerySet[Capture]:
     return captures if link.is_whole_project else captures.filter(share_links=link)
 
 
-def list_share_links(*, team_id: UUID) -> QuerySet[ShareLink]:
+def list_share_links(*, team_id: UUID, project_id: UUID | None = None) -> QuerySet[ShareLink]:
     """Return the team's links, annotated with `capture_count` and `cover_capture_id`."""
+    links = ShareLink.objects.filter(project__team_id=team_id, project__deleted_at=None)
+    if project_id is not None:
+        links = links.filter(project_id=project_id)
     captures = _list_shareable_captures(team_id).filter(project_id=OuterRef("project_id"))
     counts = captures.order_by().values(
         count=Func("id", function="COUNT", output_field=IntegerField())
     )
-    return (
-        ShareLink.objects.filter(project__team_id=team_id, project__deleted_at=None)
-        .select_related("project")
-        .annotate(
-            capture_count=_select_first_in_scope(counts),
-            cover_capture_id=_select_first_in_scope(captures.order_by("-taken_at").values("id")),
-        )
+    return links.select_related("project").annotate(
+        capture_count=_select_first_in_scope(counts),
+        cover_capture_id=_select_first_in_scope(captures.order_by("-taken_at").values("id")),
     )
 
 

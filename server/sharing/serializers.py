@@ -8,7 +8,6 @@ from rest_framework import serializers
 
 from captures.fields import OffsetDateTimeField
 from common.fields import CleanTextField
-from common.pagination import PageQuerySerializer
 from sharing.models import MAX_LABEL_LENGTH, ShareLink, ShareLinkState
 from sharing.selectors import count_excluded_captures, list_visible_captures
 from teams.models import Role
@@ -19,7 +18,7 @@ MAX_SELECTED_CAPTURE_COUNT = 5_000
 PREVIEW_CAPTURE_COUNT = 3
 
 
-class ShareLinkQuerySerializer(PageQuerySerializer):
+class ShareLinkQuerySerializer(serializers.Serializer):
     project_id = serializers.UUIDField(required=False)
 
 
@@ -70,6 +69,9 @@ class ShareLinkSummarySerializer(serializers.Serializer):
     label = serializers.CharField()  # type: ignore[assignment]
     state = serializers.ChoiceField(ShareLinkState.choices)
     all = serializers.BooleanField(source="is_whole_project")
+    is_frozen = serializers.BooleanField(
+        help_text="A former member has the URL, so the link may gain no capture."
+    )
     capture_count = serializers.IntegerField(help_text="Captures that the gallery shows now.")
     cover_capture_id = serializers.UUIDField(allow_null=True)
     with_captions = serializers.BooleanField()

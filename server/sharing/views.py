@@ -1,11 +1,15 @@
 from uuid import UUID, uuid4
 
 from drf_spectacular.utils import extend_schema
-from rest_framework import status
 from rest_framework.request import Request
 from rest_framework.response import Response
 
-from common.pagination import build_page_response, build_page_serializer, paginate_queryset
+from common.pagination import (
+    PageQuerySerializer,
+    build_page_response,
+    build_page_serializer,
+    paginate_queryset,
+)
 from common.validation import parse_input
 from sharing.selectors import get_share_link, list_share_links
 from sharing.serializers import (
@@ -15,16 +19,10 @@ from sharing.serializers import (
     ShareLinkSummarySerializer,
     ShareLinkUpdateSerializer,
 )
-from sharing.services import create_share_link, revoke_share_link, update_share_link
+from sharing.services.freezing import record_disclosure
+from sharing.services.links import create_share_link, revoke_share_link, update_share_link
 from teams.access import TeamView
 from teams.models import Membership, Role
-
-
-def build_link_response(
-    membership: Membership, link_id: UUID, status_code: int = status.HTTP_200_OK
-) -> Response:
-    link = get_share_link(team_id=membership.team_id, link_id=link_id)
-    return Response(ShareLinkSerializer(link, context={"membership": membership}).data, status_code)
 
 
 class ShareLinkListView(TeamView):
@@ -32,15 +30,14 @@ class ShareLinkListView(TeamView):
 
     @extend_schema(
         operation_id="listLinks",
-        parameters=[ShareLinkQuerySerializer],
+        parameters=[ShareLinkQuerySerializer, PageQuerySerializer],
         responses=build_page_serializer(ShareLinkSummarySerializer),
     )
     def get(self, request: Request) -> Response:
         query = parse_input(ShareLinkQuerySerializer, request.query_params)
-        links = list_share_links(team_id=self.membership.team_id)
-        if "project_id" in query:
-            links = links.filter(project_id=query["project_id"])
-        page = paginate_queryset(links, request, ordering_field="created_at")
+        links = list_share_links(team_id=self.membership.team_id, **query)
+        page = paginate_queryset(links, request)
+        record_disclosure(membership=self.membership, links=page.results)
         return build_page_response(
             page, ShareLinkSummarySerializer, context={"membership": self.membership}
         )
@@ -57,8 +54,7 @@ class ShareLinkListView(TeamView):
         is_created = create_share_link(
             membership=self.membership, link_id=link_id, project_id=project_id, options=options
         )
-        status_code = status.HTTP_201_CREATED if is_created else status.HTTP_200_OK
-        return build_link_response(self.membership, link_id, status_code)
+        return _build_link_response(self.membership, link_id, status=201 if is_created else 200)
 
 
 class ShareLinkDetailView(TeamView):
@@ -66,7 +62,7 @@ class ShareLinkDetailView(TeamView):
 
     @extend_schema(operation_id="getLink", responses=ShareLinkSerializer)
     def get(self, request: Request, link_id: UUID) -> Response:
-        return build_link_response(self.membership, link_id)
+        return _build_link_response(self.membership, link_id)
 
     @extend_schema(
         operation_id="updateLink", request=ShareLinkUpdateSerializer, responses=ShareLinkSerializer
@@ -74,7 +70,7 @@ class ShareLinkDetailView(TeamView):
     def patch(self, request: Request, link_id: UUID) -> Response:
         options = parse_input(ShareLinkUpdateSerializer, request.data, partial=True)
         update_share_link(team_id=self.membership.team_id, link_id=link_id, options=options)
-        return build_link_response(self.membership, link_id)
+        return _build_link_response(self.membership, link_id)
 
 
 class ShareLinkRevokeView(TeamView):
@@ -83,4 +79,10 @@ class ShareLinkRevokeView(TeamView):
     @extend_schema(operation_id="revokeLink", request=None, responses=ShareLinkSerializer)
     def post(self, request: Request, link_id: UUID) -> Response:
         revoke_share_link(team_id=self.membership.team_id, link_id=link_id)
-        return build_link_response(self.membership, link_id)
+        return _build_link_response(self.membership, link_id)
+
+
+def _build_link_response(membership: Membership, link_id: UUID, *, status: int = 200) -> Response:
+    link = get_share_link(team_id=membership.team_id, link_id=link_id)
+    record_disclosure(membership=membership, links=[link])
+    return Response(ShareLinkSerializer(link, context={"membership": membership}).data, status)

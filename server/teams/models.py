@@ -108,7 +108,7 @@ class Invite(UuidModel):
     expires_at = models.DateTimeField()
     created_by = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
-    # People who were removed or made viewers while this invite was open, and may know its token.
+    # People who were made viewers while this invite was open, and may know its token.
     blocked_users = models.ManyToManyField(User, related_name="blocked_invites")
 
     class Meta:

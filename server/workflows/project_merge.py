@@ -18,7 +18,7 @@ from projects.models import MAX_NOTES_LENGTH, Project
 from projects.selectors import get_writable_project
 from projects.services import update_project
 from reports.models import Report
-from sharing.services import merge_share_links
+from sharing.services.freezing import merge_share_links
 
 SYNCED_MODELS = (Capture, Checklist, Attachment, Activity)
 JOB_MODELS = (Report, ExportJob)

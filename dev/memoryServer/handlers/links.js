@@ -7,6 +7,7 @@ const LINK_DEFAULTS = {
   label: '',
   state: 'active',
   all: false,
+  isFrozen: false,
   captureIds: [],
   withCaptions: true,
   password: null,

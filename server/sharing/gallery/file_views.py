@@ -16,7 +16,7 @@ from mediafiles.responses import build_file_response, build_stream_response
 from sharing.gallery.access import GalleryView
 from sharing.gallery.visitors import is_human_request
 from sharing.models import ShareLink
-from sharing.services import increment_download_count
+from sharing.services.counts import increment_download_count
 
 RENDITION_VARIANTS = (Variant.THUMBNAIL, Variant.PREVIEW, Variant.PLAYBACK)
 

@@ -14,7 +14,7 @@ from sharing.gallery.summary import summarize_gallery
 from sharing.gallery.tiles import build_tile
 from sharing.gallery.visitors import is_human_request
 from sharing.models import ShareLink
-from sharing.services import increment_view_count
+from sharing.services.counts import increment_view_count
 
 
 class GalleryPageView(GalleryView):

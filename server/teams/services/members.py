@@ -1,6 +1,7 @@
 from uuid import UUID
 
 from django.core.exceptions import PermissionDenied
+from django.db.models import Q
 
 from accounts.models import User
 from changes.notifications import notify_access_revoked
@@ -8,7 +9,8 @@ from changes.selectors import has_tombstone
 from changes.services import lock_team, record_change, record_deletion
 from common.errors import ApiError
 from common.models import apply_changes
-from teams.models import Membership, Role, Team
+from teams.hooks import member_removed_hooks
+from teams.models import InviteKind, Membership, Role, Team
 from teams.selectors import get_membership, is_last_admin, list_open_invites, list_other_admins
 
 
@@ -45,7 +47,9 @@ def remove_member(*, actor: Membership, user_id: UUID) -> None:
         _check_not_last_admin(membership)
         _transfer_ownership(membership)
         if not is_leaving:
-            membership.user.blocked_invites.add(*list_open_invites(team_id=actor.team_id))
+            _prevent_rejoining(membership)
+        for hook in member_removed_hooks:
+            hook(membership)
         record_deletion(membership)
         membership.delete()
         notify_access_revoked(actor.team_id)
@@ -55,6 +59,12 @@ def _check_not_last_admin(membership: Membership) -> None:
     if is_last_admin(membership=membership):
         message = f"User {membership.user_id} is the team's only admin"
         raise ApiError("last_admin", message, status_code=409)
+
+
+def _prevent_rejoining(membership: Membership) -> None:
+    """A join link accepts any account, so its token would work with another email address."""
+    is_usable = Q(kind=InviteKind.LINK) | Q(email=membership.user.email)
+    list_open_invites(team_id=membership.team_id).filter(is_usable).update(revoked=True)
 
 
 def _transfer_ownership(membership: Membership) -> None:

@@ -1,7 +1,7 @@
 import pytest
 
 from captures.models import Capture
-from sharing.services import merge_share_links
+from sharing.services.freezing import merge_share_links
 from tests.captures.factories import UploadedCaptureFactory
 from tests.projects.factories import ProjectFactory
 from tests.sharing.factories import create_selection_link

@@ -72,11 +72,20 @@ def test_unknown_token_returns_404(user):
     assert get_error(accept_invite(user, "unknown")) == (404, "not_found")
 
 
-def test_removed_member_cannot_return_by_an_earlier_link(admin_client, team, member):
+def test_removal_revokes_earlier_links_for_every_account(admin_client, team, member, user):
     invite = InviteFactory(team=team)
+
     admin_client.delete(f"/members/{member.user_id}")
 
-    assert get_error(accept_invite(member.user, invite.token)) == (410, "invite_revoked")
+    assert get_error(accept_invite(user, invite.token)) == (410, "invite_revoked")
+
+
+def test_removal_keeps_the_email_invites_of_others(admin_client, team, member, user):
+    invite = InviteFactory(team=team, email=user.email)
+
+    admin_client.delete(f"/members/{member.user_id}")
+
+    assert accept_invite(user, invite.token).status_code == 200
 
 
 def test_removed_member_can_return_by_a_new_link(admin_client, team, member):

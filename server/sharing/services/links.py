@@ -3,7 +3,6 @@ from typing import Any
 from uuid import UUID
 
 from django.contrib.auth.hashers import make_password
-from django.db.models import F
 from django.utils import timezone
 
 from activity.models import ActivityType
@@ -13,7 +12,6 @@ from changes.services import lock_team
 from common.errors import ApiError, InvalidFieldError
 from common.models import apply_changes
 from common.times import get_utc_offset_minutes
-from projects.models import Project
 from projects.selectors import get_writable_project
 from sharing.models import ShareLink
 from sharing.selectors import get_share_link
@@ -49,6 +47,9 @@ def update_share_link(*, team_id: UUID, link_id: UUID, options: Mapping[str, Any
         link = get_share_link(team_id=team_id, link_id=link_id)
         if link.revoked_at is not None:
             raise ApiError("link_revoked", f"Link {link_id} is revoked.", status_code=409)
+        if link.is_frozen and _widens_scope(link, options):
+            message = f"Link {link_id} is known to a former member and may gain no capture"
+            raise ApiError("link_frozen", message, status_code=409)
         apply_changes(link, columns)
         if "is_whole_project" in columns:
             _set_selected_captures(link, options.get("capture_ids", []))
@@ -59,35 +60,9 @@ def revoke_share_link(*, team_id: UUID, link_id: UUID) -> None:
     ShareLink.objects.filter(id=link.id, revoked_at=None).update(revoked_at=timezone.now())
 
 
-def increment_view_count(*, link: ShareLink) -> None:
-    ShareLink.objects.filter(id=link.id).update(view_count=F("view_count") + 1)
-
-
-def increment_download_count(*, link: ShareLink) -> None:
-    ShareLink.objects.filter(id=link.id).update(download_count=F("download_count") + 1)
-
-
-def merge_share_links(*, source_project: Project, target_project: Project) -> None:
-    """Move the links of `source_project` to `target_project` without widening any link.
-
-    Each link of either project becomes a selection of the captures that it covers now. Call this
-    under the team lock, before the captures move.
-    """
-    for link in ShareLink.objects.filter(project__in=[source_project, target_project]):
-        captures = Capture.objects.all() if link.is_whole_project else link.selected_captures.all()
-        link.selected_captures.set(captures.filter(project_id=link.project_id).only("id"))
-        apply_changes(link, {"is_whole_project": False})
-    _freeze_link_headings(source_project)
-    if source_project.address and not target_project.address:
-        # The target is about to take the source's address.
-        _freeze_link_headings(target_project)
-    source_project.share_links.update(project=target_project)
-
-
-def _freeze_link_headings(project: Project) -> None:
-    project.share_links.filter(original_project_name="").update(
-        original_project_name=project.name, original_project_address=project.address
-    )
+def _widens_scope(link: ShareLink, options: Mapping[str, Any]) -> bool:
+    selected_ids = set(link.selected_captures.values_list("id", flat=True))
+    return bool(options.get("all")) or not selected_ids.issuperset(options.get("capture_ids", []))
 
 
 def _build_columns(options: Mapping[str, Any]) -> dict[str, Any]:
