@@ -2663,7 +2663,7 @@ paths:
 
         Each gallery link of either project becomes a fixed selection of what it covers now.
         Captures, checklists and files that later name this project go to the target. The reply is
-        409 `project_busy` while a report or export of this project is being made.
+        409 `project_busy` while a report or export that covers this project is being made.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -4990,6 +4990,10 @@ components:
             $ref: '#/components/schemas/PendingCapture'
         excludedInternalCount:
           type: integer
+        hasWithdrawnContent:
+          type: boolean
+          description: The file holds something that has since been deleted, moved
+            out or marked team-only, so only a signed-in member can download it.
         scope:
           enum:
           - project
@@ -5014,10 +5018,14 @@ components:
         captureCount:
           type: integer
           nullable: true
+        missingFileCount:
+          type: integer
+          description: Files that the storage has lost. The ZIP's excluded.csv names
+            them.
         url:
           type: string
-          format: uri
           nullable: true
+          readOnly: true
           description: Downloads the ZIP with no account.
         expiresAt:
           type: string
@@ -5031,7 +5039,9 @@ components:
       - expiresAt
       - failureReason
       - fileName
+      - hasWithdrawnContent
       - id
+      - missingFileCount
       - progress
       - projectId
       - projectTitle
@@ -5688,6 +5698,10 @@ components:
             $ref: '#/components/schemas/PendingCapture'
         excludedInternalCount:
           type: integer
+        hasWithdrawnContent:
+          type: boolean
+          description: The file holds something that has since been deleted, moved
+            out or marked team-only, so only a signed-in member can download it.
         projectId:
           type: string
           format: uuid
@@ -5755,6 +5769,7 @@ components:
       - excludedInternalCount
       - failureReason
       - fileName
+      - hasWithdrawnContent
       - id
       - pageCount
       - progress
@@ -5909,6 +5924,9 @@ components:
           type: string
         all:
           type: boolean
+        isFrozen:
+          type: boolean
+          description: A former member has the URL, so the link may gain no capture.
         captureCount:
           type: integer
           description: Captures that the gallery shows now.
@@ -5969,6 +5987,7 @@ components:
       - expiresAt
       - hasPassword
       - id
+      - isFrozen
       - label
       - previewCaptureIds
       - projectId
@@ -6052,6 +6071,9 @@ components:
           type: string
         all:
           type: boolean
+        isFrozen:
+          type: boolean
+          description: A former member has the URL, so the link may gain no capture.
         captureCount:
           type: integer
           description: Captures that the gallery shows now.
@@ -6092,6 +6114,7 @@ components:
       - expiresAt
       - hasPassword
       - id
+      - isFrozen
       - label
       - projectId
       - revokedAt

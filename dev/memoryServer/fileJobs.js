@@ -26,6 +26,7 @@ export const createReadyJob = (team, entityType, { body, content, fields }) => {
     excludedCaptures: pendingCaptures,
     excludedCaptureIds: pendingCaptures.map((capture) => capture.id),
     excludedInternalCount: 0,
+    hasWithdrawnContent: false,
   });
 };
 

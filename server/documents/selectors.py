@@ -1,10 +1,24 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
-from django.db.models import QuerySet
+from django.db.models import BooleanField, Func, QuerySet, Subquery
 
 from captures.models import Capture
 from mediafiles.models import UploadState
+
+
+class HasIdOutside(Func):
+    """True where the array column `ids_field` holds an id that is not among `rows`.
+
+    EXCEPT takes linear time, where array containment would compare every pair.
+    """
+
+    template = "EXISTS (SELECT %(expressions)s)"
+    arg_joiner = " EXCEPT "
+    output_field: BooleanField = BooleanField()
+
+    def __init__(self, ids_field: str, rows: QuerySet[Any]) -> None:
+        super().__init__(Func(ids_field, function="unnest"), Subquery(rows.values("id")))
 
 
 def list_excluded_captures(

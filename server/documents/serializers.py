@@ -47,3 +47,7 @@ class FileJobSerializer(serializers.Serializer):
     excluded_capture_ids = serializers.ListField(child=serializers.UUIDField())
     excluded_captures = PendingCaptureSerializer(many=True)
     excluded_internal_count = serializers.IntegerField()
+    has_withdrawn_content = serializers.BooleanField(
+        help_text="The file holds something that has since been deleted, moved out or marked "
+        "team-only, so only a signed-in member can download it."
+    )

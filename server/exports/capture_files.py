@@ -6,7 +6,7 @@ from django.utils.translation import gettext
 
 from captures.models import Capture
 from captures.variants import Variant, VariantFile, get_variant_file
-from exports.archive import ArchiveEntry, ArchivePaths, build_stored_entry
+from exports.archive import ArchivePaths, StoredFile
 from exports.naming import build_capture_stem, build_section_directories
 from mediafiles.media_info import get_extension
 
@@ -29,9 +29,9 @@ def build_variant_stem(stem: str, variant: Variant) -> str:
     return stem
 
 
-def build_capture_entries(
+def reserve_capture_files(
     capture: Capture, *, caption: str, paths: ArchivePaths, parent_directories: Sequence[str] = ()
-) -> dict[Variant, ArchiveEntry]:
+) -> dict[Variant, StoredFile]:
     """Return the capture's files, in the directories of its area and stage."""
     directories = [
         *parent_directories,
@@ -41,10 +41,9 @@ def build_capture_entries(
     base_path = paths.reserve_path(
         directories, build_capture_stem(site_time=capture.local_taken_at, caption=caption)
     )
-    entries = {}
+    stored_files = {}
     for variant, file in get_download_files(capture).items():
         extension = get_extension(file.content_type)
         path = paths.reserve_path([], build_variant_stem(base_path, variant), extension)
-        size_bytes = capture.size_bytes if variant == Variant.ORIGINAL else None
-        entries[variant] = build_stored_entry(path, file.key, size_bytes)
-    return entries
+        stored_files[variant] = StoredFile(path, file.key)
+    return stored_files

@@ -10,8 +10,11 @@ from documents.formats import get_job_locale
 from documents.runner import JobResult, ProgressCallback
 from exports import selectors
 from exports.archive import ArchiveEntry, ArchivePaths, stream_archive
-from exports.index_pages import INDEX_PATH, IndexLink, build_team_index_entry
-from exports.manifest import build_excluded_rows, build_manifest_header
+from exports.exclusions import build_excluded_rows
+from exports.index_pages import INDEX_PATH, IndexLink, ProjectIndex, build_team_index_entry
+from exports.index_tiles import TileSpool
+from exports.inventory import Inventory
+from exports.manifest import build_manifest_header
 from exports.models import ExportJob, ExportScope, compute_expiry
 from exports.naming import build_project_stem
 from exports.project_entries import ProjectExporter
@@ -31,8 +34,8 @@ def build_export_zip(export: ExportJob, report_progress: ProgressCallback) -> Jo
     estimated_bytes = captures.aggregate(total=Sum("size_bytes", default=1))["total"]
 
     with tempfile.TemporaryFile() as manifest_file:
-        manifest = Spreadsheet(manifest_file, get_job_locale(export))
-        chunks = stream_archive(_iterate_entries(export, manifest))
+        inventory = Inventory(Spreadsheet(manifest_file, get_job_locale(export)))
+        chunks = stream_archive(_iterate_entries(export, inventory))
         storage_key = save_chunks(
             build_key(f"teams/{export.team_id}/exports", ".zip"),
             _track_progress(chunks, estimated_bytes, report_progress),
@@ -40,8 +43,10 @@ def build_export_zip(export: ExportJob, report_progress: ProgressCallback) -> Jo
     return {
         "storage_key": storage_key,
         "size_bytes": get_file_size(storage_key),
-        # The first row is the header.
-        "capture_count": manifest.row_count - 1,
+        "capture_ids": inventory.capture_ids,
+        "attachment_ids": inventory.attachment_ids,
+        "capture_count": inventory.original_count,
+        "missing_file_count": inventory.missing_file_count,
         "excluded_captures": export.excluded_captures,
         "excluded_internal_count": export.excluded_internal_count,
         "expires_at": compute_expiry(),
@@ -60,26 +65,32 @@ def _refresh_exclusions(export: ExportJob) -> None:
     export.excluded_internal_count = selectors.count_excluded_internal_captures(export=export)
 
 
-def _iterate_entries(export: ExportJob, manifest: Spreadsheet) -> Iterator[ArchiveEntry]:
+def _iterate_entries(export: ExportJob, inventory: Inventory) -> Iterator[ArchiveEntry]:
     root_paths = ArchivePaths()
     for path in (INDEX_PATH, MANIFEST_PATH, EXCLUDED_PATH):
         root_paths.reserve_path([], path)
-    manifest.write_row(build_manifest_header())
+    inventory.manifest.write_row(build_manifest_header())
+    # Read in one query, so that a capture that moves while the job runs is exported exactly once.
+    capture_ids_by_project = selectors.group_capture_ids_by_project(export=export)
 
     project_links = []
     for project in selectors.list_exported_projects(export=export):
         name = build_project_stem(project)
         prefix = f"{root_paths.reserve_path([], name)}/" if export.scope == ExportScope.ALL else ""
-        exporter = ProjectExporter(export=export, project=project, prefix=prefix, manifest=manifest)
-        yield from exporter.iterate_entries()
-        project_links.append(_build_project_link(project, prefix, exporter.capture_count))
+        with tempfile.TemporaryFile() as tile_file:
+            index = ProjectIndex(project, TileSpool(tile_file))
+            exporter = ProjectExporter(
+                export=export, index=index, prefix=prefix, inventory=inventory
+            )
+            yield from exporter.iterate_entries(capture_ids_by_project.pop(project.id, []))
+        project_links.append(_build_project_link(project, prefix, len(index.tiles.references)))
 
     if export.scope == ExportScope.ALL:
-        yield build_team_index_entry(export, project_links)
-    if export.excluded_captures:
-        rows = build_excluded_rows(export)
+        yield build_team_index_entry(export, project_links, inventory.excluded_files)
+    if export.excluded_captures or inventory.excluded_files:
+        rows = build_excluded_rows(export, inventory.excluded_files)
         yield build_spreadsheet_entry(EXCLUDED_PATH, rows, get_job_locale(export))
-    yield manifest.build_entry(MANIFEST_PATH)
+    yield inventory.manifest.build_entry(MANIFEST_PATH)
 
 
 def _build_project_link(project: Project, prefix: str, capture_count: int) -> IndexLink:

@@ -2,40 +2,22 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
-from typing import Any
-from uuid import UUID
+from typing import IO, Any
 
-from babel import Locale, dates
-from django.template.loader import render_to_string
+from babel import dates
+from django.template.loader import get_template, render_to_string
 
-from captures.models import CaptureKind
-from captures.variants import Variant
 from documents import formats
 from documents.sections import build_sections
 from exports.archive import ArchiveEntry, build_bytes_entry
-from exports.manifest import ExportedCapture
+from exports.exclusions import ExcludedFile
+from exports.index_tiles import TileSpool
 from exports.models import ExportJob
 from projects.models import Project
 
 INDEX_PATH = "index.html"
-
-
-@dataclass(frozen=True)
-class IndexTile:
-    """What a page shows of a capture. It takes far less memory than the model instance."""
-
-    id: UUID
-    area: str
-    stage: str | None
-    before_capture_id: UUID | None
-    is_video: bool
-    is_internal: bool
-    caption: str
-    details: Sequence[str]
-    tags: Sequence[str]
-    display_path: str
-    original_path: str
-    audio_paths: Sequence[str]
+# project_index.html has one in each section. Escaping keeps it out of user text.
+TILES_MARKER = "<!-- tiles -->"
 
 
 @dataclass(frozen=True)
@@ -48,50 +30,50 @@ class IndexLink:
 @dataclass
 class ProjectIndex:
     project: Project
-    tiles: list[IndexTile] = field(default_factory=list)
+    tiles: TileSpool
     reports: list[IndexLink] = field(default_factory=list)
     checklists: list[IndexLink] = field(default_factory=list)
     files: list[IndexLink] = field(default_factory=list)
 
 
-def build_index_tile(exported_capture: ExportedCapture, locale: Locale) -> IndexTile:
-    capture, paths = exported_capture.capture, exported_capture.file_paths
-    original_path = paths[Variant.ORIGINAL]
-    return IndexTile(
-        id=capture.id,
-        area=capture.area,
-        stage=capture.stage,
-        before_capture_id=capture.before_capture_id,
-        is_video=capture.kind == CaptureKind.VIDEO,
-        is_internal=capture.is_internal,
-        caption=exported_capture.caption,
-        details=formats.format_capture_details(capture, locale),
-        tags=exported_capture.tags,
-        display_path=paths.get(Variant.ANNOTATED) or paths.get(Variant.JPEG) or original_path,
-        original_path=original_path,
-        audio_paths=exported_capture.audio_paths,
-    )
-
-
-def build_project_index_entry(export: ExportJob, index: ProjectIndex) -> ArchiveEntry:
+def write_project_index(
+    export: ExportJob,
+    index: ProjectIndex,
+    excluded_files: Sequence[ExcludedFile],
+    output_file: IO[bytes],
+) -> None:
+    """Render one group of tiles at a time, since a whole page takes kilobytes for each capture."""
+    sections = build_sections(index.tiles.references)
     context = {
         "index": index,
         "facts": formats.format_claim_facts(index.project, formats.get_job_locale(export)),
-        "sections": build_sections(index.tiles),
+        "sections": sections,
+        "excluded_files": excluded_files,
     }
-    return _render_entry("exports/project_index.html", export, context)
+    page = _render_page("exports/project_index.html", export, context)
+    *section_starts, page_end = page.split(TILES_MARKER)
+    group_template = get_template("exports/partials/tile_group.html")
+    for section_start, section in zip(section_starts, sections, strict=True):
+        output_file.write(section_start.encode())
+        for group in section.groups:
+            tiles = [index.tiles.read_tile(reference) for reference in group]
+            output_file.write(group_template.render({"tiles": tiles}).encode())
+    output_file.write(page_end.encode())
 
 
-def build_team_index_entry(export: ExportJob, project_links: Sequence[IndexLink]) -> ArchiveEntry:
-    return _render_entry("exports/team_index.html", export, {"project_links": project_links})
+def build_team_index_entry(
+    export: ExportJob, project_links: Sequence[IndexLink], excluded_files: Sequence[ExcludedFile]
+) -> ArchiveEntry:
+    context = {"project_links": project_links, "excluded_files": excluded_files}
+    page = _render_page("exports/team_index.html", export, context)
+    return build_bytes_entry(INDEX_PATH, page.encode())
 
 
-def _render_entry(template: str, export: ExportJob, context: Mapping[str, Any]) -> ArchiveEntry:
+def _render_page(template: str, export: ExportJob, context: Mapping[str, Any]) -> str:
     locale = formats.get_job_locale(export)
     shared_context = {
         "export": export,
         "export_date": dates.format_date(export.local_created_at.date(), "long", locale=locale),
         "excluded_captures": formats.format_excluded_captures(export),
     }
-    html = render_to_string(template, {**shared_context, **context})
-    return build_bytes_entry(INDEX_PATH, html.encode())
+    return render_to_string(template, {**shared_context, **context})

@@ -1,4 +1,4 @@
-"""The rows of manifest.csv and excluded.csv, in the active language."""
+"""The rows of manifest.csv, in the active language."""
 
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
@@ -11,7 +11,6 @@ from captures.models import Capture, CaptureKind, CaptureSource
 from captures.variants import Variant
 from documents.formats import format_author, format_utc_offset
 from documents.sections import STAGE_LABELS
-from exports.models import ExportJob
 from exports.spreadsheet import CellValue
 from projects.models import Project
 
@@ -89,14 +88,3 @@ def build_manifest_header() -> list[CellValue]:
 
 def build_manifest_row(exported_capture: ExportedCapture) -> list[CellValue]:
     return [get_value(exported_capture) for _, get_value in COLUMNS]
-
-
-def build_excluded_rows(export: ExportJob) -> list[list[CellValue]]:
-    rows: list[list[CellValue]] = [
-        [gettext("Time taken"), gettext("Time zone"), gettext("Reason"), "ID"]
-    ]
-    for capture in export.excluded_captures:
-        taken_at = datetime.fromisoformat(capture["taken_at"])
-        reason = gettext("Not uploaded yet")
-        rows.append([taken_at, format_utc_offset(taken_at), reason, capture["id"]])
-    return rows

@@ -2,6 +2,7 @@ import secrets
 from datetime import datetime, timedelta
 
 from django.conf import settings
+from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
 
@@ -42,7 +43,11 @@ class ExportJob(FileJob):
         max_length=2 * TOKEN_BYTE_COUNT, unique=True, default=generate_export_token
     )
     expires_at = models.DateTimeField(default=compute_expiry)
+    # What the finished ZIP holds.
+    capture_ids = ArrayField(models.UUIDField(), default=list)
+    attachment_ids = ArrayField(models.UUIDField(), default=list)
     capture_count = models.PositiveIntegerField(null=True)
+    missing_file_count = models.PositiveIntegerField(default=0)
 
     class Meta:
         constraints = [

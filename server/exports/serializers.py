@@ -32,5 +32,11 @@ class ExportJobSerializer(FileJobSerializer):
     with_internal = serializers.BooleanField()
     state = serializers.ChoiceField(JobState.choices)
     capture_count = serializers.IntegerField(allow_null=True)
-    url = serializers.URLField(allow_null=True, help_text="Downloads the ZIP with no account.")
+    missing_file_count = serializers.IntegerField(
+        help_text="Files that the storage has lost. The ZIP's excluded.csv names them."
+    )
+    url = serializers.SerializerMethodField(help_text="Downloads the ZIP with no account.")
     expires_at = serializers.DateTimeField()
+
+    def get_url(self, export: Any) -> str | None:
+        return None if export.has_withdrawn_content else export.url

@@ -49,7 +49,7 @@ def create_export(
         export.excluded_internal_count = selectors.count_excluded_internal_captures(export=export)
         export.save(force_insert=True)
         enqueue_on_commit(tasks.generate_export_task, str(export.id))
-    return export, True
+        return selectors.get_export(membership=membership, export_id=export.id), True
 
 
 def generate_export(*, export_id: UUID) -> None:

@@ -10,8 +10,7 @@ from typing import IO
 
 from babel import Locale, numbers
 
-from exports.archive import ArchiveEntry
-from mediafiles.storage import iterate_blocks
+from exports.archive import ArchiveEntry, build_written_entry
 
 CellValue = str | int | float | datetime | None
 
@@ -22,7 +21,6 @@ MAX_DECIMAL_PLACES = 7
 
 class Spreadsheet:
     def __init__(self, file: IO[bytes], locale: Locale) -> None:
-        self.row_count = 0
         self._file = file
         self._decimal_symbol = numbers.get_decimal_symbol(locale)
         # Excel splits at semicolons wherever the comma is the decimal symbol, and needs the
@@ -34,12 +32,9 @@ class Spreadsheet:
 
     def write_row(self, values: Iterable[CellValue]) -> None:
         self._writer.writerow(map(self._format_cell, values))
-        self.row_count += 1
 
     def build_entry(self, path: str) -> ArchiveEntry:
-        size_bytes = self._file.tell()
-        self._file.seek(0)
-        return ArchiveEntry(path, iterate_blocks(self._file), size_bytes)
+        return build_written_entry(path, self._file)
 
     def _format_cell(self, value: CellValue) -> str | int | None:
         match value:

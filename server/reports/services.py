@@ -43,7 +43,7 @@ def create_report(
             **{"language": membership.user.locale, **options},
         )
         enqueue_on_commit(tasks.generate_report_task, str(report.id))
-    return report, True
+        return selectors.get_report(team_id=membership.team_id, report_id=report.id), True
 
 
 def generate_report(*, report_id: UUID) -> None:

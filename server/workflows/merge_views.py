@@ -28,7 +28,7 @@ class ProjectMergeView(TeamView):
 
         Each gallery link of either project becomes a fixed selection of what it covers now.
         Captures, checklists and files that later name this project go to the target. The reply is
-        409 `project_busy` while a report or export of this project is being made.
+        409 `project_busy` while a report or export that covers this project is being made.
         """
         fields = parse_input(ProjectMergeSerializer, request.data)
         target = merge_projects(

@@ -3,6 +3,8 @@
 from typing import Any
 from uuid import UUID
 
+from django.db.models import Q
+
 from activity.models import Activity
 from attachments.models import Attachment
 from captures.models import Capture
@@ -11,7 +13,7 @@ from changes.models import SyncChange
 from changes.services import lock_team, record_change, record_changes, record_deletion
 from checklists.models import Checklist
 from common.errors import ApiError, InvalidFieldError
-from documents.models import JobState
+from documents.models import UNFINISHED_STATES
 from exports.models import ExportJob
 from library.models import CaptureEntry
 from projects.models import MAX_NOTES_LENGTH, Project
@@ -21,8 +23,7 @@ from reports.models import Report
 from sharing.services.freezing import merge_share_links
 
 SYNCED_MODELS = (Capture, Checklist, Attachment, Activity)
-JOB_MODELS = (Report, ExportJob)
-UNSYNCED_MODELS = (*JOB_MODELS, CaptureEntry)
+UNSYNCED_MODELS = (Report, ExportJob, CaptureEntry)
 DETAIL_FIELDS = ("address", "customer_name", "customer_phone", "claim_number", "loss_date")
 FILLED_FIELDS = (*DETAIL_FIELDS, "lat", "lng")
 
@@ -53,10 +54,10 @@ def merge_projects(*, team_id: UUID, source_id: UUID, target_id: UUID) -> Projec
 
 def _check_jobs_finished(source: Project) -> None:
     """A worker that reads the project during the merge would produce an incomplete file."""
-    for model in JOB_MODELS:
-        jobs = model.objects.filter(project=source)
-        if jobs.exclude(state__in=[JobState.READY, JobState.FAILED]).exists():
-            message = f"Project {source.id} has an unfinished {model.__name__}"
+    exports = ExportJob.objects.filter(Q(project=source) | Q(project=None), team_id=source.team_id)
+    for jobs in (source.reports.all(), exports):
+        if jobs.filter(state__in=UNFINISHED_STATES).exists():
+            message = f"Project {source.id} is in an unfinished {jobs.model.__name__}"
             raise ApiError("project_busy", message, status_code=409)
 
 

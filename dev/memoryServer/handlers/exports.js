@@ -23,6 +23,7 @@ export const createExport = ({ state, team, body }) =>
         : null,
       withInternal: false,
       captureCount: 0,
+      missingFileCount: 0,
       fileName: 'Export.zip',
       url: `${state.publicUrl}/e/${randomBytes(24).toString('hex')}`,
       expiresAt: addDays(new Date(), EXPORT_LIFETIME_DAYS).toISOString(),

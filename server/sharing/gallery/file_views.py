@@ -1,15 +1,23 @@
-from collections.abc import Container
+from collections.abc import Container, Iterator
 from http import HTTPStatus
 from uuid import UUID
 
 from django.http import Http404, HttpRequest, HttpResponseBase
 from django.shortcuts import get_object_or_404
+from django.utils.translation import gettext
 
 from captures.models import Capture
 from captures.variants import Variant, VariantFile, get_variant_file
 from common.filenames import sanitize_file_name
-from exports.archive import ArchiveEntry, ArchivePaths, stream_archive
-from exports.capture_files import DOWNLOAD_VARIANTS, build_capture_entries, build_variant_stem
+from exports.archive import (
+    ArchiveEntry,
+    ArchivePaths,
+    StoredFile,
+    build_bytes_entry,
+    find_stored_entry,
+    stream_archive,
+)
+from exports.capture_files import DOWNLOAD_VARIANTS, build_variant_stem, reserve_capture_files
 from exports.naming import build_capture_stem
 from mediafiles.media_info import get_extension
 from mediafiles.responses import build_file_response, build_stream_response
@@ -58,17 +66,29 @@ class ZipView(GalleryView):
     def get(self, request: HttpRequest) -> HttpResponseBase:
         paths = ArchivePaths()
         # Listed ahead, so that streaming holds no database connection.
-        entries: list[ArchiveEntry] = []
+        files: list[StoredFile] = []
         for capture in self.captures.order_by("taken_at", "id").iterator():
             caption = self.link.get_visible_caption(capture)
-            entries.extend(build_capture_entries(capture, caption=caption, paths=paths).values())
+            files.extend(reserve_capture_files(capture, caption=caption, paths=paths).values())
         response = build_stream_response(
-            stream_archive(entries),
+            stream_archive(_iterate_entries(files, gettext("Missing from the server"))),
             content_type="application/zip",
             filename=f"{sanitize_file_name(self.link.title)}.zip",
         )
         _count_download(request, response, self.link)
         return response
+
+
+def _iterate_entries(files: list[StoredFile], missing_list_stem: str) -> Iterator[ArchiveEntry]:
+    """Yield the entries of `files`, and then a text file that names any that the storage lost."""
+    missing_paths = []
+    for file in files:
+        if entry := find_stored_entry(file):
+            yield entry
+        else:
+            missing_paths.append(file.path)
+    if missing_paths:
+        yield build_bytes_entry(f"{missing_list_stem}.txt", "\n".join(missing_paths).encode())
 
 
 def _get_file_or_404(

@@ -5,6 +5,7 @@ from urllib.parse import unquote
 
 import pytest
 
+from exports.index_pages import TILES_MARKER
 from tests.captures.factories import CaptureFactory, UploadedAnnotationFactory
 from tests.exports.archives import create_timed_capture, create_zip
 from tests.projects.factories import ProjectFactory
@@ -62,3 +63,19 @@ def test_page_counts_the_pending_captures(viewer_client, project):
     CaptureFactory.create_batch(2, project=project)
 
     assert "2 photos had not been uploaded" in read_index(create_zip(viewer_client, project))
+
+
+def test_tiles_are_under_the_heading_of_their_section(viewer_client, project):
+    for stage in ["after", "before"]:
+        create_timed_capture(project, stage=stage, caption=f"{stage} shot")
+
+    page = read_index(create_zip(viewer_client, project))
+
+    texts = re.findall(r'<(?:h2|p class="caption")>([^<]+)', page)
+    assert texts[:4] == ["Before", "before shot", "After", "after shot"]
+
+
+def test_tiles_marker_in_a_name_stays_text(viewer_client, project):
+    create_timed_capture(project, area=TILES_MARKER)
+
+    assert html.escape(TILES_MARKER) in read_index(create_zip(viewer_client, project))

@@ -7,9 +7,9 @@ from sharing.gallery.access import GalleryView
 from sharing.gallery.urls import urlpatterns
 from tests.captures.factories import CaptureFactory, UploadedCaptureFactory
 from tests.mediafiles.samples import build_image
-from tests.projects.factories import ProjectFactory
 from tests.sharing.factories import create_selection_link
 from tests.sharing.pages import fetch_archive, submit_password
+from tests.withdrawals import WITHDRAWING_FIELDS, withdraw_capture
 
 CAPTURE_PATHS = ["/media/{id}/thumbnail", "/media/{id}/preview", "/download/{id}/original"]
 
@@ -95,19 +95,14 @@ def test_unknown_slug_returns_404(client):
     assert client.get("/g/unknown").status_code == 404
 
 
-@pytest.mark.parametrize("change", ["is_internal", "deleted_at", "project"])
+@pytest.mark.parametrize("field_name", WITHDRAWING_FIELDS)
 @pytest.mark.parametrize("is_whole_project", [True, False])
 def test_internal_deleted_or_moved_capture_leaves_the_link(
-    client, team, project, link, capture, change, is_whole_project
+    client, team, project, link, capture, field_name, is_whole_project
 ):
     link = link if is_whole_project else create_selection_link(project, [capture])
-    values = {
-        "is_internal": True,
-        "deleted_at": timezone.now(),
-        "project": ProjectFactory(team=team),
-    }
 
-    apply_changes(capture, {change: values[change]})
+    withdraw_capture(capture, field_name)
 
     assert_capture_is_unreachable(client, link, capture)
 

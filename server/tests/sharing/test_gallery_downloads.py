@@ -68,6 +68,14 @@ def test_zip_holds_the_annotated_copy(client, link, capture):
     ]
 
 
+def test_zip_names_a_file_that_the_storage_lost(client, link, capture, storage):
+    storage.delete(capture.storage_key)
+
+    archive = fetch_archive(client, link)
+
+    assert archive.read("Missing from the server.txt") == b"2026-01-08 09.12.05 Water stain.jpg"
+
+
 def test_zip_holds_a_jpeg_beside_a_heic_original(client, link, capture):
     apply_changes(capture, {"content_type": "image/heic", "jpeg_key": capture.preview_key})
 

@@ -14,7 +14,7 @@ from tests.activity.factories import ActivityFactory
 from tests.attachments.factories import UploadedAttachmentFactory
 from tests.captures.factories import CaptureFactory, UploadedCaptureFactory
 from tests.checklists.factories import ChecklistFactory, ChecklistItemFactory
-from tests.exports.factories import ReadyExportJobFactory
+from tests.exports.factories import ExportJobFactory, ReadyExportJobFactory
 from tests.projects.factories import ProjectFactory
 from tests.replies import get_error
 from tests.reports.factories import ReadyReportFactory, ReportFactory
@@ -167,6 +167,12 @@ def test_merge_into_a_trashed_project_returns_409(request_merge, source, team):
 
 def test_merge_during_report_generation_returns_409(request_merge, source, target):
     ReportFactory(project=source)
+
+    assert get_error(request_merge(source, target)) == (409, "project_busy")
+
+
+def test_merge_during_an_export_of_all_projects_returns_409(request_merge, source, target, admin):
+    ExportJobFactory(membership=admin)
 
     assert get_error(request_merge(source, target)) == (409, "project_busy")
 

@@ -1,3 +1,4 @@
+from tests.exports.factories import ReadyExportJobFactory
 from tests.sharing.factories import ShareLinkFactory
 from tests.teams.factories import InviteFactory
 from workflows.restore import finish_backup_restore
@@ -9,6 +10,14 @@ def test_restored_gallery_link_returns_410(client):
     finish_backup_restore()
 
     assert client.get(f"/g/{link.slug}").status_code == 410
+
+
+def test_restored_export_link_returns_410(client):
+    export = ReadyExportJobFactory()
+
+    finish_backup_restore()
+
+    assert client.get(export.url).status_code == 410
 
 
 def test_restored_invite_is_revoked():

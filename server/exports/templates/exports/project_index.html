@@ -37,11 +37,7 @@
   {% for section in sections %}
     <h2>{{ section.title|default:_("Photos") }}</h2>
     <div class="grid">
-      {% for group in section.groups %}
-        <div{% if group|length == 2 %} class="pair"{% endif %}>
-          {% for tile in group %}{% include "exports/partials/tile.html" %}{% endfor %}
-        </div>
-      {% endfor %}
+      <!-- tiles -->
     </div>
   {% endfor %}
 

@@ -1,5 +1,5 @@
 {% load i18n %}
-{% if excluded_captures or export.excluded_internal_count %}
+{% if excluded_files or excluded_captures or export.excluded_internal_count %}
   <h2>{% translate "Excluded from this export" %}</h2>
 {% endif %}
 {% if export.excluded_internal_count %}
@@ -21,6 +21,13 @@
   </p>
   <ul class="rows">
     {% for description in excluded_captures %}<li>{{ description }}</li>{% endfor %}
+  </ul>
+{% endif %}
+{% if excluded_files %}
+  <ul class="rows">
+    {% for file in excluded_files %}
+      <li>{{ file.path }}<p class="detail">{{ file.reason.label }}</p></li>
+    {% endfor %}
   </ul>
 {% endif %}
 

@@ -1,0 +1,36 @@
+"""What an export leaves out, and the rows of excluded.csv, in the active language."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import datetime
+
+from django.db import models
+from django.utils.translation import gettext, gettext_lazy
+
+from documents.formats import format_utc_offset
+from exports.models import ExportJob
+from exports.spreadsheet import CellValue
+
+
+class ExclusionReason(models.TextChoices):
+    MISSING = "missing", gettext_lazy("Missing from the server")
+    OUTDATED = "outdated", gettext_lazy("Shows a photo that is not in this export")
+
+
+@dataclass(frozen=True)
+class ExcludedFile:
+    path: str
+    reason: ExclusionReason
+
+
+def build_excluded_rows(export: ExportJob, files: Sequence[ExcludedFile]) -> list[list[CellValue]]:
+    rows: list[list[CellValue]] = [
+        [gettext("Reason"), gettext("File"), gettext("Time taken"), gettext("Time zone"), "ID"]
+    ]
+    for file in files:
+        rows.append([str(file.reason.label), file.path, None, None, None])
+    for capture in export.excluded_captures:
+        taken_at = datetime.fromisoformat(capture["taken_at"])
+        reason = gettext("Not uploaded yet")
+        rows.append([reason, None, taken_at, format_utc_offset(taken_at), capture["id"]])
+    return rows

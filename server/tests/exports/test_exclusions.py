@@ -1,0 +1,90 @@
+import pytest
+from django.utils import timezone
+
+from tests.attachments.factories import UploadedAttachmentFactory
+from tests.captions.factories import TranscribedVoiceCaptionFactory
+from tests.captures.factories import UploadedAnnotationFactory
+from tests.exports.archives import (
+    TIME_STEM,
+    create_timed_capture,
+    create_zip,
+    list_paths,
+    read_rows,
+)
+from tests.reports.factories import ReadyReportFactory
+from tests.withdrawals import WITHDRAWING_FIELDS, withdraw_capture
+
+REPORT_PATH = "Reports/2027-01-08 Roof damage.pdf"
+
+
+def create_report(capture):
+    return ReadyReportFactory(
+        project=capture.project, capture_ids=[capture.id], created_at=capture.taken_at
+    )
+
+
+ROW_FACTORIES_BY_PATH = {
+    f"Photos/{TIME_STEM}.jpg": lambda capture: capture,
+    f"Photos/{TIME_STEM} (annotated).jpg": lambda capture: UploadedAnnotationFactory(
+        capture=capture
+    ),
+    f"Photos/{TIME_STEM} (voice).m4a": lambda capture: TranscribedVoiceCaptionFactory(
+        capture=capture
+    ),
+    "Files/Permit.pdf": lambda capture: UploadedAttachmentFactory(project=capture.project),
+    REPORT_PATH: create_report,
+}
+
+
+@pytest.fixture
+def capture(project):
+    return create_timed_capture(project)
+
+
+@pytest.fixture
+def lost_capture(project, storage):
+    capture = create_timed_capture(project, caption="Lost")
+    storage.delete(capture.storage_key)
+    return capture
+
+
+@pytest.mark.parametrize("path", ROW_FACTORIES_BY_PATH)
+def test_missing_file_is_named(viewer_client, project, capture, storage, path):
+    storage.delete(ROW_FACTORIES_BY_PATH[path](capture).storage_key)
+
+    [row] = read_rows(create_zip(viewer_client, project), "excluded.csv")
+
+    assert (row["File"], row["Reason"]) == (path, "Missing from the server")
+
+
+def test_missing_original_leaves_the_other_photos(viewer_client, project, capture, lost_capture):
+    assert list_paths(create_zip(viewer_client, project), "Photos") == [f"Photos/{TIME_STEM}.jpg"]
+
+
+def test_missing_original_keeps_its_hash_in_the_manifest(viewer_client, project, lost_capture):
+    [row] = read_rows(create_zip(viewer_client, project))
+
+    assert (row["File"], row["SHA-256"]) == ("", lost_capture.sha256)
+
+
+@pytest.mark.parametrize("is_project_scope", [True, False])
+def test_index_page_names_a_missing_file(viewer_client, project, lost_capture, is_project_scope):
+    archive = create_zip(viewer_client, project if is_project_scope else None)
+
+    assert f"Photos/{TIME_STEM} Lost.jpg" in archive.read("index.html").decode()
+
+
+@pytest.mark.parametrize("field_name", WITHDRAWING_FIELDS)
+def test_report_of_a_withdrawn_capture_is_left_out(viewer_client, project, capture, field_name):
+    create_report(capture)
+    withdraw_capture(capture, field_name)
+
+    assert list_paths(create_zip(viewer_client, project), "Reports") == []
+
+
+def test_report_of_a_deleted_capture_is_excluded_with_team_only_photos_too(viewer_client, project):
+    create_report(create_timed_capture(project, deleted_at=timezone.now()))
+
+    [row] = read_rows(create_zip(viewer_client, project, withInternal=True), "excluded.csv")
+
+    assert (row["File"], row["Reason"]) == (REPORT_PATH, "Shows a photo that is not in this export")
