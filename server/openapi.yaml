@@ -1945,6 +1945,34 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
+  /invites/preview:
+    post:
+      operationId: previewInvite
+      description: Describe the invite without accepting it. A body keeps the token
+        out of URLs.
+      tags:
+      - invites
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteTokenRequest'
+        required: true
+      security:
+      - bearerAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/InvitePreview'
+          description: ''
+        default:
+          description: Error
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Error'
   /library:
     get:
       operationId: listLibrary
@@ -4949,6 +4977,13 @@ components:
           type: boolean
           default: false
           description: Add team-only captures.
+        pendingFiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingFileRequest'
+          description: Other files that the phone has yet to send, to be listed as
+            excluded.
+          maxItems: 5000
       required:
       - scope
     ExportJob:
@@ -5018,6 +5053,10 @@ components:
         captureCount:
           type: integer
           nullable: true
+        excludedFiles:
+          type: array
+          items:
+            $ref: '#/components/schemas/PendingFile'
         missingFileCount:
           type: integer
           description: Files that the storage has lost. The ZIP's excluded.csv names
@@ -5035,6 +5074,7 @@ components:
       - createdAt
       - excludedCaptureIds
       - excludedCaptures
+      - excludedFiles
       - excludedInternalCount
       - expiresAt
       - failureReason
@@ -5151,6 +5191,23 @@ components:
       required:
       - nextCursor
       - results
+    InvitePreview:
+      type: object
+      properties:
+        teamName:
+          type: string
+        role:
+          enum:
+          - member
+          - viewer
+          type: string
+        inviterName:
+          type: string
+          nullable: true
+      required:
+      - inviterName
+      - role
+      - teamName
     InviteTokenRequest:
       type: object
       properties:
@@ -5464,6 +5521,44 @@ components:
       required:
       - id
       - takenAt
+    PendingFile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - attachment
+          - voiceCaption
+          - annotation
+          type: string
+        name:
+          type: string
+          default: ''
+          maxLength: 255
+      required:
+      - id
+      - kind
+    PendingFileRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - attachment
+          - voiceCaption
+          - annotation
+          type: string
+        name:
+          type: string
+          default: ''
+          maxLength: 255
+      required:
+      - id
+      - kind
     Project:
       type: object
       properties:

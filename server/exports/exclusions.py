@@ -8,19 +8,34 @@ from django.db import models
 from django.utils.translation import gettext, gettext_lazy
 
 from documents.formats import format_utc_offset
-from exports.models import ExportJob
+from exports.models import ExportJob, PendingFileKind
 from exports.spreadsheet import CellValue
+
+PENDING_FILE_LABELS = {
+    PendingFileKind.ATTACHMENT: gettext_lazy("File"),
+    PendingFileKind.VOICE_CAPTION: gettext_lazy("Voice caption"),
+    PendingFileKind.ANNOTATION: gettext_lazy("Annotated copy"),
+}
 
 
 class ExclusionReason(models.TextChoices):
+    PENDING = "pending", gettext_lazy("Not uploaded yet")
     MISSING = "missing", gettext_lazy("Missing from the server")
     OUTDATED = "outdated", gettext_lazy("Shows a photo that is not in this export")
 
 
 @dataclass(frozen=True)
 class ExcludedFile:
-    path: str
+    name: str
     reason: ExclusionReason
+
+
+def describe_pending_files(export: ExportJob) -> list[ExcludedFile]:
+    names = (
+        " · ".join(filter(None, [str(PENDING_FILE_LABELS[file["kind"]]), file["name"]]))
+        for file in export.excluded_files
+    )
+    return [ExcludedFile(name, ExclusionReason.PENDING) for name in names]
 
 
 def build_excluded_rows(export: ExportJob, files: Sequence[ExcludedFile]) -> list[list[CellValue]]:
@@ -28,9 +43,9 @@ def build_excluded_rows(export: ExportJob, files: Sequence[ExcludedFile]) -> lis
         [gettext("Reason"), gettext("File"), gettext("Time taken"), gettext("Time zone"), "ID"]
     ]
     for file in files:
-        rows.append([str(file.reason.label), file.path, None, None, None])
+        rows.append([str(file.reason.label), file.name, None, None, None])
     for capture in export.excluded_captures:
         taken_at = datetime.fromisoformat(capture["taken_at"])
-        reason = gettext("Not uploaded yet")
+        reason = str(ExclusionReason.PENDING.label)
         rows.append([reason, None, taken_at, format_utc_offset(taken_at), capture["id"]])
     return rows

@@ -10,13 +10,14 @@ from documents.formats import get_job_locale
 from documents.runner import JobResult, ProgressCallback
 from exports import selectors
 from exports.archive import ArchiveEntry, ArchivePaths, stream_archive
-from exports.exclusions import build_excluded_rows
+from exports.exclusions import build_excluded_rows, describe_pending_files
 from exports.index_pages import INDEX_PATH, IndexLink, ProjectIndex, build_team_index_entry
 from exports.index_tiles import TileSpool
 from exports.inventory import Inventory
 from exports.manifest import build_manifest_header
 from exports.models import ExportJob, ExportScope, compute_expiry
 from exports.naming import build_project_stem
+from exports.pending_files import list_pending_files
 from exports.project_entries import ProjectExporter
 from exports.spreadsheet import Spreadsheet, build_spreadsheet_entry
 from mediafiles.storage import build_key, get_file_size, save_chunks
@@ -34,7 +35,8 @@ def build_export_zip(export: ExportJob, report_progress: ProgressCallback) -> Jo
     estimated_bytes = captures.aggregate(total=Sum("size_bytes", default=1))["total"]
 
     with tempfile.TemporaryFile() as manifest_file:
-        inventory = Inventory(Spreadsheet(manifest_file, get_job_locale(export)))
+        manifest = Spreadsheet(manifest_file, get_job_locale(export))
+        inventory = Inventory(manifest, excluded_files=describe_pending_files(export))
         chunks = stream_archive(_iterate_entries(export, inventory))
         storage_key = save_chunks(
             build_key(f"teams/{export.team_id}/exports", ".zip"),
@@ -48,6 +50,7 @@ def build_export_zip(export: ExportJob, report_progress: ProgressCallback) -> Jo
         "capture_count": inventory.original_count,
         "missing_file_count": inventory.missing_file_count,
         "excluded_captures": export.excluded_captures,
+        "excluded_files": export.excluded_files,
         "excluded_internal_count": export.excluded_internal_count,
         "expires_at": compute_expiry(),
     }
@@ -62,6 +65,7 @@ def _refresh_exclusions(export: ExportJob) -> None:
     export.excluded_captures = [
         capture for capture in export.excluded_captures if capture["id"] not in uploaded_ids
     ]
+    export.excluded_files = list_pending_files(export=export, reported_files=export.excluded_files)
     export.excluded_internal_count = selectors.count_excluded_internal_captures(export=export)
 
 

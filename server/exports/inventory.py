@@ -10,10 +10,10 @@ class Inventory:
     """What an export has written and left out so far, over all of its projects."""
 
     manifest: Spreadsheet
+    excluded_files: list[ExcludedFile]
     capture_ids: list[UUID] = field(default_factory=list)
     attachment_ids: list[UUID] = field(default_factory=list)
     original_count: int = 0
-    excluded_files: list[ExcludedFile] = field(default_factory=list)
 
     @property
     def missing_file_count(self) -> int:

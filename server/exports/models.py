@@ -22,6 +22,12 @@ class ExportScope(models.TextChoices):
     ALL = "all"
 
 
+class PendingFileKind(models.TextChoices):
+    ATTACHMENT = "attachment"
+    VOICE_CAPTION = "voiceCaption"
+    ANNOTATION = "annotation"
+
+
 def generate_export_token() -> str:
     return secrets.token_hex(TOKEN_BYTE_COUNT)
 
@@ -43,6 +49,8 @@ class ExportJob(FileJob):
         max_length=2 * TOKEN_BYTE_COUNT, unique=True, default=generate_export_token
     )
     expires_at = models.DateTimeField(default=compute_expiry)
+    # [{"id", "kind", "name"}] of the files, other than originals, that are not uploaded yet.
+    excluded_files = models.JSONField(default=list)
     # What the finished ZIP holds.
     capture_ids = ArrayField(models.UUIDField(), default=list)
     attachment_ids = ArrayField(models.UUIDField(), default=list)

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from django.db.models import Case, OuterRef, Q, QuerySet, When
+from django.db.models import BooleanField, Case, OuterRef, Q, QuerySet, When
 from django.shortcuts import get_object_or_404
 from django.utils import timezone
 
@@ -93,6 +93,7 @@ def _build_withdrawal_condition() -> Case:
         When(~Q(state=JobState.READY), then=False),
         When(project=None, then=_build_outside_condition(Q(team_id=OuterRef("team_id")))),
         default=_build_outside_condition(Q(project_id=OuterRef("project_id"))),
+        output_field=BooleanField(),
     )
 
 

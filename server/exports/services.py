@@ -11,6 +11,7 @@ from documents.selectors import list_excluded_captures
 from exports import selectors, tasks
 from exports.generation import build_export_zip
 from exports.models import ExportJob
+from exports.pending_files import list_pending_files
 from mediafiles.deletion import delete_with_files
 from projects.selectors import get_writable_project
 from teams.models import Membership
@@ -25,6 +26,7 @@ def create_export(
     export_id: UUID | None,
     project_id: UUID | None,
     pending_captures: list[dict[str, Any]],
+    pending_files: list[dict[str, Any]],
     options: dict[str, Any],
 ) -> tuple[ExportJob, bool]:
     """Queue an export. Return it, and False if `export_id` had been created before."""
@@ -46,6 +48,7 @@ def create_export(
             captures=selectors.list_eligible_captures(export=export),
             pending_captures=pending_captures,
         )
+        export.excluded_files = list_pending_files(export=export, reported_files=pending_files)
         export.excluded_internal_count = selectors.count_excluded_internal_captures(export=export)
         export.save(force_insert=True)
         enqueue_on_commit(tasks.generate_export_task, str(export.id))

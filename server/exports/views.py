@@ -49,6 +49,7 @@ class ExportListView(TeamView):
             export_id=fields.pop("id", None),
             project_id=fields.pop("project_id", None),
             pending_captures=fields.pop("pending_captures"),
+            pending_files=fields.pop("pending_files"),
             options=fields,
         )
         return Response(ExportJobSerializer(export).data, status=201 if is_created else 200)

@@ -10,6 +10,7 @@ from teams.selectors import sum_unsent_captures
 
 MAX_UNSENT_PROJECT_COUNT = 1000
 MAX_UNSENT_CAPTURE_COUNT = 1_000_000
+INVITE_ROLES = [Role.MEMBER.value, Role.VIEWER.value]
 
 
 class TeamSerializer(serializers.Serializer):
@@ -79,7 +80,7 @@ class MemberUpdateSerializer(serializers.Serializer):
 class InviteSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     kind = serializers.ChoiceField(InviteKind.choices)
-    role = serializers.ChoiceField([Role.MEMBER.value, Role.VIEWER.value])
+    role = serializers.ChoiceField(INVITE_ROLES)
     email = serializers.SerializerMethodField()
     token = serializers.CharField()
     url = serializers.URLField()
@@ -94,7 +95,7 @@ class InviteSerializer(serializers.Serializer):
 
 class InviteCreateSerializer(serializers.Serializer):
     kind = serializers.ChoiceField(InviteKind.choices)
-    role = serializers.ChoiceField([Role.MEMBER.value, Role.VIEWER.value])
+    role = serializers.ChoiceField(INVITE_ROLES)
     email = NormalizedEmailField(required=False, allow_null=True)
 
     def validate(self, fields: dict[str, Any]) -> dict[str, Any]:
@@ -105,3 +106,9 @@ class InviteCreateSerializer(serializers.Serializer):
 
 class InviteTokenSerializer(serializers.Serializer):
     token = CleanTextField(max_length=128)
+
+
+class InvitePreviewSerializer(serializers.Serializer):
+    team_name = serializers.CharField(source="team.name")
+    role = serializers.ChoiceField(INVITE_ROLES)
+    inviter_name = serializers.CharField(source="created_by.public_name", allow_null=True)

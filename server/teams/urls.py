@@ -10,6 +10,7 @@ urlpatterns = [
     path("members/<uuid:user_id>", members.MemberDetailView.as_view()),
     path("me/unsent-captures", members.UnsentCapturesView.as_view()),
     path("invites", invites.InviteListView.as_view()),
+    path("invites/preview", invites.InvitePreviewView.as_view()),
     path("invites/accept", invites.InviteAcceptView.as_view()),
     path("invites/<uuid:invite_id>/resend", invites.InviteResendView.as_view()),
     path("invites/<uuid:invite_id>/revoke", invites.InviteRevokeView.as_view()),

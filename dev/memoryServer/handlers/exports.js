@@ -12,7 +12,7 @@ const EMPTY_ZIP = Buffer.from('PK\x05\x06'.padEnd(22, '\0'));
 
 export const listExports = ({ team, query }) => buildJobPage(team, 'export', query);
 
-export const createExport = ({ state, team, body }) =>
+export const createExport = ({ state, team, body: { pendingFiles = [], ...body } }) =>
   createReadyJob(team, 'export', {
     body,
     content: EMPTY_ZIP,
@@ -23,6 +23,7 @@ export const createExport = ({ state, team, body }) =>
         : null,
       withInternal: false,
       captureCount: 0,
+      excludedFiles: pendingFiles,
       missingFileCount: 0,
       fileName: 'Export.zip',
       url: `${state.publicUrl}/e/${randomBytes(24).toString('hex')}`,

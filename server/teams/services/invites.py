@@ -56,6 +56,14 @@ def revoke_invite(*, team_id: UUID, invite_id: UUID) -> Invite:
     return invite
 
 
+def preview_invite(*, user: User, token: str) -> Invite:
+    """Return the invite, or raise the error that accepting it would."""
+    invite = get_invite_by_token(token=token)
+    if not invite.team.memberships.filter(user=user).exists():
+        _check_invite(invite, user)
+    return invite
+
+
 def accept_invite(*, user: User, token: str) -> Membership:
     """A current member keeps their role and uses nothing up, so a retry is safe."""
     team = get_invite_by_token(token=token).team

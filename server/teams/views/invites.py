@@ -18,6 +18,7 @@ from teams.selectors import list_open_invites
 from teams.serializers import (
     AcceptedInviteSerializer,
     InviteCreateSerializer,
+    InvitePreviewSerializer,
     InviteSerializer,
     InviteTokenSerializer,
 )
@@ -69,6 +70,19 @@ class InviteRevokeView(TeamView):
     def post(self, request: Request, invite_id: UUID) -> Response:
         invite = invites.revoke_invite(team_id=self.membership.team_id, invite_id=invite_id)
         return Response(InviteSerializer(invite).data)
+
+
+class InvitePreviewView(AccountView):
+    @extend_schema(
+        operation_id="previewInvite",
+        request=InviteTokenSerializer,
+        responses=InvitePreviewSerializer,
+    )
+    def post(self, request: Request) -> Response:
+        """Describe the invite without accepting it. A body keeps the token out of URLs."""
+        fields = parse_input(InviteTokenSerializer, request.data)
+        invite = invites.preview_invite(user=self.user, **fields)
+        return Response(InvitePreviewSerializer(invite).data)
 
 
 class InviteAcceptView(AccountView):

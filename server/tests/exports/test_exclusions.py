@@ -1,14 +1,17 @@
+from uuid import uuid4
+
 import pytest
 from django.utils import timezone
 
-from tests.attachments.factories import UploadedAttachmentFactory
-from tests.captions.factories import TranscribedVoiceCaptionFactory
-from tests.captures.factories import UploadedAnnotationFactory
+from tests.attachments.factories import AttachmentFactory, UploadedAttachmentFactory
+from tests.captions.factories import TranscribedVoiceCaptionFactory, VoiceCaptionFactory
+from tests.captures.factories import AnnotationFactory, UploadedAnnotationFactory
 from tests.exports.archives import (
     TIME_STEM,
     create_timed_capture,
     create_zip,
     list_paths,
+    post_export,
     read_rows,
 )
 from tests.reports.factories import ReadyReportFactory
@@ -88,3 +91,40 @@ def test_report_of_a_deleted_capture_is_excluded_with_team_only_photos_too(viewe
     [row] = read_rows(create_zip(viewer_client, project, withInternal=True), "excluded.csv")
 
     assert (row["File"], row["Reason"]) == (REPORT_PATH, "Shows a photo that is not in this export")
+
+
+def test_files_that_the_server_awaits_are_named(viewer_client, project, capture):
+    AttachmentFactory(project=project)
+    VoiceCaptionFactory(capture=capture)
+    AnnotationFactory(capture=capture)
+
+    rows = read_rows(create_zip(viewer_client, project), "excluded.csv")
+
+    assert [row["File"] for row in rows] == [
+        "File · Permit.pdf",
+        f"Voice caption · {TIME_STEM}",
+        f"Annotated copy · {TIME_STEM}",
+    ]
+
+
+def test_file_that_only_the_phone_knows_is_named(viewer_client, project):
+    pending_files = [{"id": uuid4(), "kind": "voiceCaption", "name": ""}]
+
+    archive = create_zip(viewer_client, project, pendingFiles=pending_files)
+
+    [row] = read_rows(archive, "excluded.csv")
+    assert (row["File"], row["Reason"]) == ("Voice caption", "Not uploaded yet")
+
+
+def test_reported_file_that_has_arrived_is_not_excluded(viewer_client, project):
+    pending_files = [{"id": UploadedAttachmentFactory(project=project).id, "kind": "attachment"}]
+
+    response = post_export(viewer_client, project, pendingFiles=pending_files)
+
+    assert response.json()["excludedFiles"] == []
+
+
+def test_awaited_file_of_a_team_only_capture_is_not_named(viewer_client, project):
+    VoiceCaptionFactory(capture=create_timed_capture(project, is_internal=True))
+
+    assert "excluded.csv" not in create_zip(viewer_client, project).namelist()

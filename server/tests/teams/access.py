@@ -13,5 +13,6 @@ MINIMUM_ACCESS = {
     "createInvite": "admin",
     "resendInvite": "admin",
     "revokeInvite": "admin",
+    "previewInvite": "account",
     "acceptInvite": "account",
 }

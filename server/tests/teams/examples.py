@@ -38,6 +38,9 @@ EXAMPLES = {
     "createInvite": lambda actor: ExampleRequest("/invites", {"kind": "link", "role": "member"}),
     "resendInvite": lambda actor: ExampleRequest(f"{create_invite_path(actor)}/resend"),
     "revokeInvite": lambda actor: ExampleRequest(f"{create_invite_path(actor)}/revoke"),
+    "previewInvite": lambda actor: ExampleRequest(
+        "/invites/preview", {"token": InviteFactory().token}
+    ),
     "acceptInvite": lambda actor: ExampleRequest(
         "/invites/accept", {"token": InviteFactory().token}
     ),

@@ -26,7 +26,7 @@
 {% if excluded_files %}
   <ul class="rows">
     {% for file in excluded_files %}
-      <li>{{ file.path }}<p class="detail">{{ file.reason.label }}</p></li>
+      <li>{{ file.name }}<p class="detail">{{ file.reason.label }}</p></li>
     {% endfor %}
   </ul>
 {% endif %}
