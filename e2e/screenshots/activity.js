@@ -1,7 +1,9 @@
+import { createProject } from '../../dev/apiClient/projects';
 import { seedTeam } from '../../dev/seed/seedTeam';
 import { expect, test } from '../support/fixtures';
 import { chooseProjectAction, getGridPhotos, openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
+import { closeSheet } from '../support/sheets';
 
 test('activity, selection and trash', async ({ team, openPhone }) => {
   const { projects } = await seedTeam(team);
@@ -26,7 +28,11 @@ test('activity, selection and trash', async ({ team, openPhone }) => {
 
   await phone.getButton('Move').click();
   await captureState(phone, 'move');
-  await phone.getButton('Close').last().click();
+  await closeSheet(phone);
+
+  await phone.getButton('Organize').click();
+  await captureState(phone, 'organize');
+  await closeSheet(phone);
 
   await phone.getButton('Delete').click();
   await expect(phone.getButton('Undo')).toBeVisible();
@@ -41,4 +47,13 @@ test('activity, selection and trash', async ({ team, openPhone }) => {
 
   await phone.setConnectionType('none');
   await captureState(phone, 'trash-offline');
+});
+
+test('activity of a new project', async ({ team, openPhone }) => {
+  await createProject(team.admin);
+  const phone = await openPhone({ account: team.viewer });
+  await openProject(phone);
+  await phone.openTab('Activity');
+  await expect(phone.getText('Nothing has happened yet')).toBeVisible();
+  await captureState(phone, 'feed-empty');
 });

@@ -2,7 +2,7 @@ import { uploadAttachment } from '../../dev/apiClient/attachments';
 import { expect, test } from '../support/fixtures';
 import { createRoofProject } from '../support/gallery';
 import { PERMIT_FILE, pickFiles } from '../support/pickers';
-import { chooseProjectAction, openProject } from '../support/projects';
+import { chooseProjectAction, getProjectPullPath, openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
 
 const SIZES_BY_NAME = {
@@ -11,11 +11,15 @@ const SIZES_BY_NAME = {
   'Roof measurements.pdf': 1_400_000,
 };
 
+const openProjectFiles = async (phone) => {
+  await openProject(phone);
+  await chooseProjectAction(phone, 'Project files');
+};
+
 test('project files', async ({ team, openPhone }) => {
   const { project } = await createRoofProject(team.admin);
   const phone = await openPhone({ account: team.admin });
-  await openProject(phone);
-  await chooseProjectAction(phone, 'Project files');
+  await openProjectFiles(phone);
   await expect(phone.getText('No files yet')).toBeVisible();
   await captureState(phone, 'empty');
 
@@ -47,4 +51,18 @@ test('project files', async ({ team, openPhone }) => {
   await office.getText('3 files').click();
   await expect(office.getText('Estimate.xlsx')).toBeVisible();
   await captureState(office, 'viewer');
+});
+
+test('project files that are not on the phone yet', async ({ team, openPhone }) => {
+  const { project } = await createRoofProject(team.admin);
+  const beforeLaunch = (phone) => phone.stallRequests(getProjectPullPath(project));
+  const phone = await openPhone({ account: team.member, beforeLaunch });
+  await openProjectFiles(phone);
+  await captureState(phone, 'loading');
+
+  await phone.failRequests(getProjectPullPath(project));
+  await phone.restartApp();
+  await openProjectFiles(phone);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'error');
 });

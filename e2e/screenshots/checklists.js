@@ -9,8 +9,7 @@ import {
 } from '../support/checklistSteps';
 import { expect, test } from '../support/fixtures';
 import { captureState } from '../support/screenshots/capture';
-
-const closeSheet = (phone) => phone.page.getByRole('dialog').getByLabel('Close').click();
+import { closeSheet } from '../support/sheets';
 
 test('a checklist in progress', async ({ team, openPhone }) => {
   const { projects, checklists } = await seedTeam(team);

@@ -4,8 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { openStorage, openTagSheet, searchLibrary } from '../support/librarySteps';
 import { chooseProjectAction, getGridPhotos, openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
-
-const closeSheet = (phone) => phone.getButton('Close').last().click();
+import { closeSheet } from '../support/sheets';
 
 test('library of a working company', async ({ team, openPhone }) => {
   await seedTeam(team);

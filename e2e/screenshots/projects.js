@@ -1,9 +1,19 @@
+import { uploadCapture } from '../../dev/apiClient/captures';
 import { createProject } from '../../dev/apiClient/projects';
 import { seedTeam } from '../../dev/seed/seedTeam';
 import { expect, test } from '../support/fixtures';
+import { createRoofProject } from '../support/gallery';
+import {
+  chooseProjectAction,
+  getGridPhotos,
+  getProjectPullPath,
+  openProject,
+} from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
+import { closeSheet } from '../support/sheets';
 
 const LONG_ADDRESS = '14500 Boulevard du Maréchal-de-Lattre-de-Tassigny, Building C, Unit 1204';
+const LONG_NAME = 'Full tear-off, new decking, gutters and two skylights';
 
 test('projects of a working company', async ({ team, openPhone }) => {
   const { projects } = await seedTeam(team);
@@ -14,18 +24,26 @@ test('projects of a working company', async ({ team, openPhone }) => {
   await captureState(phone, 'list');
 
   await phone.getText(address).click();
-  await expect(phone.getButton(/^Photo, /).first()).toBeVisible();
+  await expect(getGridPhotos(phone).first()).toBeVisible();
   await captureState(phone, 'photos');
 
   await phone.getButton('Share this project').click();
   await captureState(phone, 'share');
-  await phone.getButton('Close').last().click();
+  await closeSheet(phone);
 
   await phone.getButton('More options').click();
   await captureState(phone, 'menu');
 
   await phone.getButton('Project details').click();
   await captureState(phone, 'details');
+  await closeSheet(phone);
+
+  await chooseProjectAction(phone, 'Edit project');
+  await phone.getText('Date of loss').click();
+  await captureState(phone, 'form-date');
+  await phone.getButton('Remove the date').click();
+  await phone.getButton('Back').click();
+  await captureState(phone, 'form-discard');
 });
 
 test('projects of a new team', async ({ team, openPhone }) => {
@@ -43,7 +61,7 @@ test('projects of a new team', async ({ team, openPhone }) => {
   await captureState(phone, 'form-error');
 
   await phone.getField('Address').fill(LONG_ADDRESS);
-  await phone.getField('Job name').fill('Full tear-off, new decking, gutters and two skylights');
+  await phone.getField('Job name').fill(LONG_NAME);
   await phone.getText('Pin my current position').click();
   await captureState(phone, 'form-filled');
 
@@ -72,4 +90,61 @@ test('projects of a viewer', async ({ team, openPhone }) => {
 
   await phone.getField('Search name or address').fill('larch');
   await captureState(phone, 'no-match');
+});
+
+test('a project with long text and notices', async ({ team, openPhone }) => {
+  const project = await createProject(team.admin, { name: LONG_NAME, address: LONG_ADDRESS });
+  const location = { lat: 39.7392, lng: -104.9903, accuracyM: 5 };
+  await uploadCapture(team.admin, { projectId: project.id, scene: 'roof-new', ...location });
+  const phone = await openPhone({ account: team.member, permissions: { location: 'denied' } });
+  await openProject(phone, LONG_ADDRESS);
+  await expect(phone.getButton('Pin it')).toBeVisible();
+  await captureState(phone, 'pin-offer-long-text');
+
+  await phone.setPermissionAnswer('denied');
+  await chooseProjectAction(phone, 'Edit project');
+  await phone.getText('Pin my current position').click();
+  await expect(phone.getText('Location is off for this app.')).toBeVisible();
+  await captureState(phone, 'form-location-denied');
+  await phone.getButton('Back').click();
+
+  await team.admin.api.patch(`/projects/${project.id}`, { status: 'archived' });
+  await expect(phone.getText('This project is archived.')).toBeVisible();
+  await captureState(phone, 'archived');
+
+  await team.admin.api.delete(`/projects/${project.id}`);
+  await expect(phone.getButton('See all projects')).toBeVisible();
+  await captureState(phone, 'deleted');
+});
+
+test('a project that is not on the phone yet', async ({ team, openPhone }) => {
+  const { project } = await createRoofProject(team.admin);
+  const beforeLaunch = (phone) => phone.stallRequests(getProjectPullPath(project));
+  const phone = await openPhone({ account: team.viewer, beforeLaunch });
+  await openProject(phone);
+  await captureState(phone, 'photos-loading');
+
+  await phone.setConnectionType('none');
+  await expect(phone.getText('Not on this phone yet')).toBeVisible();
+  await captureState(phone, 'photos-offline');
+});
+
+test.describe('a render error', () => {
+  test.use({ expectedErrorPattern: /Injected by the crash scenario/ });
+
+  test('the crash screen', async ({ team, openPhone }) => {
+    const phone = await openPhone({ account: team.viewer });
+    await expect(phone.getText('No projects yet')).toBeVisible();
+    // The project list formats its count while it renders.
+    await phone.page.evaluate(() => {
+      Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+        value: () => {
+          throw new Error('Injected by the crash scenario');
+        },
+      });
+    });
+    await createProject(team.admin);
+    await expect(phone.getText('Something went wrong')).toBeVisible();
+    await captureState(phone, 'crash');
+  });
 });

@@ -9,3 +9,6 @@ export const chooseProjectAction = async (phone, name) => {
 };
 
 export const getGridPhotos = (phone) => phone.getButton(/^Photo, /);
+
+/** The path of a project's first pull, which has no cursor. */
+export const getProjectPullPath = (project) => `/sync?projectId=${project.id}`;

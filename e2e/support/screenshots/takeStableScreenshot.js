@@ -1,19 +1,23 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+const POLL_OPTIONS = { intervalMs: 100, maxCount: 12 };
 
-const COMPARISON_INTERVAL_MS = 200;
-const MAX_COMPARISON_COUNT = 6;
-const SCREENSHOT_OPTIONS = { animations: 'disabled' };
+// Runs in the page. Comparing markup takes a fraction of the CPU of comparing screenshots.
+const waitForStableDocument = async ({ intervalMs, maxCount }) => {
+  const isLoading = (image) =>
+    !image.complete &&
+    image.checkVisibility() &&
+    image.getBoundingClientRect().top < window.innerHeight;
 
-/** Resolves with a PNG once two in a row are equal, or with the last one if an animation repeats. */
-export const takeStableScreenshot = async (page) => {
-  let screenshot = await page.screenshot(SCREENSHOT_OPTIONS);
-  for (let count = 0; count < MAX_COMPARISON_COUNT; count++) {
-    const previousScreenshot = screenshot;
-    await sleep(COMPARISON_INTERVAL_MS);
-    screenshot = await page.screenshot(SCREENSHOT_OPTIONS);
-    if (screenshot.equals(previousScreenshot)) {
-      break;
-    }
+  let previousHtml;
+  for (let count = 0; count < maxCount; count++) {
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, intervalMs)));
+    const html = document.body.innerHTML;
+    if (html === previousHtml && ![...document.images].some(isLoading)) return;
+    previousHtml = html;
   }
-  return screenshot;
+};
+
+/** Resolves with a PNG once the page has stopped changing, or after POLL_OPTIONS.maxCount polls. */
+export const takeStableScreenshot = async (page) => {
+  await page.evaluate(waitForStableDocument, POLL_OPTIONS);
+  return page.screenshot({ animations: 'disabled' });
 };

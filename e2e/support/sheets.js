@@ -1,0 +1,1 @@
+export const closeSheet = (phone) => phone.page.getByRole('dialog').getByLabel('Close').click();
