@@ -37,6 +37,9 @@ export const MAX_CONTENT_WIDTH = 720;
 export const MAX_FONT_MULTIPLIER = 1.6;
 export const PHOTO_BACKDROP_COLOR = '#000000';
 
+/** Centers text and forms on a tablet. */
+export const contentColumn = { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' };
+
 export const typography = {
   display: createTextStyle(34, 40, '700', -0.8),
   title: createTextStyle(28, 34, '700', -0.5),

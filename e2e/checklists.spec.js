@@ -136,7 +136,7 @@ test('a completion appears in Activity and opens its checklist', async ({ team, 
   await phone.openTab('Activity');
 
   await team.member.api.patch(getItemPath(checklist, 0), { done: true });
-  await phone.getText(`${team.member.displayName} finished Ladder tied off`).click();
+  await phone.getText(`${team.member.displayName} finished “Ladder tied off”`).click();
 
   await expect(phone.getButton(/^Ladder tied off, Done/)).toBeVisible();
 });

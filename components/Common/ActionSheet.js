@@ -1,23 +1,37 @@
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { GUTTER, spacing } from '../../constants/theme';
+import Divider from './Divider';
 import ListRow from './ListRow';
 import Sheet from './Sheet';
 
-/** A menu. Falsy entries of `actions` are skipped, so an entry can be `canEdit && {...}`. */
+/**
+ * A menu. Falsy entries of `actions` are skipped, so an entry can be `canEdit && {...}`. An entry
+ * with `startsGroup` has a divider above it.
+ */
 const ActionSheet = ({ actions, onClose, ...sheetProps }) => (
   <Sheet isPadded={false} onClose={onClose} {...sheetProps}>
-    {actions.filter(Boolean).map(({ label, onPress, ...rowProps }) => (
-      <ListRow
-        key={label}
-        title={label}
-        iconColor="body"
-        hasChevron={false}
-        onPress={() => {
-          onClose();
-          onPress();
-        }}
-        {...rowProps}
-      />
+    {actions.filter(Boolean).map(({ label, startsGroup, onPress, ...rowProps }) => (
+      <Fragment key={label}>
+        {startsGroup && <Divider style={styles.divider} />}
+        <ListRow
+          title={label}
+          iconColor="body"
+          hasChevron={false}
+          onPress={() => {
+            onClose();
+            onPress();
+          }}
+          {...rowProps}
+        />
+      </Fragment>
     ))}
   </Sheet>
 );
+
+const styles = StyleSheet.create({
+  divider: { marginHorizontal: GUTTER, marginVertical: spacing.xs },
+});
 
 export default ActionSheet;

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
@@ -6,6 +6,7 @@ import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
 
+/** Fills its parent, and scrolls where large text or a small phone leaves too little room. */
 const EmptyState = ({
   icon,
   iconColor = 'accent',
@@ -20,7 +21,11 @@ const EmptyState = ({
   const styles = useStyles();
 
   return (
-    <View style={[styles.container, style]}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.container, style]}
+    >
       <View style={styles.iconCircle}>
         <Icon name={icon} size={40} color={iconColor} />
       </View>
@@ -38,7 +43,7 @@ const EmptyState = ({
         )}
         {children}
       </View>
-    </View>
+    </ScrollView>
   );
 };
 

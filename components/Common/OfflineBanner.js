@@ -1,20 +1,22 @@
 import { View } from 'react-native';
 
-import { GUTTER, spacing } from '../../constants/theme';
+import { GUTTER, radius, spacing } from '../../constants/theme';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from './AppText';
 import Icon from './Icon';
+import { useIsTablet } from './useIsTablet';
 
 const OfflineBanner = ({ message, style }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isOnline } = useConnectivity();
+  const isTablet = useIsTablet();
 
   if (isOnline) return null;
   return (
-    <View role="status" aria-live="polite" style={[styles.banner, style]}>
+    <View role="status" aria-live="polite" style={[styles.banner, isTablet && styles.inset, style]}>
       <Icon name="cloud-offline-outline" size={18} color="warning" />
       <AppText variant="subtitle" color="text" style={styles.message}>
         {message ?? t('common.offline')}
@@ -34,6 +36,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.sm,
     backgroundColor: colors.warningTint,
   },
+  inset: { marginHorizontal: GUTTER, borderRadius: radius.md },
   message: { flex: 1 },
 }));
 

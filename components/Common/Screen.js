@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { GUTTER, contentColumn, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import ScreenHeader from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
@@ -16,6 +16,7 @@ const Screen = ({
   banner,
   footer,
   isScrollable = false,
+  isFullWidth = false,
   keyboardClearance = CARET_CLEARANCE,
   contentStyle,
   children,
@@ -36,7 +37,7 @@ const Screen = ({
       ]}
     >
       {background}
-      <View style={styles.column}>
+      <View style={[styles.body, !isFullWidth && contentColumn]}>
         {headerProps.title !== undefined && <ScreenHeader {...headerProps} />}
         {banner}
         {isScrollable ? (
@@ -74,7 +75,6 @@ const Screen = ({
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
   body: { flex: 1 },
   scrollContent: {
     flexGrow: 1,

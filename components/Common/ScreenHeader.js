@@ -15,8 +15,7 @@ const ScreenHeader = ({ title, subtitle, isLargeTitle = false, actions, onBack }
   return (
     <View style={[styles.header, isLargeTitle && styles.largeHeader]}>
       {!isLargeTitle && (
-        // Equal widths on both sides keep the title centered.
-        <View style={{ minWidth: actionsSize.width }}>
+        <View style={[styles.back, { width: actionsSize.width }]}>
           <IconButton
             icon="chevron-back"
             size={26}
@@ -58,7 +57,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   largeHeader: { paddingHorizontal: GUTTER },
-  titles: { flex: 1 },
+  // As wide as the actions, which centers the title. It shrinks before a long title does.
+  back: { minWidth: TOUCH_TARGET, flexShrink: 1000 },
+  titles: { flexGrow: 1, flexShrink: 1 },
   actions: {
     minWidth: TOUCH_TARGET,
     flexDirection: 'row',

@@ -39,7 +39,10 @@ const SheetPortal = ({ onScrimPress, ...panelProps }) => {
   return null;
 };
 
-/** A bottom sheet. Its children mount on each opening and keep their last props while it closes. */
+/**
+ * A bottom sheet, or on a tablet a centered dialog. Its children mount on each opening and keep
+ * their last props while it closes.
+ */
 const Sheet = ({ isVisible, ...panelProps }) =>
   isVisible ? <SheetPortal {...panelProps} /> : null;
 

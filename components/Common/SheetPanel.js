@@ -6,8 +6,10 @@ import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import { useIsTablet } from './useIsTablet';
 
-const MAX_SHEET_WIDTH = 560;
+const DIALOG_WIDTH = 520;
+const MAX_DIALOG_HEIGHT = 800;
 
 const SheetPanel = ({
   title,
@@ -22,6 +24,7 @@ const SheetPanel = ({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const contentStyle = isPadded && styles.padded;
 
   return (
@@ -32,7 +35,7 @@ const SheetPanel = ({
       style={[
         styles.panel,
         isTall && styles.tall,
-        { paddingBottom: Math.max(insets.bottom, spacing.lg) },
+        isTablet ? styles.dialog : { paddingBottom: Math.max(insets.bottom, spacing.lg) },
       ]}
     >
       <View style={styles.header}>
@@ -69,16 +72,21 @@ const SheetPanel = ({
 
 const useStyles = createThemedStyles((colors) => ({
   panel: {
-    width: '100%',
-    maxWidth: MAX_SHEET_WIDTH,
     flexShrink: 1,
-    alignSelf: 'center',
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
     borderWidth: 1,
     borderBottomWidth: 0,
+  },
+  dialog: {
+    width: DIALOG_WIDTH,
+    maxHeight: MAX_DIALOG_HEIGHT,
+    alignSelf: 'center',
+    paddingBottom: spacing.lg,
+    borderRadius: radius.lg,
+    borderBottomWidth: 1,
   },
   tall: { height: '94%' },
   header: {

@@ -13,6 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useBackButton } from './useBackButton';
+import { useIsTablet } from './useIsTablet';
 
 const TIMING = { duration: 220, easing: Easing.out(Easing.cubic) };
 const SLIDE_DISTANCE = 160;
@@ -21,6 +22,7 @@ const SLIDE_DISTANCE = 160;
 const SheetTransition = ({ id, isOpen, isTop, onBackPress, onScrimPress, onExited, children }) => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isTablet = useIsTablet();
   const progress = useSharedValue(0);
 
   useEffect(() => {
@@ -46,7 +48,14 @@ const SheetTransition = ({ id, isOpen, isTop, onBackPress, onScrimPress, onExite
     >
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrimStyle]} />
       <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        <Animated.View style={[styles.frame, { paddingTop: insets.top + spacing.lg }, slideStyle]}>
+        <Animated.View
+          style={[
+            styles.frame,
+            { paddingTop: insets.top + spacing.lg },
+            isTablet && styles.dialogFrame,
+            slideStyle,
+          ]}
+        >
           <Pressable
             accessible={false}
             tabIndex={-1}
@@ -65,6 +74,7 @@ const useStyles = createThemedStyles((colors) => ({
   closing: { pointerEvents: 'none' },
   scrim: { backgroundColor: colors.scrim },
   frame: { flex: 1, justifyContent: 'flex-end' },
+  dialogFrame: { justifyContent: 'center', paddingBottom: spacing.xxl },
 }));
 
 export default SheetTransition;

@@ -10,7 +10,7 @@ const SLIDE_DISTANCE = 48;
 const TIMING = { duration: 200 };
 
 /** Slides a list's row into position when its `index` changes. A recycled row has a new `id`. */
-const SlidingRow = ({ id, index, children }) => {
+const SlidingRow = ({ id, index, isHorizontal = false, style, children }) => {
   const offset = useSharedValue(0);
   const previousRef = useRef({ id, index });
 
@@ -22,9 +22,11 @@ const SlidingRow = ({ id, index, children }) => {
     offset.set(withSequence(withTiming(startOffset, { duration: 0 }), withTiming(0, TIMING)));
   }, [id, index, offset]);
 
-  const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+  const slideStyle = useAnimatedStyle(() => ({
+    transform: [isHorizontal ? { translateX: offset.get() } : { translateY: offset.get() }],
+  }));
 
-  return <Animated.View style={slideStyle}>{children}</Animated.View>;
+  return <Animated.View style={[style, slideStyle]}>{children}</Animated.View>;
 };
 
 export default SlidingRow;

@@ -19,7 +19,6 @@ const CaptureCell = ({ capture, isSelected, onPress, onLongPress }) => {
       aria-label={label}
       onPress={() => onPress(capture)}
       onLongPress={onLongPress && (() => onLongPress(capture))}
-      style={styles.cell}
     >
       <CaptureImage capture={capture} style={styles.image}>
         <CaptureBadges capture={capture} />
@@ -30,7 +29,6 @@ const CaptureCell = ({ capture, isSelected, onPress, onLongPress }) => {
 };
 
 const styles = StyleSheet.create({
-  cell: { flex: 1 },
   image: { aspectRatio: 1 },
 });
 

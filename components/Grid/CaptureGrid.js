@@ -1,15 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { buildGridRows } from '../../tools/domain/buildGridRows';
+import SlidingRow from '../Common/SlidingRow';
+import { useIsTablet } from '../Common/useIsTablet';
 import CaptureCell from './CaptureCell';
 import DayHeading from './DayHeading';
+import FadingCell from './FadingCell';
 
-const TABLET_MIN_WIDTH = 600;
 export const GRID_GAP = 2;
 
-export const useGridColumnCount = () => (useWindowDimensions().width < TABLET_MIN_WIDTH ? 3 : 5);
+export const useGridColumnCount = () => (useIsTablet() ? 5 : 3);
 
 /**
  * Shows captures, newest first, under a heading for each day. Passing selectedIds, a Set, turns the
@@ -28,31 +30,36 @@ const CaptureGrid = ({
   const rows = useMemo(() => buildGridRows(captures, columnCount), [captures, columnCount]);
 
   // Cells are keyed by column, so that the list can recycle a row's views.
-  const renderCell = (capture, columnIndex) =>
-    capture ? (
-      <CaptureCell
-        key={columnIndex}
-        capture={capture}
-        isSelected={selectedIds?.has(capture.id)}
-        onPress={onPressCapture}
-        onLongPress={onLongPressCapture}
-      />
-    ) : (
-      <View key={columnIndex} style={styles.emptyCell} />
-    );
+  const renderCell = (capture, columnIndex) => (
+    <FadingCell key={columnIndex} captureId={capture?.id} captures={captures}>
+      {capture && (
+        <CaptureCell
+          capture={capture}
+          isSelected={selectedIds?.has(capture.id)}
+          onPress={onPressCapture}
+          onLongPress={onLongPressCapture}
+        />
+      )}
+    </FadingCell>
+  );
 
-  const renderRow = ({ item: row }) =>
-    row.type === 'heading' ? (
-      <DayHeading
-        date={row.date}
-        count={countsByDate?.[row.date]}
-        onSelect={selectedIds && onSelectDate}
-      />
-    ) : (
-      <View style={styles.row}>
-        {Array.from({ length: columnCount }, (_, index) => renderCell(row.captures[index], index))}
-      </View>
-    );
+  const renderRow = ({ item: row, index }) => (
+    <SlidingRow id={row.key} index={index}>
+      {row.type === 'heading' ? (
+        <DayHeading
+          date={row.date}
+          count={countsByDate?.[row.date]}
+          onSelect={selectedIds && onSelectDate}
+        />
+      ) : (
+        <View style={styles.row}>
+          {Array.from({ length: columnCount }, (_, columnIndex) =>
+            renderCell(row.captures[columnIndex], columnIndex),
+          )}
+        </View>
+      )}
+    </SlidingRow>
+  );
 
   return (
     <FlashList
@@ -70,7 +77,6 @@ const CaptureGrid = ({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: GRID_GAP, paddingBottom: GRID_GAP },
-  emptyCell: { flex: 1 },
 });
 
 export default CaptureGrid;

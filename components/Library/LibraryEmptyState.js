@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -11,32 +10,24 @@ const LibraryEmptyState = ({ hasCriteria, isLocal, onClear }) => {
   const { t } = useTranslation();
   const canCapture = usePermission('capture');
 
-  return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {hasCriteria ? (
-        <EmptyState
-          icon="search-outline"
-          title={t('library.noMatch.title')}
-          message={isLocal ? t('library.noMatch.localMessage') : t('library.noMatch.message')}
-        >
-          <Button variant="outline" label={t('library.noMatch.action')} onPress={onClear} />
-        </EmptyState>
-      ) : (
-        <EmptyState
-          icon="images-outline"
-          title={isLocal ? t('library.empty.localTitle') : t('library.empty.title')}
-          message={t('library.empty.message')}
-          actionLabel={canCapture && t('projects.takePhoto')}
-          actionIcon="camera"
-          onAction={() => navigation.navigate('Camera')}
-        />
-      )}
-    </ScrollView>
+  return hasCriteria ? (
+    <EmptyState
+      icon="search-outline"
+      title={t('library.noMatch.title')}
+      message={isLocal ? t('library.noMatch.localMessage') : t('library.noMatch.message')}
+    >
+      <Button variant="outline" label={t('library.noMatch.action')} onPress={onClear} />
+    </EmptyState>
+  ) : (
+    <EmptyState
+      icon="images-outline"
+      title={isLocal ? t('library.empty.localTitle') : t('library.empty.title')}
+      message={t('library.empty.message')}
+      actionLabel={canCapture && t('projects.takePhoto')}
+      actionIcon="camera"
+      onAction={() => navigation.navigate('Camera')}
+    />
   );
 };
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
-});
 
 export default LibraryEmptyState;

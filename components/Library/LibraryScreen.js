@@ -7,8 +7,8 @@ import { MAX_SEARCH_LENGTH } from '../../tools/domain/searchText';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import Button from '../Common/Button';
 import Banner from '../Common/Banner';
+import Button from '../Common/Button';
 import ErrorState from '../Common/ErrorState';
 import OfflineBanner from '../Common/OfflineBanner';
 import Screen from '../Common/Screen';
@@ -84,6 +84,7 @@ const LibraryScreen = ({ navigation, route }) => {
     <Screen
       title={t('navigation.library')}
       isLargeTitle
+      isFullWidth
       banner={<OfflineBanner message={t('library.offline')} />}
       actions={
         <>

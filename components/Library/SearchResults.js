@@ -6,7 +6,7 @@ import { GUTTER, spacing } from '../../constants/theme';
 import { getProjectsById } from '../../tools/database/library';
 import { parseSearchTerms } from '../../tools/domain/searchText';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
-import { useGridColumnCount } from '../Grid/CaptureGrid';
+import { useIsTablet } from '../Common/useIsTablet';
 import SearchResultCard, { CARD_MARGIN } from './SearchResultCard';
 
 /** Like CaptureGrid, with cards that show what `search` matched. Other props go to the list. */
@@ -18,7 +18,7 @@ const SearchResults = ({
   onLongPressCapture,
   ...listProps
 }) => {
-  const columnCount = Math.ceil(useGridColumnCount() / 2);
+  const columnCount = useIsTablet() ? 3 : 2;
   const terms = useMemo(() => parseSearchTerms(search), [search]);
   const { data: projectsById } = useDatabaseQuery(getProjectsById, {
     projectIds: [...new Set(captures.map(({ projectId }) => projectId))],

@@ -1,34 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
-import { getProjectSubtitle, getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import Icon from '../Common/Icon';
 import CaptureImage from '../Grid/CaptureImage';
+import ProjectSummary from '../Projects/ProjectSummary';
 
-const ProjectSummary = ({ project, label, color }) => {
-  const { t } = useTranslation();
-  const photoCount = t('common.photoCount', { count: project.captureCount });
-
-  return (
-    <Card style={styles.project}>
-      <CaptureImage capture={project.cover} icon="home-outline" style={styles.cover} />
-      <View style={styles.text}>
-        <AppText variant="overline" color={color}>
-          {label}
-        </AppText>
-        <AppText variant="strong" numberOfLines={2}>
-          {getProjectTitle(project)}
-        </AppText>
-        <AppText variant="detail" numberOfLines={2}>
-          {[getProjectSubtitle(project), photoCount].filter(Boolean).join(' · ')}
-        </AppText>
-      </View>
-    </Card>
-  );
-};
+const ProjectCard = ({ project, label, color }) => (
+  <Card style={styles.project}>
+    <CaptureImage capture={project.cover} icon="home-outline" style={styles.cover} />
+    <View style={styles.text}>
+      <AppText variant="overline" color={color}>
+        {label}
+      </AppText>
+      <ProjectSummary project={project} />
+    </View>
+  </Card>
+);
 
 const Consequence = ({ icon, color = 'muted', message }) => (
   <View style={styles.consequence}>
@@ -45,11 +35,11 @@ const MergeConsequences = ({ source, target }) => {
   return (
     <>
       <View>
-        <ProjectSummary project={source} label={t('merge.source')} color="danger" />
+        <ProjectCard project={source} label={t('merge.source')} color="danger" />
         <View style={styles.arrow}>
           <Icon name="arrow-down" color="muted" size={20} />
         </View>
-        <ProjectSummary project={target} label={t('merge.target')} color="success" />
+        <ProjectCard project={target} label={t('merge.target')} color="success" />
       </View>
       <Consequence icon="albums-outline" message={t('merge.contents')} />
       <Consequence icon="link-outline" message={t('merge.links')} />
@@ -60,7 +50,7 @@ const MergeConsequences = ({ source, target }) => {
 
 const styles = StyleSheet.create({
   project: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
-  cover: { width: 56, height: 56, borderRadius: radius.sm },
+  cover: { width: 72, height: 72, borderRadius: radius.sm },
   arrow: { alignItems: 'center', paddingVertical: spacing.xs },
   consequence: { flexDirection: 'row', gap: spacing.md },
   text: { flex: 1 },

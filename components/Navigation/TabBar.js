@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { MAX_CONTENT_WIDTH, darkTheme, spacing } from '../../constants/theme';
+import { contentColumn, darkTheme, spacing } from '../../constants/theme';
 import { ThemeContext, useTheme } from '../../tools/hooks/useTheme';
 import TabButton from './TabButton';
 import { TAB_APPEARANCES } from './tabs';
@@ -46,8 +46,8 @@ const TabBar = ({ state, navigation, insets, unsentCount }) => {
 };
 
 const styles = StyleSheet.create({
-  bar: { alignItems: 'center', borderTopWidth: 1 },
-  tabs: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexDirection: 'row' },
+  bar: { borderTopWidth: 1 },
+  tabs: { ...contentColumn, flexDirection: 'row' },
 });
 
 export default TabBar;

@@ -18,6 +18,11 @@ const ClaimFields = ({ control }) => {
     field: { value: lossDate, onChange: setLossDate },
   } = useController({ control, name: 'lossDate' });
 
+  const clearLossDate = () => {
+    setLossDate(null);
+    setIsCalendarVisible(false);
+  };
+
   return (
     <>
       <SectionLabel label={t('projects.form.claimSection')} />
@@ -43,7 +48,7 @@ const ClaimFields = ({ control }) => {
         autoCorrect={false}
         maxLength={PROJECT_MAX_LENGTHS.claimNumber}
       />
-      <Card hasDividers>
+      <Card>
         <ListRow
           icon="calendar-outline"
           title={t('projects.fields.lossDate')}
@@ -65,18 +70,16 @@ const ClaimFields = ({ control }) => {
         title={t('projects.fields.lossDate')}
         value={lossDate}
         onChange={setLossDate}
-      >
-        {lossDate && (
-          <Button
-            variant="outline"
-            label={t('projects.form.clearDate')}
-            onPress={() => {
-              setLossDate(null);
-              setIsCalendarVisible(false);
-            }}
-          />
-        )}
-      </CalendarSheet>
+        footer={
+          lossDate && (
+            <Button
+              variant="outline"
+              label={t('projects.form.clearDate')}
+              onPress={clearLossDate}
+            />
+          )
+        }
+      />
     </>
   );
 };

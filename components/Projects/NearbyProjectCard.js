@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { TOUCH_TARGET, spacing } from '../../constants/theme';
-import { getProjectSubtitle, getProjectTitle } from '../../tools/domain/projectDisplay';
+import { TOUCH_TARGET, darkTheme, spacing } from '../../constants/theme';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import IconButton from '../Common/IconButton';
 import CaptureImage from '../Grid/CaptureImage';
 import PhotoBadge from '../Grid/PhotoBadge';
-import { useProjectStats } from './useProjectStats';
+import ProjectSummary from './ProjectSummary';
 
 /** The project that the user is standing at, with a shortcut to its camera. */
 const NearbyProjectCard = ({ project, onPress }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const canCapture = usePermission('capture');
-  const stats = useProjectStats(project);
 
   return (
     <View>
@@ -28,16 +25,14 @@ const NearbyProjectCard = ({ project, onPress }) => {
           icon="home-outline"
           style={styles.cover}
         >
-          <PhotoBadge icon="navigate" label={t('projects.youAreHere')} style={styles.badge} />
+          <PhotoBadge
+            icon="navigate"
+            iconColor={darkTheme.colors.success}
+            label={t('projects.youAreHere')}
+            style={styles.badge}
+          />
         </CaptureImage>
-        <View style={styles.texts}>
-          <AppText variant="heading" numberOfLines={2}>
-            {getProjectTitle(project)}
-          </AppText>
-          <AppText variant="detail" numberOfLines={2}>
-            {[getProjectSubtitle(project), stats].filter(Boolean).join(' · ')}
-          </AppText>
-        </View>
+        <ProjectSummary project={project} titleVariant="heading" style={styles.summary} />
       </Card>
       {canCapture && (
         <IconButton
@@ -55,8 +50,8 @@ const NearbyProjectCard = ({ project, onPress }) => {
 const styles = StyleSheet.create({
   cover: { width: '100%', aspectRatio: 2.1, maxHeight: 240 },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md },
-  texts: { gap: 2, padding: spacing.lg - 2, paddingRight: TOUCH_TARGET + spacing.xl },
-  cameraButton: { position: 'absolute', right: spacing.lg - 2, bottom: spacing.md },
+  summary: { padding: spacing.md, paddingRight: TOUCH_TARGET + spacing.xl },
+  cameraButton: { position: 'absolute', right: spacing.md, bottom: spacing.lg + 2 },
 });
 
 export default NearbyProjectCard;

@@ -3,15 +3,17 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NO_BREAK_SPACE } from '../../constants/text';
 import { GUTTER, darkTheme, spacing } from '../../constants/theme';
 import { getProjectSubtitle, getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import DarkTheme from '../Common/DarkTheme';
 import IconButton from '../Common/IconButton';
+import { useIsTablet } from '../Common/useIsTablet';
 import CaptureImage from '../Grid/CaptureImage';
 
-export const HERO_HEIGHT = 176;
+export const useHeroHeight = () => (useIsTablet() ? 280 : 176);
 
 const { background } = darkTheme.colors;
 const SHADE_COLORS = [`${background}8C`, `${background}40`, `${background}B3`, `${background}F2`];
@@ -21,15 +23,16 @@ const ProjectHero = ({ project, actions }) => {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const minHeight = useHeroHeight() + insets.top;
   const details = [
     getProjectSubtitle(project),
     project.claimNumber && t('projects.claimLabel', { number: project.claimNumber }),
-    t('common.photoCount', { count: project.captureCount }),
+    t('common.photoCount', { count: project.captureCount }).replace(' ', NO_BREAK_SPACE),
   ];
 
   return (
     <DarkTheme>
-      <View style={[styles.hero, { minHeight: HERO_HEIGHT + insets.top, paddingTop: insets.top }]}>
+      <View style={[styles.hero, { minHeight, paddingTop: insets.top }]}>
         <CaptureImage capture={project.cover} variant="preview" style={StyleSheet.absoluteFill} />
         <LinearGradient colors={SHADE_COLORS} style={StyleSheet.absoluteFill} />
         <View style={styles.buttons}>

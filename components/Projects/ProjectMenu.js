@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';
-import { useKeepOffline } from '../Storage/useKeepOffline';
+import { useSheets } from '../Common/useSheets';
 import MergeSheets from '../Merge/MergeSheets';
+import { useKeepOffline } from '../Storage/useKeepOffline';
 import ProjectDetailsSheet from './ProjectDetailsSheet';
 import { useProjectActions } from './useProjectActions';
 
@@ -18,9 +18,8 @@ const ProjectMenu = ({ project, isVisible, onClose, onImport, onSelectPhotos }) 
   const canMerge = usePermission('mergeProjects');
   const canDelete = usePermission('deleteProject');
   const { archiveProject, reopenProject, moveToTrash, openDirections } = useProjectActions(project);
-  const [areDetailsVisible, setAreDetailsVisible] = useState(false);
   const { isKeptOffline, keepOffline, stopKeepingOffline } = useKeepOffline(project.id);
-  const [isMergeVisible, setIsMergeVisible] = useState(false);
+  const { openSheet, getSheetProps } = useSheets();
   const isActive = project.status === 'active';
   const hasLocation = Boolean(project.address) || project.lat !== null;
   const openRoute = (name) => navigation.navigate(name, { projectId: project.id });
@@ -41,7 +40,8 @@ const ProjectMenu = ({ project, isVisible, onClose, onImport, onSelectPhotos }) 
     {
       icon: 'information-circle-outline',
       label: t('projects.menu.details'),
-      onPress: () => setAreDetailsVisible(true),
+      startsGroup: true,
+      onPress: () => openSheet('details'),
     },
     canEdit && {
       icon: 'create-outline',
@@ -65,13 +65,14 @@ const ProjectMenu = ({ project, isVisible, onClose, onImport, onSelectPhotos }) 
     canEdit && {
       icon: 'archive-outline',
       label: isActive ? t('projects.menu.archive') : t('projects.menu.reopen'),
+      startsGroup: true,
       onPress: isActive ? archiveProject : reopenProject,
     },
     canMerge && {
       icon: 'git-merge-outline',
       label: t('merge.action'),
       needsNetwork: true,
-      onPress: () => setIsMergeVisible(true),
+      onPress: () => openSheet('merge'),
     },
     canDelete && {
       icon: 'trash-outline',
@@ -89,16 +90,8 @@ const ProjectMenu = ({ project, isVisible, onClose, onImport, onSelectPhotos }) 
         title={getProjectTitle(project)}
         actions={actions}
       />
-      <ProjectDetailsSheet
-        project={project}
-        isVisible={areDetailsVisible}
-        onClose={() => setAreDetailsVisible(false)}
-      />
-      <MergeSheets
-        project={project}
-        isVisible={isMergeVisible}
-        onClose={() => setIsMergeVisible(false)}
-      />
+      <ProjectDetailsSheet project={project} {...getSheetProps('details')} />
+      <MergeSheets project={project} {...getSheetProps('merge')} />
     </>
   );
 };

@@ -18,7 +18,7 @@ import CaptureImage from '../Grid/CaptureImage';
 
 const PAGE_SIZE = 30;
 
-const ProjectList = ({ position, status, selectedProjectId, excludedProjectId, onSelect }) => {
+const ProjectOptions = ({ position, status, selectedProjectId, excludedProjectId, onSelect }) => {
   const { t, formatDistance } = useTranslation();
   const [search, setSearch] = useState('');
   // Later fixes are ignored, so that rows do not reorder under the user's thumb.
@@ -92,7 +92,7 @@ const ProjectPickerSheet = ({ isVisible, title, footer, onClose, onSelect, ...li
     isPadded={false}
     isScrollable={false}
   >
-    <ProjectList
+    <ProjectOptions
       {...listProps}
       onSelect={(project) => {
         onClose();

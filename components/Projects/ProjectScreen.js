@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_CONTENT_WIDTH } from '../../constants/theme';
+import { contentColumn } from '../../constants/theme';
 import { followProject } from '../../tools/actions/editProjects';
 import { useSession } from '../../tools/hooks/useSession';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
@@ -53,44 +53,42 @@ const ProjectScreen = ({ route }) => {
 
   const renderProject = (project) => (
     <View style={styles.screen}>
-      <View style={styles.column}>
-        <ProjectHeader
-          project={project}
-          isExpanded={Boolean(project.cover) && isPhotosTab && !isCollapsed}
-          onImport={startImport}
-          onSelectPhotos={isPhotosTab && project.captureCount > 0 ? selection.startSelecting : null}
-        />
-        <Tabs.Navigator
-          backBehavior="none"
-          tabBar={(props) => <ProjectTabBar {...props} />}
-          screenListeners={({ route: tab }) => ({ focus: () => handleTabFocus(tab.name) })}
-          screenOptions={({ route: tab }) => ({
-            title: t(`projects.tabs.${tab.name}`),
-            headerShown: false,
-            tabBarPosition: 'top',
-          })}
-        >
-          <Tabs.Screen name="Photos">
-            {() => (
-              <PhotosTab
-                project={project}
-                selection={selection}
-                onImport={startImport}
-                onScroll={handleScroll}
-              />
-            )}
+      <ProjectHeader
+        project={project}
+        isExpanded={Boolean(project.cover) && isPhotosTab && !isCollapsed}
+        onImport={startImport}
+        onSelectPhotos={isPhotosTab && project.captureCount > 0 ? selection.startSelecting : null}
+      />
+      <Tabs.Navigator
+        backBehavior="none"
+        tabBar={(props) => <ProjectTabBar {...props} />}
+        screenListeners={({ route: tab }) => ({ focus: () => handleTabFocus(tab.name) })}
+        screenOptions={({ route: tab }) => ({
+          title: t(`projects.tabs.${tab.name}`),
+          headerShown: false,
+          tabBarPosition: 'top',
+        })}
+      >
+        <Tabs.Screen name="Photos">
+          {() => (
+            <PhotosTab
+              project={project}
+              selection={selection}
+              onImport={startImport}
+              onScroll={handleScroll}
+            />
+          )}
+        </Tabs.Screen>
+        {OTHER_TABS.map(({ name, TabComponent }) => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            options={{ sceneStyle: [contentColumn, { paddingBottom: insets.bottom }] }}
+          >
+            {() => <TabComponent projectId={projectId} />}
           </Tabs.Screen>
-          {OTHER_TABS.map(({ name, TabComponent }) => (
-            <Tabs.Screen
-              key={name}
-              name={name}
-              options={{ sceneStyle: { paddingBottom: insets.bottom } }}
-            >
-              {() => <TabComponent projectId={projectId} />}
-            </Tabs.Screen>
-          ))}
-        </Tabs.Navigator>
-      </View>
+        ))}
+      </Tabs.Navigator>
       <ImportSheet {...importSheetProps} />
     </View>
   );
@@ -100,7 +98,6 @@ const ProjectScreen = ({ route }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 }));
 
 export default ProjectScreen;

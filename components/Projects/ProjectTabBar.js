@@ -1,21 +1,20 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View, useWindowDimensions } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { TOUCH_TARGET, spacing } from '../../constants/theme';
+import { GUTTER, TOUCH_TARGET } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import Touchable from '../Common/Touchable';
 
-const MIN_UPPERCASE_WIDTH = 375;
+const PADDING = GUTTER / 2;
 
-/** Text tabs, which scroll sideways where the labels don't fit. */
-const ProjectTabBar = ({ state, descriptors, navigation }) => {
+const TabList = ({ state, descriptors, navigation, width }) => {
   const styles = useStyles();
   const scrollRef = useRef(null);
   const animated = !useReducedMotion();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_UPPERCASE_WIDTH;
+  const [isCompact, setIsCompact] = useState(false);
   const isInSecondHalf = state.index >= Math.floor(state.routes.length / 2);
 
   useEffect(() => {
@@ -23,12 +22,18 @@ const ProjectTabBar = ({ state, descriptors, navigation }) => {
     else scrollRef.current.scrollTo({ x: 0, animated });
   }, [animated, isInSecondHalf]);
 
+  const handleContentSizeChange = (contentWidth) => {
+    if (contentWidth - PADDING > width) setIsCompact(true);
+  };
+
   return (
     <ScrollView
       ref={scrollRef}
       role="tablist"
       horizontal
+      alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
+      onContentSizeChange={handleContentSizeChange}
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
@@ -58,10 +63,19 @@ const ProjectTabBar = ({ state, descriptors, navigation }) => {
   );
 };
 
+/** Uppercase tabs. Labels that don't fit change to sentence case, and then scroll sideways. */
+const ProjectTabBar = (tabBarProps) => {
+  const { language } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+
+  // The key measures the uppercase labels again.
+  return <TabList key={`${language}:${width}:${fontScale}`} width={width} {...tabBarProps} />;
+};
+
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomColor: colors.border, borderBottomWidth: 1 },
-  content: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: spacing.xs },
+  content: { flexGrow: 1, paddingHorizontal: PADDING },
+  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: PADDING },
   labelBox: {
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

@@ -22,6 +22,7 @@ const ProjectsScreen = ({ navigation }) => {
   const list = useProjectList();
   const { counts, search, status } = list;
   const hasProjects = counts?.active > 0 || counts?.archived > 0;
+  const otherStatus = status === 'active' ? 'archived' : 'active';
   const openForm = () => navigation.navigate('ProjectForm');
 
   const skeleton = (
@@ -60,8 +61,16 @@ const ProjectsScreen = ({ navigation }) => {
       <EmptyState
         icon="search-outline"
         title={t('projects.noMatch.title')}
-        message={t(`projects.noMatch.${status}`)}
-      />
+        message={t('projects.noMatch.message')}
+      >
+        {counts[otherStatus] > 0 && (
+          <Button
+            variant="outline"
+            label={t(`projects.noMatch.searchIn.${otherStatus}`)}
+            onPress={() => list.setStatus(otherStatus)}
+          />
+        )}
+      </EmptyState>
     ) : (
       <EmptyState
         icon="archive-outline"
@@ -75,6 +84,7 @@ const ProjectsScreen = ({ navigation }) => {
     <Screen
       title={t('projects.title')}
       isLargeTitle
+      isFullWidth
       banner={<OfflineBanner />}
       actions={
         canEdit &&

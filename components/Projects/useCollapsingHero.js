@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-import { HERO_HEIGHT } from './ProjectHero';
+import { useHeroHeight } from './ProjectHero';
 
 const MIN_WINDOW_HEIGHT = 640;
 const COLLAPSE_OFFSET = 48;
@@ -9,13 +9,14 @@ const COLLAPSE_OFFSET = 48;
 /** Gives the hero's space to the grid on a small phone, and once the grid is scrolled. */
 export const useCollapsingHero = () => {
   const { height } = useWindowDimensions();
+  const heroHeight = useHeroHeight();
   const [isScrolled, setIsScrolled] = useState(false);
 
   const handleScroll = ({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) => {
     // A grid that would fit without the hero would jump back to its top and expand it again.
     const overflowHeight = contentSize.height - layoutMeasurement.height;
     if (contentOffset.y <= 0) setIsScrolled(false);
-    if (contentOffset.y > COLLAPSE_OFFSET && overflowHeight > HERO_HEIGHT) setIsScrolled(true);
+    if (contentOffset.y > COLLAPSE_OFFSET && overflowHeight > heroHeight) setIsScrolled(true);
   };
 
   return { isCollapsed: isScrolled || height < MIN_WINDOW_HEIGHT, handleScroll };

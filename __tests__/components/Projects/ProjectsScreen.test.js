@@ -44,6 +44,17 @@ it('narrows the list to the projects that match the search', async () => {
   expect(screen.getByText('408 Larch Ave')).toBeOnTheScreen();
 });
 
+it('repeats a search with no match among the archived projects', async () => {
+  const project = await createProject(team.admin, { address: '408 Larch Ave' });
+  await team.admin.api.patch(`/projects/${project.id}`, { status: 'archived' });
+  const { user } = await renderProjects(team.member);
+  await user.paste(await screen.findByPlaceholderText('Search name or address'), 'larch');
+
+  await user.press(await screen.findByRole('button', { name: 'Search archived projects' }));
+
+  expect(await screen.findByText('408 Larch Ave')).toBeOnTheScreen();
+});
+
 it('marks the project that the user is standing at', async () => {
   await createProject(team.admin, OAK_STREET);
 

@@ -1,6 +1,5 @@
 import { SYMBOLOGY_NAMES, TYPED_SCAN_FORMAT } from '../../../constants/checklists';
-
-const NO_BREAK_SPACE = '\u00a0';
+import { NO_BREAK_SPACE } from '../../../constants/text';
 
 const describeCompletion = ({ doneByName, doneAt }, { t, formatSiteDateTime }) => {
   const time = formatSiteDateTime(doneAt).replaceAll(' ', NO_BREAK_SPACE);
