@@ -11,6 +11,7 @@ import ErrorState from '../Common/ErrorState';
 import FirstPullGate from '../Common/FirstPullGate';
 import SectionLabel from '../Common/SectionLabel';
 import SkeletonList from '../Common/SkeletonList';
+import { useBottomInset } from '../Common/useBottomInset';
 import { usePullToRefresh } from '../Common/usePullToRefresh';
 import ActivityEntry from './ActivityEntry';
 
@@ -19,6 +20,7 @@ const PAGE_SIZE = 300;
 const ActivityTab = ({ projectId }) => {
   const { t, formatDayHeading, getLocalDay } = useTranslation();
   const refreshProps = usePullToRefresh();
+  const paddingBottom = useBottomInset() + spacing.sm;
   const { limit, loadMore } = usePageLimit(PAGE_SIZE);
   const {
     data: feed,
@@ -65,7 +67,7 @@ const ActivityTab = ({ projectId }) => {
       renderItem={renderEntry}
       onEndReached={() => loadMore(feed.activityCount)}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
       {...refreshProps}
     />
   );
@@ -73,7 +75,7 @@ const ActivityTab = ({ projectId }) => {
 
 const styles = StyleSheet.create({
   skeleton: { padding: GUTTER },
-  content: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+  content: { paddingHorizontal: GUTTER, paddingTop: spacing.sm },
   day: { paddingBottom: spacing.xs },
 });
 

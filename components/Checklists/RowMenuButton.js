@@ -8,8 +8,8 @@ const RowMenuButton = ({ title, onPress }) => {
 
   return (
     <IconButton
-      icon="ellipsis-vertical"
-      size={18}
+      icon="ellipsis-horizontal"
+      size={20}
       color="muted"
       label={t('checklists.optionsFor', { title })}
       onPress={onPress}

@@ -20,10 +20,15 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
     borderColor: colors.border,
     borderWidth: 1,
-    borderTopWidth: 0,
+    // A row at a fractional offset would cover the bottom border of the row above it.
+    borderBottomWidth: 0,
   },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
-  last: { borderBottomLeftRadius: radius.md, borderBottomRightRadius: radius.md },
+  first: { borderTopLeftRadius: radius.md, borderTopRightRadius: radius.md },
+  last: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.md,
+    borderBottomRightRadius: radius.md,
+  },
 }));
 
 export default CardSegment;

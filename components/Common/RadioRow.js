@@ -1,17 +1,20 @@
 import Icon from './Icon';
 import ListRow from './ListRow';
 
-const RadioRow = ({ isSelected, ...rowProps }) => (
+/** Pass hasMark={false} in a list that has no current choice. Its rows show a chevron instead. */
+const RadioRow = ({ isSelected, hasMark = true, ...rowProps }) => (
   <ListRow
     role="radio"
     aria-checked={isSelected}
     isStrong={isSelected}
     trailing={
-      <Icon
-        name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-        size={24}
-        color={isSelected ? 'accent' : 'inactive'}
-      />
+      hasMark && (
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          size={24}
+          color={isSelected ? 'accent' : 'inactive'}
+        />
+      )
     }
     {...rowProps}
   />

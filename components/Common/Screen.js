@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, contentColumn, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
+import Footer, { useFooterPadding } from './Footer';
 import ScreenHeader from './ScreenHeader';
 import { useBottomInset } from './useBottomInset';
 import { useLayoutSize } from './useLayoutSize';
@@ -27,7 +28,7 @@ const Screen = ({
   const [footerSize, handleFooterLayout] = useLayoutSize();
   const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
-  const footerPadding = Math.max(bottomInset, spacing.lg);
+  const footerPadding = useFooterPadding();
 
   return (
     <View
@@ -60,12 +61,7 @@ const Screen = ({
         )}
         {footer && (
           <KeyboardStickyView offset={{ opened: footerPadding - spacing.md }}>
-            <View
-              onLayout={handleFooterLayout}
-              style={[styles.footer, { paddingBottom: footerPadding }]}
-            >
-              {footer}
-            </View>
+            <Footer onLayout={handleFooterLayout}>{footer}</Footer>
           </KeyboardStickyView>
         )}
       </View>
@@ -81,12 +77,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.md,
     paddingHorizontal: GUTTER,
     paddingTop: spacing.xs,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: GUTTER,
-    paddingTop: spacing.md,
-    backgroundColor: colors.background,
   },
 }));
 

@@ -18,7 +18,14 @@ import CaptureImage from '../Grid/CaptureImage';
 
 const PAGE_SIZE = 30;
 
-const ProjectOptions = ({ position, status, selectedProjectId, excludedProjectId, onSelect }) => {
+const ProjectOptions = ({
+  position,
+  status,
+  selectedProjectId,
+  excludedProjectId,
+  onSearchChange,
+  onSelect,
+}) => {
   const { t, formatDistance } = useTranslation();
   const [search, setSearch] = useState('');
   // Later fixes are ignored, so that rows do not reorder under the user's thumb.
@@ -37,6 +44,11 @@ const ProjectOptions = ({ position, status, selectedProjectId, excludedProjectId
     limit,
   });
 
+  const changeSearch = (text) => {
+    setSearch(text);
+    onSearchChange?.(text);
+  };
+
   const renderProject = ({ item: project }) => {
     const distanceM = getDistanceFromPosition(project, origin);
     return (
@@ -46,13 +58,14 @@ const ProjectOptions = ({ position, status, selectedProjectId, excludedProjectId
         value={distanceM !== null && formatDistance(distanceM)}
         leading={<CaptureImage capture={project.cover} icon="home-outline" style={styles.cover} />}
         isSelected={project.id === selectedProjectId}
+        hasMark={Boolean(selectedProjectId)}
         onPress={() => onSelect(project)}
       />
     );
   };
 
   const renderEmptyList = () => {
-    if (isLoading) return <SkeletonList rowCount={4} hasThumbnail />;
+    if (isLoading) return <SkeletonList hasThumbnail style={styles.skeleton} />;
     if (error) return <ErrorState error={error} onRetry={retry} />;
     return <EmptyState icon="search-outline" title={t('camera.picker.noMatch')} />;
   };
@@ -62,7 +75,7 @@ const ProjectOptions = ({ position, status, selectedProjectId, excludedProjectId
       <View style={styles.search}>
         <SearchField
           value={search}
-          onChangeText={setSearch}
+          onChangeText={changeSearch}
           placeholder={t('camera.picker.search')}
         />
       </View>
@@ -104,6 +117,7 @@ const ProjectPickerSheet = ({ isVisible, title, footer, onClose, onSelect, ...li
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+  skeleton: { marginHorizontal: GUTTER },
   cover: { width: 44, height: 44, borderRadius: radius.sm },
 });
 

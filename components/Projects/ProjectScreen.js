@@ -1,7 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { contentColumn } from '../../constants/theme';
 import { followProject } from '../../tools/actions/editProjects';
@@ -33,7 +32,6 @@ const OTHER_TABS = [
 const ProjectScreen = ({ route }) => {
   const { projectId } = route.params;
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const session = useSession();
   const { t } = useTranslation();
   const [activeTabName, setActiveTabName] = useState('Photos');
@@ -80,11 +78,7 @@ const ProjectScreen = ({ route }) => {
           )}
         </Tabs.Screen>
         {OTHER_TABS.map(({ name, TabComponent }) => (
-          <Tabs.Screen
-            key={name}
-            name={name}
-            options={{ sceneStyle: [contentColumn, { paddingBottom: insets.bottom }] }}
-          >
+          <Tabs.Screen key={name} name={name} options={{ sceneStyle: contentColumn }}>
             {() => <TabComponent projectId={projectId} />}
           </Tabs.Screen>
         ))}

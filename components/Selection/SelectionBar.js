@@ -11,7 +11,7 @@ import Toolbar from '../Common/Toolbar';
 import { useSheets } from '../Common/useSheets';
 import AreaSheet from '../Labels/AreaSheet';
 import StageSheet from '../Labels/StageSheet';
-import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
+import MoveSheets from '../Projects/MoveSheets';
 import TagSheet from '../Tags/TagSheet';
 import SelectionShareSheet from './SelectionShareSheet';
 import { useBulkActions } from './useBulkActions';
@@ -52,7 +52,7 @@ const SelectionBar = ({ selection, onSelectAll, style }) => {
           buildAction('delete', 'trash-outline', moveToTrash),
         ]}
       />
-      <ProjectPickerSheet
+      <MoveSheets
         {...getSheetProps('move')}
         title={t('selection.moveTitle', { count: captures.length })}
         excludedProjectId={soleProjectId}

@@ -40,7 +40,7 @@ describe('t', () => {
   });
 
   it('inserts a value literally', () => {
-    expect(english.t('common.units.feet', { value: '$& {{value}}' })).toBe('$& {{value}} ft');
+    expect(english.t('common.units.feet', { value: '$& {{value}}' })).toBe('$& {{value}}\u00a0ft');
   });
 });
 
@@ -93,10 +93,10 @@ describe('dates', () => {
 
 describe('units', () => {
   it.each([
-    [0, '0 KB'],
-    [3_420_000, '3.4 MB'],
-    [46_200_000, '46 MB'],
-    [2_000_000_000, '2 GB'],
+    [0, '0\u00a0KB'],
+    [3_420_000, '3.4\u00a0MB'],
+    [46_200_000, '46\u00a0MB'],
+    [2_000_000_000, '2\u00a0GB'],
   ])('formats %d bytes as %s', (byteCount, expectedText) => {
     expect(english.formatBytes(byteCount)).toBe(expectedText);
   });
@@ -106,8 +106,8 @@ describe('units', () => {
   });
 
   it.each([
-    [12.2, '40 ft', '12 m'],
-    [2414, '1.5 mi', '2,4 km'],
+    [12.2, '40\u00a0ft', '12\u00a0m'],
+    [2414, '1.5\u00a0mi', '2,4\u00a0km'],
   ])('formats %d meters by region', (meters, expectedImperial, expectedMetric) => {
     expect(english.formatDistance(meters)).toBe(expectedImperial);
     expect(french.formatDistance(meters)).toBe(expectedMetric);
