@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { useTheme } from '../../tools/hooks/useTheme';
@@ -14,6 +14,9 @@ const DEFAULT_ICONS = {
   danger: 'alert-circle-outline',
 };
 
+// The action wraps below a text that it would make narrower than this.
+const MIN_TEXT_WIDTH = 170;
+
 const Banner = ({
   tone = 'warning',
   icon,
@@ -25,6 +28,7 @@ const Banner = ({
   children,
 }) => {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const toneStyle = {
     backgroundColor: colors[`${tone}Tint`],
     borderColor: colors[`${tone}Border`],
@@ -40,17 +44,19 @@ const Banner = ({
     >
       <View style={styles.row}>
         <Icon name={icon ?? DEFAULT_ICONS[tone]} size={title ? 28 : 20} color={tone} />
-        <View style={styles.texts}>
-          {Boolean(title) && <AppText variant="heading">{title}</AppText>}
-          {Boolean(message) && (
-            <AppText variant="subtitle" color={title ? 'body' : 'text'}>
-              {message}
-            </AppText>
+        <View style={styles.content}>
+          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+            {Boolean(title) && <AppText variant="heading">{title}</AppText>}
+            {Boolean(message) && (
+              <AppText variant="subtitle" color={title ? 'body' : 'text'}>
+                {message}
+              </AppText>
+            )}
+          </View>
+          {Boolean(actionLabel) && (
+            <Button variant="text" label={actionLabel} onPress={onAction} style={styles.action} />
           )}
         </View>
-        {Boolean(actionLabel) && (
-          <Button variant="text" label={actionLabel} onPress={onAction} style={styles.action} />
-        )}
       </View>
       {children}
     </View>
@@ -60,8 +66,17 @@ const Banner = ({
 const styles = StyleSheet.create({
   banner: { gap: spacing.md, padding: spacing.lg - 2, borderRadius: radius.md, borderWidth: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-  action: { maxWidth: '40%', marginVertical: -spacing.md },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  texts: { flexGrow: 1, flexShrink: 1 },
+  action: { flexShrink: 1, marginVertical: -spacing.md },
 });
 
 export default Banner;

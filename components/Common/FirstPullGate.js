@@ -14,8 +14,9 @@ const FirstPullGate = ({ projectId, skeleton, children }) => {
     return (
       <EmptyState
         icon="cloud-offline-outline"
-        title={t('grid.notDownloaded.title')}
-        message={t('grid.notDownloaded.message')}
+        iconColor="warning"
+        title={t('common.notDownloaded.title')}
+        message={t('common.notDownloaded.message')}
       />
     );
   }

@@ -12,6 +12,8 @@ const OptionSheet = ({ options, value, onChange, onClose, ...sheetProps }) => (
           title={option.label}
           subtitle={option.subtitle}
           icon={option.icon}
+          leading={option.leading}
+          hasMark={value !== undefined}
           isSelected={option.value === value}
           onPress={() => {
             onClose();

@@ -55,6 +55,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.xs,
   },
   largeHeader: { paddingHorizontal: GUTTER },
   // As wide as the actions, which centers the title. It shrinks before a long title does.

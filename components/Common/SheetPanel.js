@@ -25,18 +25,15 @@ const SheetPanel = ({
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const isTablet = useIsTablet();
-  const contentStyle = isPadded && styles.padded;
+  const bottomStyle = { paddingBottom: Math.max(isTablet ? 0 : insets.bottom, spacing.lg) };
+  const contentStyle = [isPadded && styles.padded, !footer && bottomStyle];
 
   return (
     <View
       role="dialog"
       aria-label={title}
       onAccessibilityEscape={onClose}
-      style={[
-        styles.panel,
-        isTall && styles.tall,
-        isTablet ? styles.dialog : { paddingBottom: Math.max(insets.bottom, spacing.lg) },
-      ]}
+      style={[styles.panel, isTall && styles.tall, isTablet && styles.dialog]}
     >
       <View style={styles.header}>
         <View style={styles.titles}>
@@ -65,7 +62,7 @@ const SheetPanel = ({
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && <View style={[styles.footer, bottomStyle]}>{footer}</View>}
     </View>
   );
 };
@@ -84,7 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
     width: DIALOG_WIDTH,
     maxHeight: MAX_DIALOG_HEIGHT,
     alignSelf: 'center',
-    paddingBottom: spacing.lg,
+    overflow: 'hidden',
     borderRadius: radius.lg,
     borderBottomWidth: 1,
   },
