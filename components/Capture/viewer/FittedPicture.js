@@ -19,7 +19,7 @@ const FittedPicture = ({ capture, variant = 'preview', ...imageProps }) => {
         <>
           <Icon name="cloud-offline-outline" size={32} color="muted" />
           <AppText variant="detail" isCentered style={styles.notice}>
-            {t('grid.notDownloaded.title')}
+            {t('common.notDownloaded.title')}
           </AppText>
         </>
       )}
