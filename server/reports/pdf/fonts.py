@@ -5,20 +5,20 @@ Fira Sans covers Latin, Greek and Cyrillic, and the fallbacks add symbols and mo
 
 import re
 import unicodedata
-from dataclasses import dataclass
 from functools import cache
 from importlib.resources import files
-from itertools import groupby
 
 import fontpkg
 from reportlab.pdfbase.pdfdoc import PDFDocument
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 
+from reports.pdf.script_fonts import ScriptFont, load_script_fonts
+
 REGULAR_FONT = "FiraSans-Regular"
 BOLD_FONT = "FiraSans-SemiBold"
 FALLBACK_FONTS = ("NotoSans", "NotoEmoji", "NotoSansSymbols")
-FIRA_SANS_WEIGHTS = {REGULAR_FONT: 400, BOLD_FONT: 600}
+FONT_WEIGHTS = {REGULAR_FONT: 400, BOLD_FONT: 600}
 
 REPLACEMENT_CHARACTER = "\ufffd"
 # No font has these marks, but Noto Emoji has their heavy forms.
@@ -43,22 +43,14 @@ class Utf16Font(TTFont):
                 )
 
 
-@dataclass(frozen=True)
-class FontRun:
-    font: TTFont
-    text: str
-    # `text` without its invisible characters, and with U+FFFD for those that no font has.
-    glyphs: str
-
-
 def encode_utf16_hex(text: str) -> str:
     return text.encode("utf-16-be").hex()
 
 
 @cache
 def load_font(font_name: str) -> TTFont:
-    if font_name in FIRA_SANS_WEIGHTS:
-        path = str(fontpkg.path("Fira Sans", weight=FIRA_SANS_WEIGHTS[font_name]))
+    if font_name in FONT_WEIGHTS:
+        path = str(fontpkg.path("Fira Sans", weight=FONT_WEIGHTS[font_name]))
     else:
         path = str(files("manimgx_fonts") / f"{font_name}[wght].ttf")
     font = Utf16Font(font_name, path)
@@ -66,26 +58,16 @@ def load_font(font_name: str) -> TTFont:
     return font
 
 
-def split_font_runs(text: str, font_name: str) -> list[FontRun]:
-    """Split `text` wherever `font_name` lacks a character and a fallback font takes over."""
-    if text.isascii() and text.isprintable():
-        return [FontRun(load_font(font_name), text, text)]
-    character_runs = (_resolve_character(character, font_name) for character in text)
-    runs = []
-    for font, group in groupby(character_runs, key=lambda run: run.font):
-        parts = list(group)
-        run_text = "".join(part.text for part in parts)
-        runs.append(FontRun(font, run_text, "".join(part.glyphs for part in parts)))
-    return runs
-
-
 @cache
-def _resolve_character(character: str, font_name: str) -> FontRun:
+def select_font(character: str, font_name: str) -> tuple[TTFont | ScriptFont, str]:
+    """Return the font of `character`, and what to draw for it: itself, a substitute or nothing."""
     if character in EMOJI_MODIFIERS or unicodedata.category(character) in {"Cc", "Cf"}:
-        return FontRun(load_font("NotoEmoji"), character, "")
+        return load_font("NotoEmoji"), ""
     glyph = SUBSTITUTE_GLYPHS.get(character, character)
-    for candidate_name in (font_name, *FALLBACK_FONTS):
-        font = load_font(candidate_name)
+    for font in map(load_font, (font_name, *FALLBACK_FONTS)):
         if ord(glyph) in font.face.charToGlyph:
-            return FontRun(font, character, glyph)
-    return FontRun(load_font("NotoSans"), character, REPLACEMENT_CHARACTER)
+            return font, glyph
+    for script_font in load_script_fonts(FONT_WEIGHTS[font_name]):
+        if script_font.has_character(character):
+            return script_font, character
+    return load_font("NotoSans"), REPLACEMENT_CHARACTER

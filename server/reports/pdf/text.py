@@ -2,42 +2,39 @@
 
 import re
 import unicodedata
+from functools import lru_cache
 
+from bidi import get_base_level
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import Flowable
 
-from reports.pdf.fonts import encode_utf16_hex, split_font_runs
+from reports.pdf.runs import split_runs
 from reports.pdf.theme import TextStyle
 
 # Whitespace other than the no-break spaces in times and in French punctuation.
 BREAKING_SPACE_PATTERN = re.compile(r"[^\S\u00a0\u202f]+")
 ELLIPSIS = "…"
+# The left-to-right and right-to-left marks, indexed by bidirectional base level.
+DIRECTION_MARKS = "\u200e\u200f"
 # The baseline's distance below the middle of its line, as a fraction of the font size.
 BASELINE_RATIO = 0.35
 
 
+@lru_cache(maxsize=4096)
 def measure_text(text: str, style: TextStyle) -> float:
-    runs = split_font_runs(text, style.font_name)
-    return sum(run.font.stringWidth(run.glyphs, style.font_size) for run in runs)
+    return sum(run.measure_width(style.font_size) for run in split_runs(text, style.font_name))
 
 
 def wrap_text(text: str, style: TextStyle, max_width: float) -> list[str]:
     """Return lines no wider than `max_width`. Line breaks are kept, and blank lines dropped."""
-    space_width = measure_text(" ", style)
-    lines: list[str] = []
-    for paragraph in unicodedata.normalize("NFC", text).splitlines():
-        remaining_width = 0.0
-        for word in filter(None, BREAKING_SPACE_PATTERN.split(paragraph)):
-            added_width = space_width + measure_text(word, style)
-            if added_width <= remaining_width:
-                lines[-1] += f" {word}"
-                remaining_width -= added_width
-            else:
-                lines.extend(_split_word(word, style, max_width))
-                remaining_width = max_width - measure_text(lines[-1], style)
-    return lines
+    return [
+        _keep_direction(line, paragraph)
+        for paragraph in unicodedata.normalize("NFC", text).splitlines()
+        for line in _wrap_paragraph(paragraph, style, max_width)
+    ]
 
 
+@lru_cache(maxsize=256)
 def truncate_text(text: str, style: TextStyle, max_width: float) -> str:
     lines = wrap_text(text, style, max_width - measure_text(ELLIPSIS, style))
     return lines[0] + ELLIPSIS if len(lines) > 1 else "".join(lines)
@@ -47,16 +44,9 @@ def draw_text(canvas: Canvas, text: str, style: TextStyle, left: float, top: flo
     """Draw one line of text whose line box has its top left corner at (`left`, `top`)."""
     baseline = top - style.line_height / 2 - style.font_size * BASELINE_RATIO
     canvas.setFillColor(style.color)
-    for run in split_font_runs(text, style.font_name):
-        canvas.setFont(run.font.fontName, style.font_size)
-        has_substitutes = run.glyphs != run.text
-        if has_substitutes:
-            # ActualText gives a reader the characters that have no glyph, to search and copy.
-            canvas.addLiteral(f"/Span <</ActualText <feff{encode_utf16_hex(run.text)}>>> BDC")
-        canvas.drawString(left, baseline, run.glyphs)
-        if has_substitutes:
-            canvas.addLiteral("EMC")
-        left += run.font.stringWidth(run.glyphs, style.font_size)
+    for run in split_runs(text, style.font_name):
+        run.draw_at(canvas, left, baseline, style.font_size)
+        left += run.measure_width(style.font_size)
 
 
 def draw_right_aligned_text(
@@ -94,6 +84,29 @@ class TextBlock(Flowable):
         for index, line in enumerate(self.lines):
             top = self.height - index * self.text_style.line_height
             draw_text(self.canv, line, self.text_style, 0, top)
+
+
+def _wrap_paragraph(paragraph: str, style: TextStyle, max_width: float) -> list[str]:
+    space_width = measure_text(" ", style)
+    lines: list[str] = []
+    remaining_width = 0.0
+    for word in filter(None, BREAKING_SPACE_PATTERN.split(paragraph)):
+        added_width = space_width + measure_text(word, style)
+        if added_width <= remaining_width:
+            lines[-1] += f" {word}"
+            remaining_width -= added_width
+        else:
+            lines.extend(_split_word(word, style, max_width))
+            remaining_width = max_width - measure_text(lines[-1], style)
+    return lines
+
+
+def _keep_direction(line: str, paragraph: str) -> str:
+    """Each line is reordered by itself, and would take the direction of its own first letter."""
+    if paragraph.isascii():
+        return line
+    base_level = get_base_level(paragraph)
+    return line if get_base_level(line) == base_level else DIRECTION_MARKS[base_level] + line
 
 
 def _split_word(word: str, style: TextStyle, max_width: float) -> list[str]:

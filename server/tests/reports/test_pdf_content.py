@@ -169,8 +169,8 @@ def test_title_stays_text(member_client, capture, text):
     assert text in extract_text(pdf.pages[0])
 
 
-@pytest.mark.parametrize("text", ["👍🏽", "漢字"])
-def test_character_without_a_glyph_can_be_copied(member_client, project, text):
+@pytest.mark.parametrize("text", ["👍🏽", "漢字", "\N{EGYPTIAN HIEROGLYPH A001}"])
+def test_text_without_an_embedded_font_can_be_copied(member_client, project, text):
     pdf = create_pdf(member_client, [UploadedCaptureFactory(project=project, caption=text)])
 
     operations = pdf.pages[1].get_contents().operations
