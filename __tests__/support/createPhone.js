@@ -10,8 +10,8 @@ import { getRuntime } from '../../tools/actions/startRuntime';
 export const createPhone = async ({
   account,
   server = account.server,
-  directory,
   extendServices,
+  ...deviceOptions
 }) => {
   const requests = [];
   let interceptRequest = (request, forwardRequest) => forwardRequest();
@@ -21,7 +21,7 @@ export const createPhone = async ({
     requests.push(request);
     return interceptRequest(request, () => server.fetch(url, options));
   };
-  const device = createNodeDevice({ ...server, fetch, directory });
+  const device = createNodeDevice({ ...server, fetch, ...deviceOptions });
   const { controls } = device;
   const launchRuntime = () => getRuntime({ ...device.services, ...extendServices?.(device) });
 

@@ -2,9 +2,9 @@ import { createStaffedTeam } from '../../dev/apiClient/accounts';
 import { createMemoryServer } from '../../dev/memoryServer/createMemoryServer';
 
 const PEOPLE = [
-  { role: 'admin', email: 'ada@example.com', displayName: 'Ada Moreno' },
-  { role: 'member', email: 'marc@example.com', displayName: 'Marc Dubois' },
-  { role: 'viewer', email: 'vera@example.com', displayName: 'Vera Olsen' },
+  { email: 'ada@example.com', displayName: 'Ada Moreno' },
+  { email: 'marc@example.com', displayName: 'Marc Dubois' },
+  { email: 'vera@example.com', displayName: 'Vera Olsen' },
 ];
 
 /** Returns {server, team}: a new in-memory server and its team of an admin, a member and a viewer. */

@@ -49,16 +49,13 @@ export const joinTeam = async (account, { admin, role }) => {
   return loadAccount(account.server, { ...account, teamId: admin.teamId });
 };
 
-/** Signs up one person per role. `people` is [{role, email, displayName, password?}]. */
+/** Signs up an admin, a member and a viewer, in the order of `people`. */
 export const createStaffedTeam = async (server, { name, people }) => {
-  const signUpAs = (role) =>
-    signUp(
-      server,
-      people.find((person) => person.role === role),
-    );
-  const admin = await createTeam(await signUpAs('admin'), name);
-  const [member, viewer] = await Promise.all(
-    ['member', 'viewer'].map(async (role) => joinTeam(await signUpAs(role), { admin, role })),
-  );
+  const accounts = await Promise.all(people.map((person) => signUp(server, person)));
+  const admin = await createTeam(accounts[0], name);
+  const [member, viewer] = await Promise.all([
+    joinTeam(accounts[1], { admin, role: 'member' }),
+    joinTeam(accounts[2], { admin, role: 'viewer' }),
+  ]);
   return { id: admin.teamId, name, admin, member, viewer };
 };

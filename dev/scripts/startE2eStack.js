@@ -20,7 +20,9 @@ const eraseData = (settings) => {
 
 const startE2eStack = async () => {
   const settings = getE2eSettings();
-  const { ports } = settings;
+  const { ports, environment } = settings;
+  // The database is thrown away, so a commit need not wait for the disk.
+  environment.PGOPTIONS = '-c synchronous_commit=off';
   const inbox = createInbox();
 
   await checkPortsAreFree([ports.api, ports.preview, ports.smtp]);

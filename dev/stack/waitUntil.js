@@ -1,6 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-const POLL_INTERVAL_MS = 100;
+const POLL_INTERVAL_MS = 50;
 const DEFAULT_TIMEOUT_MS = 120_000;
 
 /** Resolves with the first truthy result of getValue. */

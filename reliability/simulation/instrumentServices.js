@@ -44,8 +44,7 @@ export const instrumentServices = (services, { scheduler, guardCall, checkDiskSp
     const execAsync = async (sql) => {
       if (sql.startsWith('BEGIN')) hasUncommittedChanges = false;
       if (sql === 'COMMIT' && hasUncommittedChanges) checkDiskSpace();
-      // A killed app loses no write that the kernel holds, so fsync would only cost time here.
-      return connection.execAsync(sql.replace('synchronous = FULL', 'synchronous = OFF'));
+      return connection.execAsync(sql);
     };
     return wrapMethods({ ...connection, runAsync, execAsync }, guardCall);
   };

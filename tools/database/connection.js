@@ -23,7 +23,7 @@ const createTransaction = (connection, changedTables) => ({
  */
 export const openDatabase = async (databaseService, name) => {
   const connection = await databaseService.openDatabase(name);
-  await connection.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  await connection.execAsync('PRAGMA synchronous = FULL; PRAGMA journal_mode = WAL');
   await connection.execAsync(`PRAGMA cache_size = -${CACHE_SIZE_KIB}`);
   // There is one connection, so reads take the mutex too, or they would see uncommitted rows.
   const mutex = new Mutex();

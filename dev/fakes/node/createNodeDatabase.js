@@ -23,8 +23,11 @@ const executeStatement = (connection, sql, parameters = []) => {
   return { rows, changes: statement.readonly ? 0 : rows.length };
 };
 
-/** better-sqlite3 behind the part of expo-sqlite's async API that the app uses. */
-export const createNodeDatabase = (databaseDirectory) => {
+/**
+ * better-sqlite3 behind the part of expo-sqlite's async API that the app uses. A terminated app
+ * loses no write that the kernel holds, so tests set skipsFsync.
+ */
+export const createNodeDatabase = (databaseDirectory, { skipsFsync }) => {
   mkdirSync(databaseDirectory, { recursive: true });
   const connections = new Set();
 
@@ -43,12 +46,9 @@ export const createNodeDatabase = (databaseDirectory) => {
 
     return {
       execAsync: createMethod((sql) => {
-        connection.exec(sql);
+        connection.exec(skipsFsync ? sql.replace('synchronous = FULL', 'synchronous = OFF') : sql);
       }),
-      runAsync: createMethod((sql, parameters) => {
-        const { changes, lastInsertRowid } = runStatement(sql, parameters);
-        return { changes, lastInsertRowId: lastInsertRowid };
-      }),
+      runAsync: createMethod(runStatement),
       getAllAsync: createMethod((sql, parameters) => runStatement(sql, parameters).rows),
       getFirstAsync: createMethod(
         (sql, parameters) => runStatement(sql, parameters).rows[0] ?? null,

@@ -38,6 +38,7 @@ export const createNodeDevice = ({
   createSocket,
   clock: injectedClock,
   directory,
+  skipsFsync = false,
 }) => {
   const rootDirectory = directory ?? mkdtempSync(join(tmpdir(), 'field-job-photo-'));
   const documentsDirectory = join(rootDirectory, 'documents');
@@ -64,7 +65,9 @@ export const createNodeDevice = ({
   const baseClock = injectedClock ?? manualClock.clock;
   const clock = { ...baseClock, scheduleCallback: trackSubscriptions(baseClock.scheduleCallback) };
   const transport = createFakeTransport({ deviceState: store, fetch, createSocket });
-  const { database, terminateConnections } = createNodeDatabase(join(rootDirectory, 'databases'));
+  const { database, terminateConnections } = createNodeDatabase(join(rootDirectory, 'databases'), {
+    skipsFsync,
+  });
 
   const writeCacheFile = async (directoryName, extension, content) => {
     assertFreeBytes(store, content.length ?? 1);
