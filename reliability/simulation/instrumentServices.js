@@ -1,7 +1,7 @@
 export class DiskFullError extends Error {}
 
 const FILE_METHODS = [
-  'moveIntoDocuments',
+  'moveFile',
   'getSizeBytes',
   'listCameraCache',
   'deleteFile',

@@ -13,6 +13,7 @@ export const closeAccount = async ({ services, stores }, { expiredEmail = null }
   stores.sync.setState(stores.sync.getInitialState());
   await clearSavedAccount(services);
   await session.database.closeConnection();
+  await services.files.deleteDirectory(session.downloadsDirectory);
   await services.images.clearCache();
 };
 

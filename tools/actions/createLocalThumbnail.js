@@ -17,7 +17,7 @@ export const createLocalThumbnail = async ({ database, directory, services }, up
   );
   const path = `${directory}/renditions/${upload.id}-thumbnail.jpg`;
   await files.deleteFile(path);
-  await files.moveIntoDocuments(uri, path);
+  await files.moveFile(uri, path);
   await upsertRenditionFile(database, {
     captureId: upload.id,
     variant: 'thumbnail',

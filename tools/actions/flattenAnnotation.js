@@ -3,7 +3,6 @@ import { ApiError } from '../api/errors';
 import { downloadFile } from '../api/files';
 import { deleteFlattenJob, markFlattenJobFailed } from '../database/flattenJobs';
 import { computeBackOff } from '../domain/retryPolicy';
-import { getDownloadsDirectory } from '../sync/removeTeamData';
 import { saveFile } from './saveFile';
 
 const renderFlattenedCopy = async (session, job, { renderLayer, signal }) => {
@@ -11,7 +10,7 @@ const renderFlattenedCopy = async (session, job, { renderLayer, signal }) => {
   const { captureId, originalPath, layer } = job;
   if (originalPath) return renderLayer({ photoUri: files.getUri(originalPath), layer });
 
-  const path = `${getDownloadsDirectory(session)}/${session.services.createId()}.jpg`;
+  const path = `${session.downloadsDirectory}/${session.services.createId()}.jpg`;
   await downloadFile(session, { route: getCaptureFileRoute(captureId, 'jpeg'), path, signal });
   try {
     return await renderLayer({ photoUri: files.getUri(path), layer });

@@ -2,7 +2,6 @@ import { listCapturesOfSize } from '../database/captures';
 import { getCurrentTime } from '../domain/captureTime';
 import { getExifLocation, getExifTime } from '../domain/exif';
 import { getImportExtension, getRefusalReason, summarizeImport } from '../domain/importRules';
-import { getDownloadsDirectory } from '../sync/removeTeamData';
 import { saveCapture } from './saveCapture';
 
 // Hashing blocks the JavaScript thread, so only files of equal size are compared.
@@ -47,9 +46,9 @@ const importFile = async (session, { projectId, file }) => {
   if (!file.kind) return { skipReason: 'unsupported' };
 
   const { createId, files } = session.services;
-  const path = `${getDownloadsDirectory(session)}/${createId()}`;
+  const path = `${session.downloadsDirectory}/${createId()}`;
   try {
-    await files.moveIntoDocuments(file.uri, path);
+    await files.moveFile(file.uri, path);
     return await importStagedFile(session, { projectId, file, path });
   } catch {
     return { skipReason: 'failed' };

@@ -3,7 +3,6 @@ import { deleteEntriesOfRecord } from '../database/outbox';
 import { getRenditionFile } from '../database/renditionFiles';
 import { listUploadsDeletedBefore, listUploadsInState } from '../database/uploads';
 import { deleteOrphanedRenditionFiles, deleteUploadFiles } from '../sync/deleteLocalFiles';
-import { getDownloadsDirectory } from '../sync/removeTeamData';
 import { createLocalThumbnail } from './createLocalThumbnail';
 
 const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
@@ -22,7 +21,7 @@ const createMissingThumbnails = async (account) => {
 export const maintainLocalFiles = async (account) => {
   const { database, services } = account;
   const timestampMs = services.clock.getNowMs() - TRASH_RETENTION_MS;
-  await services.files.deleteDirectory(getDownloadsDirectory(account));
+  await services.files.deleteDirectory(account.downloadsDirectory);
   for (const upload of await listUploadsDeletedBefore(database, { timestampMs })) {
     await deleteEntriesOfRecord(database, upload);
     await deleteUploadFiles(account, [upload]);

@@ -2,7 +2,6 @@ import { ApiError } from '../api/errors';
 import { uploadFileRange } from '../api/files';
 import { patchMember, requestMemberRemoval } from '../api/members';
 import { LOGO_ROUTE, patchTeam, requestLogoDeletion } from '../api/teams';
-import { getDownloadsDirectory } from '../sync/removeTeamData';
 
 const MAX_LOGO_SIZE_BYTES = 10_000_000;
 
@@ -28,8 +27,8 @@ export const removeMember = async (session, { userId }) => {
 /** Takes the cache copy that the document picker returned, and deletes it afterwards. */
 export const uploadLogo = async (session, { uri }) => {
   const { files, createId } = session.services;
-  const path = `${getDownloadsDirectory(session)}/logo-${createId()}`;
-  await files.moveIntoDocuments(uri, path);
+  const path = `${session.downloadsDirectory}/logo-${createId()}`;
+  await files.moveFile(uri, path);
   try {
     const sizeBytes = await files.getSizeBytes(path);
     if (sizeBytes > MAX_LOGO_SIZE_BYTES) {

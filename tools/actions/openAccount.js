@@ -1,6 +1,7 @@
 import { buildTeamHeaders, createAuthorizer } from '../api/authorizer';
 import { createHttpClient } from '../api/client';
 import { openDatabase } from '../database/connection';
+import { getAccountPaths } from '../domain/accountPaths';
 import { createSyncEngine } from '../sync/createSyncEngine';
 import { startSyncTriggers } from '../sync/startSyncTriggers';
 import { closeAccount } from './closeAccount';
@@ -30,8 +31,9 @@ const createAccount = async (runtime, { tokens, user }) => {
   const controller = new AbortController();
   const { signal } = controller;
   const authorizer = createAccountAuthorizer(runtime, { tokens, user, signal });
-  const databaseName = `account-${user.id}.db`;
+  const paths = getAccountPaths(user);
   const account = {
+    ...paths,
     userId: user.id,
     services,
     stores,
@@ -44,9 +46,7 @@ const createAccount = async (runtime, { tokens, user }) => {
         headers: { ...buildTeamHeaders(teamId), ...headers },
         signal: requestSignal,
       }),
-    databaseName,
-    database: await openDatabase(services.database, databaseName),
-    directory: `accounts/${user.id}`,
+    database: await openDatabase(services.database, paths.databaseName),
   };
   const sync = createSyncEngine(account, { refreshAccount: () => refreshAccount(runtime) });
   return { ...account, sync };

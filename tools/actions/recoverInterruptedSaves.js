@@ -28,8 +28,7 @@ const moveCameraFiles = async (services, uploads) => {
   }
   const urisByUploadId = matchCameraFiles(unmovedUploads, await listOwnCameraFiles(services));
   for (const { id, path } of unmovedUploads) {
-    if (urisByUploadId.has(id))
-      await services.files.moveIntoDocuments(urisByUploadId.get(id), path);
+    if (urisByUploadId.has(id)) await services.files.moveFile(urisByUploadId.get(id), path);
   }
 };
 

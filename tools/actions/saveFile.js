@@ -30,7 +30,7 @@ export const saveFile = async (session, { kind, extension, subpath, edit, create
   };
   await insertSavingUpload(database, upload);
   const { uri, ...fileFields } = await createFile();
-  await services.files.moveIntoDocuments(uri, upload.path);
+  await services.files.moveFile(uri, upload.path);
   await completeSave(session, upload, fileFields);
   return upload;
 };

@@ -1,6 +1,5 @@
 import { ApiError } from '../api/errors';
 import { downloadFile } from '../api/files';
-import { getDownloadsDirectory } from '../sync/removeTeamData';
 
 // A download must leave the camera room for new captures.
 const RESERVED_FREE_BYTES = 200_000_000;
@@ -17,7 +16,7 @@ const checkFreeSpace = async (files, sizeBytes) => {
 export const shareServerFile = async (session, { file, route, mimeType, signal, onProgress }) => {
   const { files, keepAwake, sharing } = session.services;
   // The recipient sees the last path segment, so the file's id goes in the directory name.
-  const path = `${getDownloadsDirectory(session)}/${file.id}/${file.fileName}`;
+  const path = `${session.downloadsDirectory}/${file.id}/${file.fileName}`;
 
   if ((await files.getSizeBytes(path)) !== file.sizeBytes) {
     await checkFreeSpace(files, file.sizeBytes);

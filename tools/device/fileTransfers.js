@@ -1,7 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 
 import { createId } from './createId';
-import { deleteIfExists, getDocumentFile, moveFile } from './files';
+import { deleteIfExists, getFile, moveFile } from './files';
 
 const getTransferDirectory = () => new Directory(Paths.cache, 'Transfers');
 
@@ -53,7 +53,7 @@ export const deleteTransferFiles = () => deleteIfExists(getTransferDirectory());
 
 export const fileTransfers = {
   uploadRange: async ({ path, start, length, ...request }) => {
-    const file = getDocumentFile(path);
+    const file = getFile(path);
     if (start === 0 && length === file.size) return uploadFile(file, request);
     return runWithTemporaryFile((chunkFile) => {
       copyRange(file, chunkFile, { start, length });
@@ -71,6 +71,6 @@ export const fileTransfers = {
       }).catch((error) => {
         throw addHttpStatus(error);
       });
-      await moveFile(temporaryFile, getDocumentFile(path), { overwrite: true });
+      await moveFile(temporaryFile, getFile(path), { overwrite: true });
     }),
 };

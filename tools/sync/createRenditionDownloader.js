@@ -12,10 +12,10 @@ import {
 } from '../database/offlineRenditions';
 import { getRenditionFile, upsertRenditionFile } from '../database/renditionFiles';
 import { findSendableUpload } from '../database/uploads';
+import { getOfflineDirectory } from '../domain/accountPaths';
 import { coalesceCalls } from '../domain/coalesceCalls';
 import { canReachServer, isMediaAllowed, probeServer } from './connectivity';
 import { deleteOrphanedRenditionFiles, deleteRenditionFiles } from './deleteLocalFiles';
-import { getOfflineDirectory } from './removeTeamData';
 
 // A batch commits once, because each commit makes the open screens query again.
 const BATCH_SIZE = 48;

@@ -46,7 +46,7 @@ it('fails a request in flight when the connection drops', async () => {
 
 it('uploads a range with its length and MD5', async () => {
   const uri = await controls.writeCameraFile({ content: '--abc--' });
-  await services.files.moveIntoDocuments(uri, 'captures/a.jpg');
+  await services.files.moveFile(uri, 'captures/a.jpg');
 
   await services.files.uploadRange({ path: 'captures/a.jpg', start: 2, length: 3, url: API_URL });
 

@@ -5,7 +5,7 @@ import { uploadCapture } from '../../../dev/apiClient/captures';
 import { createProject } from '../../../tools/actions/editProjects';
 import { importMedia } from '../../../tools/actions/importMedia';
 import { listCaptures } from '../../../tools/database/captures';
-import { getDownloadsDirectory } from '../../../tools/sync/removeTeamData';
+import { listFileNames } from '../../support/phoneFiles';
 import { writePickedMedia } from '../../support/pickedFiles';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
@@ -108,8 +108,7 @@ describe('skipped files', () => {
   it('keeps no copy of a refused file', async () => {
     await importFiles({ mimeType: 'image/gif' });
 
-    const { files } = phone.session.services;
-    expect(await files.listFiles(getDownloadsDirectory(phone.session))).toEqual([]);
+    expect(listFileNames(phone, phone.session.downloadsDirectory)).toEqual([]);
   });
 
   it('does not move a file that the picker did not copy', async () => {

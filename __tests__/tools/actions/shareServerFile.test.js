@@ -1,7 +1,9 @@
 import { createExport } from '../../../dev/apiClient/fileJobs';
 import { shareServerFile } from '../../../tools/actions/shareServerFile';
+import { signOut } from '../../../tools/actions/signOut';
 import { describeExportFile } from '../../../tools/api/exports';
 import { createTestTeam } from '../../support/createTestTeam';
+import { hasFile } from '../../support/phoneFiles';
 import { startPhone } from '../../support/startPhone';
 
 let phone;
@@ -35,4 +37,13 @@ it('refuses a download that would fill the phone', async () => {
   await expect(shareServerFile(phone.session, download)).rejects.toMatchObject({
     code: 'not_enough_space',
   });
+});
+
+it('deletes the download at sign-out', async () => {
+  const { downloadsDirectory } = phone.session;
+  await shareServerFile(phone.session, download);
+
+  await signOut(phone.runtime);
+
+  expect(hasFile(phone, downloadsDirectory)).toBe(false);
 });

@@ -6,6 +6,7 @@ import { createProject } from '../../../dev/apiClient/projects';
 import { completeSignIn } from '../../../tools/actions/openAccount';
 import { listCaptures } from '../../../tools/database/captures';
 import { migrateDatabase, MIGRATIONS } from '../../../tools/database/migrateDatabase';
+import { getAccountPaths } from '../../../tools/domain/accountPaths';
 import { createTestTeam } from '../../support/createTestTeam';
 import { startMemberPhone } from '../../support/startMemberPhone';
 import { startPhone } from '../../support/startPhone';
@@ -28,7 +29,7 @@ describe.each(SCHEMA_VERSIONS)('a populated database of schema version %i', (sch
     ({ id: projectId } = await createProject(team.admin));
     phone = await startPhone({ server: team.member.server });
     const { database, files } = phone.runtime.services;
-    const connection = await database.openDatabase(`account-${team.member.id}.db`);
+    const connection = await database.openDatabase(getAccountPaths(team.member).databaseName);
     await connection.execAsync(MIGRATIONS.slice(0, schemaVersion).join(';'));
     await connection.execAsync(`PRAGMA user_version = ${schemaVersion}`);
     await connection.execAsync(
@@ -36,7 +37,7 @@ describe.each(SCHEMA_VERSIONS)('a populated database of schema version %i', (sch
     );
     await connection.closeAsync();
     const uri = await phone.controls.writeCameraFile({ content: 'photo' });
-    await files.moveIntoDocuments(uri, 'photo.jpg');
+    await files.moveFile(uri, 'photo.jpg');
   });
 
   it('shows its unsent photo offline', async () => {

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { files } from '../../../tools/device/files';
 import { fileTransfers } from '../../../tools/device/fileTransfers';
+import { getAccountPaths } from '../../../tools/domain/accountPaths';
 
 // expo-file-system's JavaScript runs here on the in-memory native module that the package ships.
 
@@ -26,16 +27,16 @@ afterEach(() => jest.restoreAllMocks());
 
 describe('files', () => {
   it('moves a camera file into a new documents subdirectory', async () => {
-    await files.moveIntoDocuments(writeCameraFile('photo'), PATH);
+    await files.moveFile(writeCameraFile('photo'), PATH);
 
     expect(await readDocument(PATH)).toBe('photo');
     expect(await files.listCameraCache()).toEqual([]);
   });
 
   it('refuses to overwrite a document', async () => {
-    await files.moveIntoDocuments(writeCameraFile('first'), PATH);
+    await files.moveFile(writeCameraFile('first'), PATH);
 
-    await expect(files.moveIntoDocuments(writeCameraFile('second'), PATH)).rejects.toThrow();
+    await expect(files.moveFile(writeCameraFile('second'), PATH)).rejects.toThrow();
     expect(await readDocument(PATH)).toBe('first');
   });
 
@@ -56,7 +57,7 @@ describe('uploadRange', () => {
   let upload;
 
   beforeEach(async () => {
-    await files.moveIntoDocuments(writeCameraFile('0123456789'), PATH);
+    await files.moveFile(writeCameraFile('0123456789'), PATH);
     jest
       .spyOn(File.prototype, 'upload')
       .mockImplementation(async function recordUpload(url, options) {
@@ -106,11 +107,19 @@ describe('uploadRange', () => {
 
 describe('downloadFile', () => {
   it('replaces the document with the download', async () => {
-    await files.moveIntoDocuments(writeCameraFile('old'), PATH);
+    await files.moveFile(writeCameraFile('old'), PATH);
 
     await fileTransfers.downloadFile({ url: FILE_URL, path: PATH });
 
     expect(await readDocument(PATH)).toBe(`mock:${FILE_URL}`);
+  });
+
+  it('keeps a download out of the documents directory, which iCloud backs up', async () => {
+    const { downloadsDirectory } = getAccountPaths({ email: 'dana@example.test' });
+
+    await fileTransfers.downloadFile({ url: FILE_URL, path: `${downloadsDirectory}/Export.zip` });
+
+    expect(Paths.document.list()).toEqual([]);
   });
 
   it('leaves no partial file after a failure', async () => {

@@ -2,8 +2,9 @@ import { createProject } from '../../../dev/apiClient/projects';
 import { setProjectKeptOffline } from '../../../tools/actions/manageStorage';
 import { listKeptProjects } from '../../../tools/database/offlineRenditions';
 import { getRenditionFile } from '../../../tools/database/renditionFiles';
-import { getOfflineDirectory } from '../../../tools/sync/removeTeamData';
+import { getOfflineDirectory } from '../../../tools/domain/accountPaths';
 import { answerMatching, buildErrorResponse, isFileUpload } from '../../support/interceptors';
+import { listFileNames } from '../../support/phoneFiles';
 import { startMemberPhone } from '../../support/startMemberPhone';
 import { PHOTO_SIZE_BYTES, uploadPhoto } from '../../support/uploadPhoto';
 
@@ -34,8 +35,7 @@ const setBudget = (fileCount) =>
 const getFile = (captureId, variant = 'thumbnail') =>
   phone.runQuery(getRenditionFile, { captureId, variant });
 
-const listStoredFiles = () =>
-  phone.session.services.files.listFiles(getOfflineDirectory(phone.session, team.id));
+const listStoredFiles = () => listFileNames(phone, getOfflineDirectory(phone.session, team.id));
 
 const listRequestedIds = () =>
   phone.requests
@@ -155,7 +155,7 @@ it('replaces a thumbnail whose rendition key changed', async () => {
 
   await syncRenditions();
 
-  expect(await listStoredFiles()).toMatchObject([{ name: expect.stringContaining('annotated') }]);
+  expect(listStoredFiles()).toEqual([expect.stringContaining('annotated')]);
 });
 
 it('deletes the thumbnail of a deleted capture', async () => {
@@ -165,7 +165,7 @@ it('deletes the thumbnail of a deleted capture', async () => {
 
   await syncRenditions();
 
-  expect(await listStoredFiles()).toEqual([]);
+  expect(listStoredFiles()).toEqual([]);
 });
 
 it('deletes the thumbnails of a team that removed the user', async () => {
@@ -175,7 +175,7 @@ it('deletes the thumbnails of a team that removed the user', async () => {
 
   await phone.finishSync();
 
-  expect(await listStoredFiles()).toEqual([]);
+  expect(listStoredFiles()).toEqual([]);
 });
 
 describe('a project that is kept offline', () => {
@@ -196,7 +196,7 @@ describe('a project that is kept offline', () => {
 
     await setKeptOffline(true);
 
-    expect(await listStoredFiles()).toHaveLength(6);
+    expect(listStoredFiles()).toHaveLength(6);
   });
 
   it('loses only its previews when it is no longer kept', async () => {
@@ -205,6 +205,6 @@ describe('a project that is kept offline', () => {
 
     await setKeptOffline(false);
 
-    expect(await listStoredFiles()).toMatchObject([{ name: expect.stringContaining('thumbnail') }]);
+    expect(listStoredFiles()).toEqual([expect.stringContaining('thumbnail')]);
   });
 });

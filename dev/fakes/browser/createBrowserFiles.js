@@ -15,7 +15,7 @@ const readBytes = async (blob) => new Uint8Array(await blob.arrayBuffer());
 export const createBrowserFiles = ({ deviceState, transport }) => ({
   getUri: getDocumentUri,
 
-  moveIntoDocuments: async (sourceUri, path) => {
+  moveFile: async (sourceUri, path) => {
     if (await findBlob(getDocumentUri(path))) {
       throw new Error(`Destination "${path}" already exists`);
     }
@@ -26,9 +26,6 @@ export const createBrowserFiles = ({ deviceState, transport }) => ({
   getSizeBytes: async (path) => (await findBlob(getDocumentUri(path)))?.size ?? null,
 
   computeMd5: async (path) => md5(await readBytes(await fetchBlob(getDocumentUri(path)))),
-
-  listFiles: async (directoryPath) =>
-    (await listBlobs(getDocumentUri(directoryPath))).filter(({ name }) => !name.includes('/')),
 
   listCameraCache: () => listBlobs(getCacheUri('Camera')),
 

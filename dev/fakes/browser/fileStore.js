@@ -31,18 +31,16 @@ export const deleteBlob = async (uri) => {
   await (await openCache()).delete(uri);
 };
 
-/** Lists the files under `directoryUri` at any depth; `name` is relative to it. */
+/** Lists the files under `directoryUri` at any depth. */
 export const listBlobs = async (directoryUri) => {
   const cache = await openCache();
-  const prefix = directoryUri.endsWith('/') ? directoryUri : `${directoryUri}/`;
-  const requests = (await cache.keys()).filter(({ url }) => url.startsWith(prefix));
+  const requests = (await cache.keys()).filter(({ url }) => url.startsWith(`${directoryUri}/`));
   const files = [];
   for (const { url } of requests) {
     const response = await cache.match(url);
     if (response) {
       files.push({
         uri: url,
-        name: decodeURIComponent(url.slice(prefix.length)),
         sizeBytes: Number(response.headers.get('X-Size-Bytes')),
         modifiedAtMs: Number(response.headers.get('X-Modified-At-Ms')),
       });

@@ -1,4 +1,3 @@
-import { Buffer } from 'node:buffer';
 import { createHash, randomUUID } from 'node:crypto';
 import { closeSync, createReadStream, existsSync, openSync, readSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
@@ -9,10 +8,9 @@ const listDirectory = async (directory) => {
   if (!existsSync(directory)) return [];
   const files = [];
   for (const name of await readdir(directory)) {
-    const stats = await stat(join(directory, name));
-    if (stats.isFile()) {
-      files.push({ name, sizeBytes: stats.size, modifiedAtMs: Math.round(stats.mtimeMs) });
-    }
+    const { size, mtimeMs } = await stat(join(directory, name));
+    const uri = pathToFileURL(join(directory, name)).href;
+    files.push({ uri, sizeBytes: size, modifiedAtMs: Math.round(mtimeMs) });
   }
   return files;
 };
@@ -39,7 +37,7 @@ export const createNodeFiles = ({ documentsDirectory, cacheDirectory, transport 
   return {
     getUri: (path) => pathToFileURL(resolvePath(path)).href,
 
-    moveIntoDocuments: async (sourceUri, path) => {
+    moveFile: async (sourceUri, path) => {
       if (existsSync(resolvePath(path))) throw new Error(`Destination "${path}" already exists`);
       await moveFile(fileURLToPath(sourceUri), resolvePath(path));
     },
@@ -53,15 +51,7 @@ export const createNodeFiles = ({ documentsDirectory, cacheDirectory, transport 
       return hash.digest('hex');
     },
 
-    listFiles: (directoryPath) => listDirectory(resolvePath(directoryPath)),
-
-    listCameraCache: async () => {
-      const cameraDirectory = join(cacheDirectory, 'Camera');
-      return (await listDirectory(cameraDirectory)).map(({ name, ...details }) => ({
-        uri: pathToFileURL(join(cameraDirectory, name)).href,
-        ...details,
-      }));
-    },
+    listCameraCache: () => listDirectory(join(cacheDirectory, 'Camera')),
 
     deleteFile: (path) => rm(resolvePath(path), { force: true }),
 
