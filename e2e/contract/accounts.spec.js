@@ -64,6 +64,17 @@ test('signing out revokes the refresh token', async ({ server }) => {
   expect(response.status).toBe(401);
 });
 
+test('a refresh for a deleted account answers account_deleted', async ({ server }) => {
+  const { api, refreshToken, epoch } = await createTestAccount(server);
+  await api.delete('/me');
+
+  const response = await createApiClient(server).sendRequest('POST', '/auth/refresh', {
+    json: { refreshToken },
+  });
+
+  expect(await readError(response)).toMatchObject({ status: 401, code: 'account_deleted', epoch });
+});
+
 test('a request with no token answers not_authenticated', async ({ server }) => {
   const response = await createApiClient(server).sendRequest('GET', '/me');
 

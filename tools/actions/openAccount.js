@@ -4,7 +4,7 @@ import { openDatabase } from '../database/connection';
 import { getAccountPaths } from '../domain/accountPaths';
 import { createSyncEngine } from '../sync/createSyncEngine';
 import { startSyncTriggers } from '../sync/startSyncTriggers';
-import { closeAccount } from './closeAccount';
+import { closeRejectedAccount } from './closeAccount';
 import { maintainLocalFiles } from './maintainLocalFiles';
 import { excludeCachedCameraFiles, recoverInterruptedSaves } from './recoverInterruptedSaves';
 import { saveProfile, saveTokens } from './savedAccount';
@@ -19,8 +19,9 @@ const createAccountAuthorizer = (runtime, { tokens, user, signal }) =>
       runtime.stores.account.setState({ accessToken: refreshedTokens.accessToken });
       await saveTokens(runtime.services, { userId: user.id, ...refreshedTokens });
     },
-    onRefreshRejected: () => {
-      if (!signal.aborted) closeAccount(runtime, { expiredEmail: user.email });
+    onRefreshRejected: (error) => {
+      if (signal.aborted) return;
+      closeRejectedAccount(runtime, error).catch(runtime.services.crashReporter.recordError);
     },
   });
 
@@ -39,6 +40,9 @@ const createAccount = async (runtime, { tokens, user }) => {
     stores,
     signal,
     abortWork: () => controller.abort(),
+    reportError: (error) => {
+      if (!signal.aborted) services.crashReporter.recordError(error);
+    },
     authorizer,
     createClient: (teamId, headers, requestSignal = signal) =>
       createHttpClient(services, {
@@ -55,11 +59,7 @@ const createAccount = async (runtime, { tokens, user }) => {
 /** Opens an account's local data and starts its sync. Nothing here waits for the network. */
 export const openAccount = async (runtime, { tokens, user, teamId }) => {
   const account = await createAccount(runtime, { tokens, user });
-  const reportError = (error) => {
-    if (!account.signal.aborted) runtime.services.crashReporter.recordError(error);
-  };
-
-  await recoverInterruptedSaves(account).catch(reportError);
+  await recoverInterruptedSaves(account).catch(account.reportError);
   runtime.stores.account.setState({
     status: 'signedIn',
     accessToken: tokens.accessToken,
@@ -67,7 +67,7 @@ export const openAccount = async (runtime, { tokens, user, teamId }) => {
     ...buildProfileState(account, user, teamId),
   });
   startSyncTriggers(account);
-  maintainLocalFiles(account).catch(reportError);
+  maintainLocalFiles(account).catch(account.reportError);
 };
 
 /** Takes the reply of a sign-in route. */

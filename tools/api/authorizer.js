@@ -25,7 +25,7 @@ export const createAuthorizer = ({ publicClient, tokens, onRefreshed, onRefreshR
       currentTokens = await requestTokens(publicClient, currentTokens.refreshToken);
       await onRefreshed(currentTokens);
     } catch (error) {
-      if (error.status === 401) onRefreshRejected();
+      if (error.status === 401) onRefreshRejected(error);
       throw error;
     } finally {
       activeRefresh = null;

@@ -24,8 +24,10 @@ export const listOrphanedRenditionFiles = (database) =>
        )`,
   );
 
-export const deleteRenditionFile = (database, { captureId, variant }) =>
-  database.runStatement('DELETE FROM rendition_files WHERE capture_id = ? AND variant = ?', [
-    captureId,
-    variant,
-  ]);
+export const deleteRenditionRows = (database, files) =>
+  database.runStatement(
+    `DELETE FROM rendition_files WHERE (capture_id, variant) IN (
+       SELECT value ->> 'captureId', value ->> 'variant' FROM json_each(?)
+     )`,
+    [JSON.stringify(files)],
+  );

@@ -19,7 +19,7 @@ const isAccountChange = ({ entityType, entityId, entity }, accountState) => {
  * Returns pullChanges, which brings the active team up to date. It works a page at a time, so that
  * a new signal or a project that was just opened doesn't wait behind a long first pull.
  */
-export const createChangePuller = (account, { refreshAccount, onError }) => {
+export const createChangePuller = (account, { refreshAccount }) => {
   const { database, services, stores } = account;
   let isTeamScopeStale = true;
   // Stays true until a refresh succeeds, because the change that set it is not pulled twice.
@@ -90,7 +90,7 @@ export const createChangePuller = (account, { refreshAccount, onError }) => {
     }
   };
 
-  const runPull = coalesceCalls(() => pullActiveTeam().catch(onError));
+  const runPull = coalesceCalls(() => pullActiveTeam().catch(account.reportError));
 
   return () => {
     isTeamScopeStale = true;

@@ -114,7 +114,7 @@ const deleteUnneededFiles = async (account) => {
 };
 
 /** Returns downloadRenditions, which brings the active team's offline images up to date. */
-export const createRenditionDownloader = (account, { onError }) => {
+export const createRenditionDownloader = (account) => {
   const syncActiveTeam = async () => {
     const { teamId } = account.stores.account.getState();
     if (!teamId || account.signal.aborted) return;
@@ -122,5 +122,5 @@ export const createRenditionDownloader = (account, { onError }) => {
     await deleteUnneededFiles({ ...account, teamId });
   };
 
-  return coalesceCalls(() => syncActiveTeam().catch(onError));
+  return coalesceCalls(() => syncActiveTeam().catch(account.reportError));
 };

@@ -15,11 +15,7 @@ const UPLOAD_CONCURRENCY = 3;
 
 /** Builds an account's sync tasks. None of them rejects, and startSyncTriggers decides when they run. */
 export const createSyncEngine = (account, { refreshAccount }) => {
-  const { database, services, signal } = account;
-
-  const onError = (error) => {
-    if (!signal.aborted) services.crashReporter.recordError(error);
-  };
+  const { database, services } = account;
 
   const createRunner = (concurrency, findSendableItem, sendItem) =>
     createQueueRunner({
@@ -33,16 +29,16 @@ export const createSyncEngine = (account, { refreshAccount }) => {
           excludedIds,
         }),
       sendItem: (item) => sendItem(account, item),
-      onError,
+      onError: account.reportError,
     });
 
   const outboxRunner = createRunner(OUTBOX_CONCURRENCY, findSendableEntry, pushOutboxEntry);
   const uploadRunner = createRunner(UPLOAD_CONCURRENCY, findSendableUpload, transferUpload);
 
   return {
-    pullChanges: createChangePuller(account, { refreshAccount, onError }),
-    downloadRenditions: createRenditionDownloader(account, { onError }),
-    reportUnsentCaptures: createUnsentReporter(account, { onError }),
+    pullChanges: createChangePuller(account, { refreshAccount }),
+    downloadRenditions: createRenditionDownloader(account),
+    reportUnsentCaptures: createUnsentReporter(account),
     probeServer: coalesceCalls(() => probeServer(account)),
     startDueItems: () => Promise.all([outboxRunner.startDueItems(), uploadRunner.startDueItems()]),
     /** Resolves when every edit that can be sent now has been tried. */

@@ -5,7 +5,7 @@ import { coalesceCalls } from '../domain/coalesceCalls';
 import { canReachServer } from './connectivity';
 
 /** Returns reportUnsentCaptures, which tells each team how many captures are still on this phone. */
-export const createUnsentReporter = (account, { onError }) => {
+export const createUnsentReporter = (account) => {
   const { createClient, database, stores } = account;
   const reportedJsonByTeamId = new Map();
 
@@ -24,7 +24,7 @@ export const createUnsentReporter = (account, { onError }) => {
       await Promise.all(stores.account.getState().user.memberships.map(reportTeam));
     } catch (error) {
       // A failed request leaves the counts unreported, so the next call sends them again.
-      if (!(error instanceof ApiError)) onError(error);
+      if (!(error instanceof ApiError)) account.reportError(error);
     }
   });
 };

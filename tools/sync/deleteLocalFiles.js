@@ -1,4 +1,4 @@
-import { deleteRenditionFile, listOrphanedRenditionFiles } from '../database/renditionFiles';
+import { deleteRenditionRows, listOrphanedRenditionFiles } from '../database/renditionFiles';
 import { deleteUpload } from '../database/uploads';
 
 /**
@@ -13,10 +13,9 @@ export const deleteUploadFiles = async ({ database, services }, uploads) => {
 };
 
 export const deleteRenditionFiles = async ({ database, services }, renditionFiles) => {
-  for (const renditionFile of renditionFiles) {
-    await services.files.deleteFile(renditionFile.path);
-    await deleteRenditionFile(database, renditionFile);
-  }
+  if (renditionFiles.length === 0) return;
+  for (const { path } of renditionFiles) await services.files.deleteFile(path);
+  await deleteRenditionRows(database, renditionFiles);
 };
 
 export const deleteOrphanedRenditionFiles = async (account) =>

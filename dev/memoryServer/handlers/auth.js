@@ -45,6 +45,12 @@ export const signInWithPassword = ({ state, body }) => {
 };
 
 export const refreshTokens = ({ state, body: { refreshToken } }) => {
+  const userId = state.userIdsByToken.get(refreshToken);
+  if (userId && !state.users.has(userId)) {
+    throw new HttpError(401, 'account_deleted', `User ${userId} is deleted`, {
+      epoch: state.epoch,
+    });
+  }
   getUserByToken(state, refreshToken);
   return { accessToken: refreshToken, refreshToken };
 };
