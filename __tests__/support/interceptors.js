@@ -1,5 +1,7 @@
 export const isFileUpload = ({ method, path }) => method === 'PUT' && path.endsWith('/file');
 
+export const isPatch = ({ method }) => method === 'PATCH';
+
 export const isCaptureCreate = ({ method, path }) => method === 'POST' && path === '/captures';
 
 export const buildJsonResponse = (body, status = 200) =>

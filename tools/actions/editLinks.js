@@ -1,15 +1,19 @@
 import { patchLink, postLink, postLinkRevocation } from '../api/links';
+import { sendCaptureEdits } from './sendCaptureEdits';
 
-// The outbox is flushed first, so that a capture just marked team-only, moved or deleted on this
-// phone is already outside the link when the server saves it.
+// Fields that choose no captures, such as a new password, must not wait for the outbox.
+const sendEditsInScope = async (session, { all, captureIds }) => {
+  if (all) await sendCaptureEdits(session);
+  else if (captureIds) await sendCaptureEdits(session, { captureIds });
+};
 
 export const createLink = async (session, link) => {
-  await session.sync.flushOutbox();
+  await sendEditsInScope(session, link);
   return postLink(session.client, link);
 };
 
 export const updateLink = async (session, { linkId, fields }) => {
-  await session.sync.flushOutbox();
+  await sendEditsInScope(session, fields);
   return patchLink(session.client, linkId, fields);
 };
 

@@ -31,14 +31,3 @@ export const countProjectChecklists = async (database, { teamId, projectId }) =>
   );
   return row.count;
 };
-
-/** Lists the uploaded captures with an edit that has not reached the server. */
-export const listEditedCaptureIds = async (database, { teamId }) => {
-  const rows = await database.selectRows(
-    `SELECT DISTINCT entity_id AS id FROM outbox
-     WHERE team_id = ? AND entity_type = 'capture' AND refusal_code IS NULL
-       AND entity_id NOT IN (SELECT id FROM uploads WHERE state != 'uploaded')`,
-    [teamId],
-  );
-  return rows.map(({ id }) => id);
-};

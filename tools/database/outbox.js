@@ -54,6 +54,19 @@ export const getCreateEntry = async (database, { entityId }) => {
   return entries[0] ?? null;
 };
 
+export const hasOutboxEntries = async (database, { entityId }) =>
+  Boolean(await database.selectRow('SELECT 1 FROM outbox WHERE entity_id = ?', [entityId]));
+
+/** Lists the captures that the server has, with an edit that it doesn't. */
+export const listEditedCaptureIds = async (database, { teamId }) => {
+  const rows = await database.selectRows(
+    `SELECT entity_id AS id FROM outbox WHERE team_id = ? AND entity_type = 'capture'
+     GROUP BY entity_id HAVING NOT max(is_create)`,
+    [teamId],
+  );
+  return rows.map(({ id }) => id);
+};
+
 /** Lists the refused creates that have no file, and so no row in the upload queue. */
 export const listRefusedCreates = (database) =>
   selectEntries(
@@ -65,7 +78,8 @@ export const listRefusedCreates = (database) =>
 
 /**
  * Returns the oldest due entry that waits for no other entry on its entity, for no create that it
- * refers to, and for no Wi-Fi rule on its entity's file.
+ * refers to, and for no Wi-Fi rule. That rule holds only a create: the server may have a file whose
+ * acknowledgement was lost, and a team-only mark for it must not wait.
  */
 export const findSendableEntry = async (database, { nowMs, isMediaAllowed, excludedIds }) => {
   const entries = await selectEntries(
@@ -83,7 +97,7 @@ export const findSendableEntry = async (database, { nowMs, isMediaAllowed, exclu
        AND NOT (operation IN (${TAG_OPERATIONS_SQL}) AND EXISTS (
          SELECT 1 FROM outbox AS earlier WHERE earlier.entity_type = 'tag' AND earlier.id < outbox.id
        ))
-       AND (?2 OR NOT EXISTS (
+       AND (?2 OR NOT is_create OR NOT EXISTS (
          SELECT 1 FROM uploads
          WHERE uploads.id = outbox.entity_id AND state != 'uploaded' AND NOT is_cellular_allowed
        ))

@@ -78,7 +78,8 @@ const classifyEntryFailure = async (account, { teamId }, error) =>
 
 export const pushOutboxEntry = async (account, entry) => {
   const { database, services } = account;
-  const upload = await getUpload(database, { id: entry.entityId });
+  const { isCreate } = getOperation(entry.operation);
+  const upload = isCreate ? await getUpload(database, { id: entry.entityId }) : null;
   const { signal, stopWatching } = watchTransferRules(account, upload);
   try {
     const entity = await sendEntry(account, entry, signal).finally(stopWatching);

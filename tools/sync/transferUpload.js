@@ -1,5 +1,6 @@
 import { createUnreachableError } from '../api/errors';
 import { uploadFileRange } from '../api/files';
+import { hasOutboxEntries } from '../database/outbox';
 import {
   getUpload,
   markChunkReceived,
@@ -81,6 +82,10 @@ const recordFailure = async (account, { id, failureCount }, error) => {
   }
 };
 
+// An edit made during the transfer, such as a team-only mark, goes before the remaining bytes.
+const canContinueTransfer = async (database, upload) =>
+  upload?.state === 'pending' && !upload.deletedAtMs && !(await hasOutboxEntries(database, upload));
+
 /** Sends the rest of a queued file of any kind, chunk by chunk. */
 export const transferUpload = async (account, queuedUpload) => {
   const { database, stores } = account;
@@ -89,7 +94,7 @@ export const transferUpload = async (account, queuedUpload) => {
   let upload = queuedUpload;
   let receivedChunkCount = 0;
   try {
-    while (upload?.state === 'pending' && !upload.deletedAtMs) {
+    while (await canContinueTransfer(database, upload)) {
       await refreshConnectionType(account);
       if (signal.aborted) return;
       await sendNextChunk(account, upload, signal);

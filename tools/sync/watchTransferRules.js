@@ -2,7 +2,7 @@ import { isMediaAllowed } from './connectivity';
 
 /**
  * Returns a signal that aborts when the account closes or the Wi-Fi rule holds `upload`, which is
- * null for a record that has no file on this phone.
+ * null for a request that the rule doesn't cover.
  */
 export const watchTransferRules = (account, upload) => {
   const controller = new AbortController();

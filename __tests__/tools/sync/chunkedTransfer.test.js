@@ -1,6 +1,13 @@
 import { createHash, randomBytes } from 'node:crypto';
 
-import { answerMatching, dropConnection, isFileUpload } from '../../support/interceptors';
+import { updateCapture } from '../../../tools/actions/editCaptures';
+import {
+  answerMatching,
+  buildErrorResponse,
+  dropConnection,
+  isFileUpload,
+  isPatch,
+} from '../../support/interceptors';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
 const MIB = 1024 * 1024;
@@ -83,4 +90,22 @@ it('sends smaller chunks after the signal was lost during a transfer', async () 
 
   const sizes = phone.requests.filter(isFileUpload).map(({ body }) => body.length);
   expect(sizes).toEqual([2 * MIB, MIB, MIB]);
+});
+
+it('holds the remaining chunks while a team-only mark made during the transfer is unsent', async () => {
+  phone.controls.setConnectionType('none');
+  const captureId = await phone.takePhoto({ projectId, content: randomBytes(9 * MIB) });
+  phone.interceptRequests(async (request, forwardRequest) => {
+    if (isFileUpload(request)) {
+      await updateCapture(phone.session, { captureId, fields: { isInternal: true } });
+    }
+    return isPatch(request) ? buildErrorResponse(503, 'service_unavailable') : forwardRequest();
+  });
+
+  phone.controls.setConnectionType('wifi');
+  await phone.finishSync();
+
+  expect(await team.admin.api.get(`/captures/${captureId}`)).toMatchObject({
+    uploadState: 'uploading',
+  });
 });

@@ -15,11 +15,10 @@ import {
   buildErrorResponse,
   isCaptureCreate,
   isFileUpload,
+  isPatch,
   loseReply,
 } from '../../support/interceptors';
 import { startMemberPhone } from '../../support/startMemberPhone';
-
-const isPatch = ({ method }) => method === 'PATCH';
 
 let team;
 let phone;
@@ -106,6 +105,18 @@ it('sends a capture’s edits before its bytes', async () => {
     ({ method, path }) => method !== 'GET' && path.startsWith('/captures'),
   );
   expect(writes.map(({ method }) => method)).toEqual(['POST', 'PATCH', 'PUT']);
+});
+
+it('sends a team-only mark on cellular when the file’s acknowledgement was lost', async () => {
+  phone.interceptRequests(answerMatching(isFileUpload, loseReply));
+  const captureId = await phone.takePhoto({ projectId });
+  await phone.finishSync();
+  phone.controls.setConnectionType('cellular');
+
+  await updateCapture(phone.session, { captureId, fields: { isInternal: true } });
+  await phone.finishSync();
+
+  expect(await team.admin.api.get(`/captures/${captureId}`)).toMatchObject({ isInternal: true });
 });
 
 describe('a capture refused because its project was deleted', () => {

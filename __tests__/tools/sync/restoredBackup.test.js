@@ -10,10 +10,9 @@ import {
   buildErrorResponse,
   isCaptureCreate,
   isFileUpload,
+  isPatch,
 } from '../../support/interceptors';
 import { startMemberPhone } from '../../support/startMemberPhone';
-
-const isPatch = ({ method }) => method === 'PATCH';
 
 let server;
 let team;
