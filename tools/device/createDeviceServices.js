@@ -1,5 +1,4 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { CameraView } from 'expo-camera';
 import Constants from 'expo-constants';
 
 import { appearance } from './appearance';
@@ -7,6 +6,7 @@ import { appState } from './appState';
 import { audio } from './audio';
 import { clock } from './clock';
 import { createCrashReporter } from './crashReporter';
+import { createCameraView } from './createCameraView';
 import { createId } from './createId';
 import { database } from './database';
 import { haptics, keepAwake } from './feedback';
@@ -34,7 +34,7 @@ export const createDeviceServices = () => {
     httpAdapter: 'xhr',
     createSocket: (url) => new WebSocket(url),
     createId,
-    CameraView,
+    CameraView: createCameraView({ onError: crashReporter.recordError }),
     appearance,
     appState,
     audio,
