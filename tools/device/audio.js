@@ -17,8 +17,17 @@ const RECORDING_OPTIONS = {
 const convertDecibelsToLevel = (decibels = SILENCE_LEVEL_DB) =>
   Math.min(1, Math.max(0, 1 - decibels / SILENCE_LEVEL_DB));
 
-const setRecordingAllowed = (allowsRecording) =>
-  setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+let isRecordingAllowed = false;
+
+const setRecordingAllowed = (allowsRecording) => {
+  isRecordingAllowed = allowsRecording;
+  return setAudioModeAsync({ allowsRecording, playsInSilentMode: true });
+};
+
+// iOS stops a running recording when the mode disallows it.
+const preparePlayback = async () => {
+  if (!isRecordingAllowed) await setRecordingAllowed(false);
+};
 
 const startRecording = async ({ onLevel } = {}) => {
   await setRecordingAllowed(true);
@@ -51,7 +60,11 @@ const startRecording = async ({ onLevel } = {}) => {
 };
 
 const createPlayer = (source, onStatus) => {
-  const player = createAudioPlayer(source, { updateInterval: PLAYER_STATUS_INTERVAL_MS });
+  const player = createAudioPlayer(source, {
+    updateInterval: PLAYER_STATUS_INTERVAL_MS,
+    // On iOS, the end of playback would otherwise deactivate the session of a running recording.
+    keepAudioSessionActive: true,
+  });
   const subscription = player.addListener('playbackStatusUpdate', (status) => {
     if (status.didJustFinish) {
       player.pause();
@@ -67,7 +80,7 @@ const createPlayer = (source, onStatus) => {
 
   return {
     play: () => {
-      setRecordingAllowed(false)
+      preparePlayback()
         .then(() => player.play())
         .catch(() => onStatus({ isPlaying: false, positionS: 0, durationS: 0, hasError: true }));
     },

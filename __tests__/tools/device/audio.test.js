@@ -29,10 +29,15 @@ class AudioPlayer extends SharedObject {
     super();
     player = Object.assign(this, { source, seekTo: jest.fn() });
   }
+  play() {}
   pause() {}
 }
 
-installNativeModule('ExpoAudio', { AudioPlayer, AudioRecorder, setAudioModeAsync: jest.fn() });
+const audioModule = installNativeModule('ExpoAudio', {
+  AudioPlayer,
+  AudioRecorder,
+  setAudioModeAsync: jest.fn(),
+});
 const { audio } = require('../../../tools/device/audio');
 
 beforeEach(() => jest.useFakeTimers());
@@ -87,4 +92,14 @@ it('rewinds when playback finishes', () => {
   player.emit('playbackStatusUpdate', { didJustFinish: true, currentTime: 3, duration: 3 });
 
   expect(player.seekTo).toHaveBeenCalledWith(0);
+});
+
+it('keeps recording allowed when a caption plays during a recording', async () => {
+  await audio.startRecording();
+
+  audio.createPlayer({ uri: 'file:///caption.m4a' }, jest.fn()).play();
+
+  expect(audioModule.setAudioModeAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ allowsRecording: true }),
+  );
 });
