@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
-import { canDeleteAttachment } from '../../tools/domain/permissions';
+import { canDeleteRecord } from '../../tools/domain/permissions';
 import { useRole } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -54,7 +54,7 @@ const AttachmentRow = ({ attachment, upload, onDelete }) => {
           onPress={cancelDownload}
         />
       )}
-      {!isDownloading && canDeleteAttachment({ role, userId }, attachment) && (
+      {!isDownloading && canDeleteRecord({ role, userId }, attachment) && (
         <IconButton
           icon="trash-outline"
           color="muted"

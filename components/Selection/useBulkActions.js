@@ -4,7 +4,7 @@ import {
   restoreCaptures,
   updateCaptures,
 } from '../../tools/actions/editCaptures';
-import { canDeleteCapture } from '../../tools/domain/permissions';
+import { canDeleteRecord } from '../../tools/domain/permissions';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useRole } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
@@ -47,7 +47,7 @@ export const useBulkActions = (captures, onDone) => {
 
   const { runAction: moveToTrash } = useAsyncAction(async () => {
     const user = { role, userId: session.userId };
-    const forbiddenCount = captures.filter((capture) => !canDeleteCapture(user, capture)).length;
+    const forbiddenCount = captures.filter((capture) => !canDeleteRecord(user, capture)).length;
     if (forbiddenCount > 0) {
       showToast({ tone: 'danger', message: t('selection.notYours', { count: forbiddenCount }) });
       return;

@@ -1,8 +1,7 @@
+import { convertToRadians } from '../../tools/domain/distance';
 import { appendToKey, subscribeToKey } from './deviceState';
 
 const POSITION_INTERVAL_MS = 5000;
-
-const convertToRadians = (degrees) => (degrees * Math.PI) / 180;
 
 /** In g. An upright phone reads y = -1; a pitch of 90 degrees lies flat. */
 const computeGravity = ({ rollDegrees, pitchDegrees }) => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { MINUTE_MS } from '../../constants/durations';
 import { uploadCapture } from '../../dev/apiClient/captures';
 import { createProject } from '../../dev/apiClient/projects';
 import { uploadVoiceCaption } from '../../dev/apiClient/voiceCaptions';
@@ -9,7 +10,7 @@ import { countUnsentUploads } from '../../tools/database/uploadQueue';
 import { computeSha256, createJpeg } from '../support/media';
 
 const PHONE_COUNT = 4;
-const MAX_DURATION_MS = 30 * 60_000;
+const MAX_DURATION_MS = 30 * MINUTE_MS;
 const SHOT_INTERVAL_MS = 1_500;
 const JOB_INTERVAL_MS = 4_000;
 // The phones' manual clocks run fast, so that their back-offs end within the run.

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/durations';
 import { createApiClient } from '../../dev/apiClient/createApiClient';
 import { mergeProject } from '../../dev/apiClient/projects';
 import { signOut } from '../../tools/actions/signOut';
@@ -8,8 +9,7 @@ import { pickRecent } from './userSteps';
 // A save makes about 20 device calls, so a trigger can land on each of them, or in what follows.
 const MAX_TRIGGER_CALL_COUNT = 40;
 const MAX_BURST_LENGTH = 3;
-const DAY_MS = 24 * 60 * 60 * 1000;
-const CLOCK_JUMPS_MS = [60_000, DAY_MS / 24, DAY_MS, 45 * DAY_MS, 400 * DAY_MS];
+const CLOCK_JUMPS_MS = [MINUTE_MS, HOUR_MS, DAY_MS, 45 * DAY_MS, 400 * DAY_MS];
 
 const armRequestFault =
   (name) =>

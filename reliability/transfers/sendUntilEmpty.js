@@ -1,7 +1,8 @@
+import { DAY_MS } from '../../constants/durations';
 import { countUnsentUploads } from '../../tools/database/uploadQueue';
 
 const TICK_MS = 5_000;
-const MAX_WAIT_MS = 24 * 60 * 60 * 1000;
+const MAX_WAIT_MS = DAY_MS;
 
 /** Advances the manual clock until the queue is empty, and returns the time that passed on it. */
 export const sendUntilEmpty = async ({ session, controls }, { onTick } = {}) => {

@@ -1,8 +1,8 @@
 import { getCapture } from '../database/captures';
-import { deleteBlockedMoves, getCreateEntry, replaceEntryPayload } from '../database/outbox';
+import { deleteBlockedMoves, getCreateEntry } from '../database/outbox';
 import { clearUploadBackOff, markUploadsDeleted, markUploadsRestored } from '../database/uploads';
 import { commitEdits, enqueueEdits } from '../sync/enqueueEdits';
-import { getOperation } from '../sync/operations/getOperation';
+import { redirectEntry } from '../sync/redirectEntry';
 
 const buildUpdates = (captureIds, payload) =>
   captureIds.map((entityId) => ({ operation: 'updateCapture', entityId, payload }));
@@ -18,9 +18,7 @@ export const updateCapture = (session, { captureId, fields }) =>
 const redirectPendingCreate = async (transaction, captureId, projectId) => {
   const entry = await getCreateEntry(transaction, { entityId: captureId });
   if (!entry || entry.payload.projectId === projectId) return;
-  const payload = { ...entry.payload, projectId, checklistItemId: null };
-  const parentIds = getOperation(entry.operation).getParentIds(payload);
-  await replaceEntryPayload(transaction, { id: entry.id, payload, parentIds });
+  await redirectEntry(transaction, entry, { projectId, checklistItemId: null });
 };
 
 export const moveCaptures = (session, { captureIds, projectId }) =>

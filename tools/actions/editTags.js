@@ -1,7 +1,8 @@
-import { deleteOutboxEntry, listTeamEntries, replaceEntryPayload } from '../database/outbox';
+import { deleteOutboxEntry, listTeamEntries } from '../database/outbox';
 import { listTags } from '../database/tags';
 import { cleanTagName, findTagByName, isSameTagName } from '../domain/tags';
 import { commitEdits, enqueueEdits } from '../sync/enqueueEdits';
+import { redirectEntry } from '../sync/redirectEntry';
 import { refreshEntities } from '../sync/refreshEntities';
 
 const CAPTURE_TAG_OPERATIONS = ['addCaptureTag', 'removeCaptureTag'];
@@ -46,9 +47,7 @@ export const renameTag = (session, { tag, name: typedName }) =>
 
     // An unsent edit that kept the old name would create the old tag again.
     const entries = await listEntriesNamingTag(transaction, teamId, tag);
-    for (const { id, payload } of entries) {
-      await replaceEntryPayload(transaction, { id, payload: { ...payload, name }, parentIds: [] });
-    }
+    for (const entry of entries) await redirectEntry(transaction, entry, { name });
     await refreshEntities(transaction, teamId, entries);
     await enqueueEdits(
       transaction,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../constants/durations';
 import { TRASH_RETENTION_DAYS } from '../../constants/trash';
 import { deleteEntriesOfRecord } from '../database/outbox';
 import { getRenditionFile } from '../database/renditionFiles';
@@ -5,7 +6,7 @@ import { listUploadsDeletedBefore, listUploadsInState } from '../database/upload
 import { deleteOrphanedRenditionFiles, deleteUploadFiles } from '../sync/deleteLocalFiles';
 import { createLocalThumbnail } from './createLocalThumbnail';
 
-const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * DAY_MS;
 
 const createMissingThumbnails = async (account) => {
   const uploads = await listUploadsInState(account.database, { state: 'pending' });
@@ -17,7 +18,7 @@ const createMissingThumbnails = async (account) => {
   }
 };
 
-/** Start-up housekeeping: temporary downloads, expired trash, and stale or missing thumbnails. */
+/** Deletes downloads, expired trash and orphaned thumbnails, and makes missing thumbnails. */
 export const maintainLocalFiles = async (account) => {
   const { database, services } = account;
   const timestampMs = services.clock.getNowMs() - TRASH_RETENTION_MS;

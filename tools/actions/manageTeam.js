@@ -1,9 +1,8 @@
+import { MAX_LOGO_BYTES } from '../../constants/fileLimits';
 import { ApiError } from '../api/errors';
 import { uploadFileRange } from '../api/files';
 import { patchMember, requestMemberRemoval } from '../api/members';
 import { LOGO_ROUTE, patchTeam, requestLogoDeletion } from '../api/teams';
-
-const MAX_LOGO_SIZE_BYTES = 10_000_000;
 
 // Screens read each result from SQLite after a pull. The pull is not awaited, because it goes on
 // to the projects' captures, which can take minutes after a first sign-in.
@@ -31,8 +30,8 @@ export const uploadLogo = async (session, { uri }) => {
   await files.moveFile(uri, path);
   try {
     const sizeBytes = await files.getSizeBytes(path);
-    if (sizeBytes > MAX_LOGO_SIZE_BYTES) {
-      const message = `Logo sizeBytes ${sizeBytes} exceeds ${MAX_LOGO_SIZE_BYTES}`;
+    if (sizeBytes > MAX_LOGO_BYTES) {
+      const message = `Logo sizeBytes ${sizeBytes} exceeds ${MAX_LOGO_BYTES}`;
       throw new ApiError({ code: 'too_large', message });
     }
     await uploadFileRange(session, { route: LOGO_ROUTE, path, sizeBytes, signal: session.signal });

@@ -25,7 +25,7 @@ const createAccountAuthorizer = (runtime, { tokens, user, signal }) =>
     },
   });
 
-// Everything that belongs to one user hangs off this object, so that work in flight at sign-out
+// Everything that belongs to one user is held by this object, so that work in flight at sign-out
 // can't reach the next user's token, database or directory.
 const createAccount = async (runtime, { tokens, user }) => {
   const { services, stores } = runtime;

@@ -19,6 +19,10 @@ export const postCodeSignIn = (client, { email, code, locale }) =>
 export const postPasswordSignIn = (client, { email, password }) =>
   postCredentials(client, '/auth/password', { email, password });
 
+/** @returns {Promise<{accessToken: string, refreshToken: string}>} */
+export const postTokenRefresh = (client, { refreshToken }) =>
+  postCredentials(client, '/auth/refresh', { refreshToken });
+
 export const postOtherDevicesSignOut = (client) => client.post('/auth/sign-out-others');
 
 export const postSignOut = (client, { refreshToken }) =>

@@ -1,16 +1,10 @@
-import { createUnreachableError } from './errors';
+import { postTokenRefresh } from './auth';
 
 export const buildAuthorizationHeaders = (accessToken) => ({
   Authorization: `Bearer ${accessToken}`,
 });
 
 export const buildTeamHeaders = (teamId) => (teamId ? { 'X-Team-Id': teamId } : {});
-
-const requestTokens = async (publicClient, refreshToken) => {
-  const { data } = await publicClient.post('/auth/refresh', { refreshToken });
-  if (!data?.accessToken) throw createUnreachableError('Refresh response has no accessToken');
-  return { accessToken: data.accessToken, refreshToken: data.refreshToken };
-};
 
 /**
  * Holds one account's tokens. Concurrent 401s share one refresh, and onRefreshRejected is called
@@ -22,7 +16,7 @@ export const createAuthorizer = ({ publicClient, tokens, onRefreshed, onRefreshR
 
   const runRefresh = async () => {
     try {
-      currentTokens = await requestTokens(publicClient, currentTokens.refreshToken);
+      currentTokens = await postTokenRefresh(publicClient, currentTokens);
       await onRefreshed(currentTokens);
     } catch (error) {
       if (error.status === 401) onRefreshRejected(error);

@@ -1,4 +1,4 @@
-import { fetchAllPages } from './fetchAllPages';
+import { fetchAllPages } from './pagination';
 
 /** @typedef {import('./schema').components['schemas']['Invite']} Invite */
 

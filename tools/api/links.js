@@ -1,11 +1,11 @@
+import { fetchPage } from './pagination';
+
 /** @typedef {import('./schema').components['schemas']['ShareLink']} ShareLink */
 /** @typedef {import('./schema').components['schemas']['ShareLinkSummaryPage']} ShareLinkPage */
 
 /** @returns {Promise<ShareLinkPage>} */
-export const fetchLinks = async (client, { projectId, cursor }) => {
-  const { data } = await client.get('/links', { params: { projectId, cursor } });
-  return data;
-};
+export const fetchLinks = (client, { projectId, cursor }) =>
+  fetchPage(client, '/links', { projectId, cursor });
 
 /** @returns {Promise<ShareLink>} */
 export const fetchLink = async (client, linkId) => {

@@ -1,4 +1,4 @@
-import { fetchAllPages } from './fetchAllPages';
+import { fetchAllPages } from './pagination';
 
 /** @returns {Promise<import('./schema').components['schemas']['Membership'][]>} */
 export const fetchMembers = (client) => fetchAllPages(client, '/members');

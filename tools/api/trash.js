@@ -1,8 +1,4 @@
-import { createUnreachableError } from './errors';
+import { fetchPage } from './pagination';
 
 /** @returns {Promise<import('./schema').components['schemas']['Trash']>} */
-export const fetchTrash = async (client, { cursor }) => {
-  const { data } = await client.get('/trash', { params: { cursor } });
-  if (!Array.isArray(data?.results)) throw createUnreachableError('Trash response has no results');
-  return data;
-};
+export const fetchTrash = (client, { cursor }) => fetchPage(client, '/trash', { cursor });

@@ -1,4 +1,5 @@
 import { MAX_USABLE_ACCURACY_M } from '../domain/distance';
+import { buildRenditionFilesSql } from './renditionFiles';
 import { attachTagNames } from './tags';
 
 // A teammate's capture has nothing to show until its file reaches the server.
@@ -6,10 +7,8 @@ const FROM_VISIBLE_CAPTURES_SQL = `
   FROM captures LEFT JOIN uploads ON uploads.id = captures.id
   WHERE captures.team_id = ? AND (is_uploaded OR uploads.id IS NOT NULL)`;
 
-const CAPTURE_COLUMNS = `body, uploads.path AS originalPath, uploads.state AS localUploadState, (
-  SELECT json_group_object(variant, json_object('path', path, 'renditionKey', rendition_key))
-  FROM rendition_files WHERE capture_id = captures.id
-) AS renditionFiles`;
+const CAPTURE_COLUMNS = `body, uploads.path AS originalPath, uploads.state AS localUploadState,
+  ${buildRenditionFilesSql('captures.id')} AS renditionFiles`;
 
 const FILTER_COLUMNS = {
   projectId: 'project_id',

@@ -1,5 +1,6 @@
 import { isSameAddress } from '../domain/isSameAddress';
 import { splitSearchWords } from '../domain/searchText';
+import { buildRenditionFilesSql } from './renditionFiles';
 import { UNSENT_CAPTURES_SQL } from './uploadQueue';
 
 const METERS_PER_DEGREE = 111_000;
@@ -67,10 +68,7 @@ const parseProjectRow = (row) => {
 const selectProjects = async (database, clauses, params) => {
   const rows = await database.selectRows(
     `WITH unsent AS (${UNSENT_SUMMARY_SQL}), count_changes AS (${COUNT_CHANGES_SQL})
-     SELECT *, (
-       SELECT json_group_object(variant, json_object('path', path, 'renditionKey', rendition_key))
-       FROM rendition_files WHERE capture_id = coverId
-     ) AS coverFiles, (${HELD_COUNT_SQL}) AS heldCount, (
+     SELECT *, ${buildRenditionFilesSql('coverId')} AS coverFiles, (${HELD_COUNT_SQL}) AS heldCount, (
        SELECT json_object(
          'renditionKey', captures.body -> 'renditionKey', 'annotation', captures.body -> 'annotation'
        ) FROM captures WHERE captures.team_id = ?1 AND captures.id = coverId

@@ -1,3 +1,9 @@
+/** Returns the SQL expression for a capture's files, as a JSON object by variant. */
+export const buildRenditionFilesSql = (captureIdSql) => `(
+  SELECT json_group_object(variant, json_object('path', path, 'renditionKey', rendition_key))
+  FROM rendition_files WHERE capture_id = ${captureIdSql}
+)`;
+
 export const upsertRenditionFile = (database, file) =>
   database.runStatement(
     `INSERT OR REPLACE INTO rendition_files

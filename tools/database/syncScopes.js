@@ -1,6 +1,8 @@
+import { DAY_MS } from '../../constants/durations';
+
 const MAX_FOLLOWED_CAPTURE_COUNT = 100_000;
-const FOLLOW_AFTER_OPENING_MS = 7 * 24 * 60 * 60 * 1000;
-const SEARCH_RESULT_RETENTION_MS = 24 * 60 * 60 * 1000;
+const FOLLOW_AFTER_OPENING_MS = 7 * DAY_MS;
+const SEARCH_RESULT_RETENTION_MS = DAY_MS;
 // Finding stale projects reads every project, so one query serves this many pulls.
 const STALE_PROJECT_BATCH_SIZE = 100;
 

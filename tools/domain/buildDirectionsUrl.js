@@ -1,4 +1,4 @@
-/** Returns the link that opens a project in the phone's own maps app. A pin beats the address. */
+/** Returns the link that opens a project's pin, or else its address, in the phone's maps app. */
 export const buildDirectionsUrl = ({ address, lat, lng }, operatingSystem) => {
   const destination = encodeURIComponent(lat === null ? address : `${lat},${lng}`);
   return operatingSystem === 'ios' ? `maps://?daddr=${destination}` : `geo:0,0?q=${destination}`;

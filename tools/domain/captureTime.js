@@ -1,10 +1,10 @@
-const MS_PER_MINUTE = 60_000;
+import { MINUTE_MS } from '../../constants/durations';
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
 /** Returns an ISO 8601 time in the job site's offset, such as 2027-01-08T09:12:00.000-06:00. */
 export const formatTakenAt = (timestampMs, utcOffsetMinutes) => {
-  const localTime = new Date(timestampMs + utcOffsetMinutes * MS_PER_MINUTE).toISOString();
+  const localTime = new Date(timestampMs + utcOffsetMinutes * MINUTE_MS).toISOString();
   const sign = utcOffsetMinutes < 0 ? '-' : '+';
   const hours = padTwoDigits(Math.floor(Math.abs(utcOffsetMinutes) / 60));
   const minutes = padTwoDigits(Math.abs(utcOffsetMinutes) % 60);

@@ -4,13 +4,13 @@ export const MAX_USABLE_ACCURACY_M = 100;
 
 export const NEARBY_RADIUS_M = 300;
 
-const toRadians = (degrees) => (degrees * Math.PI) / 180;
+export const convertToRadians = (degrees) => (degrees * Math.PI) / 180;
 
 /** Returns the haversine distance between two {lat, lng} points. */
 export const computeDistanceMeters = (from, to) => {
-  const latSine = Math.sin(toRadians(to.lat - from.lat) / 2);
-  const lngSine = Math.sin(toRadians(to.lng - from.lng) / 2);
-  const latCosines = Math.cos(toRadians(from.lat)) * Math.cos(toRadians(to.lat));
+  const latSine = Math.sin(convertToRadians(to.lat - from.lat) / 2);
+  const lngSine = Math.sin(convertToRadians(to.lng - from.lng) / 2);
+  const latCosines = Math.cos(convertToRadians(from.lat)) * Math.cos(convertToRadians(to.lat));
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(latSine ** 2 + latCosines * lngSine ** 2));
 };
 

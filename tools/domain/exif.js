@@ -1,11 +1,11 @@
 // Reads the flat EXIF object that expo-image-picker reports on iOS and Android.
+import { DAY_MS, MINUTE_MS } from '../../constants/durations';
 import { formatTakenAt } from './captureTime';
 
-const MS_PER_MINUTE = 60_000;
 const MAX_OFFSET_MINUTES = 14 * 60;
 const OFFSET_STEP_MINUTES = 15;
 const MAX_FIX_AGE_MINUTES = 2;
-const MAX_CLOCK_SKEW_MS = 24 * 60 * MS_PER_MINUTE;
+const MAX_CLOCK_SKEW_MS = DAY_MS;
 // A camera with no clock writes zeros or the Unix epoch.
 const MIN_TIMESTAMP_MS = Date.UTC(1971, 0, 1);
 
@@ -36,7 +36,7 @@ const parseOffsetMinutes = (text) => {
 const deriveOffsetMinutes = (exif, localTimeMs) => {
   const gpsTimeMs = parseDateTimeMs(`${exif.GPSDateStamp} ${exif.GPSTimeStamp}`);
   if (gpsTimeMs === null) return null;
-  const differenceMinutes = (localTimeMs - gpsTimeMs) / MS_PER_MINUTE;
+  const differenceMinutes = (localTimeMs - gpsTimeMs) / MINUTE_MS;
   const offsetMinutes = Math.round(differenceMinutes / OFFSET_STEP_MINUTES) * OFFSET_STEP_MINUTES;
   const isFreshFix = Math.abs(differenceMinutes - offsetMinutes) <= MAX_FIX_AGE_MINUTES;
   return isFreshFix && Math.abs(offsetMinutes) <= MAX_OFFSET_MINUTES ? offsetMinutes : null;
@@ -54,7 +54,7 @@ export const getExifTime = (exif, clock) => {
       parseOffsetMinutes(exif[offsetTag]) ??
       deriveOffsetMinutes(exif, localTimeMs) ??
       clock.getUtcOffsetMinutes(localTimeMs);
-    return formatTakenAt(localTimeMs - offsetMinutes * MS_PER_MINUTE, offsetMinutes);
+    return formatTakenAt(localTimeMs - offsetMinutes * MINUTE_MS, offsetMinutes);
   }
   return null;
 };

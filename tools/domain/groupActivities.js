@@ -1,4 +1,6 @@
-const MAX_RUN_GAP_MS = 30 * 60 * 1000;
+import { MINUTE_MS } from '../../constants/durations';
+
+const MAX_RUN_GAP_MS = 30 * MINUTE_MS;
 const GROUPED_TYPES = ['capture_added', 'tag_added'];
 
 /** The activity types whose refId is a capture's id. */

@@ -16,8 +16,6 @@ const ROLES_BY_PERMISSION = new Map([
 export const hasPermission = (role, permission) =>
   ROLES_BY_PERMISSION.get(permission)?.includes(role) ?? false;
 
-export const canDeleteCapture = ({ role, userId }, capture) =>
-  hasPermission(role, capture.authorId === userId ? 'edit' : 'deleteAnyCapture');
-
-/** Project files follow the rule of captures: their author or an admin. */
-export const canDeleteAttachment = canDeleteCapture;
+/** A capture, comment or project file can be deleted by its author or an admin. */
+export const canDeleteRecord = ({ role, userId }, record) =>
+  hasPermission(role, record.authorId === userId ? 'edit' : 'deleteAnyCapture');

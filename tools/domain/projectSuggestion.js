@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '../../constants/durations';
 import { computeDistanceMeters, isAccuratePosition, NEARBY_RADIUS_M } from './distance';
 
-const SHOT_SEQUENCE_TIMEOUT_MS = 10 * 60_000;
-const FIRST_FIX_TIMEOUT_MS = 2 * 60_000;
+const SHOT_SEQUENCE_TIMEOUT_MS = 10 * MINUTE_MS;
+const FIRST_FIX_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** The distance to a project or capture, or null if it or the phone has no location. */
 export const getDistanceFromPosition = (entity, position) =>

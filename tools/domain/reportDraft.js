@@ -1,8 +1,7 @@
 import { arrangePhotos } from './reportOrder';
+import { isShareableCapture } from './shareLinks';
 
 export const MAX_REPORT_PHOTO_COUNT = 1_000;
-
-const isReportable = (capture) => !capture.isUnsent && !capture.isInternal;
 
 const hasUnsentAnnotation = ({ annotation }) =>
   Boolean(annotation) && annotation.uploadState !== 'uploaded';
@@ -16,13 +15,13 @@ export const summarizeReportDraft = (projectCaptures, { captureIds, withSections
   const chosenCaptures = captureIds
     ? captureIds.map((id) => capturesById.get(id)).filter(Boolean)
     : projectCaptures.filter(({ kind }) => kind === 'photo').reverse();
-  const groups = arrangePhotos(chosenCaptures.filter(isReportable), { withSections });
+  const groups = arrangePhotos(chosenCaptures.filter(isShareableCapture), { withSections });
   const photos = groups.flat();
 
   return {
     groups,
     photos,
-    selectableCaptures: projectCaptures.filter(isReportable),
+    selectableCaptures: projectCaptures.filter(isShareableCapture),
     internalCaptures: chosenCaptures.filter(({ isInternal }) => isInternal),
     unsentAnnotationCount: photos.filter(hasUnsentAnnotation).length,
   };

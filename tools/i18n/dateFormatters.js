@@ -1,6 +1,5 @@
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
-const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../constants/durations';
+
 const DAYS_PER_WEEK = 7;
 
 const TIME_OPTIONS = { hour: 'numeric', minute: '2-digit' };

@@ -1,5 +1,5 @@
-import { listEntriesForProjects, replaceEntryPayload } from '../database/outbox';
-import { getOperation } from './operations/getOperation';
+import { listEntriesForProjects } from '../database/outbox';
+import { redirectEntry } from './redirectEntry';
 import { refreshEntities } from './refreshEntities';
 
 /**
@@ -13,11 +13,7 @@ export const redirectMergedEntries = async (transaction, { teamId, changes }) =>
 
   for (const { id: projectId, mergedProjectIds: projectIds } of projects) {
     const entries = await listEntriesForProjects(transaction, { teamId, projectIds });
-    for (const entry of entries) {
-      const payload = { ...entry.payload, projectId };
-      const parentIds = getOperation(entry.operation).getParentIds?.(payload) ?? [];
-      await replaceEntryPayload(transaction, { id: entry.id, payload, parentIds });
-    }
+    for (const entry of entries) await redirectEntry(transaction, entry, { projectId });
     await refreshEntities(transaction, teamId, entries);
   }
 };

@@ -1,10 +1,11 @@
+import { DAY_MS } from '../../../constants/durations';
 import { updateCapture } from '../../../tools/actions/editCaptures';
 import { searchLibrary } from '../../../tools/actions/searchLibrary';
 import { getCapture } from '../../../tools/database/captures';
 import { startMemberPhone } from '../../support/startMemberPhone';
 import { uploadPhoto } from '../../support/uploadPhoto';
 
-const TWO_DAYS_MS = 2 * 24 * 60 * 60 * 1000;
+const TWO_DAYS_MS = 2 * DAY_MS;
 
 describe('a result from a project that the phone does not follow', () => {
   let team, projectId, phone, captureId;

@@ -1,4 +1,4 @@
-import { canDeleteCapture, hasPermission } from '../../../tools/domain/permissions';
+import { canDeleteRecord, hasPermission } from '../../../tools/domain/permissions';
 
 it.each([
   ['viewer', 'export', true],
@@ -18,5 +18,5 @@ it.each([
   ['admin', 'teammate', true],
   ['viewer', 'author', false],
 ])('for a %s who is the %s, deleting a capture is %s', (role, userId, expected) => {
-  expect(canDeleteCapture({ role, userId }, { authorId: 'author' })).toBe(expected);
+  expect(canDeleteRecord({ role, userId }, { authorId: 'author' })).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../constants/durations';
 import { createCapture } from '../../../dev/apiClient/captures';
 import { fetchItems, getItemPath } from '../../../dev/apiClient/checklists';
 import { deleteCaptures, moveCaptures } from '../../../tools/actions/editCaptures';
@@ -10,8 +11,6 @@ import { createProject } from '../../../tools/actions/editProjects';
 import { getItemTitles } from '../../../tools/database/checklists';
 import { listProjects } from '../../../tools/database/projects';
 import { startChecklistPhone } from '../../support/startChecklistPhone';
-
-const HOUR_MS = 3_600_000;
 
 let team;
 let phone;

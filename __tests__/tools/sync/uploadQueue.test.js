@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../constants/durations';
 import { deleteCaptures } from '../../../tools/actions/editCaptures';
 import { createProject } from '../../../tools/actions/editProjects';
 import { retryUploads, sendQueuedUploadsOnCellular } from '../../../tools/actions/manageUploads';
@@ -11,8 +12,6 @@ import {
   loseReply,
 } from '../../support/interceptors';
 import { startMemberPhone } from '../../support/startMemberPhone';
-
-const HOUR_MS = 3_600_000;
 
 let team;
 let phone;

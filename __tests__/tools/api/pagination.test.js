@@ -1,7 +1,7 @@
-import { fetchTrash } from '../../../tools/api/trash';
+import { fetchPage } from '../../../tools/api/pagination';
 
 it('takes a captive portal’s JSON for an unreachable server', async () => {
   const client = { get: async () => ({ data: { success: true } }) };
 
-  await expect(fetchTrash(client, {})).rejects.toMatchObject({ code: 'unreachable' });
+  await expect(fetchPage(client, '/trash')).rejects.toMatchObject({ code: 'unreachable' });
 });
