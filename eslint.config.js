@@ -106,11 +106,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: [
-      '*.config.js',
-      '.prettierrc.js',
-      '{__tests__,benchmarks,dev,e2e,reliability}/**/*.{js,mjs}',
-    ],
+    files: ['*.config.js', '.prettierrc.js', '{__tests__,benchmarks,dev,e2e,reliability}/**/*.js'],
     languageOptions: { globals: globals.node },
   },
   { files: ['__tests__/**/*.js'], ...jestPlugin.configs['flat/recommended'] },

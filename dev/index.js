@@ -39,7 +39,7 @@ const startPreview = async () => {
   const services = await createBrowserServices({
     deviceState,
     apiUrl: settings.apiUrl,
-    sceneUrl: settings.sceneUrl,
+    previewUrl: settings.previewUrl,
   });
   registerRootComponent(() => (
     <>

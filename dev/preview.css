@@ -1,5 +1,9 @@
-/* As on a phone, a field shows its focus with its own border. react-native-web sets `dir`. */
-input[dir],
-textarea[dir] {
+/* Phones draw no scroll bar track and no focus ring around a text field. */
+#root *,
+[aria-modal] * {
+  scrollbar-width: none;
+}
+
+:is(input, textarea):not(.panel *) {
   outline: none;
 }

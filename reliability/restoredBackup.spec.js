@@ -103,16 +103,25 @@ test('phones send again what a restored backup lacks', async ({
   phone.controls.setConnectionType('wifi');
   await syncPhones(phones);
 
-  const { results } = await team.admin.api.get('/library');
-  const resentBodies = phone.requests
-    .filter((request) => backedUpIds.some((id) => request.path === `/captures/${id}/file`))
-    .map(({ body }) => body);
-  expect(restoredLibrary.results).toHaveLength(backedUpIds.length);
-  expect(freedBytes).toBe(0);
-  expect(indexCaptures(results)).toEqual(expectedCaptures);
-  for (const { runQuery } of phones) {
-    expect(indexCaptures(await runQuery(listCaptures))).toEqual(expectedCaptures);
-  }
-  expect(Buffer.concat(resentBodies)).toHaveLength(backedUpIds.length);
-  await stack.runPython(['manage.py', 'check_files']);
+  await test.step('the backup holds only the earlier photos', () =>
+    expect(restoredLibrary.results).toHaveLength(backedUpIds.length));
+  await test.step('a phone frees nothing before it has sent its files again', () =>
+    expect(freedBytes).toBe(0));
+  await test.step('the server has every photo', async () => {
+    const { results } = await team.admin.api.get('/library');
+    expect(indexCaptures(results)).toEqual(expectedCaptures);
+  });
+  await test.step('both phones have every photo', async () => {
+    for (const { runQuery } of phones) {
+      expect(indexCaptures(await runQuery(listCaptures))).toEqual(expectedCaptures);
+    }
+  });
+  await test.step('a file that the backup holds costs one byte', () => {
+    const resentBodies = phone.requests
+      .filter((request) => backedUpIds.some((id) => request.path === `/captures/${id}/file`))
+      .map(({ body }) => body);
+    expect(Buffer.concat(resentBodies)).toHaveLength(backedUpIds.length);
+  });
+  await test.step('check_files finds no problem', () =>
+    stack.runPython(['manage.py', 'check_files']));
 });

@@ -37,7 +37,7 @@ const parsePosition = (text) => {
 
 const DeviceSections = ({ deviceState, controls, settings }) => {
   const state = useStore(deviceState);
-  const { data: scenes = [] } = usePreviewResource(`${settings.sceneUrl}/scenes`);
+  const { data: scenes = [] } = usePreviewResource(`${settings.previewUrl}/scenes`);
   const lastShare = state.sharedItems.at(-1);
 
   return (

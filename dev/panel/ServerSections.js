@@ -35,7 +35,7 @@ const SWITCHES = [
 
 const ServerSections = ({ settings }) => {
   const switchesUrl = `${settings.apiUrl}/dev/switches`;
-  const { data: messages } = usePreviewResource(`${settings.sceneUrl}/inbox`, {
+  const { data: messages } = usePreviewResource(`${settings.previewUrl}/inbox`, {
     refetchInterval: INBOX_POLL_INTERVAL_MS,
   });
   const switches = usePreviewResource(switchesUrl, { enabled: settings.isDemo });

@@ -40,13 +40,3 @@
 body:has([data-testid='camera-view']) .status-bar {
   mix-blend-mode: normal;
 }
-
-/* Phones draw no scroll bar track and no focus ring around a text field. */
-#root *,
-[aria-modal] * {
-  scrollbar-width: none;
-}
-
-:is(input, textarea):not(.panel *) {
-  outline: none;
-}

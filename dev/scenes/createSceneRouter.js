@@ -9,10 +9,6 @@ const SEND_OPTIONS = { dotfiles: 'allow' };
 export const createSceneRouter = () => {
   const scenes = listScenes();
   const router = express.Router();
-  router.use((request, response, next) => {
-    response.set('Access-Control-Allow-Origin', '*');
-    next();
-  });
   router.get('/scenes', (request, response) => {
     const baseUrl = `${request.protocol}://${request.host}${request.baseUrl}`;
     response.json(scenes.map(({ name }, index) => ({ name, url: `${baseUrl}/scenes/${index}` })));

@@ -9,7 +9,7 @@ import { EXPO_ENVIRONMENT, runCommand } from '../stack/commands';
 import { EXPO_PATH, ROOT_DIRECTORY } from '../stack/paths';
 
 const PLATFORMS = ['android', 'ios'];
-const DEV_SOURCE_PATTERN = /^\/?(dev|__tests__|e2e|benchmarks)\//;
+const DEV_SOURCE_PATTERN = /^\/?(dev|__tests__|e2e|benchmarks|reliability)\//;
 
 const PREBUILD_INPUTS = [
   'app.config.js',

@@ -9,9 +9,14 @@ import { EXPO_ENVIRONMENT, exitWithMessage } from './commands';
 import { DEV_DIRECTORY, ROOT_DIRECTORY, SERVER_DIRECTORY } from './paths';
 
 // A keep-alive longer than the clients' keeps them from reusing a connection as it closes.
-const API_COMMAND =
-  '.venv/bin/uvicorn config.asgi:application --log-level warning --timeout-keep-alive 75 --timeout-graceful-shutdown 2';
-const WORKER_COMMAND = '.venv/bin/celery --app config --quiet worker';
+export const API_ARGUMENTS = [
+  ...['-m', 'uvicorn', 'config.asgi:application', '--log-level', 'warning'],
+  ...['--timeout-keep-alive', '75', '--timeout-graceful-shutdown', '2'],
+];
+export const CELERY_ARGUMENTS = ['-m', 'celery', '--app', 'config', '--quiet'];
+
+const API_COMMAND = `.venv/bin/python ${API_ARGUMENTS.join(' ')}`;
+const WORKER_COMMAND = `.venv/bin/python ${CELERY_ARGUMENTS.join(' ')} worker`;
 
 export const checkPortsAreFree = async (ports) => {
   for (const port of ports) {

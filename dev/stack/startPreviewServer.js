@@ -43,7 +43,7 @@ export const startPreviewServer = async ({ ports, appMiddleware, inbox, isDemo =
   const app = express();
   app.get('/preview-settings.json', (request, response) => {
     const origin = `${request.protocol}://${request.host}`;
-    const urls = { apiUrl: origin + API_PATH, sceneUrl: origin + PREVIEW_PATH };
+    const urls = { apiUrl: origin + API_PATH, previewUrl: origin + PREVIEW_PATH };
     response.json({ ...urls, isDemo, logins: LOGINS, sites: SITES });
   });
   app.get(`${PREVIEW_PATH}/inbox`, (request, response) =>

@@ -1,6 +1,6 @@
 import { checkPortsAreFree } from '../../dev/stack/processes';
-import { createPrivateStack, defineStackFixture } from '../support/createPrivateStack';
-import { test as base } from '../support/fixtures';
+import { createPrivateStack } from '../support/createPrivateStack';
+import { defineStackFixture, test as base } from '../support/fixtures';
 import { startRoundRobinProxy } from './startRoundRobinProxy';
 
 export { expect } from '../support/fixtures';

@@ -1,6 +1,6 @@
 import { createProject } from '../../dev/apiClient/projects';
-import { createPrivateStack, defineStackFixture } from '../support/createPrivateStack';
-import { test as base } from '../support/fixtures';
+import { createPrivateStack } from '../support/createPrivateStack';
+import { defineStackFixture, test as base } from '../support/fixtures';
 import { setResourceLimit } from '../support/processes';
 
 export { expect } from '../support/fixtures';

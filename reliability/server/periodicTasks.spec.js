@@ -6,8 +6,8 @@ import { buildUploadOptions } from '../../dev/apiClient/createApiClient';
 import { createExport } from '../../dev/apiClient/fileJobs';
 import { createProject } from '../../dev/apiClient/projects';
 import { createTestTeam } from '../../e2e/support/accounts';
-import { createPrivateStack, defineStackFixture } from '../support/createPrivateStack';
-import { test as base, expect } from '../support/fixtures';
+import { createPrivateStack } from '../support/createPrivateStack';
+import { defineStackFixture, expect, test as base } from '../support/fixtures';
 import { createJpeg } from '../support/media';
 
 /** Leaves a trashed capture, an export and half an upload, all 31 days old, and one live capture. */

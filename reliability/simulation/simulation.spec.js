@@ -9,6 +9,7 @@ import { runSimulation } from './runSimulation';
 const DEFAULT_SEED = 4;
 const FIRST_SEED = Number(process.env.SIMULATION_SEED ?? DEFAULT_SEED);
 const MIN_FAULT_COUNT = Number(process.env.SIMULATION_FAULT_COUNT ?? 1);
+const IS_LONG_RUN = MIN_FAULT_COUNT > 1;
 const TRACE_DIRECTORY = path.join(LOCAL_DIRECTORY, 'simulation');
 
 const addCounts = (totals, counts) => {
@@ -23,7 +24,7 @@ test('no capture is lost or leaked, whatever the faults', async ({ stack }) => {
   const shouldShrink = Boolean(process.env.SIMULATION_SHRINK);
   const faultCounts = {};
   const totals = {};
-  const failedSeeds = [];
+  const errorsBySeed = {};
 
   for (let seed = FIRST_SEED; sumCounts(faultCounts) < MIN_FAULT_COUNT; seed += 1) {
     const { history, error } = await runSimulation(stack, { seed, shouldShrink });
@@ -31,12 +32,10 @@ test('no capture is lost or leaked, whatever the faults', async ({ stack }) => {
     fs.writeFileSync(path.join(TRACE_DIRECTORY, `seed-${seed}.log`), trace.join('\n'));
     addCounts(faultCounts, history.faultCounts);
     addCounts(totals, { runCount: 1, shotCount: shots.size, requestCount });
-    if (error) failedSeeds.push(seed);
-    console.log(
-      `Seed ${seed}, ${sumCounts(history.faultCounts)} faults: ${error?.stack ?? 'passed'}`,
-    );
+    if (error) errorsBySeed[seed] = error.stack;
+    if (IS_LONG_RUN) console.log(`Seed ${seed}: ${error?.stack ?? 'passed'}`);
   }
 
-  console.log({ ...totals, faultCount: sumCounts(faultCounts), faultCounts });
-  expect(failedSeeds).toEqual([]);
+  if (IS_LONG_RUN) console.log({ ...totals, faultCount: sumCounts(faultCounts), faultCounts });
+  expect(errorsBySeed).toEqual({});
 });

@@ -1,17 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { CELERY_ARGUMENTS } from '../../dev/stack/processes';
 import { getIsolatedSettings } from '../../dev/stack/settings';
 import { startPostgres, startRedis, startSeaweedFs } from './backends';
 import { createStack } from './createStack';
 import { runProgram } from './processes';
 
-export const PORT_OFFSET = 35;
+const PORT_OFFSET = 35;
 // Offsets from the API's port.
 const BACKEND_PORT_OFFSETS = { postgres: 5, redis: 6, seaweedFs: 7 };
-const STACK_TIMEOUT_MS = 600_000;
-
-const CELERY_ARGUMENTS = ['-m', 'celery', '--app', 'config', '--quiet'];
 
 /** Extends createStack with its own PostgreSQL and Redis and, with usesS3, its own SeaweedFS. */
 export const createPrivateStack = async ({ name, usesS3 = false }) => {
@@ -61,14 +59,3 @@ export const createPrivateStack = async ({ name, usesS3 = false }) => {
     },
   };
 };
-
-/** Defines a Playwright fixture that lasts for a file's tests, from a value that has `dispose`. */
-export const defineStackFixture = (createValue) => [
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
-  async ({}, provide) => {
-    const value = await createValue();
-    await provide(value);
-    await value.dispose();
-  },
-  { scope: 'worker', timeout: STACK_TIMEOUT_MS },
-];

@@ -5,15 +5,10 @@ import path from 'node:path';
 import { createInbox } from '../../dev/smtp/createInbox';
 import { startSmtpServer } from '../../dev/smtp/startSmtpServer';
 import { DEV_DIRECTORY, PYTHON_PATH, SERVER_DIRECTORY } from '../../dev/stack/paths';
-import { checkPortsAreFree } from '../../dev/stack/processes';
+import { API_ARGUMENTS, checkPortsAreFree } from '../../dev/stack/processes';
 import { getLoopbackUrl } from '../../dev/stack/settings';
 import { waitForUrl } from '../../dev/stack/waitUntil';
 import { runProgram, stopProcess } from './processes';
-
-const API_ARGUMENTS = [
-  ...['-m', 'uvicorn', 'config.asgi:application', '--log-level', 'warning'],
-  ...['--timeout-keep-alive', '75', '--timeout-graceful-shutdown', '2'],
-];
 
 /**
  * Creates an empty, migrated database and an SMTP server for settings from getIsolatedSettings.

@@ -10,8 +10,8 @@ import { loadImage } from './mediaElements';
 const MAX_ZOOM_FACTOR = 10;
 
 /** A CameraView that shows a scene and shoots its file unchanged. Each shot moves to the next scene. */
-export const createBrowserCameraView = async ({ deviceState, clock, sceneUrl }) => {
-  const scenes = await (await fetch(`${sceneUrl}/scenes`)).json();
+export const createBrowserCameraView = async ({ deviceState, clock, previewUrl }) => {
+  const scenes = await (await fetch(`${previewUrl}/scenes`)).json();
 
   const selectScene = ({ sceneName, shotCount }) =>
     scenes.find(({ name }) => name === sceneName) ?? scenes[shotCount % scenes.length];
@@ -30,7 +30,7 @@ export const createBrowserCameraView = async ({ deviceState, clock, sceneUrl }) 
       deviceState.setState(({ shotCount }) => ({ shotCount: shotCount + 1 }));
       return { uri, width, height, format: 'jpg' };
     },
-    writeVideo: () => copyIntoCameraCache(`${sceneUrl}/video.mp4`, 'mp4'),
+    writeVideo: () => copyIntoCameraCache(`${previewUrl}/video.mp4`, 'mp4'),
   };
 
   const BrowserCameraView = (props) => {

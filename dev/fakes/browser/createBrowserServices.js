@@ -21,10 +21,10 @@ const saveAsDownload = async (uri) => {
   Object.assign(document.createElement('a'), { href, download }).click();
 };
 
-export const createBrowserServices = async ({ deviceState, apiUrl, sceneUrl }) => {
+export const createBrowserServices = async ({ deviceState, apiUrl, previewUrl }) => {
   const transport = createBrowserTransport({ deviceState, apiUrl });
   const [CameraView] = await Promise.all([
-    createBrowserCameraView({ deviceState, clock, sceneUrl }),
+    createBrowserCameraView({ deviceState, clock, previewUrl }),
     startDeviceWorker(),
   ]);
   const services = createFakeServices({

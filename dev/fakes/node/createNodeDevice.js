@@ -55,11 +55,7 @@ export const createNodeDevice = ({
       return cancel;
     };
 
-  const store = createStore(() => ({
-    ...DEFAULT_DEVICE_STATE,
-    pickedFiles: [],
-    microphoneContent: 'recorded audio',
-  }));
+  const store = createStore(() => ({ ...DEFAULT_DEVICE_STATE, pickedFiles: [] }));
   const deviceState = { ...store, subscribe: trackSubscriptions(store.subscribe) };
   const manualClock = createManualClock();
   const baseClock = injectedClock ?? manualClock.clock;
@@ -104,7 +100,6 @@ export const createNodeDevice = ({
         writeCacheFile('Camera', extension, content),
       writePickerFile: ({ content, extension }) => writeCacheFile('Picker', extension, content),
       setPickedFiles: (pickedFiles) => store.setState({ pickedFiles }),
-      setMicrophoneContent: (microphoneContent) => store.setState({ microphoneContent }),
     },
     dispose: async () => {
       terminateApp();

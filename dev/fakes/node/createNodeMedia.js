@@ -24,7 +24,7 @@ export const createNodeMedia = ({ deviceState, clock, writeCacheFile }) => {
         onLevel?.(0.5);
         return {
           stopRecording: async () => ({
-            uri: await writeCacheFile('Audio', 'm4a', deviceState.getState().microphoneContent),
+            uri: await writeCacheFile('Audio', 'm4a', 'recorded audio'),
             durationS: (clock.getNowMs() - startedAtMs) / 1000,
           }),
         };

@@ -1,9 +1,8 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
+import { normalizeEmail } from '../../../tools/domain/accountInput';
 import { HttpError } from '../responses';
 import { getUserByToken, serializeUser } from '../users';
-
-const normalizeEmail = (email) => email.trim().toLowerCase();
 
 const findUser = (state, email) =>
   [...state.users.values()].find((user) => user.email === normalizeEmail(email));

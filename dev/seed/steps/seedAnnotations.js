@@ -30,9 +30,8 @@ const flattenLayer = (photo, { width, height, shapes }) => {
     .toBuffer();
 };
 
-export const seedAnnotations = async ({ member, captures }) => {
+export const seedAnnotations = async ({ member, stainCapture: capture }) => {
   const { api } = member;
-  const capture = captures.water.find(({ caption }) => caption.startsWith('Water stain'));
   const { annotation } = await createAnnotation(member, { capture });
   const photo = await api.downloadFile(`/captures/${capture.id}/file`);
   await api.uploadFile(

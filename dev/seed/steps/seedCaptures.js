@@ -51,22 +51,25 @@ const buildCaptureFields = (project, [daysAgo, scene, area, stage, caption], min
 });
 
 // The in-memory server does not decode photos, so it knows only the size that it is sent.
-export const readSceneSize = async (scene) => (await sharp(readScene(scene)).metadata()).autoOrient;
+export const uploadScene = async (account, fields) => {
+  const { autoOrient: size } = await sharp(readScene(fields.scene)).metadata();
+  return uploadCapture(account, { ...fields, ...size });
+};
 
 export const seedCaptures = async ({ admin, member, projects }) => {
   const captures = {};
   for (const [key, photos] of Object.entries(PHOTOS)) {
     const author = key === 'kitchen' ? admin : member;
     captures[key] = await Promise.all(
-      photos.map(async (photo, index) => {
+      photos.map((photo, index) => {
         const minutesAgo = (photos.length - index) * MINUTES_BETWEEN_PHOTOS;
-        const fields = buildCaptureFields(projects[key], photo, minutesAgo);
-        return uploadCapture(author, { ...fields, ...(await readSceneSize(fields.scene)) });
+        return uploadScene(author, buildCaptureFields(projects[key], photo, minutesAgo));
       }),
     );
   }
   for (const [before, after] of [[captures.roof[0], captures.roof[4]], captures.fence]) {
     await member.api.patch(`/captures/${after.id}`, { beforeCaptureId: before.id });
   }
-  return { captures };
+  const stainCapture = captures.water.find(({ caption }) => caption.startsWith('Water stain'));
+  return { captures, stainCapture };
 };

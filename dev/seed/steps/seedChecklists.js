@@ -1,8 +1,7 @@
 import { formatISO, subMinutes } from 'date-fns';
 
-import { uploadCapture } from '../../apiClient/captures';
 import { createChecklist, createTemplate, getItemPath } from '../../apiClient/checklists';
-import { readSceneSize } from './seedCaptures';
+import { uploadScene } from './seedCaptures';
 
 const MINUTES_BETWEEN_ITEMS = 4;
 
@@ -37,12 +36,11 @@ const completeItems = async (member, checklist, { items, lastCapture }) => {
     const minutesEarlier = (items.length - index) * MINUTES_BETWEEN_ITEMS;
     const time = formatISO(subMinutes(lastCapture.takenAt, minutesEarlier));
     if (result && type === 'photo') {
-      await uploadCapture(member, {
+      await uploadScene(member, {
         projectId: checklist.projectId,
         checklistItemId: checklist.items[index].id,
         takenAt: time,
         scene: result,
-        ...(await readSceneSize(result)),
       });
     } else if (result) {
       await member.api.patch(getItemPath(checklist, index), { ...result, doneAt: time });

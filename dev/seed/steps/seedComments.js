@@ -1,10 +1,9 @@
 import { addComment } from '../../apiClient/comments';
 
-export const seedComments = async ({ admin, member, captures }) => {
-  const stain = captures.water.find(({ caption }) => caption.startsWith('Water stain'));
+export const seedComments = async ({ admin, member, captures, stainCapture }) => {
   const comments = [
-    [admin, stain, 'The adjuster wants a moisture reading next to this one.'],
-    [member, stain, 'Took one this morning. The drywall still reads 28%.'],
+    [admin, stainCapture, 'The adjuster wants a moisture reading next to this one.'],
+    [member, stainCapture, 'Took one this morning. The drywall still reads 28%.'],
     [admin, captures.roof[0], 'Good shot of the hail hits. Use it on the report cover.'],
   ];
   for (const [author, capture, text] of comments) {
