@@ -46,6 +46,10 @@ export const createPhone = async ({
       await sync.flushQueues();
       await sync.pullChanges();
     },
+    syncOnWifi: () => {
+      controls.setConnectionType('wifi');
+      return phone.finishSync();
+    },
     restartApp: async () => {
       controls.terminateApp();
       phone.runtime = await launchRuntime();

@@ -4,10 +4,7 @@ import { createNodeDevice } from '../../../dev/fakes/node/createNodeDevice';
 
 const API_URL = 'https://api.example.test';
 
-let fetch;
-let services;
-let controls;
-let dispose;
+let fetch, services, controls, dispose;
 
 beforeEach(() => {
   fetch = jest.fn(async () => Response.json({ isStored: true }));

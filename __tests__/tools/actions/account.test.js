@@ -10,9 +10,7 @@ import { startMemberPhone } from '../../support/startMemberPhone';
 const isRefresh = ({ path }) => path === '/auth/refresh';
 const rejectToken = () => buildErrorResponse(401, 'not_authenticated');
 
-let team;
-let phone;
-let projectId;
+let team, phone, projectId;
 
 beforeEach(async () => {
   ({ team, phone, projectId } = await startMemberPhone());

@@ -1,20 +1,17 @@
 import { buildLayer, createAnnotation } from '../../../dev/apiClient/annotations';
-import { uploadCapture } from '../../../dev/apiClient/captures';
 import { flattenAnnotation } from '../../../tools/actions/flattenAnnotation';
 import { saveAnnotation } from '../../../tools/actions/saveAnnotation';
 import { getCapture } from '../../../tools/database/captures';
 import { findRunnableFlattenJob } from '../../../tools/database/flattenJobs';
 import { listUnsentUploads } from '../../../tools/database/uploadQueue';
 import { startMemberPhone } from '../../support/startMemberPhone';
+import { uploadPhoto } from '../../support/uploadPhoto';
 
 const SIZE = { width: 3000, height: 4000 };
 const LAYER = buildLayer(SIZE);
 const LATER_LAYER = buildLayer(SIZE, 'Repaired');
 
-let phone;
-let team;
-let projectId;
-let captureId;
+let phone, team, projectId, captureId;
 
 beforeEach(async () => {
   ({ phone, team, projectId } = await startMemberPhone());
@@ -56,7 +53,7 @@ it('uploads the flattened copy', async () => {
 });
 
 it('runs the job for a teammate’s photo only when downloads are allowed', async () => {
-  ({ id: captureId } = await uploadCapture(team.admin, { projectId, content: Buffer.from('x') }));
+  ({ id: captureId } = await uploadPhoto(team.admin, { projectId }));
   await phone.finishSync();
 
   await saveLayer();

@@ -6,6 +6,7 @@ import {
   dropConnection,
   loseReply,
 } from '../../support/interceptors';
+import { hasFile } from '../../support/phoneFiles';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
 const isDeletion = ({ method, path }) => method === 'DELETE' && path.startsWith('/me');
@@ -15,7 +16,7 @@ const startPhoneWithUnsentPhoto = async () => {
   phone.controls.setConnectionType('cellular');
   await phone.takePhoto({ projectId });
   const [{ path }] = await phone.runQuery(listUnsentUploads);
-  const hasPhotoFile = async () => (await phone.runtime.services.files.getSizeBytes(path)) !== null;
+  const hasPhotoFile = () => hasFile(phone, path);
   return { phone, hasPhotoFile };
 };
 
@@ -32,7 +33,7 @@ it('erases the files that the user agreed to discard', async () => {
 
   await deleteAccount(phone.runtime, { discardCount: 1 });
 
-  expect(await hasPhotoFile()).toBe(false);
+  expect(hasPhotoFile()).toBe(false);
 });
 
 it.each([
@@ -44,7 +45,7 @@ it.each([
 
   await expect(deleteAccount(phone.runtime, { discardCount: 1 })).rejects.toMatchObject({ code });
 
-  expect(await hasPhotoFile()).toBe(true);
+  expect(hasPhotoFile()).toBe(true);
 });
 
 it('erases the files when the reply is lost', async () => {
@@ -53,21 +54,30 @@ it('erases the files when the reply is lost', async () => {
 
   await deleteAccount(phone.runtime, { discardCount: 1 });
 
-  expect(await hasPhotoFile()).toBe(false);
+  expect(hasPhotoFile()).toBe(false);
 });
 
-it('erases the files and the address when a pull ends the session before the reply', async () => {
-  const { phone, hasPhotoFile } = await startPhoneWithUnsentPhoto();
+describe('when a pull ends the session before the reply', () => {
+  let phone, hasPhotoFile;
+
   const pullBeforeReplying = async (_request, forwardRequest) => {
     const { sync } = phone.session;
     const response = await forwardRequest();
     await sync.pullChanges();
     return response;
   };
-  phone.interceptRequests(answerMatching(isDeletion, pullBeforeReplying));
 
-  await deleteAccount(phone.runtime, { discardCount: 1 });
+  beforeEach(async () => {
+    ({ phone, hasPhotoFile } = await startPhoneWithUnsentPhoto());
+    phone.interceptRequests(answerMatching(isDeletion, pullBeforeReplying));
+    await deleteAccount(phone.runtime, { discardCount: 1 });
+  });
 
-  expect(await hasPhotoFile()).toBe(false);
-  expect(phone.runtime.stores.account.getState().expiredEmail).toBeNull();
+  it('erases the files', () => {
+    expect(hasPhotoFile()).toBe(false);
+  });
+
+  it('does not keep the email address', () => {
+    expect(phone.runtime.stores.account.getState().expiredEmail).toBeNull();
+  });
 });

@@ -14,16 +14,11 @@ beforeEach(async () => {
 const addFile = async (fields) =>
   saveAttachment(phone.session, { projectId, file: await writePickedDocument(phone, fields) });
 
-const syncOnWifi = async () => {
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
-};
-
 it('uploads a file that was added offline before a restart', async () => {
   const attachmentId = await addFile({ content: 'permit 27' });
   await phone.restartApp();
 
-  await syncOnWifi();
+  await phone.syncOnWifi();
 
   const content = await team.viewer.api.downloadFile(`/attachments/${attachmentId}/file`);
   expect(content.toString()).toBe('permit 27');
@@ -39,7 +34,7 @@ it.each([
 it('sends no bytes of a file that was deleted while queued', async () => {
   await deleteAttachment(phone.session, { attachmentId: await addFile() });
 
-  await syncOnWifi();
+  await phone.syncOnWifi();
 
   expect(phone.requests.filter(isFileUpload)).toEqual([]);
 });
@@ -52,7 +47,7 @@ it('lists a file again when the server refuses its deletion', async () => {
     answerMatching(isDeletion, () => buildErrorResponse(403, 'permission_denied')),
   );
 
-  await syncOnWifi();
+  await phone.syncOnWifi();
 
   expect(await phone.runQuery(listAttachments, { projectId })).toMatchObject([
     { id: attachmentId },

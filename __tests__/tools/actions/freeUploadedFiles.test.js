@@ -1,5 +1,6 @@
 import { freeUploadedFiles } from '../../../tools/actions/manageStorage';
 import { getCapture } from '../../../tools/database/captures';
+import { hasFile } from '../../support/phoneFiles';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
 let server, projectId, phone;
@@ -14,16 +15,20 @@ const takeAndSyncPhoto = async () => {
   return phone.runQuery(getCapture, { captureId });
 };
 
-const hasOriginal = async ({ originalPath }) =>
-  (await phone.session.services.files.getSizeBytes(originalPath)) !== null;
+const hasOriginal = ({ originalPath }) => hasFile(phone, originalPath);
 
 it('deletes an original that the server has confirmed', async () => {
   const capture = await takeAndSyncPhoto();
 
-  const freedBytes = await freeUploadedFiles(phone.session);
+  await freeUploadedFiles(phone.session);
 
-  expect(freedBytes).toBe(capture.sizeBytes);
-  expect(await hasOriginal(capture)).toBe(false);
+  expect(hasOriginal(capture)).toBe(false);
+});
+
+it('returns the bytes that it freed', async () => {
+  const capture = await takeAndSyncPhoto();
+
+  expect(await freeUploadedFiles(phone.session)).toBe(capture.sizeBytes);
 });
 
 it('leaves the capture in its project', async () => {
@@ -40,7 +45,7 @@ it('keeps an original that waits for Wi-Fi', async () => {
 
   await freeUploadedFiles(phone.session);
 
-  expect(await hasOriginal(capture)).toBe(true);
+  expect(hasOriginal(capture)).toBe(true);
 });
 
 it('keeps an original when the server has been restored since the last pull', async () => {
@@ -49,7 +54,7 @@ it('keeps an original when the server has been restored since the last pull', as
 
   await freeUploadedFiles(phone.session);
 
-  expect(await hasOriginal(capture)).toBe(true);
+  expect(hasOriginal(capture)).toBe(true);
 });
 
 it('keeps an original when the epoch cannot be checked', async () => {
@@ -58,5 +63,5 @@ it('keeps an original when the epoch cannot be checked', async () => {
 
   await expect(freeUploadedFiles(phone.session)).rejects.toMatchObject({ code: 'unreachable' });
 
-  expect(await hasOriginal(capture)).toBe(true);
+  expect(hasOriginal(capture)).toBe(true);
 });

@@ -23,11 +23,6 @@ const importFiles = async (...fileFields) => {
   return importMedia(phone.session, { projectId, pickedFiles });
 };
 
-const syncOnWifi = async () => {
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
-};
-
 it('sends a photo as imported, with its own time and location', async () => {
   const exif = {
     DateTimeOriginal: '2024:07:04 20:25:08',
@@ -37,7 +32,7 @@ it('sends a photo as imported, with its own time and location', async () => {
   };
   const { captureIds } = await importFiles({ exif });
 
-  await syncOnWifi();
+  await phone.syncOnWifi();
 
   expect(await team.admin.api.get(`/captures/${captureIds[0]}`)).toMatchObject({
     source: 'import',
@@ -74,7 +69,7 @@ describe('duplicates', () => {
 
   it('skips a copy of a capture that a teammate uploaded', async () => {
     await uploadCapture(team.admin, { projectId, content: Buffer.from('roof') });
-    await syncOnWifi();
+    await phone.syncOnWifi();
 
     const summary = await importFiles({ content: 'roof' });
 

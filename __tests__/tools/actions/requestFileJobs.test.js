@@ -2,9 +2,7 @@ import { requestExport, requestReport } from '../../../tools/actions/requestFile
 import { createReportFixture } from '../../support/createReportFixture';
 import { startPhone } from '../../support/startPhone';
 
-let phone;
-let projectId;
-let captureId;
+let phone, projectId, captureId;
 
 beforeEach(async () => {
   const fixture = await createReportFixture();

@@ -6,9 +6,7 @@ import { getProject } from '../../../tools/database/projects';
 import { listUploadsInState } from '../../../tools/database/uploads';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
-let team;
-let phone;
-let projectId;
+let team, phone, projectId;
 
 beforeEach(async () => {
   ({ team, phone, projectId } = await startMemberPhone());

@@ -6,8 +6,7 @@ import { createTestTeam } from '../../support/createTestTeam';
 import { hasFile } from '../../support/phoneFiles';
 import { startPhone } from '../../support/startPhone';
 
-let phone;
-let download;
+let phone, download;
 
 beforeEach(async () => {
   const { team } = await createTestTeam();

@@ -4,10 +4,7 @@ import { findCapturePair } from '../../../tools/database/capturePairs';
 import { listCaptureIds, listCaptures } from '../../../tools/database/captures';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
-let phone;
-let projectId;
-let beforeId;
-let afterId;
+let phone, projectId, beforeId, afterId;
 
 beforeEach(async () => {
   ({ phone, projectId } = await startMemberPhone());

@@ -7,11 +7,10 @@ import { listServerEntities, upsertServerCopies } from '../../../tools/database/
 const KEY = { teamId: 'team', entityType: 'capture' };
 const ENTITY = { id: 'capture' };
 
-let device;
-let database;
+let device, database;
 
 beforeEach(async () => {
-  device = createNodeDevice({});
+  device = createNodeDevice({ skipsFsync: true });
   database = await openDatabase(device.services.database, 'test.db');
 });
 

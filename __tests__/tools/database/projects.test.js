@@ -1,12 +1,10 @@
-import { uploadCapture } from '../../../dev/apiClient/captures';
 import { moveCaptures } from '../../../tools/actions/editCaptures';
 import { createProject } from '../../../tools/actions/editProjects';
 import { listProjects, listProjectsByDistance } from '../../../tools/database/projects';
 import { startMemberPhone } from '../../support/startMemberPhone';
+import { uploadPhoto } from '../../support/uploadPhoto';
 
-let team;
-let phone;
-let projectId;
+let team, phone, projectId;
 
 beforeEach(async () => {
   ({ team, phone, projectId } = await startMemberPhone());
@@ -47,9 +45,8 @@ it('lists projects nearest first, and those without a pin last', async () => {
 });
 
 it('counts a capture that was moved offline in its new project', async () => {
-  const capture = await uploadCapture(team.admin, { projectId, content: Buffer.from('photo') });
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
+  const capture = await uploadPhoto(team.admin, { projectId });
+  await phone.syncOnWifi();
   phone.controls.setConnectionType('none');
   const newProjectId = await createProject(phone.session, { name: 'New build' });
 

@@ -1,8 +1,7 @@
 import { installNativeModule } from '../../support/installNativeModule';
 
 const { SharedObject } = globalThis.expo;
-let recorder;
-let player;
+let recorder, player;
 
 class AudioRecorder extends SharedObject {
   constructor(options) {

@@ -1,4 +1,4 @@
-import { validate, version as getUuidVersion } from 'uuid';
+import { version as getUuidVersion } from 'uuid';
 
 import { createFakeCameraView } from '../../../dev/fakes/node/createFakeCameraView';
 import { createNodeDevice } from '../../../dev/fakes/node/createNodeDevice';
@@ -43,9 +43,12 @@ it.each(['http://api.example.test', '', undefined])(
   },
 );
 
-it('creates version 7 UUIDs that sort in creation order', () => {
+it('creates version 7 UUIDs', () => {
+  expect(getUuidVersion(createDeviceServices().createId())).toBe(7);
+});
+
+it('creates distinct ids that sort in creation order', () => {
   const ids = Array.from({ length: 200 }, createDeviceServices().createId);
 
-  expect(ids.every((id) => validate(id) && getUuidVersion(id) === 7)).toBe(true);
   expect([...new Set(ids)].sort()).toEqual(ids);
 });

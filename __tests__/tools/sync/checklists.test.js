@@ -12,15 +12,7 @@ import { getItemTitles } from '../../../tools/database/checklists';
 import { listProjects } from '../../../tools/database/projects';
 import { startChecklistPhone } from '../../support/startChecklistPhone';
 
-let team;
-let phone;
-let projectId;
-let checklist;
-let checklistId;
-let readItems;
-let photoItemId;
-let scanItemId;
-let checkItemId;
+let team, phone, projectId, checklist, checklistId, readItems, photoItemId, scanItemId, checkItemId;
 
 beforeEach(async () => {
   const items = ['Ridge', ['Panel label', 'scan'], ['Ladder', 'check']];
@@ -37,11 +29,6 @@ const checkItem = () =>
 const scanItem = (value) =>
   saveItemScan(phone.session, { checklistId, itemId: scanItemId, value, format: 'qr' });
 
-const reconnectPhone = async () => {
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
-};
-
 it('completes a photo item with an offline shot', async () => {
   const captureId = await shootItem();
 
@@ -51,7 +38,7 @@ it('completes a photo item with an offline shot', async () => {
 
 it('reopens a synced photo item when its capture is deleted offline', async () => {
   const captureId = await shootItem();
-  await reconnectPhone();
+  await phone.syncOnWifi();
   phone.controls.setConnectionType('none');
 
   await deleteCaptures(phone.session, { captureIds: [captureId] });
@@ -71,7 +58,7 @@ it('reopens a photo item when its capture moves to another project', async () =>
 it("keeps an item done through a teammate's capture whose file has not arrived", async () => {
   const ownCaptureId = await shootItem();
   const capture = await createCapture(team.admin, { projectId, checklistItemId: photoItemId });
-  await reconnectPhone();
+  await phone.syncOnWifi();
 
   await deleteCaptures(phone.session, { captureIds: [ownCaptureId] });
 
@@ -83,7 +70,7 @@ it('sends an offline check with the time at which it was made', async () => {
   await checkItem();
   phone.controls.setNowMs(checkedAtMs + HOUR_MS);
 
-  await reconnectPhone();
+  await phone.syncOnWifi();
 
   expect(Date.parse((await fetchItems(team.admin, checklist))[2].doneAt)).toBe(checkedAtMs);
 });
@@ -92,7 +79,7 @@ it("merges an offline check with a teammate's rename", async () => {
   await checkItem();
   await team.admin.api.patch(getItemPath(checklist, 2), { title: 'Ladder tied off' });
 
-  await reconnectPhone();
+  await phone.syncOnWifi();
 
   expect((await readItems())[2]).toMatchObject({ title: 'Ladder tied off', done: true });
 });
@@ -106,7 +93,7 @@ it('sends a checklist of a project that was also created offline', async () => {
     items,
   });
 
-  await reconnectPhone();
+  await phone.syncOnWifi();
 
   expect(await fetchItems(team.admin, { id })).toMatchObject(items);
 });

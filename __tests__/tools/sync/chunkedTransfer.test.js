@@ -12,10 +12,7 @@ import { startMemberPhone } from '../../support/startMemberPhone';
 
 const MIB = 1024 * 1024;
 
-let server;
-let team;
-let phone;
-let projectId;
+let server, team, phone, projectId;
 
 beforeEach(async () => {
   ({ server, team, phone, projectId } = await startMemberPhone());
@@ -85,8 +82,7 @@ it('sends smaller chunks after the signal was lost during a transfer', async () 
   await phone.finishSync();
   phone.stopIntercepting();
 
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
+  await phone.syncOnWifi();
 
   const sizes = phone.requests.filter(isFileUpload).map(({ body }) => body.length);
   expect(sizes).toEqual([2 * MIB, MIB, MIB]);
@@ -102,8 +98,7 @@ it('holds the remaining chunks while a team-only mark made during the transfer i
     return isPatch(request) ? buildErrorResponse(503, 'service_unavailable') : forwardRequest();
   });
 
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
+  await phone.syncOnWifi();
 
   expect(await team.admin.api.get(`/captures/${captureId}`)).toMatchObject({
     uploadState: 'uploading',

@@ -20,9 +20,7 @@ import {
 } from '../../support/interceptors';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
-let team;
-let phone;
-let projectId;
+let team, phone, projectId;
 
 beforeEach(async () => {
   ({ team, phone, projectId } = await startMemberPhone());
@@ -98,8 +96,7 @@ it('sends a capture’s edits before its bytes', async () => {
   const captureId = await phone.takePhoto({ projectId });
   await updateCapture(phone.session, { captureId, fields: { isInternal: true } });
 
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
+  await phone.syncOnWifi();
 
   const writes = phone.requests.filter(
     ({ method, path }) => method !== 'GET' && path.startsWith('/captures'),
@@ -166,8 +163,7 @@ describe('a capture deleted before its upload', () => {
     const captureId = await phone.takePhoto({ projectId });
     capture = await phone.runQuery(getCapture, { captureId });
     await deleteCaptures(phone.session, { captureIds: [captureId] });
-    phone.controls.setConnectionType('wifi');
-    await phone.finishSync();
+    await phone.syncOnWifi();
   });
 
   it('sends no bytes', () => {
@@ -221,8 +217,7 @@ it('uploads a capture that was moved into a refused project and out again', asyn
   await moveCaptures(phone.session, { captureIds, projectId: refusedProjectId });
   await moveCaptures(phone.session, { captureIds, projectId });
 
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
+  await phone.syncOnWifi();
 
   expect(await phone.runQuery(listUnsentUploads)).toEqual([]);
 });

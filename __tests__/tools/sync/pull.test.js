@@ -1,5 +1,4 @@
 import { joinTeam, signUp } from '../../../dev/apiClient/accounts';
-import { uploadCapture } from '../../../dev/apiClient/captures';
 import { createProject } from '../../../dev/apiClient/projects';
 import { waitUntil } from '../../../dev/stack/waitUntil';
 import { followProject } from '../../../tools/actions/editProjects';
@@ -8,18 +7,15 @@ import { listProjects } from '../../../tools/database/projects';
 import { listUnsentUploads } from '../../../tools/database/uploadQueue';
 import { startMemberPhone } from '../../support/startMemberPhone';
 import { startPhone } from '../../support/startPhone';
+import { uploadPhoto } from '../../support/uploadPhoto';
 
-let server;
-let team;
-let phone;
-let projectId;
+let server, team, phone, projectId;
 
 beforeEach(async () => {
   ({ server, team, phone, projectId } = await startMemberPhone());
 });
 
-const uploadAsTeammate = (fields) =>
-  uploadCapture(team.admin, { projectId, content: Buffer.from('photo'), ...fields });
+const uploadAsTeammate = (fields) => uploadPhoto(team.admin, { projectId, ...fields });
 
 it('pulls a teammate’s capture when the socket signals a change', async () => {
   const { id: captureId } = await uploadAsTeammate({ caption: 'Ridge cap' });
@@ -81,8 +77,7 @@ describe('an archived project', () => {
 });
 
 describe('after the member is removed from the team', () => {
-  let uploadedCapture;
-  let unsentId;
+  let uploadedCapture, unsentId;
 
   beforeEach(async () => {
     const captureId = await phone.takePhoto({ projectId });
@@ -93,22 +88,17 @@ describe('after the member is removed from the team', () => {
     await team.admin.api.delete(`/members/${team.member.id}`);
   });
 
-  const reconnectPhone = async () => {
-    phone.controls.setConnectionType('wifi');
-    await phone.finishSync();
-  };
-
   const getOriginalSize = () =>
     phone.session.services.files.getSizeBytes(uploadedCapture.originalPath);
 
   it('removes the team’s projects', async () => {
-    await reconnectPhone();
+    await phone.syncOnWifi();
 
     expect(await phone.runQuery(listProjects, { teamId: team.id })).toEqual([]);
   });
 
   it('deletes the originals that the server holds', async () => {
-    await reconnectPhone();
+    await phone.syncOnWifi();
 
     expect(await getOriginalSize()).toBeNull();
   });
@@ -116,13 +106,13 @@ describe('after the member is removed from the team', () => {
   it('keeps an original that was acknowledged in an earlier epoch', async () => {
     server.state.epoch = 'restored';
 
-    await reconnectPhone();
+    await phone.syncOnWifi();
 
     expect(await getOriginalSize()).toBe(uploadedCapture.sizeBytes);
   });
 
   it('keeps an unsent capture with the reason', async () => {
-    await reconnectPhone();
+    await phone.syncOnWifi();
 
     expect(await phone.runQuery(listUnsentUploads)).toMatchObject([
       { id: unsentId, refusalCode: 'not_a_member' },

@@ -22,8 +22,7 @@ it('shows a capture that waits for Wi-Fi in the surviving project', async () => 
 });
 
 it('uploads that capture to the surviving project with its checklist item', async () => {
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
+  await phone.syncOnWifi();
 
   expect(await team.admin.api.get(`/captures/${captureId}`)).toMatchObject({
     projectId: target.id,

@@ -7,9 +7,7 @@ import { startMemberPhone } from '../../support/startMemberPhone';
 
 const isEdit = ({ method }) => ['PATCH', 'DELETE'].includes(method);
 
-let team;
-let phone;
-let captureId;
+let team, phone, captureId;
 
 beforeEach(async () => {
   let projectId;

@@ -1,4 +1,3 @@
-import { uploadCapture } from '../../../dev/apiClient/captures';
 import {
   deleteCaptures,
   restoreCaptures,
@@ -13,11 +12,9 @@ import {
   isPatch,
 } from '../../support/interceptors';
 import { startMemberPhone } from '../../support/startMemberPhone';
+import { uploadPhoto } from '../../support/uploadPhoto';
 
-let server;
-let team;
-let phone;
-let projectId;
+let server, team, phone, projectId;
 
 beforeEach(async () => {
   ({ server, team, phone, projectId } = await startMemberPhone());
@@ -35,7 +32,7 @@ const restoreBackup = async () => {
   await pullAndSend();
 };
 
-const uploadPhoto = async () => {
+const takeAndSyncPhoto = async () => {
   const captureId = await phone.takePhoto({ projectId, content: 'original bytes' });
   await phone.finishSync();
   return captureId;
@@ -44,13 +41,12 @@ const uploadPhoto = async () => {
 const markTeamOnly = (captureId) =>
   updateCapture(phone.session, { captureId, fields: { isInternal: true } });
 
-const uploadTeammatePhoto = () =>
-  uploadCapture(team.admin, { projectId, content: Buffer.from('photo'), isInternal: true });
+const uploadTeammatePhoto = () => uploadPhoto(team.admin, { projectId, isInternal: true });
 
 const listSentBodies = (isMatch) => phone.requests.filter(isMatch).map(({ body }) => String(body));
 
 it('sends an acknowledged file again, after its project and record', async () => {
-  const captureId = await uploadPhoto();
+  const captureId = await takeAndSyncPhoto();
 
   await restoreBackup();
 
@@ -65,7 +61,7 @@ it('sends an acknowledged file again, after its project and record', async () =>
 });
 
 it('sends only the last byte of a file that the server kept', async () => {
-  await uploadPhoto();
+  await takeAndSyncPhoto();
 
   await restoreBackup();
 
@@ -73,7 +69,7 @@ it('sends only the last byte of a file that the server kept', async () => {
 });
 
 it('sends the whole of a file that the server lost', async () => {
-  server.state.teams.get(team.id).files.delete(await uploadPhoto());
+  server.state.teams.get(team.id).files.delete(await takeAndSyncPhoto());
 
   await restoreBackup();
 
@@ -81,7 +77,7 @@ it('sends the whole of a file that the server lost', async () => {
 });
 
 it('creates a capture again as team-only, also in a project that it no longer follows', async () => {
-  await markTeamOnly(await uploadPhoto());
+  await markTeamOnly(await takeAndSyncPhoto());
   await phone.finishSync();
   await team.admin.api.patch(`/projects/${projectId}`, { status: 'archived' });
 
@@ -107,7 +103,7 @@ it('repeats no edit that the backup holds', async () => {
 });
 
 it('keeps an edit that the restored server answers with 404', async () => {
-  const captureId = await uploadPhoto();
+  const captureId = await takeAndSyncPhoto();
   phone.controls.setForeground(false);
   server.state.epoch = 'restored';
   phone.interceptRequests(answerMatching(isPatch, () => buildErrorResponse(404, 'not_found')));
@@ -119,7 +115,7 @@ it('keeps an edit that the restored server answers with 404', async () => {
 });
 
 it('sends a file that was in the trash during the restore once it is taken out', async () => {
-  const capture = await phone.runQuery(getCapture, { captureId: await uploadPhoto() });
+  const capture = await phone.runQuery(getCapture, { captureId: await takeAndSyncPhoto() });
   await deleteCaptures(phone.session, { captureIds: [capture.id] });
   await restoreBackup();
 

@@ -13,9 +13,7 @@ import {
 } from '../../support/interceptors';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
-let team;
-let phone;
-let projectId;
+let team, phone, projectId;
 
 beforeEach(async () => {
   ({ team, phone, projectId } = await startMemberPhone());
@@ -48,8 +46,7 @@ it('uploads a photo of a project created offline, after a restart', async () => 
   const captureId = await phone.takePhoto({ projectId: newProjectId });
   await phone.restartApp();
 
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
+  await phone.syncOnWifi();
 
   const capture = await team.admin.api.get(`/captures/${captureId}`);
   expect(capture).toMatchObject({ projectId: newProjectId, uploadState: 'uploaded' });
@@ -250,8 +247,7 @@ it('does not send a file again at each tick while the disk is too full to record
   phone.controls.setConnectionType('none');
   await phone.takePhoto({ projectId });
   phone.session.database.runStatement = () => Promise.reject(new Error('database or disk is full'));
-  phone.controls.setConnectionType('wifi');
-  await phone.finishSync();
+  await phone.syncOnWifi();
 
   await advanceAndSync(60_000);
 
