@@ -7,10 +7,8 @@ export default defineConfig({
   testDir: 'e2e',
   globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
-  workers: 2,
+  workers: '75%',
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on a retry is listed as flaky.
-  retries: process.env.CI ? 2 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 20_000 },

@@ -1,11 +1,9 @@
 import { uploadCapture } from '../../dev/apiClient/captures';
-import { createProject } from '../../dev/apiClient/projects';
 import { test as teamTest } from './fixtures';
 
 export { expect } from './fixtures';
 
 export const test = teamTest.extend({
-  project: async ({ team }, provide) => provide(await createProject(team.member)),
   /** Uploads a capture to `project` as the member. */
   addCapture: ({ team, project }, provide) =>
     provide((fields) => uploadCapture(team.member, { projectId: project.id, ...fields })),

@@ -1,5 +1,6 @@
 import { createChecklist } from '../../dev/apiClient/checklists';
 import { createProject } from '../../dev/apiClient/projects';
+import { openAccountTile } from './accountSteps';
 import { openProject } from './projects';
 
 export const createProjectChecklist = async (account, items) => {
@@ -30,7 +31,4 @@ export const shootItem = async (phone, title) => {
   await phone.getButton(new RegExp(`^${title}, Done`)).waitFor();
 };
 
-export const openTemplates = async (phone) => {
-  await phone.openTab('Account');
-  await phone.getButton(/^Templates/).click();
-};
+export const openTemplates = (phone) => openAccountTile(phone, /^Templates/);

@@ -1,4 +1,3 @@
-import { createProject } from '../../dev/apiClient/projects';
 import { createMemoryServer } from '../../dev/memoryServer/createMemoryServer';
 import { router, validator } from '../../dev/memoryServer/openApi';
 import { test as baseTest, expect } from './fixtures';
@@ -26,7 +25,6 @@ export const test = baseTest.extend({
   usesMemoryServer: [false, { option: true }],
   server: ({ usesMemoryServer }, provide) =>
     provide(addSchemaCheck(usesMemoryServer ? createMemoryServer() : djangoServer)),
-  project: async ({ team }, provide) => provide(await createProject(team.member)),
 });
 
 export const readError = async (response) => ({

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { createProject } from '../../dev/apiClient/projects';
 import { createTestTeam } from './accounts';
 import { createPhone } from './phone';
 import { djangoServer } from './server';
@@ -28,6 +29,8 @@ export const test = baseTest.extend({
   expectedErrorPattern: [null, { option: true }],
 
   team: async ({ server }, provide) => provide(await createTestTeam(server)),
+
+  project: async ({ team }, provide) => provide(await createProject(team.member)),
 
   /** Opens a page in a new browser context. An error in that page fails the test. */
   openPage: async ({ browser, expectedErrorPattern }, provide, testInfo) => {

@@ -1,3 +1,5 @@
+import { openAccountTile } from './accountSteps';
+
 export const searchLibrary = (phone, text) => phone.getField(phone.t('library.search')).fill(text);
 
 /** Opens the tag sheet for the Library photos whose labels match `labels`. */
@@ -16,7 +18,6 @@ export const tagPhoto = async (phone, label, tagName) => {
 };
 
 export const openStorage = async (phone) => {
-  await phone.openTab('Account');
-  await phone.getText('Settings').click();
+  await openAccountTile(phone, 'Settings');
   await phone.getText('Storage').click();
 };

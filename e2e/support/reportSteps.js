@@ -1,5 +1,7 @@
 import sharp from 'sharp';
 
+import { chooseProjectAction, openProject } from './projects';
+
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="256" height="256">
   <rect width="256" height="256" rx="48" fill="#06142A"/>
   <path d="M44 150 128 72l84 78M84 184l44-40 44 40" fill="none" stroke="#FFF" stroke-width="20"/>
@@ -9,8 +11,7 @@ export const uploadLogo = async (admin) =>
   admin.api.uploadFile('/team/logo', await sharp(Buffer.from(LOGO_SVG)).png().toBuffer());
 
 export const openReportsTab = async (phone, project) => {
-  await phone.openTab('Projects');
-  await phone.getText(project.address).click();
+  await openProject(phone, project.address);
   await phone.openTab('Reports');
 };
 
@@ -20,10 +21,8 @@ export const openReportBuilder = async (phone, project) => {
 };
 
 export const openProjectExports = async (phone, project) => {
-  await phone.openTab('Projects');
-  await phone.getText(project.address).click();
-  await phone.getButton('More options').click();
-  await phone.getButton('Export ZIP').click();
+  await openProject(phone, project.address);
+  await chooseProjectAction(phone, 'Export ZIP');
 };
 
 /** Shows the phone each report or export with these fields, by its index in a list. */
