@@ -33,6 +33,6 @@ class SignInCode(models.Model):
 class DeviceSession(UuidModel):
     """One sign-in on one phone. Deleting the row revokes its access and refresh tokens."""
 
-    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="device_sessions")
+    user = models.ForeignKey(User, models.CASCADE, related_name="device_sessions")
     refresh_count = models.PositiveIntegerField(default=0)
     refreshed_at = models.DateTimeField(default=timezone.now)

@@ -8,9 +8,9 @@ from common.jobs import schedule_periodic_task
 
 
 @shared_task
-def delete_expired_credentials() -> None:
+def delete_expired_credentials_task() -> None:
     delete_expired_codes()
     delete_expired_sessions()
 
 
-schedule_periodic_task(delete_expired_credentials, interval=timedelta(hours=1))
+schedule_periodic_task(delete_expired_credentials_task, interval=timedelta(hours=1))

@@ -34,12 +34,12 @@ def issue_tokens(session: DeviceSession) -> TokenPair:
 
 
 def parse_access_token(encoded_token: str) -> UUID:
-    """Returns the session id, or raises AuthenticationFailed."""
+    """Return the session id, or raise AuthenticationFailed."""
     return UUID(_decode_token(AccessToken, encoded_token)[SESSION_ID_CLAIM])
 
 
 def parse_refresh_token(encoded_token: str) -> RefreshClaims:
-    """Returns the token's claims, or raises AuthenticationFailed."""
+    """Return the token's claims, or raise AuthenticationFailed."""
     token = _decode_token(RefreshToken, encoded_token)
     return RefreshClaims(
         user_id=UUID(token[api_settings.USER_ID_CLAIM]),

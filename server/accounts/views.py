@@ -26,7 +26,7 @@ from common.views import PublicView
 class SendCodeView(PublicView):
     @extend_schema(operation_id="sendCode", request=SendCodeSerializer, responses={204: None})
     def post(self, request: Request) -> Response:
-        """Emails a 6-digit code. Known and unknown addresses get the same reply."""
+        """Email a 6-digit code. Known and unknown addresses get the same reply."""
         fields = parse_input(SendCodeSerializer, request.data)
         email = fields["email"]
         locale = fields.get("locale") or get_user_locale(email=email, default=get_language())
@@ -39,7 +39,7 @@ class VerifyCodeView(PublicView):
         operation_id="verifyCode", request=VerifyCodeSerializer, responses=SignInSerializer
     )
     def post(self, request: Request) -> Response:
-        """Signs in, and creates the account if the address is new."""
+        """Sign in, and create the account if the address is new."""
         fields = {"locale": get_language(), **parse_input(VerifyCodeSerializer, request.data)}
         return _build_sign_in_response(codes.verify_code(**fields))
 

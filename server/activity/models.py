@@ -23,9 +23,9 @@ class Activity(SyncedModel):
     is_project_scoped = True
     user_lookups = ("actor",)
 
-    team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="+")
-    project = models.ForeignKey(Project, on_delete=models.CASCADE, related_name="activities")
-    actor = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+    team = models.ForeignKey(Team, models.CASCADE, related_name="+")
+    project = models.ForeignKey(Project, models.CASCADE, related_name="activities")
+    actor = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     type = models.CharField(max_length=32, choices=ActivityType)
     ref_id = models.UUIDField(db_index=True)
     at = models.DateTimeField()

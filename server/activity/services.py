@@ -19,7 +19,7 @@ def record_activity(
     at: datetime | None = None,
     details: dict[str, Any] | None = None,
 ) -> Activity:
-    """Adds a feed entry. Viewers read `details`, and it outlives accounts: no slugs or names."""
+    """Add a feed entry. Viewers read `details`, and it outlives accounts: no slugs or names."""
     with lock_team(team_id):
         activity = Activity.objects.create(
             team_id=team_id,
@@ -34,10 +34,18 @@ def record_activity(
     return activity
 
 
-def delete_activities(*, team_id: UUID, ref_ids: Iterable[UUID], type: str | None = None) -> None:
+def delete_activities(
+    *,
+    team_id: UUID,
+    ref_ids: Iterable[UUID],
+    type: str | None = None,
+    details: dict[str, Any] | None = None,
+) -> None:
     activities = Activity.objects.filter(team_id=team_id, ref_id__in=list(ref_ids))
     if type is not None:
         activities = activities.filter(type=type)
+    if details is not None:
+        activities = activities.filter(details__contains=details)
     with lock_team(team_id):
         record_deletions(activities)
         activities.delete()

@@ -1,7 +1,7 @@
-from django.conf import settings
 from django.db import models
 from django.utils import timezone
 
+from accounts.models import User
 from changes.models import SyncedModel
 from mediafiles.models import UploadedFile
 from projects.models import Project
@@ -20,12 +20,7 @@ class Attachment(SyncedModel, UploadedFile):
 
     team = models.ForeignKey(Team, models.CASCADE, related_name="+")
     project = models.ForeignKey(Project, models.CASCADE, related_name="attachments")
-    author = models.ForeignKey(
-        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
-    )
+    author = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     created_at = models.DateTimeField(default=timezone.now)
     deleted_at = models.DateTimeField(null=True)
-
-    def __str__(self) -> str:
-        return f"attachment {self.id}"

@@ -1,5 +1,3 @@
-from typing import Any
-
 from rest_framework import serializers
 
 from attachments.models import MAX_NAME_LENGTH, Attachment
@@ -26,7 +24,7 @@ class AttachmentSerializer(serializers.ModelSerializer[Attachment]):
         ]
 
 
-class AttachmentCreateSerializer(serializers.Serializer[dict[str, Any]]):
+class AttachmentCreateSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     project_id = serializers.UUIDField()
     name = CleanTextField(max_length=MAX_NAME_LENGTH)

@@ -46,12 +46,12 @@ def delete_attachment(*, membership: Membership, attachment_id: UUID) -> None:
             delete_activities(team_id=attachment.team_id, ref_ids=[attachment.id])
 
 
-def inspect_attachment_file(attachment: Attachment, file: IO[bytes]) -> MediaInfo:
+def _inspect_attachment_file(attachment: Attachment, file: IO[bytes]) -> MediaInfo:
     # filetype knows binary signatures only, so HTML and SVG never get a type that runs scripts.
     return MediaInfo(filetype.guess_mime(file.read(SIGNATURE_BYTES)) or UNKNOWN_CONTENT_TYPE)
 
 
-def complete_attachment_upload(attachment: Attachment, media_info: MediaInfo) -> None:
+def _complete_attachment_upload(attachment: Attachment, media_info: MediaInfo) -> None:
     if attachment.deleted_at is None:
         record_activity(
             team_id=attachment.team_id,
@@ -64,7 +64,7 @@ def complete_attachment_upload(attachment: Attachment, media_info: MediaInfo) ->
 
 
 ATTACHMENT_UPLOAD_HANDLER = UploadHandler(
-    inspect_file=inspect_attachment_file,
-    complete_upload=complete_attachment_upload,
+    inspect_file=_inspect_attachment_file,
+    complete_upload=_complete_attachment_upload,
     publish_change=record_change,
 )

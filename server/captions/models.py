@@ -1,8 +1,8 @@
-from django.conf import settings
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
+from accounts.models import User
 from captions.errors import FailureReason
 from captures.models import Capture
 from common.models import LeasedJob, Locale, UuidModel
@@ -20,9 +20,7 @@ class TranscribeState(models.TextChoices):
 class VoiceCaption(UuidModel, UploadedFile, LeasedJob):
     team = models.ForeignKey(Team, models.CASCADE, related_name="+")
     capture = models.ForeignKey(Capture, models.CASCADE, related_name="voice_captions")
-    author = models.ForeignKey(
-        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
-    )
+    author = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     language = models.CharField(max_length=2, choices=Locale)
     duration_s = models.PositiveSmallIntegerField(null=True)
     created_at = models.DateTimeField(default=timezone.now)

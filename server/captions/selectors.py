@@ -8,7 +8,7 @@ from captures.selectors import list_live_captures
 
 
 def get_voice_caption(*, team_id: UUID, voice_caption_id: UUID) -> VoiceCaption:
-    """Returns the voice caption even if its capture is in the trash."""
+    """Return the voice caption even if its capture is in the trash."""
     return get_object_or_404(VoiceCaption, team_id=team_id, id=voice_caption_id)
 
 

@@ -1,5 +1,3 @@
-from typing import Any
-
 from rest_framework import serializers
 
 from captions.models import VoiceCaption
@@ -44,7 +42,7 @@ class VoiceCaptionSerializer(CaptureVoiceCaptionSerializer):
         ]
 
 
-class VoiceCaptionCreateSerializer(serializers.Serializer[dict[str, Any]]):
+class VoiceCaptionCreateSerializer(serializers.Serializer):
     """The uploaded file later corrects `durationS`."""
 
     id = serializers.UUIDField()

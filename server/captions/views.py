@@ -48,7 +48,7 @@ class VoiceCaptionDetailView(TeamView):
 
     @extend_schema(operation_id="deleteVoiceCaption", responses={204: None})
     def delete(self, request: Request, pk: UUID) -> Response:
-        """Deletes the audio and its transcript. Only its author or an admin may."""
+        """Delete the audio and its transcript. Only its author or an admin may."""
         delete_voice_caption(membership=self.membership, voice_caption_id=pk)
         return Response(status=204)
 
@@ -58,7 +58,7 @@ class VoiceCaptionRetryView(TeamView):
 
     @extend_schema(operation_id="retryVoiceCaption", request=None, responses=CaptureSerializer)
     def post(self, request: Request, pk: UUID) -> Response:
-        """Queues a failed transcription again."""
+        """Queue a failed transcription again."""
         capture = retry_transcription(team_id=self.membership.team_id, voice_caption_id=pk)
         return Response(serialize_capture(capture))
 

@@ -16,13 +16,13 @@ from common.fields import CleanTextField
 MAX_ORDER = 2**31 - 1
 
 
-class TemplateItemSerializer(serializers.Serializer[dict[str, Any]]):
+class TemplateItemSerializer(serializers.Serializer):
     title = CleanTextField(max_length=MAX_TITLE_LENGTH)
     type = serializers.ChoiceField(ChecklistItemType.choices)
     order = serializers.IntegerField(min_value=0, max_value=MAX_ORDER)
 
 
-class TemplateUpdateSerializer(serializers.Serializer[dict[str, Any]]):
+class TemplateUpdateSerializer(serializers.Serializer):
     # Parsing with partial=True instead would make each item's own fields optional too.
     name = CleanTextField(max_length=MAX_NAME_LENGTH, required=False)
     items = serializers.ListField(
@@ -42,7 +42,7 @@ class ChecklistItemCreateSerializer(TemplateItemSerializer):
     id = serializers.UUIDField()
 
 
-class ChecklistItemsCreateSerializer(serializers.Serializer[dict[str, Any]]):
+class ChecklistItemsCreateSerializer(serializers.Serializer):
     items = serializers.ListField(child=ChecklistItemCreateSerializer(), max_length=MAX_ITEM_COUNT)
 
     def validate_items(self, items: list[dict[str, Any]]) -> list[dict[str, Any]]:
@@ -51,7 +51,7 @@ class ChecklistItemsCreateSerializer(serializers.Serializer[dict[str, Any]]):
         return items
 
 
-class ChecklistItemUpdateSerializer(serializers.Serializer[dict[str, Any]]):
+class ChecklistItemUpdateSerializer(serializers.Serializer):
     title = CleanTextField(max_length=MAX_TITLE_LENGTH)
     is_not_applicable = serializers.BooleanField()
     done = serializers.BooleanField(help_text="For a check item only.")
@@ -70,7 +70,7 @@ class ChecklistItemUpdateSerializer(serializers.Serializer[dict[str, Any]]):
     )
 
 
-class ChecklistUpdateSerializer(serializers.Serializer[dict[str, Any]]):
+class ChecklistUpdateSerializer(serializers.Serializer):
     name = CleanTextField(max_length=MAX_NAME_LENGTH)
 
 
@@ -80,5 +80,5 @@ class ChecklistCreateSerializer(ChecklistUpdateSerializer, ChecklistItemsCreateS
     template_id = serializers.UUIDField(allow_null=True, required=False)
 
 
-class ChecklistQuerySerializer(serializers.Serializer[dict[str, Any]]):
+class ChecklistQuerySerializer(serializers.Serializer):
     project_id = serializers.UUIDField(required=False)

@@ -1,10 +1,10 @@
 from datetime import datetime
 
-from django.conf import settings
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
+from accounts.models import User
 from changes.models import SyncedModel
 from common.models import UuidModel
 from common.times import convert_to_utc_offset
@@ -35,9 +35,6 @@ class ChecklistTemplate(SyncedModel):
     items = models.JSONField(default=list)
     created_at = models.DateTimeField(default=timezone.now)
 
-    def __str__(self) -> str:
-        return f"checklist template {self.id}"
-
 
 class Checklist(SyncedModel):
     entity_type = "checklist"
@@ -52,9 +49,6 @@ class Checklist(SyncedModel):
     created_at = models.DateTimeField(default=timezone.now)
     deleted_at = models.DateTimeField(null=True)
 
-    def __str__(self) -> str:
-        return f"checklist {self.id}"
-
 
 class ChecklistItem(UuidModel):
     """Scan and check items store their completion. `results.py` derives that of a photo item."""
@@ -64,9 +58,7 @@ class ChecklistItem(UuidModel):
     type = models.CharField(max_length=5, choices=ChecklistItemType)
     order = models.PositiveIntegerField()
     is_not_applicable = models.BooleanField(default=False)
-    completed_by = models.ForeignKey(
-        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
-    )
+    completed_by = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     completed_at = models.DateTimeField(null=True)
     utc_offset_minutes = models.SmallIntegerField(default=0)
     scan_value = models.TextField(blank=True)
@@ -85,9 +77,6 @@ class ChecklistItem(UuidModel):
                 name="only_scan_item_has_value",
             ),
         ]
-
-    def __str__(self) -> str:
-        return f"{self.type} item {self.id}"
 
     @property
     def local_completed_at(self) -> datetime | None:

@@ -1,7 +1,7 @@
-"""Wording and formats that reports and exports share. A time is shown in its own offset."""
+"""Formats that reports, exports and galleries share. A time is shown in its own offset."""
 
 from collections.abc import Sequence
-from datetime import datetime
+from datetime import date, datetime
 
 from babel import Locale, UnknownLocaleError, dates
 from django.utils.translation import gettext, pgettext
@@ -20,9 +20,21 @@ def get_job_locale(job: FileJob) -> Locale:
         return Locale(job.language)
 
 
-def format_date_time(value: datetime, locale: Locale) -> str:
+def format_long_date(value: date, locale: Locale | str) -> str:
+    return dates.format_date(value, "long", locale=locale)
+
+
+def format_date_range(start: date, end: date, locale: Locale | str) -> str:
+    return dates.format_interval(start, end, "yMMMd", locale=locale)
+
+
+def format_time(value: datetime, locale: Locale | str) -> str:
+    return dates.format_time(value.time(), "short", locale=locale)
+
+
+def format_date_time(value: datetime, locale: Locale | str) -> str:
     formatted_date = dates.format_date(value.date(), "medium", locale=locale)
-    return f"{formatted_date}, {dates.format_time(value.time(), 'short', locale=locale)}"
+    return f"{formatted_date}, {format_time(value, locale)}"
 
 
 def format_utc_offset(value: datetime) -> str:
@@ -53,7 +65,7 @@ def format_capture_details(capture: Capture, locale: Locale) -> list[str]:
 
 
 def format_claim_facts(project: Project, locale: Locale) -> dict[str, str]:
-    loss_date = project.loss_date and dates.format_date(project.loss_date, "long", locale=locale)
+    loss_date = project.loss_date and format_long_date(project.loss_date, locale)
     facts = {
         gettext("Customer"): project.customer_name,
         gettext("Claim or job number"): project.claim_number,

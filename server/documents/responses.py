@@ -1,5 +1,3 @@
-from http import HTTPStatus
-
 from django.http import HttpRequest
 from django.http.response import HttpResponseBase
 from django.shortcuts import render
@@ -28,4 +26,4 @@ def build_job_file_response(
 
 def build_unavailable_link_response(request: HttpRequest, *, hint: str) -> HttpResponseBase:
     context = {"title": gettext("This link is no longer available."), "hint": hint}
-    return render(request, "common/notice.html", context, status=HTTPStatus.GONE)
+    return render(request, "common/notice.html", context, status=410)

@@ -4,7 +4,6 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from typing import IO, Any
 
-from babel import dates
 from django.template.loader import get_template, render_to_string
 
 from documents import formats
@@ -73,7 +72,7 @@ def _render_page(template: str, export: ExportJob, context: Mapping[str, Any]) -
     locale = formats.get_job_locale(export)
     shared_context = {
         "export": export,
-        "export_date": dates.format_date(export.local_created_at.date(), "long", locale=locale),
+        "export_date": formats.format_long_date(export.local_created_at.date(), locale),
         "excluded_captures": formats.format_excluded_captures(export),
     }
     return render_to_string(template, {**shared_context, **context})

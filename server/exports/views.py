@@ -32,7 +32,7 @@ class ExportListView(TeamView):
         responses=build_page_serializer(ExportJobSerializer),
     )
     def get(self, request: Request) -> Response:
-        """Lists the caller's own exports that have not expired."""
+        """List the caller's own exports that have not expired."""
         query = parse_input(ExportQuerySerializer, request.query_params)
         exports = selectors.list_exports(membership=self.membership, **query)
         return build_page_response(paginate_queryset(exports, request), ExportJobSerializer)
@@ -65,7 +65,7 @@ class ExportDetailView(TeamView):
 
     @extend_schema(operation_id="deleteExport", responses={204: None})
     def delete(self, request: Request, export_id: UUID) -> Response:
-        """Stops the export if it is running, ends its link and removes its file."""
+        """Stop the export if it is running, end its link and remove its file."""
         services.delete_export(membership=self.membership, export_id=export_id)
         return Response(status=204)
 
@@ -75,7 +75,7 @@ class ExportRetryView(TeamView):
 
     @extend_schema(operation_id="retryExport", request=None, responses=ExportJobSerializer)
     def post(self, request: Request, export_id: UUID) -> Response:
-        """Queues a failed export again. An export in any other state is unchanged."""
+        """Queue a failed export again. An export in any other state is unchanged."""
         export = services.retry_export(membership=self.membership, export_id=export_id)
         return Response(ExportJobSerializer(export).data)
 

@@ -22,7 +22,7 @@ class Project(SyncedModel):
     entity_type = "project"
     user_lookups = ("created_by",)
 
-    team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="projects")
+    team = models.ForeignKey(Team, models.CASCADE, related_name="projects")
     name = models.CharField(max_length=MAX_NAME_LENGTH)
     address = models.CharField(max_length=MAX_ADDRESS_LENGTH, blank=True)
     lat = models.FloatField(null=True)
@@ -37,7 +37,7 @@ class Project(SyncedModel):
     # Projects that were merged into this one. A phone that was offline may still name them.
     merged_project_ids = ArrayField(models.UUIDField(), default=list)
     content_version = models.BigIntegerField(default=0)
-    created_by = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+    created_by = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
     deleted_at = models.DateTimeField(null=True)
 

@@ -26,7 +26,7 @@ def get_project_including_deleted(*, team_id: UUID, project_id: UUID) -> Project
 
 
 def get_writable_project(*, team_id: UUID, project_id: UUID) -> Project:
-    """Distinguishes a project in the trash, so that the phone can explain the refusal."""
+    """Distinguish a project in the trash, so that the phone can explain the refusal."""
     project = get_project_including_deleted(team_id=team_id, project_id=project_id)
     if project.deleted_at is not None:
         raise ApiError("project_deleted", f"Project {project_id} is deleted", status_code=409)
@@ -34,12 +34,12 @@ def get_writable_project(*, team_id: UUID, project_id: UUID) -> Project:
 
 
 def list_merge_targets(*, team_id: UUID, project_id: UUID) -> QuerySet[Project]:
-    """Returns the one project that `project_id` was merged into, if any."""
+    """Return the one project that `project_id` was merged into, if any."""
     return Project.objects.filter(team_id=team_id, merged_project_ids__contains=[project_id])
 
 
 def get_destination_project(*, team_id: UUID, project_id: UUID) -> Project:
-    """Returns the writable project that takes content sent for `project_id`, following a merge."""
+    """Return the writable project that takes content sent for `project_id`, following a merge."""
     try:
         return get_writable_project(team_id=team_id, project_id=project_id)
     except Http404:

@@ -20,7 +20,7 @@ from teams.models import Membership
 def create_project(
     *, membership: Membership, project_id: UUID, fields: dict[str, Any]
 ) -> tuple[Project, bool]:
-    """Returns the project and whether it was created. A repeat returns the stored project."""
+    """Return the project and whether it was created. A repeat returns the stored project."""
     _check_pin(fields.get("lat"), fields.get("lng"))
     with lock_team(membership.team_id):
         if list_merge_targets(team_id=membership.team_id, project_id=project_id).exists():
@@ -46,7 +46,7 @@ def update_project(*, team_id: UUID, project_id: UUID, fields: dict[str, Any]) -
 
 
 def delete_project(*, team_id: UUID, project_id: UUID) -> None:
-    """Moves the project to the trash. Its contents stay as they are until it is purged."""
+    """Move the project to the trash. Its contents stay as they are until it is purged."""
     with lock_team(team_id):
         project = get_project_including_deleted(team_id=team_id, project_id=project_id)
         _save_project(project, {"deleted_at": project.deleted_at or timezone.now()})

@@ -68,7 +68,7 @@ class ProjectDetailView(TeamView):
 
     @extend_schema(operation_id="deleteProject", responses={204: None})
     def delete(self, request: Request, project_id: UUID) -> Response:
-        """Moves the project to the trash for 30 days."""
+        """Move the project to the trash for 30 days."""
         services.delete_project(team_id=self.membership.team_id, project_id=project_id)
         return Response(status=204)
 

@@ -3,7 +3,7 @@
 from collections.abc import Mapping, Sequence
 from uuid import UUID
 
-from babel import Locale, dates
+from babel import Locale
 from django.utils.translation import gettext, ngettext
 
 from captures.models import Capture, CaptureKind
@@ -61,10 +61,10 @@ def _compose_cover_facts(
 ) -> dict[str, str]:
     days = [capture.local_taken_at.date() for capture in captures]
     period_label = ngettext("%(count)d photo taken", "%(count)d photos taken", len(days))
-    period = dates.format_interval(min(days), max(days), "yMMMd", locale=locale)
+    period = formats.format_date_range(min(days), max(days), locale)
     if min(days) == max(days):
-        period = dates.format_date(days[0], "long", locale=locale)
-    report_date = dates.format_date(report.local_created_at.date(), "long", locale=locale)
+        period = formats.format_long_date(days[0], locale)
+    report_date = formats.format_long_date(report.local_created_at.date(), locale)
     return {
         **formats.format_claim_facts(report.project, locale),
         period_label % {"count": len(days)}: period,

@@ -49,7 +49,7 @@ class ReportListView(TeamView):
         responses={200: ReportSerializer, 201: ReportSerializer},
     )
     def post(self, request: Request) -> Response:
-        """Queues a PDF of the chosen captures that are uploaded and not team-only."""
+        """Queue a PDF of the chosen captures that are uploaded and not team-only."""
         fields = parse_input(ReportCreateSerializer, request.data)
         report, is_created = services.create_report(
             membership=self.membership,
@@ -81,7 +81,7 @@ class ReportRetryView(TeamView):
 
     @extend_schema(operation_id="retryReport", request=None, responses=ReportSerializer)
     def post(self, request: Request, report_id: UUID) -> Response:
-        """Queues a failed report again. A report in any other state is unchanged."""
+        """Queue a failed report again. A report in any other state is unchanged."""
         report = services.retry_report(team_id=self.membership.team_id, report_id=report_id)
         return Response(ReportSerializer(report).data)
 
@@ -100,7 +100,7 @@ class ReportViewLinkView(TeamView):
 
     @extend_schema(operation_id="getReportViewLink", responses=ReportViewLinkSerializer)
     def get(self, request: Request, report_id: UUID) -> Response:
-        """Returns an address at which a browser shows the PDF for the next 10 minutes."""
+        """Return an address at which a browser shows the PDF for the next 10 minutes."""
         report = selectors.get_report(team_id=self.membership.team_id, report_id=report_id)
         return Response({"url": build_view_url(report=report, membership=self.membership)})
 

@@ -7,6 +7,7 @@ from django.db import models
 from django.urls import reverse
 from django.utils import timezone
 
+from accounts.models import User
 from captures.models import Capture
 from checklists.selectors import ItemTitles, get_display_caption, get_item_titles
 from common.models import UuidModel
@@ -29,7 +30,7 @@ def generate_slug() -> str:
 
 
 class ShareLink(UuidModel):
-    project = models.ForeignKey(Project, on_delete=models.CASCADE, related_name="share_links")
+    project = models.ForeignKey(Project, models.CASCADE, related_name="share_links")
     slug = models.CharField(max_length=SLUG_LENGTH, unique=True, default=generate_slug)
     # For the team's own use; the gallery does not show it.
     label = models.CharField(max_length=MAX_LABEL_LENGTH, blank=True)
@@ -41,7 +42,7 @@ class ShareLink(UuidModel):
     expiry_utc_offset_minutes = models.SmallIntegerField(default=0)
     revoked_at = models.DateTimeField(null=True)
     # The people to whom the API has returned the URL.
-    disclosed_to = models.ManyToManyField(settings.AUTH_USER_MODEL, related_name="disclosed_links")
+    disclosed_to = models.ManyToManyField(User, related_name="disclosed_links")
     # One of those people has left the team, so the link may gain no capture.
     is_frozen = models.BooleanField(default=False)
     # Set by a merge, so that the gallery shows no name or address of the other project.
@@ -49,13 +50,8 @@ class ShareLink(UuidModel):
     original_project_address = models.TextField(blank=True)
     view_count = models.PositiveIntegerField(default=0)
     download_count = models.PositiveIntegerField(default=0)
-    created_by = models.ForeignKey(
-        settings.AUTH_USER_MODEL, on_delete=models.SET_NULL, null=True, related_name="+"
-    )
+    created_by = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
-
-    def __str__(self) -> str:
-        return str(self.id)
 
     @property
     def state(self) -> ShareLinkState:

@@ -42,7 +42,7 @@ class ShareLinkUpdateSerializer(serializers.Serializer):
     def validate_expires_at(self, expires_at: datetime | None) -> datetime | None:
         if expires_at is not None and expires_at <= timezone.now():
             raise serializers.ValidationError(
-                f"expiresAt {expires_at.isoformat()} is not in the future.", code="not_in_future"
+                f"expiresAt {expires_at.isoformat()} is not in the future", code="not_in_future"
             )
         return expires_at
 
@@ -50,7 +50,7 @@ class ShareLinkUpdateSerializer(serializers.Serializer):
         is_scope_unchanged = self.partial and "all" not in attrs and "capture_ids" not in attrs
         if not is_scope_unchanged and bool(attrs.get("all")) == bool(attrs.get("capture_ids")):
             raise serializers.ValidationError(
-                {"capture_ids": "Send either a non-empty captureIds or all=true."}, code="invalid"
+                {"capture_ids": "Send either a non-empty captureIds or all=true"}, code="invalid"
             )
         return attrs
 

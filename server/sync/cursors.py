@@ -12,7 +12,7 @@ def encode_cursor(*, epoch: str, version: int) -> str:
 
 
 def parse_cursor_version(*, cursor: str | None, epoch: str) -> int:
-    """Returns 0 for no cursor, and for a cursor from another epoch, whose versions are void."""
+    """Return 0 for no cursor, and for a cursor from another epoch, whose versions are void."""
     if not cursor:
         return 0
     match = CURSOR_PATTERN.fullmatch(cursor)

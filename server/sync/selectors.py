@@ -15,7 +15,7 @@ PAGE_SIZE = 200
 def get_change_page(
     *, team_id: UUID, project_id: UUID | None = None, cursor: str | None = None
 ) -> dict[str, Any]:
-    """Returns the changes after `cursor` in the team scope, or in the scope of `project_id`."""
+    """Return the changes after `cursor` in the team scope, or in the scope of `project_id`."""
     epoch = get_epoch()
     cursor_version = parse_cursor_version(cursor=cursor, epoch=epoch)
     scope = SyncChange.objects.filter(team_id=team_id, project_id=project_id)
@@ -36,7 +36,7 @@ def get_change_page(
 
 
 def _serialize_entities(team_id: UUID, changes: list[SyncChange]) -> dict[tuple[str, UUID], Any]:
-    """Loads each entity type in one query, plus the prefetches that its selector declares."""
+    """Load each entity type in one query, plus the prefetches that its selector declares."""
     ids_by_type = defaultdict(list)
     for change in changes:
         if not change.is_deleted:

@@ -18,7 +18,7 @@ class SyncView(TeamView):
         responses=ChangePageSerializer,
     )
     def get(self, request: Request) -> Response:
-        """Lists the changes after `cursor` in the team scope, or in the scope of `projectId`.
+        """List the changes after `cursor` in the team scope, or in the scope of `projectId`.
 
         A cursor from another epoch starts again from the beginning.
         """

@@ -31,9 +31,6 @@ class Tag(SyncedModel):
     class Meta:
         constraints = [models.UniqueConstraint(name="tag_key_unique", fields=["team", "key"])]
 
-    def __str__(self) -> str:
-        return self.name
-
     @property
     def all_ids(self) -> list[UUID]:
         """The id of this tag and the ids of the tags that were merged into it."""
@@ -52,6 +49,3 @@ class CaptureTag(models.Model):
         constraints = [
             models.UniqueConstraint(name="capture_tag_unique", fields=["capture", "tag_id"])
         ]
-
-    def __str__(self) -> str:
-        return f"tag {self.tag_id} of capture {self.capture_id}"

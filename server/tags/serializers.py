@@ -20,7 +20,7 @@ class AddedTagSerializer(TagSerializer):
         fields = [*TagSerializer.Meta.fields, "capture"]
 
 
-class TagNameSerializer(serializers.Serializer[dict[str, Any]]):
+class TagNameSerializer(serializers.Serializer):
     name = CleanTextField(max_length=MAX_TAG_NAME_LENGTH)
 
 

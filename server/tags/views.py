@@ -41,7 +41,7 @@ class TagDetailView(TeamView):
 
     @extend_schema(operation_id="renameTag", request=TagNameSerializer, responses=TagSerializer)
     def patch(self, request: Request, pk: UUID) -> Response:
-        """Renames the tag. If another tag has the name, merges into that tag and returns it."""
+        """Rename the tag. If another tag has the name, merge into that tag and return it."""
         fields = parse_input(TagNameSerializer, request.data)
         tag = services.rename_tag(team_id=self.membership.team_id, tag_id=pk, **fields)
         return Response(TagSerializer(tag).data)

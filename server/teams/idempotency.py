@@ -24,7 +24,7 @@ Handler = Callable[..., Response]
 
 
 def make_idempotent(handler: Handler, *, membership: Membership, key: str) -> Handler:
-    """Wraps `handler` in a transaction that also stores its reply. A repeat gets that reply."""
+    """Wrap `handler` in a transaction that also stores its reply. A repeat gets that reply."""
     if len(key) > MAX_IDEMPOTENCY_KEY_LENGTH or not key.isprintable():
         message = f"Idempotency-Key takes up to {MAX_IDEMPOTENCY_KEY_LENGTH} printable characters"
         raise ApiError("validation_error", message)
@@ -51,7 +51,7 @@ def make_idempotent(handler: Handler, *, membership: Membership, key: str) -> Ha
 
 
 def anonymize_stored_replies(*, user: User) -> None:
-    """Replaces the user's name and email address with null in all stored replies."""
+    """Replace the user's name and email address with null in all stored replies."""
     records = IdempotencyRecord.objects.alias(text=Cast("response_body", TextField()))
     for value in (user.email, user.public_name):
         for record in records.filter(text__contains=json.dumps(value, ensure_ascii=False)):

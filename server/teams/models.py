@@ -32,7 +32,7 @@ class Team(SyncedModel):
     entity_type = "team"
 
     name = models.CharField(max_length=MAX_TEAM_NAME_LENGTH)
-    owner = models.ForeignKey(User, null=True, on_delete=models.SET_NULL, related_name="+")
+    owner = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     logo_id = models.UUIDField(null=True)
     logo_key = StorageKeyField()
     phone = models.CharField(max_length=MAX_PHONE_LENGTH, blank=True)
@@ -49,8 +49,8 @@ class Membership(SyncedModel):
     entity_id_field = "user_id"
     user_lookups = ("user",)
 
-    team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="memberships")
-    user = models.ForeignKey(User, on_delete=models.CASCADE, related_name="memberships")
+    team = models.ForeignKey(Team, models.CASCADE, related_name="memberships")
+    user = models.ForeignKey(User, models.CASCADE, related_name="memberships")
     role = models.CharField(max_length=6, choices=Role)
     joined_at = models.DateTimeField(default=timezone.now)
 
@@ -64,9 +64,7 @@ class Membership(SyncedModel):
 class UnsentCaptureCount(models.Model):
     """What one phone last reported for one project, which may not have reached the server."""
 
-    membership = models.ForeignKey(
-        Membership, on_delete=models.CASCADE, related_name="unsent_capture_counts"
-    )
+    membership = models.ForeignKey(Membership, models.CASCADE, related_name="unsent_capture_counts")
     device_id = models.CharField(max_length=MAX_DEVICE_ID_LENGTH)
     project_id = models.UUIDField()
     count = models.PositiveIntegerField()
@@ -98,7 +96,7 @@ def generate_invite_token() -> str:
 
 
 class Invite(UuidModel):
-    team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="invites")
+    team = models.ForeignKey(Team, models.CASCADE, related_name="invites")
     kind = models.CharField(max_length=5, choices=InviteKind)
     role = models.CharField(max_length=6, choices=Role)
     email = models.EmailField(blank=True, db_index=True)
@@ -106,7 +104,7 @@ class Invite(UuidModel):
     revoked = models.BooleanField(default=False)
     used_count = models.PositiveIntegerField(default=0)
     expires_at = models.DateTimeField()
-    created_by = models.ForeignKey(User, on_delete=models.CASCADE, related_name="+")
+    created_by = models.ForeignKey(User, models.CASCADE, related_name="+")
     created_at = models.DateTimeField(default=timezone.now)
     # People who were made viewers while this invite was open, and may know its token.
     blocked_users = models.ManyToManyField(User, related_name="blocked_invites")
@@ -138,7 +136,7 @@ class Invite(UuidModel):
 class IdempotencyRecord(models.Model):
     """The reply to a write that carried an Idempotency-Key."""
 
-    membership = models.ForeignKey(Membership, on_delete=models.CASCADE, related_name="+")
+    membership = models.ForeignKey(Membership, models.CASCADE, related_name="+")
     key = models.CharField(max_length=MAX_IDEMPOTENCY_KEY_LENGTH)
     request_line = models.TextField()
     status_code = models.PositiveSmallIntegerField()

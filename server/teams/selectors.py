@@ -52,7 +52,7 @@ def is_last_admin(*, membership: Membership) -> bool:
 
 
 def sum_unsent_captures(*, membership: Membership) -> list[dict[str, Any]]:
-    """Returns, for each project, the total over the member's phones and the earliest `since`."""
+    """Return, for each project, the total over the member's phones and the earliest `since`."""
     totals: dict[UUID, dict[str, Any]] = {}
     for row in membership.unsent_capture_counts.all():
         total = totals.setdefault(
@@ -64,7 +64,7 @@ def sum_unsent_captures(*, membership: Membership) -> list[dict[str, Any]]:
 
 
 def list_open_invites(*, team_id: UUID) -> QuerySet[Invite]:
-    """Includes expired invites, which an admin can resend or revoke."""
+    """Include expired invites, which an admin can resend or revoke."""
     invites = Invite.objects.filter(team_id=team_id, revoked=False)
     return invites.exclude(kind=InviteKind.EMAIL, used_count__gt=0)
 

@@ -8,9 +8,9 @@ from teams.services.unsent_captures import delete_stale_counts
 
 
 @shared_task
-def delete_expired_rows() -> None:
+def delete_expired_rows_task() -> None:
     delete_expired_records()
     delete_stale_counts()
 
 
-schedule_periodic_task(delete_expired_rows, interval=timedelta(hours=1))
+schedule_periodic_task(delete_expired_rows_task, interval=timedelta(hours=1))

@@ -14,11 +14,11 @@ from teams.models import Invite, Membership, Team
 from teams.selectors import is_last_admin
 from teams.services.members import remove_member
 from workflows.resends import create_pending_resends
-from workflows.tasks import resend_entities
+from workflows.tasks import resend_entities_task
 
 
 def delete_account(*, user: User, delete_teams: bool) -> None:
-    """Deletes the user and their personal data. Team records stay, with no author.
+    """Delete the user and their personal data. Team records stay, with no author.
 
     A team that has no other member is deleted with its files, which `delete_teams` must confirm.
     """
@@ -32,7 +32,7 @@ def delete_account(*, user: User, delete_teams: bool) -> None:
         create_pending_resends(user=user)
         delete_with_files(User.objects.filter(id=user.id))
         anonymize_stored_replies(user=user)
-        enqueue_on_commit(resend_entities)
+        enqueue_on_commit(resend_entities_task)
 
 
 def _end_memberships(user: User, *, delete_teams: bool) -> None:

@@ -7,7 +7,7 @@ from changes.services import lock_team, record_changes
 from common.jobs import enqueue_on_commit
 from common.models import apply_changes
 from workflows.resends import create_pending_resends
-from workflows.tasks import resend_entities
+from workflows.tasks import resend_entities_task
 
 
 def update_account(*, user: User, fields: dict[str, Any]) -> None:
@@ -15,7 +15,7 @@ def update_account(*, user: User, fields: dict[str, Any]) -> None:
         if "display_name" not in apply_changes(user, fields):
             return
         create_pending_resends(user=user)
-        enqueue_on_commit(resend_entities)
+        enqueue_on_commit(resend_entities_task)
     # The member list shows the new name without waiting for the task.
     for team_id in user.memberships.values_list("team_id", flat=True):
         with lock_team(team_id):

@@ -30,7 +30,7 @@ class AccountDetailView(AccountView):
         operation_id="deleteMe", parameters=[AccountDeletionQuerySerializer], responses={204: None}
     )
     def delete(self, request: Request) -> Response:
-        """Deletes the account. A 409, `last_admin` or `confirmation_required`, lists `teams`."""
+        """Delete the account. A 409, `last_admin` or `confirmation_required`, lists `teams`."""
         query = parse_input(AccountDeletionQuerySerializer, request.query_params)
         delete_account(user=self.user, **query)
         return Response(status=204)

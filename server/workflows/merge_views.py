@@ -1,4 +1,3 @@
-from typing import Any
 from uuid import UUID
 
 from drf_spectacular.utils import extend_schema
@@ -13,7 +12,7 @@ from teams.models import Role
 from workflows.project_merge import merge_projects
 
 
-class ProjectMergeSerializer(serializers.Serializer[dict[str, Any]]):
+class ProjectMergeSerializer(serializers.Serializer):
     target_project_id = serializers.UUIDField()
 
 

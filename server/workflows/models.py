@@ -7,6 +7,6 @@ from teams.models import Team
 class PendingResend(models.Model):
     """A batch of entities that phones must pull again, because a user whom they name changed."""
 
-    team = models.ForeignKey(Team, on_delete=models.CASCADE, related_name="+")
+    team = models.ForeignKey(Team, models.CASCADE, related_name="+")
     entity_type = models.CharField(max_length=32)
     row_ids = ArrayField(models.UUIDField())

@@ -21,21 +21,21 @@ def purge_expired_trash() -> None:
     cutoff = timezone.now() - TRASH_RETENTION
     expired_projects = Project.objects.filter(deleted_at__lt=cutoff)
     for team_id, project_id in expired_projects.values_list("team_id", "id"):
-        purge_project(team_id, expired_projects.filter(id=project_id))
+        _purge_project(team_id, expired_projects.filter(id=project_id))
     for model in (Capture, Attachment):
         expired_rows = model.objects.filter(deleted_at__lt=cutoff)
         for team_id in expired_rows.values_list("team_id", flat=True).distinct():
-            purge_rows(team_id, expired_rows.filter(team_id=team_id))
+            _purge_rows(team_id, expired_rows.filter(team_id=team_id))
 
 
-def purge_project(team_id: UUID, expired_project: QuerySet[Project]) -> None:
+def _purge_project(team_id: UUID, expired_project: QuerySet[Project]) -> None:
     """`expired_project` is evaluated under the lock, so a project restored meanwhile is kept."""
     with lock_team(team_id):
         SyncChange.objects.filter(team_id=team_id, project_id__in=expired_project).delete()
         delete_with_files(expired_project)
 
 
-def purge_rows(team_id: UUID, expired_rows: QuerySet[Any]) -> None:
+def _purge_rows(team_id: UUID, expired_rows: QuerySet[Any]) -> None:
     while expired_rows.exists():
         with lock_team(team_id):
             row_ids = list(expired_rows.values_list("id", flat=True)[:BATCH_SIZE])

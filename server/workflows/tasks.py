@@ -8,14 +8,14 @@ from workflows.resends import process_pending_resends
 
 
 @shared_task
-def resend_entities() -> None:
+def resend_entities_task() -> None:
     process_pending_resends()
 
 
 @shared_task(base=SlowTask)
-def purge_trash() -> None:
+def purge_trash_task() -> None:
     purge_expired_trash()
 
 
-schedule_periodic_task(purge_trash, interval=timedelta(hours=1))
-schedule_periodic_task(resend_entities, interval=timedelta(minutes=1))
+schedule_periodic_task(purge_trash_task, interval=timedelta(hours=1))
+schedule_periodic_task(resend_entities_task, interval=timedelta(minutes=1))

@@ -22,7 +22,7 @@ ATTEMPTS_PER_CODE = AttemptLimit(scope="attempts_per_code", max_count=5, window=
 
 
 def send_code(*, email: str, locale: str, client_address: str) -> None:
-    """Replaces the address's code. Mail is sent in the request, so sign-in needs no worker."""
+    """Replace the address's code. Mail is sent in the request, so sign-in needs no worker."""
     consume_attempt(CODES_PER_CLIENT, client_address)
     consume_attempt(CODES_PER_EMAIL, email)
     code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
@@ -46,7 +46,7 @@ def send_code(*, email: str, locale: str, client_address: str) -> None:
 
 
 def verify_code(*, email: str, code: str, locale: str) -> User:
-    """Consumes the code and returns its user, who is created with `locale` if new."""
+    """Consume the code and return its user, who is created with `locale` if new."""
     consume_attempt(ATTEMPTS_PER_CODE, email)
     matching_codes = SignInCode.objects.filter(
         email_hash=_hash_email(email), code_hash=_hash_code(email, code)

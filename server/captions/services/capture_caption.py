@@ -4,7 +4,7 @@ from common.models import apply_changes
 
 
 def refresh_capture_caption(*, capture: Capture, added_text: str = "") -> None:
-    """Sets the caption to its transcripts, one a line, unless a person typed it.
+    """Set the caption to its transcripts, one a line, unless a person typed it.
 
     A transcript that a person cleared from the caption does not return.
     """

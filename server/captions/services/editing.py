@@ -1,7 +1,7 @@
 from typing import Any
 from uuid import UUID
 
-from activity.models import Activity
+from activity.services import delete_activities
 from captions.limits import MAX_DURATION_S, MAX_SIZE_BYTES
 from captions.models import TranscribeState, VoiceCaption
 from captions.selectors import get_voice_caption
@@ -10,7 +10,7 @@ from captions.services.transcription import enqueue_transcription, mark_queued
 from captures.changes import record_capture_change
 from captures.models import Capture
 from captures.selectors import get_editable_capture
-from changes.services import lock_team, record_deletions
+from changes.services import lock_team
 from mediafiles.deletion import delete_with_files
 from mediafiles.errors import check_declared_size, check_limit
 from projects.selectors import get_writable_project
@@ -21,7 +21,7 @@ from teams.permissions import check_is_author_or_admin
 def create_voice_caption(
     *, membership: Membership, fields: dict[str, Any]
 ) -> tuple[VoiceCaption, bool]:
-    """Returns the voice caption with the id in `fields`, and whether this call created it."""
+    """Return the voice caption with the id in `fields`, and whether this call created it."""
     team_id = membership.team_id
     check_declared_size(fields["size_bytes"], MAX_SIZE_BYTES)
     check_limit("durationS", fields.get("duration_s") or 0, MAX_DURATION_S)
@@ -39,7 +39,7 @@ def create_voice_caption(
 
 
 def retry_transcription(*, team_id: UUID, voice_caption_id: UUID) -> Capture:
-    """Queues a failed transcription again. In any other state, it changes nothing."""
+    """Queue a failed transcription again. In any other state, change nothing."""
     with lock_team(team_id):
         voice_caption = get_voice_caption(team_id=team_id, voice_caption_id=voice_caption_id)
         capture = get_editable_capture(team_id=team_id, capture_id=voice_caption.capture_id)
@@ -63,10 +63,8 @@ def delete_voice_caption(*, membership: Membership, voice_caption_id: UUID) -> N
         delete_with_files(rows)
         refresh_capture_caption(capture=capture)
         record_capture_change(capture)
-        activities = Activity.objects.filter(
+        delete_activities(
             team_id=capture.team_id,
-            ref_id=capture.id,
-            details__voiceCaptionId=str(voice_caption_id),
+            ref_ids=[capture.id],
+            details={"voiceCaptionId": str(voice_caption_id)},
         )
-        record_deletions(activities)
-        activities.delete()

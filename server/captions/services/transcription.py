@@ -36,7 +36,7 @@ def requeue_stalled_transcriptions() -> None:
 
 
 def transcribe_captions_missing_model(*, language: str) -> int:
-    """Transcribes, in this process, what failed with model_missing, and returns the count."""
+    """Transcribe, in this process, what failed with model_missing, and return the count."""
     waiting = VoiceCaption.objects.filter(
         language=language, failure_reason=FailureReason.MODEL_MISSING
     )
@@ -56,7 +56,7 @@ def transcribe_voice_caption(*, voice_caption_id: UUID) -> None:
     if voice_caption is None:
         return
     try:
-        text = attempt_transcription(voice_caption)
+        text = _attempt_transcription(voice_caption)
     except TranscriptionError as error:
         logger.warning("Could not transcribe voice caption %s: %s", voice_caption_id, error)
         save_failure(voice_caption, error.reason)
@@ -68,7 +68,7 @@ def claim_transcription(voice_caption_id: UUID) -> VoiceCaption | None:
     return claim_job(list_queued_voice_captions(), voice_caption_id)
 
 
-def attempt_transcription(voice_caption: VoiceCaption) -> str:
+def _attempt_transcription(voice_caption: VoiceCaption) -> str:
     if voice_caption.has_exhausted_attempts:
         message = f"None of {voice_caption.max_attempt_count} attempts finished"
         raise TranscriptionError(FailureReason.SERVER_ERROR, message)

@@ -12,20 +12,20 @@ from mediafiles.media_info import MediaInfo
 from mediafiles.upload_handlers import UploadHandler
 
 
-def inspect_recording(voice_caption: VoiceCaption, file: IO[bytes]) -> MediaInfo:
+def _inspect_recording(voice_caption: VoiceCaption, file: IO[bytes]) -> MediaInfo:
     media_info = run_isolated(inspect_audio, file)
     check_limit("Audio duration in seconds", media_info.duration_s or 0, MAX_DURATION_S)
     return media_info
 
 
-def complete_recording_upload(voice_caption: VoiceCaption, media_info: MediaInfo) -> None:
+def _complete_recording_upload(voice_caption: VoiceCaption, media_info: MediaInfo) -> None:
     apply_changes(voice_caption, {"duration_s": max(1, round(media_info.duration_s or 0))})
     mark_queued(voice_caption)
     enqueue_transcription(voice_caption)
 
 
 VOICE_CAPTION_UPLOAD_HANDLER: UploadHandler[VoiceCaption] = UploadHandler(
-    inspect_file=inspect_recording,
-    complete_upload=complete_recording_upload,
+    inspect_file=_inspect_recording,
+    complete_upload=_complete_recording_upload,
     publish_change=lambda voice_caption: record_capture_change(voice_caption.capture),
 )

@@ -42,11 +42,11 @@ class Hypothesis:
 
 
 def transcribe_english(segments: list[Samples]) -> str:
-    texts = [search_text(segment) for segment in segments if len(segment) >= MIN_SEGMENT_SAMPLES]
+    texts = [_search_text(segment) for segment in segments if len(segment) >= MIN_SEGMENT_SAMPLES]
     return format_caption(" ".join(texts))
 
 
-def search_text(samples: Samples) -> str:
+def _search_text(samples: Samples) -> str:
     model = load_model()
     predictor = TokenPredictor(model, samples)
     beam = [Hypothesis()]
@@ -56,8 +56,8 @@ def search_text(samples: Samples) -> str:
             token_ids=[hypothesis.last_token_id for hypothesis in beam],
             parent_rows=[hypothesis.parent_row for hypothesis in beam],
         )
-        candidates = [*completed, *extend_hypotheses(beam, predictions, model.token_texts)]
-        best_candidates = heapq.nlargest(BEAM_WIDTH, candidates, key=compute_score)
+        candidates = [*completed, *_extend_hypotheses(beam, predictions, model.token_texts)]
+        best_candidates = heapq.nlargest(BEAM_WIDTH, candidates, key=_compute_score)
         completed = [hypothesis for hypothesis in best_candidates if hypothesis.is_complete]
         beam = [hypothesis for hypothesis in best_candidates if not hypothesis.is_complete]
         if best_candidates[0].is_complete:
@@ -65,7 +65,7 @@ def search_text(samples: Samples) -> str:
     return (completed or beam)[0].text
 
 
-def extend_hypotheses(
+def _extend_hypotheses(
     beam: list[Hypothesis], predictions: NDArray[np.float32], token_texts: list[str]
 ) -> Iterator[Hypothesis]:
     for row, (parent, log_probabilities) in enumerate(zip(beam, predictions, strict=True)):
@@ -79,13 +79,13 @@ def extend_hypotheses(
             )
 
 
-def compute_score(hypothesis: Hypothesis) -> float:
+def _compute_score(hypothesis: Hypothesis) -> float:
     bonus = compute_vocabulary_bonus(hypothesis.text, is_complete=hypothesis.is_complete)
     return hypothesis.log_probability + bonus
 
 
 def format_caption(text: str) -> str:
-    """Returns one phrase as a plain label. Several sentences keep their capitals and full stops."""
+    """Return one phrase as a plain label. Several sentences keep their capitals and full stops."""
     # The model hyphenates words at random, and ends a phrase with a comma or a full stop.
     text = " ".join(HYPHEN_BETWEEN_LETTERS.sub(" ", text).split()).strip(" ,.;:")
     if SENTENCE_BOUNDARY.search(text):

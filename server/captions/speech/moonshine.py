@@ -25,9 +25,9 @@ WORD_START_MARK = "\u2581"
 class MoonshineModel:
     def __init__(self) -> None:
         model_directory = get_model_path("tiny-en")
-        self.encoder = open_session(model_directory / "encoder_model.ort")
-        self.decoder = open_session(model_directory / "decoder_model_merged.ort")
-        self.token_texts = read_token_texts(model_directory / "tokenizer.bin")
+        self.encoder = _open_session(model_directory / "encoder_model.ort")
+        self.decoder = _open_session(model_directory / "decoder_model_merged.ort")
+        self.token_texts = _read_token_texts(model_directory / "tokenizer.bin")
 
 
 class TokenPredictor:
@@ -50,7 +50,7 @@ class TokenPredictor:
     def predict_next_tokens(
         self, *, token_ids: Sequence[int], parent_rows: Sequence[int]
     ) -> NDArray[np.float32]:
-        """Returns a row of log probabilities for each of `token_ids`.
+        """Return a row of log probabilities for each of `token_ids`.
 
         `token_ids[i]` extends the transcript in row `parent_rows[i]` of the previous result.
         """
@@ -72,18 +72,18 @@ class TokenPredictor:
                 caches[name] = updated_cache
         self.attention_caches = caches
         self.is_first_step = False
-        return compute_log_softmax(logits[:, -1])
+        return _compute_log_softmax(logits[:, -1])
 
 
-def open_session(path: Path) -> onnxruntime.InferenceSession:
+def _open_session(path: Path) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     # Celery already runs one process for each core.
     options.intra_op_num_threads = 1
     return onnxruntime.InferenceSession(str(path), options, providers=["CPUExecutionProvider"])
 
 
-def read_token_texts(path: Path) -> list[str]:
-    """Reads the tokens in id order. Each is a length byte followed by UTF-8."""
+def _read_token_texts(path: Path) -> list[str]:
+    """Read the tokens in id order. Each is a length byte followed by UTF-8."""
     stream = BytesIO(path.read_bytes())
     token_texts = []
     while length_byte := stream.read(1):
@@ -93,6 +93,6 @@ def read_token_texts(path: Path) -> list[str]:
     return token_texts
 
 
-def compute_log_softmax(logits: NDArray[np.float32]) -> NDArray[np.float32]:
+def _compute_log_softmax(logits: NDArray[np.float32]) -> NDArray[np.float32]:
     shifted_logits = logits - logits.max(axis=-1, keepdims=True)
     return shifted_logits - np.log(np.exp(shifted_logits).sum(axis=-1, keepdims=True))

@@ -8,7 +8,7 @@ from captions.speech.vosk_engine import transcribe_with_vosk
 
 
 def transcribe_file(file: IO[bytes], language: str) -> str:
-    """Returns the text spoken in `file`, or raises TranscriptionError."""
+    """Return the text spoken in `file`, or raise TranscriptionError."""
     text = transcribe_samples(decode_audio(file), language)
     if not text:
         raise TranscriptionError(FailureReason.SILENCE, "The audio holds no speech")

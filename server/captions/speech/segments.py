@@ -23,7 +23,7 @@ DETECTOR_OPTIONS = {
 
 
 def extract_speech_segments(samples: Samples) -> list[Samples]:
-    """Returns the parts of `samples` that hold speech. Silence and noise have none."""
+    """Return the parts of `samples` that hold speech. Silence and noise have none."""
     return [
         segment
         for speech_range in detect_speech_ranges(samples)
@@ -32,7 +32,7 @@ def extract_speech_segments(samples: Samples) -> list[Samples]:
 
 
 def detect_speech_ranges(samples: Samples) -> list[slice]:
-    detector = load_detector()
+    detector = _load_detector()
     # The detector keeps state from the previous recording, and a second of silence clears it.
     detector.transcribe_without_streaming([0.0] * SAMPLE_RATE_HZ, SAMPLE_RATE_HZ)
     speech_ranges: list[slice] = []
@@ -46,7 +46,7 @@ def detect_speech_ranges(samples: Samples) -> list[slice]:
 
 
 def split_long_segment(samples: Samples) -> list[Samples]:
-    """Splits `samples` at its quietest windows into parts of at most MAX_SEGMENT_SAMPLES."""
+    """Split `samples` at its quietest windows into parts of at most MAX_SEGMENT_SAMPLES."""
     if len(samples) <= MAX_SEGMENT_SAMPLES:
         return [samples]
     search_range = samples[MIN_SPLIT_SAMPLES : MAX_SEGMENT_SAMPLES - MIN_SPLIT_SAMPLES]
@@ -56,5 +56,5 @@ def split_long_segment(samples: Samples) -> list[Samples]:
 
 
 @cache
-def load_detector() -> Transcriber:
+def _load_detector() -> Transcriber:
     return Transcriber(get_model_path("tiny-en"), ModelArch.TINY, options=DETECTOR_OPTIONS)

@@ -11,17 +11,17 @@ WORD_PAIR_BONUS = 3.0
 WORD_SEPARATOR = re.compile(r"[^a-z']+")
 
 
-def read_lines(filename: str) -> list[str]:
+def _read_lines(filename: str) -> list[str]:
     lines = Path(__file__).with_name(filename).read_text().splitlines()
     return [line for line in lines if line and not line.startswith("#")]
 
 
-def read_words(filename: str) -> list[str]:
-    return " ".join(read_lines(filename)).split()
+def _read_words(filename: str) -> list[str]:
+    return " ".join(_read_lines(filename)).split()
 
 
-def compute_prefix_bonuses(word_bonuses: dict[str, float]) -> dict[str, float]:
-    """Gives each prefix its share of a word's bonus, so that a partial word stays in the beam."""
+def _compute_prefix_bonuses(word_bonuses: dict[str, float]) -> dict[str, float]:
+    """Give each prefix its share of a word's bonus, so that a partial word stays in the beam."""
     prefix_bonuses: dict[str, float] = {}
     for word, bonus in word_bonuses.items():
         for length in range(1, len(word) + 1):
@@ -31,11 +31,11 @@ def compute_prefix_bonuses(word_bonuses: dict[str, float]) -> dict[str, float]:
 
 
 WORD_BONUSES = {
-    **dict.fromkeys(read_words("job_site_words.txt"), JOB_SITE_WORD_BONUS),
-    **dict.fromkeys(read_words("trade_words.txt"), TRADE_WORD_BONUS),
+    **dict.fromkeys(_read_words("job_site_words.txt"), JOB_SITE_WORD_BONUS),
+    **dict.fromkeys(_read_words("trade_words.txt"), TRADE_WORD_BONUS),
 }
-PREFIX_BONUSES = compute_prefix_bonuses(WORD_BONUSES)
-WORD_PAIRS = {tuple(line.split()) for line in read_lines("job_site_word_pairs.txt")}
+PREFIX_BONUSES = _compute_prefix_bonuses(WORD_BONUSES)
+WORD_PAIRS = {tuple(line.split()) for line in _read_lines("job_site_word_pairs.txt")}
 
 
 def compute_vocabulary_bonus(text: str, *, is_complete: bool) -> float:

@@ -17,12 +17,12 @@ WARNING_LOG_LEVEL = -1
 
 def transcribe_with_vosk(segments: list[Samples], language: str) -> str:
     model = load_model(get_model_directory(language))
-    results = [result for segment in segments for result in recognize_utterances(model, segment)]
+    results = [result for segment in segments for result in _recognize_utterances(model, segment)]
     return " ".join(filter(None, (json.loads(result)["text"] for result in results)))
 
 
-def recognize_utterances(model: vosk.Model, samples: Samples) -> Iterator[str]:
-    """Yields Vosk's JSON result for each utterance in `samples`."""
+def _recognize_utterances(model: vosk.Model, samples: Samples) -> Iterator[str]:
+    """Yield Vosk's JSON result for each utterance in `samples`."""
     recognizer = vosk.KaldiRecognizer(model, SAMPLE_RATE_HZ)
     for start in range(0, len(samples), CHUNK_SAMPLES):
         if recognizer.AcceptWaveform(encode_pcm16(samples[start : start + CHUNK_SAMPLES])):

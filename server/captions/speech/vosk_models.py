@@ -24,37 +24,37 @@ def is_model_directory(directory: Path) -> bool:
 
 
 def install_model(language: str, source: str) -> None:
-    """Installs the model from `source`, a base URL or a directory, with one atomic rename."""
+    """Install the model from `source`, a base URL or a directory, with one atomic rename."""
     model_directory = get_model_directory(language)
     model_directory.parent.mkdir(parents=True, exist_ok=True)
     with tempfile.TemporaryDirectory(dir=model_directory.parent) as staging_root:
         staged_directory = Path(staging_root) / model_directory.name
         if source.startswith(("https://", "http://")):
-            download_model(source, staged_directory)
+            _download_model(source, staged_directory)
         else:
-            copy_model(Path(source), staged_directory)
+            _copy_model(Path(source), staged_directory)
         if not is_model_directory(staged_directory):
             raise FileNotFoundError(f"{model_directory.name} from {source} holds no acoustic model")
         staged_directory.rename(model_directory)
 
 
-def download_model(base_url: str, output_directory: Path) -> None:
+def _download_model(base_url: str, output_directory: Path) -> None:
     url = f"{base_url.rstrip('/')}/{output_directory.name}.zip"
     archive_path = output_directory.parent / "download.zip"
     with urlopen(url, timeout=DOWNLOAD_TIMEOUT_S) as response, archive_path.open("wb") as archive:
         shutil.copyfileobj(response, archive)
-    extract_model(archive_path, output_directory)
+    _extract_model(archive_path, output_directory)
 
 
-def copy_model(source_root: Path, output_directory: Path) -> None:
+def _copy_model(source_root: Path, output_directory: Path) -> None:
     unpacked_directory = source_root / output_directory.name
     if unpacked_directory.is_dir():
         shutil.copytree(unpacked_directory, output_directory)
     else:
-        extract_model(source_root / f"{output_directory.name}.zip", output_directory)
+        _extract_model(source_root / f"{output_directory.name}.zip", output_directory)
 
 
-def extract_model(archive_path: Path, output_directory: Path) -> None:
+def _extract_model(archive_path: Path, output_directory: Path) -> None:
     # An archive holds one directory, which has the model's name.
     with ZipFile(archive_path) as archive:
         archive.extractall(output_directory.parent)

@@ -94,7 +94,9 @@ def _check_item_count(checklist: Checklist, *, added_count: int) -> None:
 def _check_completion_fields(item: ChecklistItem, fields: dict[str, Any]) -> None:
     for field_name, item_type in COMPLETION_FIELD_TYPES.items():
         if field_name in fields and item.type != item_type:
-            message = f"{field_name} applies to a {item_type} item, not to {item}"
+            message = (
+                f"{field_name} applies to a {item_type} item, not to {item.type} item {item.id}"
+            )
             raise InvalidFieldError(field_name, "wrong_item_type", message)
 
 

@@ -7,7 +7,7 @@ from reportlab.platypus import CondPageBreak, Flowable, Spacer, Table
 
 from reports.pdf import theme
 from reports.pdf.content import ChecklistRow, ChecklistTable
-from reports.pdf.contents import Bookmark
+from reports.pdf.table_of_contents import Bookmark
 from reports.pdf.text import TextBlock
 
 # A heading moves to the next page unless this much of its content fits below it.

@@ -7,8 +7,8 @@ from reportlab.platypus import Flowable, Spacer
 
 from reports.pdf import theme
 from reports.pdf.content import ReportContent
-from reports.pdf.contents import Bookmark, ContentsRow
 from reports.pdf.flowables import FittedImage, build_columns, measure_height
+from reports.pdf.table_of_contents import Bookmark, ContentsRow
 from reports.pdf.text import TextBlock
 
 BLOCK_GAP = 22

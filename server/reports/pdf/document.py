@@ -8,10 +8,10 @@ from reportlab.platypus import Flowable, PageBreak
 
 from reports.pdf.appendix import build_checklist, build_excluded_note
 from reports.pdf.content import PhotoSection, ReportContent
-from reports.pdf.contents import Bookmark
 from reports.pdf.cover import build_cover
 from reports.pdf.page import PageNumberCanvas, create_document
 from reports.pdf.photo_rows import PhotoGrid, build_photo_rows
+from reports.pdf.table_of_contents import Bookmark
 
 # ASCII85 would enlarge each JPEG by a quarter, and its encoder would take most of the CPU time.
 rl_config.useA85 = 0

@@ -7,9 +7,9 @@ from reportlab.platypus import CondPageBreak, Flowable, Spacer
 
 from reports.pdf import theme
 from reports.pdf.content import Photo, PhotoSection
-from reports.pdf.contents import Bookmark
 from reports.pdf.flowables import measure_height
 from reports.pdf.photo_grid import HEADING_HEIGHT, ROW_GAP, PhotoGrid, RowLayout, build_row_layout
+from reports.pdf.table_of_contents import Bookmark
 from reports.pdf.text import TextBlock, draw_text, truncate_text
 
 MIN_OVERFLOW_HEIGHT = 48

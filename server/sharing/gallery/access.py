@@ -1,4 +1,3 @@
-from http import HTTPStatus
 from typing import Any
 
 from django.db.models import QuerySet
@@ -34,16 +33,16 @@ class GalleryView(View):
         return response
 
     def handle_locked_request(self, request: HttpRequest, link: ShareLink) -> HttpResponse:
-        return render_password_prompt(request, link.slug, status=HTTPStatus.FORBIDDEN)
+        return render_password_prompt(request, link.slug, status=403)
 
     def _dispatch_if_allowed(
         self, request: HttpRequest, slug: str, **kwargs: Any
     ) -> HttpResponseBase:
         link = ShareLink.objects.select_related("project__team").filter(slug=slug).first()
         if link is None:
-            return render(request, "sharing/unavailable.html", status=HTTPStatus.NOT_FOUND)
+            return render(request, "sharing/unavailable.html", status=404)
         if link.state != ShareLinkState.ACTIVE or link.project.deleted_at is not None:
-            return render(request, "sharing/unavailable.html", status=HTTPStatus.GONE)
+            return render(request, "sharing/unavailable.html", status=410)
         if not is_link_unlocked(request, link):
             return self.handle_locked_request(request, link)
         self.link = link

@@ -1,5 +1,4 @@
 from collections.abc import Container, Iterator
-from http import HTTPStatus
 from uuid import UUID
 
 from django.http import Http404, HttpRequest, HttpResponseBase
@@ -33,7 +32,7 @@ class LogoView(GalleryView):
     def get(self, request: HttpRequest) -> HttpResponseBase:
         logo_key = self.link.project.team.logo_key
         if not logo_key:
-            raise Http404("The team has no logo.")
+            raise Http404("The team has no logo")
         return build_file_response(request, key=logo_key, content_type="image/png")
 
 
@@ -96,13 +95,13 @@ def _get_file_or_404(
 ) -> VariantFile:
     file = get_variant_file(capture, Variant(variant)) if variant in allowed_variants else None
     if file is None:
-        raise Http404(f"Capture {capture.id} has no variant {variant!r} on this route.")
+        raise Http404(f"Capture {capture.id} has no variant {variant!r} on this route")
     return file
 
 
 def _count_download(request: HttpRequest, response: HttpResponseBase, link: ShareLink) -> None:
     """Count `response` unless it resumes a download. On a 304, the browser saves its own copy."""
-    is_whole_file = response.status_code in (HTTPStatus.OK, HTTPStatus.NOT_MODIFIED)
+    is_whole_file = response.status_code in (200, 304)
     is_first_range = response.headers.get("Content-Range", "").startswith("bytes 0-")
     if is_human_request(request) and (is_whole_file or is_first_range):
         increment_download_count(link=link)

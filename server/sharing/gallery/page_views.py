@@ -1,4 +1,3 @@
-from http import HTTPStatus
 from typing import Any
 
 from django import forms
@@ -9,7 +8,7 @@ from documents.sections import SUBSECTION_LABELS
 from sharing.gallery.access import GalleryView
 from sharing.gallery.paging import fetch_gallery_page
 from sharing.gallery.passwords import render_password_prompt, unlock_link
-from sharing.gallery.sections import build_sections
+from sharing.gallery.sections import build_gallery_sections
 from sharing.gallery.summary import summarize_gallery
 from sharing.gallery.tiles import build_tile
 from sharing.gallery.visitors import is_human_request
@@ -21,7 +20,7 @@ class GalleryPageView(GalleryView):
     def handle_locked_request(self, request: HttpRequest, link: ShareLink) -> HttpResponse:
         if request.method == "POST":
             return unlock_link(request, link)
-        return render_password_prompt(request, link.slug, status=HTTPStatus.OK)
+        return render_password_prompt(request, link.slug, status=200)
 
     def get(self, request: HttpRequest) -> HttpResponse:
         page = fetch_gallery_page(captures=self.captures, cursor=request.GET.get("cursor", ""))
@@ -29,7 +28,7 @@ class GalleryPageView(GalleryView):
             "link": self.link,
             "team": self.link.project.team,
             "summary": summarize_gallery(link=self.link, captures=self.captures),
-            "sections": build_sections(self.link, page.entries),
+            "sections": build_gallery_sections(self.link, page.entries),
             "stage_labels": SUBSECTION_LABELS,
             "next_cursor": page.next_cursor,
         }

@@ -1,12 +1,11 @@
 from datetime import timedelta
-from http import HTTPStatus
 
 from django.contrib.auth.hashers import check_password
 from django.http import HttpRequest, HttpResponse, HttpResponseRedirect
 from django.shortcuts import render
 from django.urls import reverse
 from django.utils.crypto import constant_time_compare, salted_hmac
-from django.utils.translation import gettext as _
+from django.utils.translation import gettext
 
 from common.attempts import AttemptLimit, consume_attempt, refund_attempt
 from common.errors import ApiError
@@ -36,13 +35,11 @@ def unlock_link(request: HttpRequest, link: ShareLink) -> HttpResponse:
     try:
         consume_attempt(PASSWORD_ATTEMPT_LIMIT, str(link.id))
     except ApiError as error:
-        message = _("Too many tries. Wait 15 minutes, then try again.")
+        message = gettext("Too many tries. Wait 15 minutes, then try again.")
         return render_password_prompt(request, link.slug, status=error.status_code, error=message)
     if not check_password(clean_text(request.POST.get("password", "")), link.password_hash):
-        message = _("That password isn’t right. Try again.")
-        return render_password_prompt(
-            request, link.slug, status=HTTPStatus.FORBIDDEN, error=message
-        )
+        message = gettext("That password isn’t right. Try again.")
+        return render_password_prompt(request, link.slug, status=403, error=message)
     refund_attempt(PASSWORD_ATTEMPT_LIMIT, str(link.id))
 
     gallery_path = reverse("gallery", args=[link.slug])

@@ -26,7 +26,7 @@ class Section:
         return f"{self.title.lower()}/{self.stage_label}"
 
 
-def build_sections(link: ShareLink, entries: list[GalleryEntry]) -> list[Section]:
+def build_gallery_sections(link: ShareLink, entries: list[GalleryEntry]) -> list[Section]:
     sections: list[Section] = []
     for entry in entries:
         section = _build_empty_section(entry)

@@ -4,11 +4,11 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from django.urls import reverse
-from django.utils.translation import gettext as _
-from django.utils.translation import gettext_lazy
+from django.utils.translation import gettext, gettext_lazy
 
 from captures.models import Capture, CaptureKind
 from captures.variants import Variant, get_variant_file
+from documents.formats import format_author
 from exports.capture_files import get_download_files
 from sharing.models import ShareLink
 from sharing.templatetags.gallery_format import format_date_time
@@ -46,7 +46,7 @@ def build_tile(link: ShareLink, capture: Capture) -> Tile:
     return Tile(
         caption=caption,
         description=caption or _describe_capture(capture),
-        author_name=capture.author.public_name if capture.author else _("Former member"),
+        author_name=format_author(capture.author),
         taken_at=capture.local_taken_at,
         width=capture.width,
         height=capture.height,
@@ -62,7 +62,7 @@ def build_tile(link: ShareLink, capture: Capture) -> Tile:
 
 def _describe_capture(capture: Capture) -> str:
     is_video = capture.kind == CaptureKind.VIDEO
-    template = _("Video, %(time)s") if is_video else _("Photo, %(time)s")
+    template = gettext("Video, %(time)s") if is_video else gettext("Photo, %(time)s")
     return template % {"time": format_date_time(capture.local_taken_at)}
 
 

@@ -46,7 +46,7 @@ def update_share_link(*, team_id: UUID, link_id: UUID, options: Mapping[str, Any
     with lock_team(team_id):
         link = get_share_link(team_id=team_id, link_id=link_id)
         if link.revoked_at is not None:
-            raise ApiError("link_revoked", f"Link {link_id} is revoked.", status_code=409)
+            raise ApiError("link_revoked", f"Link {link_id} is revoked", status_code=409)
         if link.is_frozen and _widens_scope(link, options):
             message = f"Link {link_id} is known to a former member and may gain no capture"
             raise ApiError("link_frozen", message, status_code=409)
@@ -85,6 +85,6 @@ def _set_selected_captures(link: ShareLink, capture_ids: list[UUID]) -> None:
         raise InvalidFieldError(
             "capture_ids",
             "not_found",
-            f"Capture {min(unknown_ids)} does not belong to project {link.project_id}.",
+            f"Capture {min(unknown_ids)} does not belong to project {link.project_id}",
         )
     link.selected_captures.set(captures)

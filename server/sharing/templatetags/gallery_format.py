@@ -8,6 +8,8 @@ from django import template
 from django.utils.text import capfirst
 from django.utils.translation import get_language
 
+from documents import formats
+
 MAX_INITIAL_COUNT = 2
 BYTES_PER_MEGABYTE = 10**6
 BYTES_PER_GIGABYTE = 10**9
@@ -17,18 +19,17 @@ register = template.Library()
 
 @register.filter
 def format_time(value: datetime) -> str:
-    return dates.format_time(value.time(), "short", locale=get_language())
+    return formats.format_time(value, get_language())
 
 
 @register.filter
 def format_date_time(value: datetime) -> str:
-    formatted_date = dates.format_date(value.date(), "medium", locale=get_language())
-    return f"{formatted_date}, {format_time(value)}"
+    return formats.format_date_time(value, get_language())
 
 
 @register.filter
 def format_long_date(value: datetime) -> str:
-    return dates.format_date(value.date(), "long", locale=get_language())
+    return formats.format_long_date(value.date(), get_language())
 
 
 @register.filter
@@ -57,7 +58,7 @@ def format_full_date(value: datetime) -> str:
 
 
 def format_date_range(start: datetime, end: datetime) -> str:
-    return dates.format_interval(start.date(), end.date(), "yMMMd", locale=get_language())
+    return formats.format_date_range(start.date(), end.date(), get_language())
 
 
 def format_count(count: int) -> str:

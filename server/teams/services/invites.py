@@ -25,7 +25,7 @@ def create_link_invite(*, inviter: Membership, role: str) -> Invite:
 
 
 def create_email_invite(*, inviter: Membership, role: str, email: str) -> Invite:
-    """Revokes the address's earlier invites, so that only the latest role is on offer."""
+    """Revoke the address's earlier invites, so that only the latest role is on offer."""
     with lock_team(inviter.team_id):
         if inviter.team.memberships.filter(user__email=email).exists():
             raise ApiError("already_member", "email belongs to a team member", status_code=409)
@@ -36,7 +36,7 @@ def create_email_invite(*, inviter: Membership, role: str, email: str) -> Invite
 
 
 def resend_invite(*, inviter: Membership, invite_id: UUID) -> Invite:
-    """Sends an email invite again, and restarts its lifetime."""
+    """Send an email invite again, and restart its lifetime."""
     with lock_team(inviter.team_id):
         invite = get_invite(team_id=inviter.team_id, invite_id=invite_id)
         if invite.kind != InviteKind.EMAIL:
@@ -95,7 +95,7 @@ def _check_invite(invite: Invite, user: User) -> None:
 
 
 def _build_state_error(state: InviteState) -> ApiError:
-    """Returns the error invite_expired, invite_revoked or invite_used."""
+    """Return the error invite_expired, invite_revoked or invite_used."""
     return ApiError(f"invite_{state}", f"The invite is {state}", status_code=410)
 
 

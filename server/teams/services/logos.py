@@ -27,7 +27,7 @@ STORED_SIZE_PX = (1024, 1024)
 
 
 def replace_logo(*, team_id: UUID, headers: UploadHeaders, body: IO[bytes]) -> Team:
-    """Stores the image as an upright sRGB PNG, which browsers, phones and PDFs can all show."""
+    """Store the image as an upright sRGB PNG, which browsers, phones and PDFs can all show."""
     check_limit("Logo size in bytes", headers.total_bytes, MAX_LOGO_BYTES)
     content = body.read()
     if hashlib.md5(content, usedforsecurity=False).hexdigest() != headers.md5:

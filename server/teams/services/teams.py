@@ -11,7 +11,7 @@ from teams.services.members import add_member
 
 
 def create_team(*, creator: User, name: str, team_id: UUID | None = None) -> tuple[Team, bool]:
-    """Returns the team and whether it was created. A repeated `team_id` returns the stored team."""
+    """Return the team and whether it was created. A repeated `team_id` returns the stored team."""
     team_id = team_id or uuid4()
     with lock_team(team_id):
         if Team.objects.filter(id=team_id).exists():

@@ -34,7 +34,7 @@ class InviteListView(TeamView):
         responses=build_page_serializer(InviteSerializer),
     )
     def get(self, request: Request) -> Response:
-        """Lists the invites that are neither revoked nor used, expired ones included."""
+        """List the invites that are neither revoked nor used, expired ones included."""
         page = paginate_queryset(list_open_invites(team_id=self.membership.team_id), request)
         return build_page_response(page, InviteSerializer)
 

@@ -11,7 +11,7 @@ from teams.selectors import get_invite_by_token
 @require_safe
 @never_cache
 def render_join_page(request: HttpRequest, token: str) -> HttpResponse:
-    """Explains a join link in a browser. Only the app accepts the invite."""
+    """Explain a join link in a browser. Only the app accepts the invite."""
     try:
         invite = get_invite_by_token(token=token)
     except Http404:

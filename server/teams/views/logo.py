@@ -34,7 +34,7 @@ class TeamLogoView(TeamView):
         responses=TeamSerializer,
     )
     def put(self, request: Request) -> Response:
-        """Takes a PNG, JPEG, WebP or HEIC image of up to 10 MB, in one request."""
+        """Take a PNG, JPEG, WebP or HEIC image of up to 10 MB, in one request."""
         team = replace_logo(
             team_id=self.membership.team_id,
             headers=parse_upload_headers(request.headers),

@@ -61,7 +61,7 @@ class UnsentCapturesView(TeamView):
         responses=MembershipSerializer,
     )
     def put(self, request: Request) -> Response:
-        """Replaces the counts that this device reported before."""
+        """Replace the counts that this device reported before."""
         fields = parse_input(UnsentCapturesSerializer, request.data)
         membership = replace_unsent_counts(membership=self.membership, **fields)
         return Response(MembershipSerializer(membership).data)

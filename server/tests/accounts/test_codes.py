@@ -9,7 +9,7 @@ from django.core import mail
 from django.utils import timezone
 
 from accounts.models import SignInCode, User
-from accounts.tasks import delete_expired_credentials
+from accounts.tasks import delete_expired_credentials_task
 from tests.accounts.factories import UserFactory
 from tests.clients import CommittingClient
 from tests.concurrency import run_concurrently
@@ -195,6 +195,6 @@ def test_periodic_task_deletes_old_codes(time_machine):
     request_code()
     time_machine.move_to(timezone.now() + timedelta(days=2))
 
-    delete_expired_credentials()
+    delete_expired_credentials_task()
 
     assert not SignInCode.objects.exists()

@@ -4,7 +4,7 @@ import pytest
 from django.utils import timezone
 
 from accounts.models import DeviceSession
-from accounts.tasks import delete_expired_credentials
+from accounts.tasks import delete_expired_credentials_task
 from changes.epoch import get_epoch
 from tests.accounts.factories import UserFactory
 from tests.clients import CommittingClient, create_token_client, create_tokens
@@ -102,6 +102,6 @@ def test_periodic_task_deletes_sessions_whose_refresh_token_expired(user, tokens
     time_machine.move_to(timezone.now() + timedelta(days=181))
     recent_session = DeviceSession.objects.create(user=user)
 
-    delete_expired_credentials()
+    delete_expired_credentials_task()
 
     assert list(DeviceSession.objects.all()) == [recent_session]

@@ -3,7 +3,7 @@ from datetime import timedelta
 from django.utils import timezone
 
 from teams.models import UnsentCaptureCount
-from teams.tasks import delete_expired_rows
+from teams.tasks import delete_expired_rows_task
 
 PROJECT_ID = "01900000-0000-7000-8000-000000000001"
 MONDAY = "2027-01-04T09:00:00Z"
@@ -61,6 +61,6 @@ def test_counts_are_deleted_60_days_after_the_last_report(member_client, time_ma
     report_counts(member_client, [build_count(3)])
     time_machine.move_to(timezone.now() + timedelta(days=61))
 
-    delete_expired_rows()
+    delete_expired_rows_task()
 
     assert not UnsentCaptureCount.objects.exists()

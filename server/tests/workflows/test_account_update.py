@@ -3,7 +3,7 @@ from common import jobs
 from tests.activity.factories import ActivityFactory
 from tests.captures.factories import CaptureFactory, CommentFactory
 from tests.sync.replica import Replica, read_server_entities
-from workflows.tasks import resend_entities
+from workflows.tasks import resend_entities_task
 
 
 def test_account_lists_its_teams(member_client, member):
@@ -50,7 +50,7 @@ def test_periodic_task_resends_after_a_lost_message(member_client, member, proje
     monkeypatch.setattr(jobs.publish_executor, "submit", lambda function: None)
     member_client.patch("/me", {"displayName": "Ana Ruiz"})
 
-    resend_entities()
+    resend_entities_task()
 
     [change] = member_client.get("/sync", {"projectId": project.id}).json()["changes"]
     assert change["entity"]["actorName"] == "Ana Ruiz"
