@@ -2,6 +2,7 @@ from functools import partial
 
 import pytest
 from django.core.files.storage import storages
+from django.utils import translation
 
 from common import jobs
 from config.settings import backends
@@ -19,6 +20,12 @@ def _enable_database(db):
 @pytest.fixture(autouse=True)
 def _publish_synchronously(monkeypatch):
     monkeypatch.setattr(jobs.publish_executor, "submit", lambda function: function())
+
+
+@pytest.fixture(autouse=True)
+def _reset_language():
+    """A request's language stays active in its thread."""
+    translation.deactivate()
 
 
 @pytest.fixture(autouse=True)

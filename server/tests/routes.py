@@ -7,6 +7,7 @@ A route with no path parameter and no body needs no example.
 """
 
 from dataclasses import dataclass
+from functools import cache
 from importlib import import_module
 from pathlib import Path
 
@@ -52,6 +53,7 @@ class Route:
         return getattr(client, self.method)(example.path, example.body)
 
 
+@cache
 def collect_declarations(module_name, variable_name):
     declarations = {}
     for path in TESTS_DIRECTORY.glob(f"*/{module_name}.py"):

@@ -18,7 +18,7 @@ LINK_INVITE = {"kind": "link", "role": "member"}
 
 
 @pytest.fixture
-def actor(admin):
+def second_admin(admin):
     return MembershipFactory(team=admin.team, role=Role.ADMIN)
 
 
@@ -40,32 +40,39 @@ def run_after_access_check(monkeypatch):
 
 @pytest.mark.django_db(transaction=True)
 @pytest.mark.parametrize("route", WRITE_ROUTES, ids=str)
-def test_write_by_a_deleted_account_is_no_server_error(route, actor, run_after_access_check):
-    example = route.build_example(actor)
+def test_write_by_a_deleted_account_is_no_server_error(route, second_admin, run_after_access_check):
+    example = route.build_example(second_admin)
     run_after_access_check(
         resolve(example.path.partition("?")[0]).func.view_class,
-        lambda: delete_account(user=actor.user, delete_teams=False),
+        lambda: delete_account(user=second_admin.user, delete_teams=False),
     )
 
-    response = route.send_example(create_team_client(actor), example)
+    response = route.send_example(create_team_client(second_admin), example)
 
     assert response.status_code < 500
 
 
-def test_removed_admin_creates_no_invite(admin, actor, run_after_access_check):
-    run_after_access_check(TeamView, lambda: remove_member(actor=admin, user_id=actor.user_id))
+def test_removed_admin_creates_no_invite(admin, second_admin, run_after_access_check):
+    run_after_access_check(
+        TeamView, lambda: remove_member(second_admin=admin, user_id=second_admin.user_id)
+    )
 
-    response = create_team_client(actor).post("/invites", LINK_INVITE)
+    response = create_team_client(second_admin).post("/invites", LINK_INVITE)
 
     assert (get_error(response), Invite.objects.count()) == ((404, "not_a_member"), 0)
 
 
-def test_demoted_admin_cannot_restore_their_role(actor, run_after_access_check):
+def test_demoted_admin_cannot_restore_their_role(second_admin, run_after_access_check):
     run_after_access_check(
-        TeamView, lambda: change_role(team_id=actor.team_id, user_id=actor.user_id, role="viewer")
+        TeamView,
+        lambda: change_role(
+            team_id=second_admin.team_id, user_id=second_admin.user_id, role="viewer"
+        ),
     )
 
-    response = create_team_client(actor).patch(f"/members/{actor.user_id}", {"role": "admin"})
+    response = create_team_client(second_admin).patch(
+        f"/members/{second_admin.user_id}", {"role": "admin"}
+    )
 
     assert get_error(response) == (403, "permission_denied")
 

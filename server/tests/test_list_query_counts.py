@@ -1,23 +1,26 @@
-"""Covers the lists whose own app has no query-count test."""
-
 import uuid
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
+from changes.services import record_change
 from tests.captures.factories import UploadedCaptureFactory
 from tests.checklists.factories import ChecklistTemplateFactory
-from tests.clients import create_team_client
 from tests.exports.factories import ReadyExportJobFactory
+from tests.projects.factories import ProjectFactory
+from tests.queries import count_queries
 from tests.reports.factories import ReadyReportFactory
-from tests.teams.factories import InviteFactory
+from tests.sharing.factories import create_selection_link
+from tests.tags.factories import create_capture_tag
+from tests.teams.factories import InviteFactory, MembershipFactory
 
 
 def create_tag(admin, project):
-    capture = UploadedCaptureFactory(project=project)
-    create_team_client(admin).post(f"/captures/{capture.id}/tags", {"name": uuid.uuid4().hex[:8]})
+    create_capture_tag(admin, UploadedCaptureFactory(project=project), uuid.uuid4().hex[:8])
+
+
+def create_link(admin, project):
+    create_selection_link(project, [UploadedCaptureFactory(project=project)])
 
 
 ROW_FACTORIES_BY_PATH = {
@@ -26,6 +29,9 @@ ROW_FACTORIES_BY_PATH = {
         membership=admin, scope="project", project=project
     ),
     "/invites": lambda admin, project: InviteFactory(team=admin.team),
+    "/links": create_link,
+    "/members": lambda admin, project: MembershipFactory(team=admin.team),
+    "/projects": lambda admin, project: ProjectFactory(team=admin.team, created_by=admin.user),
     "/reports": lambda admin, project: ReadyReportFactory(project=project),
     "/tags": create_tag,
     "/trash": lambda admin, project: UploadedCaptureFactory(
@@ -35,19 +41,15 @@ ROW_FACTORIES_BY_PATH = {
 
 
 @pytest.mark.parametrize("path", ROW_FACTORIES_BY_PATH)
-def test_list_query_count_is_constant(
-    path, admin, admin_client, project, django_assert_num_queries
-):
+def test_list_query_count_is_constant(path, admin, admin_client, project):
     create_row = ROW_FACTORIES_BY_PATH[path]
-    url = f"{path}?projectId={project.id}"
+    # A team's first write also creates its change counter.
+    record_change(project)
     create_row(admin, project)
-    with CaptureQueriesContext(connection) as queries:
-        admin_client.get(url)
-    expected_count = len(queries)
+    expected_count = count_queries(admin_client.get, path)
+
     for _ in range(4):
         create_row(admin, project)
 
-    with django_assert_num_queries(expected_count):
-        response = admin_client.get(url)
-
-    assert len(response.json()["results"]) == 5
+    assert count_queries(admin_client.get, path) == expected_count
+    assert len(admin_client.get(path).json()["results"]) >= 5

@@ -5,21 +5,23 @@ from tests.projects.factories import ProjectFactory
 from tests.routes import ExampleRequest
 
 
-def create_attachment_path(actor, factory=UploadedAttachmentFactory):
-    return f"/attachments/{factory(project__team=actor.team, author=actor.user).id}"
+def create_attachment_path(membership, factory=UploadedAttachmentFactory):
+    return f"/attachments/{factory(project__team=membership.team, author=membership.user).id}"
 
 
-def build_creation_request(actor):
-    project = ProjectFactory(team=actor.team)
+def build_creation_request(membership):
+    project = ProjectFactory(team=membership.team)
     body = {"id": uuid4(), "projectId": project.id, "name": "Permit.pdf", "sizeBytes": len(PDF)}
     return ExampleRequest("/attachments", body)
 
 
 EXAMPLES = {
     "createAttachment": build_creation_request,
-    "deleteAttachment": lambda actor: ExampleRequest(create_attachment_path(actor)),
-    "uploadAttachmentFile": lambda actor: ExampleRequest(
-        f"{create_attachment_path(actor, AttachmentFactory)}/file", PDF
+    "deleteAttachment": lambda membership: ExampleRequest(create_attachment_path(membership)),
+    "uploadAttachmentFile": lambda membership: ExampleRequest(
+        f"{create_attachment_path(membership, AttachmentFactory)}/file", PDF
     ),
-    "downloadAttachmentFile": lambda actor: ExampleRequest(f"{create_attachment_path(actor)}/file"),
+    "downloadAttachmentFile": lambda membership: ExampleRequest(
+        f"{create_attachment_path(membership)}/file"
+    ),
 }

@@ -21,7 +21,7 @@ PARENT_BOX_TYPES = [b"moov", b"trak", b"mdia", b"minf", b"dinf", b"dref"]
 
 
 @pytest.fixture
-def listener():
+def recording_server():
     """An HTTP server on loopback that records the paths requested from it."""
 
     class RecordingHandler(BaseHTTPRequestHandler):
@@ -65,21 +65,21 @@ def build_playlist(format_name, target):
 
 
 @pytest.mark.parametrize("format_name", PLAYLISTS)
-def test_unrestricted_decoder_requests_the_url_in_a_playlist(listener, format_name):
-    playlist = build_playlist(format_name, listener.url)
+def test_unrestricted_decoder_requests_the_url_in_a_playlist(recording_server, format_name):
+    playlist = build_playlist(format_name, recording_server.url)
 
     with suppress(av.FFmpegError):
         av.open(playlist, format=format_name, container_options=PERMISSIVE_OPTIONS)
 
-    assert "/other.ts" in listener.requested_paths
+    assert "/other.ts" in recording_server.requested_paths
 
 
 @pytest.mark.parametrize("format_name", PLAYLISTS)
-def test_url_in_a_playlist_is_not_requested(listener, format_name):
+def test_url_in_a_playlist_is_not_requested(recording_server, format_name):
     with pytest.raises(InvalidMediaError):
-        decode_poster(build_playlist(format_name, listener.url))
+        decode_poster(build_playlist(format_name, recording_server.url))
 
-    assert listener.requested_paths == []
+    assert recording_server.requested_paths == []
 
 
 def test_unrestricted_decoder_follows_a_reference_movie(reference_movie):

@@ -7,6 +7,7 @@ import re
 import pytest
 import schemathesis
 from django.core.wsgi import get_wsgi_application
+from django.db import connection
 from hypothesis import HealthCheck, Phase, given, settings, strategies
 from schemathesis import GenerationMode
 from schemathesis.checks import not_a_server_error
@@ -28,18 +29,21 @@ CHECKS = [
     response_schema_conformance,
 ]
 
-pytestmark = [
-    pytest.mark.django_db(transaction=True),
-    # Schemathesis calls the WSGI application, which buffers the asynchronous downloads.
-    pytest.mark.filterwarnings("ignore:StreamingHttpResponse must consume"),
-]
+# Schemathesis calls the WSGI application, which buffers the asynchronous downloads.
+pytestmark = pytest.mark.filterwarnings("ignore:StreamingHttpResponse must consume")
+
+
+@pytest.fixture(autouse=True)
+def _keep_connection_open(monkeypatch):
+    """A WSGI request would close the connection that holds the test's transaction."""
+    monkeypatch.setattr(connection, "close_if_unusable_or_obsolete", lambda: None)
 
 
 @pytest.fixture(scope="module")
-def schema():
-    schema = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
-    schema.app = get_wsgi_application()
-    return schema
+def api_schema():
+    api_schema = schemathesis.openapi.from_dict(OPENAPI_DOCUMENT)
+    api_schema.app = get_wsgi_application()
+    return api_schema
 
 
 def use_real_ids(case, route, example):
@@ -59,13 +63,15 @@ def build_file_headers(case):
 
 
 @pytest.mark.parametrize("route", ROUTES, ids=str)
-def test_reply_is_no_server_error_and_matches_the_schema(route, schema, admin):
+def test_reply_is_no_server_error_and_matches_the_schema(
+    route, api_schema, admin, run_commit_hooks
+):
     example = route.build_example(admin)
     headers = {
         "Authorization": f"Bearer {create_tokens(admin.user).access_token}",
         "X-Team-Id": str(admin.team_id),
     }
-    operation = schema[route.path][route.method]
+    operation = api_schema[route.path][route.method]
 
     @settings(
         max_examples=EXAMPLE_COUNT,
@@ -83,6 +89,8 @@ def test_reply_is_no_server_error_and_matches_the_schema(route, schema, admin):
             use_real_ids(case, route, example)
             # A repeated key would replay the first reply.
             case.headers.pop("Idempotency-Key", None)
-        case.call_and_validate(headers=headers | build_file_headers(case), checks=CHECKS)
+        with run_commit_hooks():
+            case.call_and_validate(headers=headers | build_file_headers(case), checks=CHECKS)
+        connection.check_constraints()
 
     send_case()

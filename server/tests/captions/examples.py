@@ -6,26 +6,33 @@ from tests.captures.factories import CaptureFactory
 from tests.routes import ExampleRequest
 
 
-def create_capture(actor):
-    return CaptureFactory(project__team=actor.team, author=actor.user)
+def create_capture(membership):
+    return CaptureFactory(project__team=membership.team, author=membership.user)
 
 
-def create_voice_caption_path(actor, factory=FailedVoiceCaptionFactory):
-    return f"/voice-captions/{factory(capture=create_capture(actor)).id}"
+def create_voice_caption_path(membership, factory=FailedVoiceCaptionFactory):
+    return f"/voice-captions/{factory(capture=create_capture(membership)).id}"
 
 
 EXAMPLES = {
-    "createVoiceCaption": lambda actor: ExampleRequest(
+    "createVoiceCaption": lambda membership: ExampleRequest(
         "/voice-captions",
-        {"id": uuid4(), "captureId": create_capture(actor).id, "language": "en", "sizeBytes": 900},
+        {
+            "id": uuid4(),
+            "captureId": create_capture(membership).id,
+            "language": "en",
+            "sizeBytes": 900,
+        },
     ),
-    "getVoiceCaption": lambda actor: ExampleRequest(create_voice_caption_path(actor)),
-    "deleteVoiceCaption": lambda actor: ExampleRequest(create_voice_caption_path(actor)),
-    "retryVoiceCaption": lambda actor: ExampleRequest(f"{create_voice_caption_path(actor)}/retry"),
-    "uploadVoiceCaptionFile": lambda actor: ExampleRequest(
-        f"{create_voice_caption_path(actor, VoiceCaptionFactory)}/file", read_recording()
+    "getVoiceCaption": lambda membership: ExampleRequest(create_voice_caption_path(membership)),
+    "deleteVoiceCaption": lambda membership: ExampleRequest(create_voice_caption_path(membership)),
+    "retryVoiceCaption": lambda membership: ExampleRequest(
+        f"{create_voice_caption_path(membership)}/retry"
     ),
-    "downloadVoiceCaptionFile": lambda actor: ExampleRequest(
-        f"{create_voice_caption_path(actor)}/file"
+    "uploadVoiceCaptionFile": lambda membership: ExampleRequest(
+        f"{create_voice_caption_path(membership, VoiceCaptionFactory)}/file", read_recording()
+    ),
+    "downloadVoiceCaptionFile": lambda membership: ExampleRequest(
+        f"{create_voice_caption_path(membership)}/file"
     ),
 }

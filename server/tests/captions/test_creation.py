@@ -11,38 +11,40 @@ from tests.replies import get_error
 
 
 @pytest.fixture
-def body(capture):
+def request_body(capture):
     return {"id": str(uuid4()), "captureId": str(capture.id), "language": "en", "sizeBytes": 900}
 
 
-def test_new_voice_caption_is_pending(member_client, body):
-    response = member_client.post("/voice-captions", body)
+def test_new_voice_caption_is_pending(member_client, request_body):
+    response = member_client.post("/voice-captions", request_body)
 
-    expected = {**body, "transcribeState": "pending", "text": None, "failureReason": None}
+    expected = {**request_body, "transcribeState": "pending", "text": None, "failureReason": None}
     assert response.status_code == 201
     assert response.json().items() >= expected.items()
 
 
-def test_fractional_duration_is_rounded(member_client, body):
-    response = member_client.post("/voice-captions", {**body, "durationS": 2.7})
+def test_fractional_duration_is_rounded(member_client, request_body):
+    response = member_client.post("/voice-captions", {**request_body, "durationS": 2.7})
 
     assert response.json()["durationS"] == 3
 
 
-def test_repeated_creation_returns_the_stored_record(member_client, body):
-    first_response = member_client.post("/voice-captions", body)
+def test_repeated_creation_returns_the_stored_record(member_client, request_body):
+    first_response = member_client.post("/voice-captions", request_body)
 
-    response = member_client.post("/voice-captions", {**body, "language": "fr"})
+    response = member_client.post("/voice-captions", {**request_body, "language": "fr"})
 
     assert (response.status_code, response.json()) == (200, first_response.json())
 
 
-def test_change_pull_holds_the_voice_caption_inside_its_capture(member_client, body, project):
-    member_client.post("/voice-captions", body)
+def test_change_pull_holds_the_voice_caption_inside_its_capture(
+    member_client, request_body, project
+):
+    member_client.post("/voice-captions", request_body)
 
     (change,) = member_client.get("/sync", {"projectId": project.id}).json()["changes"]
 
-    assert [entry["id"] for entry in change["entity"]["voiceCaptions"]] == [body["id"]]
+    assert [entry["id"] for entry in change["entity"]["voiceCaptions"]] == [request_body["id"]]
 
 
 @pytest.mark.parametrize(
@@ -55,35 +57,39 @@ def test_change_pull_holds_the_voice_caption_inside_its_capture(member_client, b
         ({"sizeBytes": 0}, (422, "empty_file")),
     ],
 )
-def test_invalid_field_is_refused(member_client, body, overrides, expected_error):
-    response = member_client.post("/voice-captions", {**body, **overrides})
+def test_invalid_field_is_refused(member_client, request_body, overrides, expected_error):
+    response = member_client.post("/voice-captions", {**request_body, **overrides})
 
     assert get_error(response) == expected_error
 
 
-def test_capture_of_another_team_returns_404(member_client, body):
-    response = member_client.post("/voice-captions", {**body, "captureId": CaptureFactory().id})
+def test_capture_of_another_team_returns_404(member_client, request_body):
+    response = member_client.post(
+        "/voice-captions", {**request_body, "captureId": CaptureFactory().id}
+    )
 
     assert get_error(response) == (404, "not_found")
 
 
-def test_id_that_another_team_uses_returns_404(member_client, body):
-    response = member_client.post("/voice-captions", {**body, "id": VoiceCaptionFactory().id})
+def test_id_that_another_team_uses_returns_404(member_client, request_body):
+    response = member_client.post(
+        "/voice-captions", {**request_body, "id": VoiceCaptionFactory().id}
+    )
 
     assert get_error(response) == (404, "not_found")
 
 
-def test_capture_in_the_trash_is_refused(member_client, body, capture):
+def test_capture_in_the_trash_is_refused(member_client, request_body, capture):
     apply_changes(capture, {"deleted_at": timezone.now()})
 
-    response = member_client.post("/voice-captions", body)
+    response = member_client.post("/voice-captions", request_body)
 
     assert get_error(response) == (409, "capture_deleted")
 
 
-def test_project_in_the_trash_is_refused(member_client, body, project):
+def test_project_in_the_trash_is_refused(member_client, request_body, project):
     apply_changes(project, {"deleted_at": timezone.now()})
 
-    response = member_client.post("/voice-captions", body)
+    response = member_client.post("/voice-captions", request_body)
 
     assert get_error(response) == (409, "project_deleted")

@@ -16,22 +16,22 @@ from tests.routes import ExampleRequest
 PHOTO = build_image()
 
 
-def create_capture(actor, **fields):
-    return UploadedCaptureFactory(project__team=actor.team, author=actor.user, **fields)
+def create_capture(membership, **fields):
+    return UploadedCaptureFactory(project__team=membership.team, author=membership.user, **fields)
 
 
-def create_capture_path(actor, **fields):
-    return f"/captures/{create_capture(actor, **fields).id}"
+def create_capture_path(membership, **fields):
+    return f"/captures/{create_capture(membership, **fields).id}"
 
 
-def create_annotation(actor):
-    return AnnotationFactory(capture=create_capture(actor))
+def create_annotation(membership):
+    return AnnotationFactory(capture=create_capture(membership))
 
 
-def build_creation_request(actor):
+def build_creation_request(membership):
     body = {
         "id": uuid4(),
-        "projectId": ProjectFactory(team=actor.team).id,
+        "projectId": ProjectFactory(team=membership.team).id,
         "kind": "photo",
         "takenAt": "2026-05-04T09:30:00-07:00",
         "sizeBytes": len(PHOTO),
@@ -39,40 +39,44 @@ def build_creation_request(actor):
     return ExampleRequest("/captures", body)
 
 
-def build_upload_request(actor):
-    capture = CaptureFactory(project__team=actor.team, author=actor.user, size_bytes=len(PHOTO))
+def build_upload_request(membership):
+    capture = CaptureFactory(
+        project__team=membership.team, author=membership.user, size_bytes=len(PHOTO)
+    )
     return ExampleRequest(f"/captures/{capture.id}/file", PHOTO)
 
 
-def build_comment_deletion_request(actor):
-    comment = CommentFactory(capture=create_capture(actor), author=actor.user)
+def build_comment_deletion_request(membership):
+    comment = CommentFactory(capture=create_capture(membership), author=membership.user)
     return ExampleRequest(f"/captures/{comment.capture_id}/comments/{comment.id}")
 
 
 EXAMPLES = {
     "createCapture": build_creation_request,
-    "getCapture": lambda actor: ExampleRequest(create_capture_path(actor)),
-    "updateCapture": lambda actor: ExampleRequest(
-        create_capture_path(actor),
-        {"caption": "Leak", "projectId": ProjectFactory(team=actor.team).id},
+    "getCapture": lambda membership: ExampleRequest(create_capture_path(membership)),
+    "updateCapture": lambda membership: ExampleRequest(
+        create_capture_path(membership),
+        {"caption": "Leak", "projectId": ProjectFactory(team=membership.team).id},
     ),
-    "deleteCapture": lambda actor: ExampleRequest(create_capture_path(actor)),
-    "restoreCapture": lambda actor: ExampleRequest(
-        f"{create_capture_path(actor, deleted_at=timezone.now())}/restore"
+    "deleteCapture": lambda membership: ExampleRequest(create_capture_path(membership)),
+    "restoreCapture": lambda membership: ExampleRequest(
+        f"{create_capture_path(membership, deleted_at=timezone.now())}/restore"
     ),
     "uploadCaptureFile": build_upload_request,
-    "downloadCaptureFile": lambda actor: ExampleRequest(f"{create_capture_path(actor)}/file"),
-    "createAnnotation": lambda actor: ExampleRequest(
-        f"{create_capture_path(actor)}/annotations", {"id": uuid4(), "layer": build_layer()}
+    "downloadCaptureFile": lambda membership: ExampleRequest(
+        f"{create_capture_path(membership)}/file"
     ),
-    "clearAnnotation": lambda actor: ExampleRequest(
-        f"/captures/{create_annotation(actor).capture_id}/annotation"
+    "createAnnotation": lambda membership: ExampleRequest(
+        f"{create_capture_path(membership)}/annotations", {"id": uuid4(), "layer": build_layer()}
     ),
-    "uploadAnnotationFile": lambda actor: ExampleRequest(
-        f"/annotations/{create_annotation(actor).id}/file", PHOTO
+    "clearAnnotation": lambda membership: ExampleRequest(
+        f"/captures/{create_annotation(membership).capture_id}/annotation"
     ),
-    "addComment": lambda actor: ExampleRequest(
-        f"{create_capture_path(actor)}/comments", {"id": uuid4(), "text": "Reshoot"}
+    "uploadAnnotationFile": lambda membership: ExampleRequest(
+        f"/annotations/{create_annotation(membership).id}/file", PHOTO
+    ),
+    "addComment": lambda membership: ExampleRequest(
+        f"{create_capture_path(membership)}/comments", {"id": uuid4(), "text": "Reshoot"}
     ),
     "deleteComment": build_comment_deletion_request,
 }

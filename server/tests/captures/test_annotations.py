@@ -31,7 +31,7 @@ def read_color(response):
 
 
 @pytest.fixture
-def url(capture):
+def file_url(capture):
     return f"/annotations/{AnnotationFactory(capture=capture).id}/file"
 
 
@@ -92,35 +92,35 @@ def test_invalid_layer_is_refused(member_client, capture, layer):
     ],
 )
 def test_variant_shows_the_flattened_copy_or_the_original(
-    member_client, capture, url, variant, expected_color
+    member_client, capture, file_url, variant, expected_color
 ):
-    put_file(member_client, url, FLATTENED_COPY)
+    put_file(member_client, file_url, FLATTENED_COPY)
 
     response = get_variant(member_client, capture, variant)
 
     assert read_color(response) == pytest.approx(expected_color, abs=5)
 
 
-def test_rendition_key_changes_with_the_flattened_copy(member_client, capture, url):
+def test_rendition_key_changes_with_the_flattened_copy(member_client, capture, file_url):
     previous_key = capture.rendition_key
 
-    put_file(member_client, url, FLATTENED_COPY)
+    put_file(member_client, file_url, FLATTENED_COPY)
 
     capture.refresh_from_db()
     assert capture.rendition_key not in (None, previous_key)
 
 
-def test_copy_flattened_again_discards_the_parts_of_the_first(member_client, capture, url):
-    put_part(member_client, url, build_noise_image(), 0, 1000)
+def test_copy_flattened_again_discards_the_parts_of_the_first(member_client, capture, file_url):
+    put_part(member_client, file_url, build_noise_image(), 0, 1000)
 
-    put_part(member_client, url, FLATTENED_COPY, 0, 100)
-    put_part(member_client, url, FLATTENED_COPY, 100)
+    put_part(member_client, file_url, FLATTENED_COPY, 0, 100)
+    put_part(member_client, file_url, FLATTENED_COPY, 100)
 
     assert read_body(get_variant(member_client, capture, "annotated")) == FLATTENED_COPY
 
 
-def test_flattened_copy_above_the_photo_limit_returns_413(member_client, url):
-    response = put_file(member_client, url, b"x", {"Content-Range": "bytes 0-0/100000001"})
+def test_flattened_copy_above_the_photo_limit_returns_413(member_client, file_url):
+    response = put_file(member_client, file_url, b"x", {"Content-Range": "bytes 0-0/100000001"})
 
     assert response.status_code == 413
 

@@ -18,12 +18,12 @@ def capture(declare_capture):
 
 
 @pytest.fixture
-def url(capture):
+def file_url(capture):
     return f"/captures/{capture.id}/file"
 
 
-def test_acknowledgement_identifies_the_stored_file(member_client, capture, url):
-    assert put_file(member_client, url, PHOTO).json() == {
+def test_acknowledgement_identifies_the_stored_file(member_client, capture, file_url):
+    assert put_file(member_client, file_url, PHOTO).json() == {
         "id": str(capture.id),
         "uploadState": "uploaded",
         "receivedBytes": len(PHOTO),
@@ -33,37 +33,37 @@ def test_acknowledgement_identifies_the_stored_file(member_client, capture, url)
     }
 
 
-def test_teammate_downloads_the_uploaded_bytes(member_client, viewer_client, url):
-    put_file(member_client, url, PHOTO)
+def test_teammate_downloads_the_uploaded_bytes(member_client, viewer_client, file_url):
+    put_file(member_client, file_url, PHOTO)
 
-    assert read_body(viewer_client.get(url)) == PHOTO
+    assert read_body(viewer_client.get(file_url)) == PHOTO
 
 
-def test_second_upload_does_not_replace_the_original(member_client, url):
-    put_file(member_client, url, PHOTO)
+def test_second_upload_does_not_replace_the_original(member_client, file_url):
+    put_file(member_client, file_url, PHOTO)
 
-    response = put_file(member_client, url, bytes(len(PHOTO)))
+    response = put_file(member_client, file_url, bytes(len(PHOTO)))
 
     assert response.status_code == 200
-    assert read_body(member_client.get(url)) == PHOTO
+    assert read_body(member_client.get(file_url)) == PHOTO
 
 
-def test_repeated_upload_adds_one_activity(member_client, capture, url):
-    put_file(member_client, url, PHOTO)
-    put_file(member_client, url, PHOTO)
+def test_repeated_upload_adds_one_activity(member_client, capture, file_url):
+    put_file(member_client, file_url, PHOTO)
+    put_file(member_client, file_url, PHOTO)
 
     assert list(Activity.objects.values_list("type", "ref_id")) == [("capture_added", capture.id)]
 
 
-def test_wrong_checksum_returns_422_and_stores_nothing(member_client, url, storage):
-    response = put_file(member_client, url, PHOTO, {"X-Content-MD5": "0" * 32})
+def test_wrong_checksum_returns_422_and_stores_nothing(member_client, file_url, storage):
+    response = put_file(member_client, file_url, PHOTO, {"X-Content-MD5": "0" * 32})
 
     assert (response.status_code, response.json()["code"]) == (422, "checksum_mismatch")
     assert storage.contents == {}
 
 
-def test_body_shorter_than_the_declared_size_returns_size_mismatch(member_client, url):
-    assert put_file(member_client, url, PHOTO[:-1]).json()["code"] == "size_mismatch"
+def test_body_shorter_than_the_declared_size_returns_size_mismatch(member_client, file_url):
+    assert put_file(member_client, file_url, PHOTO[:-1]).json()["code"] == "size_mismatch"
 
 
 @pytest.mark.parametrize(
@@ -99,22 +99,22 @@ def test_duration_comes_from_the_video(upload_capture):
 
 
 def test_storage_failure_returns_503_and_leaves_the_capture_pending(
-    member_client, capture, url, storage
+    member_client, capture, file_url, storage
 ):
     storage.is_broken = True
 
-    response = put_file(member_client, url, PHOTO)
+    response = put_file(member_client, file_url, PHOTO)
 
     capture.refresh_from_db()
     assert (response.status_code, capture.upload_state) == (503, "pending")
 
 
-def test_only_the_author_supplies_the_file(admin_client, url):
-    assert put_file(admin_client, url, PHOTO).status_code == 403
+def test_only_the_author_supplies_the_file(admin_client, file_url):
+    assert put_file(admin_client, file_url, PHOTO).status_code == 403
 
 
-def test_capture_of_another_team_returns_404(outsider_client, url):
-    assert put_file(outsider_client, url, PHOTO).status_code == 404
+def test_capture_of_another_team_returns_404(outsider_client, file_url):
+    assert put_file(outsider_client, file_url, PHOTO).status_code == 404
 
 
 def test_deleted_project_refuses_the_file(member_client, declare_capture, team):
@@ -126,11 +126,11 @@ def test_deleted_project_refuses_the_file(member_client, declare_capture, team):
 
 
 def test_capture_deleted_before_its_upload_is_restored_with_its_file(
-    member_client, admin_client, capture, url
+    member_client, admin_client, capture, file_url
 ):
     admin_client.delete(f"/captures/{capture.id}")
-    put_file(member_client, url, PHOTO)
+    put_file(member_client, file_url, PHOTO)
 
     admin_client.post(f"/captures/{capture.id}/restore")
 
-    assert read_body(admin_client.get(url)) == PHOTO
+    assert read_body(admin_client.get(file_url)) == PHOTO

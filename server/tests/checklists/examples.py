@@ -12,43 +12,43 @@ from tests.projects.factories import ProjectFactory
 from tests.routes import ExampleRequest
 
 
-def create_template_path(actor):
-    return f"/checklist-templates/{ChecklistTemplateFactory(team=actor.team).id}"
+def create_template_path(membership):
+    return f"/checklist-templates/{ChecklistTemplateFactory(team=membership.team).id}"
 
 
-def create_checklist_path(actor):
-    return f"/checklists/{ChecklistFactory(project__team=actor.team).id}"
+def create_checklist_path(membership):
+    return f"/checklists/{ChecklistFactory(project__team=membership.team).id}"
 
 
-def create_item_path(actor, **fields):
-    return get_item_path(ChecklistItemFactory(checklist__project__team=actor.team, **fields))
+def create_item_path(membership, **fields):
+    return get_item_path(ChecklistItemFactory(checklist__project__team=membership.team, **fields))
 
 
 EXAMPLES = {
-    "createChecklistTemplate": lambda actor: ExampleRequest(
+    "createChecklistTemplate": lambda membership: ExampleRequest(
         "/checklist-templates", {"id": uuid4(), "name": "Solar", "items": []}
     ),
-    "getChecklistTemplate": lambda actor: ExampleRequest(create_template_path(actor)),
-    "updateChecklistTemplate": lambda actor: ExampleRequest(
-        create_template_path(actor), {"name": "Solar"}
+    "getChecklistTemplate": lambda membership: ExampleRequest(create_template_path(membership)),
+    "updateChecklistTemplate": lambda membership: ExampleRequest(
+        create_template_path(membership), {"name": "Solar"}
     ),
-    "deleteChecklistTemplate": lambda actor: ExampleRequest(create_template_path(actor)),
-    "createChecklist": lambda actor: ExampleRequest(
-        "/checklists", build_checklist_body(ProjectFactory(team=actor.team))
+    "deleteChecklistTemplate": lambda membership: ExampleRequest(create_template_path(membership)),
+    "createChecklist": lambda membership: ExampleRequest(
+        "/checklists", build_checklist_body(ProjectFactory(team=membership.team))
     ),
-    "getChecklist": lambda actor: ExampleRequest(create_checklist_path(actor)),
-    "updateChecklist": lambda actor: ExampleRequest(
-        create_checklist_path(actor), {"name": "Garage"}
+    "getChecklist": lambda membership: ExampleRequest(create_checklist_path(membership)),
+    "updateChecklist": lambda membership: ExampleRequest(
+        create_checklist_path(membership), {"name": "Garage"}
     ),
-    "deleteChecklist": lambda actor: ExampleRequest(create_checklist_path(actor)),
-    "addChecklistItems": lambda actor: ExampleRequest(
-        f"{create_checklist_path(actor)}/items", {"items": [build_item_body()]}
+    "deleteChecklist": lambda membership: ExampleRequest(create_checklist_path(membership)),
+    "addChecklistItems": lambda membership: ExampleRequest(
+        f"{create_checklist_path(membership)}/items", {"items": [build_item_body()]}
     ),
-    "updateChecklistItem": lambda actor: ExampleRequest(
-        create_item_path(actor, type="check"), {"done": True}
+    "updateChecklistItem": lambda membership: ExampleRequest(
+        create_item_path(membership, type="check"), {"done": True}
     ),
-    "removeChecklistItem": lambda actor: ExampleRequest(create_item_path(actor)),
-    "restoreChecklistItem": lambda actor: ExampleRequest(
-        f"{create_item_path(actor, removed_at=timezone.now())}/restore"
+    "removeChecklistItem": lambda membership: ExampleRequest(create_item_path(membership)),
+    "restoreChecklistItem": lambda membership: ExampleRequest(
+        f"{create_item_path(membership, removed_at=timezone.now())}/restore"
     ),
 }

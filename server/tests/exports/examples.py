@@ -3,19 +3,19 @@ from tests.exports.factories import ExportJobFactory, ReadyExportJobFactory
 from tests.routes import ExampleRequest
 
 
-def create_export_path(actor):
-    return f"/exports/{ReadyExportJobFactory(membership=actor).id}"
+def create_export_path(membership):
+    return f"/exports/{ReadyExportJobFactory(membership=membership).id}"
 
 
-def build_retry_example(actor):
-    export = ExportJobFactory(membership=actor, state=JobState.FAILED)
+def build_retry_example(membership):
+    export = ExportJobFactory(membership=membership, state=JobState.FAILED)
     return ExampleRequest(f"/exports/{export.id}/retry")
 
 
 EXAMPLES = {
-    "createExport": lambda actor: ExampleRequest("/exports", {"scope": "all"}),
-    "getExport": lambda actor: ExampleRequest(create_export_path(actor)),
-    "deleteExport": lambda actor: ExampleRequest(create_export_path(actor)),
+    "createExport": lambda membership: ExampleRequest("/exports", {"scope": "all"}),
+    "getExport": lambda membership: ExampleRequest(create_export_path(membership)),
+    "deleteExport": lambda membership: ExampleRequest(create_export_path(membership)),
     "retryExport": build_retry_example,
-    "downloadExport": lambda actor: ExampleRequest(f"{create_export_path(actor)}/file"),
+    "downloadExport": lambda membership: ExampleRequest(f"{create_export_path(membership)}/file"),
 }

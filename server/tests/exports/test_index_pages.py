@@ -9,7 +9,7 @@ from exports.index_pages import TILES_MARKER
 from tests.captures.factories import CaptureFactory, UploadedAnnotationFactory
 from tests.exports.archives import create_timed_capture, create_zip
 from tests.projects.factories import ProjectFactory
-from tests.reports.factories import HOSTILE_TEXTS, ReadyReportFactory
+from tests.reports.factories import SPECIAL_CHARACTER_TEXTS, ReadyReportFactory
 
 
 def read_index(archive):
@@ -25,7 +25,7 @@ def list_linked_paths(archive):
     }
 
 
-@pytest.mark.parametrize("text", [*HOSTILE_TEXTS, "#4 100%"])
+@pytest.mark.parametrize("text", [*SPECIAL_CHARACTER_TEXTS, "#4 100%"])
 def test_pages_link_to_every_file_and_to_nothing_else(viewer_client, team, text):
     project = ProjectFactory(team=team, name=text)
     UploadedAnnotationFactory(capture=create_timed_capture(project, caption=text, area=text))
@@ -36,7 +36,7 @@ def test_pages_link_to_every_file_and_to_nothing_else(viewer_client, team, text)
     assert list_linked_paths(archive) == set(archive.namelist())
 
 
-@pytest.mark.parametrize("text", HOSTILE_TEXTS)
+@pytest.mark.parametrize("text", SPECIAL_CHARACTER_TEXTS)
 def test_caption_stays_text(viewer_client, project, text):
     create_timed_capture(project, caption=text)
 

@@ -6,16 +6,20 @@ from tests.projects.factories import ProjectFactory
 from tests.routes import ExampleRequest
 
 
-def create_project_path(actor, **fields):
-    return f"/projects/{ProjectFactory(team=actor.team, **fields).id}"
+def create_project_path(membership, **fields):
+    return f"/projects/{ProjectFactory(team=membership.team, **fields).id}"
 
 
 EXAMPLES = {
-    "createProject": lambda actor: ExampleRequest("/projects", {"id": uuid4(), "name": "Oak St"}),
-    "getProject": lambda actor: ExampleRequest(create_project_path(actor)),
-    "updateProject": lambda actor: ExampleRequest(create_project_path(actor), {"name": "Elm St"}),
-    "deleteProject": lambda actor: ExampleRequest(create_project_path(actor)),
-    "restoreProject": lambda actor: ExampleRequest(
-        f"{create_project_path(actor, deleted_at=timezone.now())}/restore"
+    "createProject": lambda membership: ExampleRequest(
+        "/projects", {"id": uuid4(), "name": "Oak St"}
+    ),
+    "getProject": lambda membership: ExampleRequest(create_project_path(membership)),
+    "updateProject": lambda membership: ExampleRequest(
+        create_project_path(membership), {"name": "Elm St"}
+    ),
+    "deleteProject": lambda membership: ExampleRequest(create_project_path(membership)),
+    "restoreProject": lambda membership: ExampleRequest(
+        f"{create_project_path(membership, deleted_at=timezone.now())}/restore"
     ),
 }

@@ -4,26 +4,28 @@ from tests.reports.factories import ReadyReportFactory, ReportFactory
 from tests.routes import ExampleRequest
 
 
-def create_report_path(actor):
-    return f"/reports/{ReadyReportFactory(project__team=actor.team).id}"
+def create_report_path(membership):
+    return f"/reports/{ReadyReportFactory(project__team=membership.team).id}"
 
 
-def build_create_example(actor):
-    capture = UploadedCaptureFactory(project__team=actor.team)
+def build_create_example(membership):
+    capture = UploadedCaptureFactory(project__team=membership.team)
     body = {"projectId": capture.project_id, "title": "Roof damage", "captureIds": [capture.id]}
     return ExampleRequest("/reports", body)
 
 
-def build_retry_example(actor):
-    report = ReportFactory(project__team=actor.team, state=JobState.FAILED)
+def build_retry_example(membership):
+    report = ReportFactory(project__team=membership.team, state=JobState.FAILED)
     return ExampleRequest(f"/reports/{report.id}/retry")
 
 
 EXAMPLES = {
     "createReport": build_create_example,
-    "getReport": lambda actor: ExampleRequest(create_report_path(actor)),
-    "deleteReport": lambda actor: ExampleRequest(create_report_path(actor)),
+    "getReport": lambda membership: ExampleRequest(create_report_path(membership)),
+    "deleteReport": lambda membership: ExampleRequest(create_report_path(membership)),
     "retryReport": build_retry_example,
-    "downloadReport": lambda actor: ExampleRequest(f"{create_report_path(actor)}/file"),
-    "getReportViewLink": lambda actor: ExampleRequest(f"{create_report_path(actor)}/view-link"),
+    "downloadReport": lambda membership: ExampleRequest(f"{create_report_path(membership)}/file"),
+    "getReportViewLink": lambda membership: ExampleRequest(
+        f"{create_report_path(membership)}/view-link"
+    ),
 }

@@ -7,7 +7,7 @@ from tests.captures.factories import UploadedCaptureFactory
 from tests.mediafiles.factories import store_team_file
 from tests.projects.factories import ProjectFactory
 
-HOSTILE_TEXTS = ["<script>", "<b", "=1+1", "../x", "CON", 'Façade "A" & Ñ', "👍"]
+SPECIAL_CHARACTER_TEXTS = ["<script>", "<b", "=1+1", "../x", "CON", 'Façade "A" & Ñ', "👍"]
 
 
 class ReportFactory(factory.django.DjangoModelFactory):

@@ -13,7 +13,7 @@ from tests.captures.factories import (
 from tests.mediafiles.factories import store_team_file
 from tests.mediafiles.samples import BLUE, build_image
 from tests.reports.documents import create_pdf, extract_text, list_drawn_images
-from tests.reports.factories import HOSTILE_TEXTS
+from tests.reports.factories import SPECIAL_CHARACTER_TEXTS
 
 JPEG_COLOR_TOLERANCE = 8
 
@@ -155,14 +155,14 @@ def test_dates_follow_the_region(member_client, capture):
     assert "8 Jan 2027, 09:12" in extract_text(pdf.pages[1])
 
 
-@pytest.mark.parametrize("text", HOSTILE_TEXTS)
+@pytest.mark.parametrize("text", SPECIAL_CHARACTER_TEXTS)
 def test_caption_stays_text(member_client, project, text):
     pdf = create_pdf(member_client, [UploadedCaptureFactory(project=project, caption=text)])
 
     assert f"Photo 1 {text} " in extract_text(pdf.pages[1])
 
 
-@pytest.mark.parametrize("text", HOSTILE_TEXTS)
+@pytest.mark.parametrize("text", SPECIAL_CHARACTER_TEXTS)
 def test_title_stays_text(member_client, capture, text):
     pdf = create_pdf(member_client, [capture], title=text)
 

@@ -3,15 +3,17 @@ from tests.routes import ExampleRequest
 from tests.sharing.factories import ShareLinkFactory
 
 
-def create_link_path(actor):
-    return f"/links/{ShareLinkFactory(project__team=actor.team).id}"
+def create_link_path(membership):
+    return f"/links/{ShareLinkFactory(project__team=membership.team).id}"
 
 
 EXAMPLES = {
-    "createLink": lambda actor: ExampleRequest(
-        "/links", {"projectId": ProjectFactory(team=actor.team).id, "all": True}
+    "createLink": lambda membership: ExampleRequest(
+        "/links", {"projectId": ProjectFactory(team=membership.team).id, "all": True}
     ),
-    "getLink": lambda actor: ExampleRequest(create_link_path(actor)),
-    "updateLink": lambda actor: ExampleRequest(create_link_path(actor), {"label": "Adjuster"}),
-    "revokeLink": lambda actor: ExampleRequest(f"{create_link_path(actor)}/revoke"),
+    "getLink": lambda membership: ExampleRequest(create_link_path(membership)),
+    "updateLink": lambda membership: ExampleRequest(
+        create_link_path(membership), {"label": "Adjuster"}
+    ),
+    "revokeLink": lambda membership: ExampleRequest(f"{create_link_path(membership)}/revoke"),
 }

@@ -15,7 +15,7 @@ CAPTURE_PATHS = ["/media/{id}/thumbnail", "/media/{id}/preview", "/download/{id}
 
 
 @pytest.fixture(params=["", "/check", "/logo", "/zip", *CAPTURE_PATHS])
-def url(request, team, locked_link, capture):
+def route_url(request, team, locked_link, capture):
     save_bytes("logo.png", build_image(image_format="PNG"))
     apply_changes(team, {"logo_key": "logo.png"})
     return f"/g/{locked_link.slug}{request.param.format(id=capture.id)}"
@@ -38,48 +38,48 @@ def test_every_public_route_inherits_the_access_check():
     assert all(issubclass(pattern.callback.view_class, GalleryView) for pattern in urlpatterns)
 
 
-def test_locked_route_asks_for_the_password(client, url):
-    assert 'type="password"' in client.get(url).text
+def test_locked_route_asks_for_the_password(client, route_url):
+    assert 'type="password"' in client.get(route_url).text
 
 
-def test_password_unlocks_the_route(unlocked_client, url):
-    response = unlocked_client.get(url)
+def test_password_unlocks_the_route(unlocked_client, route_url):
+    response = unlocked_client.get(route_url)
 
     assert response.status_code == 200
     assert response.streaming or 'type="password"' not in response.text
 
 
-def test_revoked_link_returns_410_to_an_unlocked_browser(unlocked_client, locked_link, url):
+def test_revoked_link_returns_410_to_an_unlocked_browser(unlocked_client, locked_link, route_url):
     apply_changes(locked_link, {"revoked_at": timezone.now()})
 
-    response = unlocked_client.get(url)
+    response = unlocked_client.get(route_url)
 
     assert response.status_code == 410
     assert "This link is no longer available." in response.text
 
 
-def test_expired_link_returns_410_to_an_unlocked_browser(unlocked_client, locked_link, url):
+def test_expired_link_returns_410_to_an_unlocked_browser(unlocked_client, locked_link, route_url):
     apply_changes(locked_link, {"expires_at": timezone.now()})
 
-    assert unlocked_client.get(url).status_code == 410
+    assert unlocked_client.get(route_url).status_code == 410
 
 
 def test_new_password_locks_out_an_unlocked_browser(
-    unlocked_client, member_client, locked_link, url
+    unlocked_client, member_client, locked_link, route_url
 ):
     member_client.patch(f"/links/{locked_link.id}", {"password": "secret2"})
 
-    assert 'type="password"' in unlocked_client.get(url).text
+    assert 'type="password"' in unlocked_client.get(route_url).text
 
 
-def test_response_cannot_be_reused_without_a_new_check(unlocked_client, url):
-    cache_control = unlocked_client.get(url).headers["Cache-Control"]
+def test_response_cannot_be_reused_without_a_new_check(unlocked_client, route_url):
+    cache_control = unlocked_client.get(route_url).headers["Cache-Control"]
 
     assert cache_control in ("private, no-store", "private, no-cache")
 
 
-def test_response_forbids_indexing_and_referrers(unlocked_client, url):
-    headers = unlocked_client.get(url).headers
+def test_response_forbids_indexing_and_referrers(unlocked_client, route_url):
+    headers = unlocked_client.get(route_url).headers
 
     assert headers["X-Robots-Tag"] == "noindex, nofollow"
     assert headers["Referrer-Policy"] == "no-referrer"

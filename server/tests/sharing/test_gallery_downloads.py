@@ -11,7 +11,16 @@ from tests.mediafiles.transfers import read_body
 from tests.sharing.pages import fetch_archive
 
 CONTENT = build_image(color="teal")
-HOSTILE_NAMES = ["<script>", "<b", "=1+1", "../x", "CON", 'Façade "A" & Ñ', "🏠", "a\r\nb"]
+SPECIAL_CHARACTER_NAMES = [
+    "<script>",
+    "<b",
+    "=1+1",
+    "../x",
+    "CON",
+    'Façade "A" & Ñ',
+    "🏠",
+    "a\r\nb",
+]
 
 
 @pytest.fixture
@@ -85,7 +94,7 @@ def test_zip_holds_a_jpeg_beside_a_heic_original(client, link, capture):
     ]
 
 
-@pytest.mark.parametrize("name", HOSTILE_NAMES)
+@pytest.mark.parametrize("name", SPECIAL_CHARACTER_NAMES)
 def test_zip_paths_are_valid_on_windows(client, link, capture, name):
     apply_changes(capture, {"area": name, "caption": name})
 
@@ -94,7 +103,7 @@ def test_zip_paths_are_valid_on_windows(client, link, capture, name):
     assert [is_valid_filename(segment, "Windows") for segment in path.split("/")] == [True, True]
 
 
-@pytest.mark.parametrize("name", HOSTILE_NAMES)
+@pytest.mark.parametrize("name", SPECIAL_CHARACTER_NAMES)
 @pytest.mark.parametrize("path", ["/zip", "/download/{id}/original"])
 def test_header_file_name_is_valid_on_windows(client, project, link, capture, name, path):
     apply_changes(project, {"name": name})

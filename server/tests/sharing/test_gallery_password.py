@@ -1,7 +1,6 @@
 from datetime import timedelta
 
 import pytest
-import time_machine
 from django.test import Client
 from django.utils import timezone
 
@@ -64,11 +63,12 @@ def test_correct_password_is_refused_after_10_wrong_attempts(client, locked_link
     assert submit_password(client, locked_link).status_code == 429
 
 
-def test_attempts_are_allowed_again_after_15_minutes(client, locked_link):
+def test_attempts_are_allowed_again_after_15_minutes(client, locked_link, time_machine):
     exhaust_attempts(client, locked_link)
 
-    with time_machine.travel(timezone.now() + timedelta(minutes=15, seconds=1)):
-        assert submit_password(client, locked_link).status_code == 302
+    time_machine.move_to(timezone.now() + timedelta(minutes=15, seconds=1))
+
+    assert submit_password(client, locked_link).status_code == 302
 
 
 def test_correct_passwords_do_not_use_up_attempts(locked_link):

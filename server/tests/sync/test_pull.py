@@ -2,13 +2,12 @@ from io import StringIO
 
 import pytest
 from django.core.management import call_command
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from changes.services import record_change, record_changes
 from tests.activity.factories import ActivityFactory
 from tests.captures.factories import CaptureFactory, CommentFactory
 from tests.projects.factories import ProjectFactory
+from tests.queries import count_queries
 from tests.teams.factories import MembershipFactory
 
 
@@ -18,12 +17,6 @@ def pull_changes(client, **query):
 
 def get_entity_ids(page):
     return [change["entityId"] for change in page["changes"]]
-
-
-def count_pull_queries(client, **query):
-    with CaptureQueriesContext(connection) as queries:
-        pull_changes(client, **query)
-    return len(queries)
 
 
 def add_entities(project, count):
@@ -146,8 +139,8 @@ def test_query_count_does_not_grow_with_the_page(viewer_client, project, is_proj
     query = {"projectId": project.id} if is_project_scope else {}
     add_entities(project, 1)
     pull_changes(viewer_client)
-    small_page_query_count = count_pull_queries(viewer_client, **query)
+    small_page_query_count = count_queries(pull_changes, viewer_client, **query)
 
     add_entities(project, 10)
 
-    assert count_pull_queries(viewer_client, **query) == small_page_query_count
+    assert count_queries(pull_changes, viewer_client, **query) == small_page_query_count

@@ -30,7 +30,7 @@ class SocketClient(ApplicationCommunicator):
 
 
 @pytest.fixture
-def tokens(member):
+def token_pair(member):
     return create_tokens(member.user)
 
 
@@ -40,7 +40,7 @@ def foreign_project():
 
 
 @pytest.fixture
-async def socket():
+async def socket_client():
     client = SocketClient(application, {"type": "websocket", "path": "/socket"})
     await client.send_input({"type": "websocket.connect"})
     await client.receive_output(TIMEOUT_S)
@@ -50,10 +50,10 @@ async def socket():
 
 
 @pytest.fixture
-async def member_socket(socket, tokens, team):
-    await socket.send_credentials(tokens.access_token, team.id)
-    assert await socket.receive_message() == {"type": "ready"}
-    return socket
+async def member_socket(socket_client, token_pair, team):
+    await socket_client.send_credentials(token_pair.access_token, team.id)
+    assert await socket_client.receive_message() == {"type": "ready"}
+    return socket_client
 
 
 async def test_change_sends_a_signal_with_no_data(member_socket, project):
@@ -68,17 +68,17 @@ async def test_change_in_another_team_sends_nothing(member_socket, foreign_proje
     assert await member_socket.receive_nothing()
 
 
-async def test_invalid_token_closes_with_4401(socket, team):
-    await socket.send_credentials("invalid", team.id)
+async def test_invalid_token_closes_with_4401(socket_client, team):
+    await socket_client.send_credentials("invalid", team.id)
 
-    assert await socket.receive_close_code() == 4401
+    assert await socket_client.receive_close_code() == 4401
 
 
 @pytest.mark.parametrize("text", ["{", "[]", "null", '{"teamId": 1}'])
-async def test_malformed_credentials_close_with_4401(socket, text):
-    await socket.send_text(text)
+async def test_malformed_credentials_close_with_4401(socket_client, text):
+    await socket_client.send_text(text)
 
-    assert await socket.receive_close_code() == 4401
+    assert await socket_client.receive_close_code() == 4401
 
 
 @pytest.fixture
@@ -87,14 +87,14 @@ def _expire_authentication_at_once(monkeypatch):
 
 
 @pytest.mark.usefixtures("_expire_authentication_at_once")
-async def test_socket_that_sends_no_credentials_is_closed(socket):
-    assert await socket.receive_close_code() == 4401
+async def test_socket_that_sends_no_credentials_is_closed(socket_client):
+    assert await socket_client.receive_close_code() == 4401
 
 
-async def test_team_of_someone_else_closes_with_4403(socket, tokens, foreign_project):
-    await socket.send_credentials(tokens.access_token, foreign_project.team_id)
+async def test_team_of_someone_else_closes_with_4403(socket_client, token_pair, foreign_project):
+    await socket_client.send_credentials(token_pair.access_token, foreign_project.team_id)
 
-    assert await socket.receive_close_code() == 4403
+    assert await socket_client.receive_close_code() == 4403
 
 
 async def test_removal_closes_with_4403(member_socket, admin, member):
@@ -109,7 +109,7 @@ async def test_removal_of_a_teammate_only_sends_a_signal(member_socket, admin, v
     assert await member_socket.receive_message() == {"type": "changed"}
 
 
-async def test_sign_out_closes_with_4401(member_socket, tokens):
-    await database_sync_to_async(end_session)(refresh_token=tokens.refresh_token)
+async def test_sign_out_closes_with_4401(member_socket, token_pair):
+    await database_sync_to_async(end_session)(refresh_token=token_pair.refresh_token)
 
     assert await member_socket.receive_close_code() == 4401

@@ -4,18 +4,20 @@ from tests.projects.factories import ProjectFactory
 
 
 @pytest.fixture
-def source(team):
+def source_project(team):
     return ProjectFactory(team=team, name="Duplicate", address="9 Source Road")
 
 
 @pytest.fixture
-def target(team):
-    return ProjectFactory(team=team, name="Original", address="12 Target Street")
+def target_project(team):
+    return ProjectFactory(team=team, name="Other customer", address="12 Target Street")
 
 
 @pytest.fixture
 def request_merge(admin_client):
-    def post_merge(source, target):
-        return admin_client.post(f"/projects/{source.id}/merge", {"targetProjectId": target.id})
+    def post_merge(source_project, target_project):
+        return admin_client.post(
+            f"/projects/{source_project.id}/merge", {"targetProjectId": target_project.id}
+        )
 
     return post_merge

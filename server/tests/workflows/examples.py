@@ -2,9 +2,9 @@ from tests.projects.factories import ProjectFactory
 from tests.routes import ExampleRequest
 
 EXAMPLES = {
-    "updateMe": lambda actor: ExampleRequest("/me", {"displayName": "Ana Ruiz"}),
-    "mergeProject": lambda actor: ExampleRequest(
-        f"/projects/{ProjectFactory(team=actor.team).id}/merge",
-        {"targetProjectId": ProjectFactory(team=actor.team).id},
+    "updateMe": lambda membership: ExampleRequest("/me", {"displayName": "Ana Ruiz"}),
+    "mergeProject": lambda membership: ExampleRequest(
+        f"/projects/{ProjectFactory(team=membership.team).id}/merge",
+        {"targetProjectId": ProjectFactory(team=membership.team).id},
     ),
 }

@@ -28,73 +28,93 @@ def post_record(client, path, project, fields):
         ("/attachments", {"name": "Permit.pdf", "sizeBytes": 10}),
     ],
 )
-def test_new_record_goes_to_the_target(request_merge, source, target, member_client, path, fields):
-    request_merge(source, target)
+def test_new_record_goes_to_the_target(
+    request_merge, source_project, target_project, member_client, path, fields
+):
+    request_merge(source_project, target_project)
 
-    response = post_record(member_client, path, source, fields)
+    response = post_record(member_client, path, source_project, fields)
 
-    assert response.json()["projectId"] == str(target.id)
+    assert response.json()["projectId"] == str(target_project.id)
 
 
-def test_new_capture_follows_two_merges(request_merge, source, target, project, member_client):
-    request_merge(source, target)
-    request_merge(target, project)
+def test_new_capture_follows_two_merges(
+    request_merge, source_project, target_project, project, member_client
+):
+    request_merge(source_project, target_project)
+    request_merge(target_project, project)
 
-    response = post_record(member_client, "/captures", source, CAPTURE_FIELDS)
+    response = post_record(member_client, "/captures", source_project, CAPTURE_FIELDS)
 
     assert response.json()["projectId"] == str(project.id)
 
 
-def test_new_capture_completes_its_checklist_item(request_merge, source, target, member_client):
-    item = ChecklistItemFactory(checklist__project=source)
-    request_merge(source, target)
+def test_new_capture_completes_its_checklist_item(
+    request_merge, source_project, target_project, member_client
+):
+    item = ChecklistItemFactory(checklist__project=source_project)
+    request_merge(source_project, target_project)
 
-    post_record(member_client, "/captures", source, {**CAPTURE_FIELDS, "checklistItemId": item.id})
+    post_record(
+        member_client, "/captures", source_project, {**CAPTURE_FIELDS, "checklistItemId": item.id}
+    )
 
     assert member_client.get(f"/checklists/{item.checklist_id}").json()["items"][0]["done"]
 
 
-def test_new_capture_appears_in_no_link(request_merge, source, target, member_client, client):
-    link = ShareLinkFactory(project=target)
-    request_merge(source, target)
+def test_new_capture_appears_in_no_link(
+    request_merge, source_project, target_project, member_client, client
+):
+    link = ShareLinkFactory(project=target_project)
+    request_merge(source_project, target_project)
     content = build_image()
     fields = {**CAPTURE_FIELDS, "sizeBytes": len(content)}
 
-    capture = post_record(member_client, "/captures", source, fields).json()
+    capture = post_record(member_client, "/captures", source_project, fields).json()
     response = put_file(member_client, f"/captures/{capture['id']}/file", content)
 
     assert response.json()["uploadState"] == "uploaded"
     assert list_thumbnail_ids(client.get(f"/g/{link.slug}")) == []
 
 
-def test_move_to_the_source_goes_to_the_target(request_merge, source, target, admin_client):
-    capture = CaptureFactory(project=ProjectFactory(team=source.team))
-    request_merge(source, target)
+def test_move_to_the_source_goes_to_the_target(
+    request_merge, source_project, target_project, admin_client
+):
+    capture = CaptureFactory(project=ProjectFactory(team=source_project.team))
+    request_merge(source_project, target_project)
 
-    response = admin_client.patch(f"/captures/{capture.id}", {"projectId": source.id})
+    response = admin_client.patch(f"/captures/{capture.id}", {"projectId": source_project.id})
 
-    assert response.json()["projectId"] == str(target.id)
-
-
-def test_repeated_create_returns_the_target(request_merge, source, target, member_client):
-    request_merge(source, target)
-
-    response = member_client.post("/projects", {"id": source.id, "name": source.name})
-
-    assert (response.status_code, response.json()["id"]) == (200, str(target.id))
+    assert response.json()["projectId"] == str(target_project.id)
 
 
-def test_deleting_the_source_leaves_the_target(request_merge, source, target, admin_client):
-    request_merge(source, target)
+def test_repeated_create_returns_the_target(
+    request_merge, source_project, target_project, member_client
+):
+    request_merge(source_project, target_project)
 
-    admin_client.delete(f"/projects/{source.id}")
+    response = member_client.post(
+        "/projects", {"id": source_project.id, "name": source_project.name}
+    )
 
-    assert admin_client.get(f"/projects/{target.id}").status_code == 200
+    assert (response.status_code, response.json()["id"]) == (200, str(target_project.id))
 
 
-def test_another_team_cannot_use_the_source_id(request_merge, source, target, outsider_client):
-    request_merge(source, target)
+def test_deleting_the_source_leaves_the_target(
+    request_merge, source_project, target_project, admin_client
+):
+    request_merge(source_project, target_project)
 
-    response = post_record(outsider_client, "/captures", source, CAPTURE_FIELDS)
+    admin_client.delete(f"/projects/{source_project.id}")
+
+    assert admin_client.get(f"/projects/{target_project.id}").status_code == 200
+
+
+def test_another_team_cannot_use_the_source_id(
+    request_merge, source_project, target_project, outsider_client
+):
+    request_merge(source_project, target_project)
+
+    response = post_record(outsider_client, "/captures", source_project, CAPTURE_FIELDS)
 
     assert get_error(response) == (404, "not_found")
