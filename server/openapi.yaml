@@ -231,7 +231,7 @@ paths:
   /auth/code:
     post:
       operationId: sendCode
-      description: Emails a 6-digit code. Known and unknown addresses get the same
+      description: Email a 6-digit code. Known and unknown addresses get the same
         reply.
       tags:
       - auth
@@ -346,7 +346,7 @@ paths:
   /auth/verify:
     post:
       operationId: verifyCode
-      description: Signs in, and creates the account if the address is new.
+      description: Sign in, and create the account if the address is new.
       tags:
       - auth
       requestBody:
@@ -1513,7 +1513,7 @@ paths:
   /exports:
     get:
       operationId: listExports
-      description: Lists the caller's own exports that have not expired.
+      description: List the caller's own exports that have not expired.
       parameters:
       - in: header
         name: X-Team-Id
@@ -1632,8 +1632,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteExport
-      description: Stops the export if it is running, ends its link and removes its
-        file.
+      description: Stop the export if it is running, end its link and remove its file.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -1712,7 +1711,7 @@ paths:
   /exports/{exportId}/retry:
     post:
       operationId: retryExport
-      description: Queues a failed export again. An export in any other state is unchanged.
+      description: Queue a failed export again. An export in any other state is unchanged.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -1771,7 +1770,7 @@ paths:
   /invites:
     get:
       operationId: listInvites
-      description: Lists the invites that are neither revoked nor used, expired ones
+      description: List the invites that are neither revoked nor used, expired ones
         included.
       parameters:
       - in: header
@@ -2290,7 +2289,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteMe
-      description: Deletes the account. A 409, `last_admin` or `confirmation_required`,
+      description: Delete the account. A 409, `last_admin` or `confirmation_required`,
         lists `teams`.
       parameters:
       - in: query
@@ -2337,7 +2336,7 @@ paths:
   /me/unsent-captures:
     put:
       operationId: reportUnsentCaptures
-      description: Replaces the counts that this device reported before.
+      description: Replace the counts that this device reported before.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -2652,7 +2651,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteProject
-      description: Moves the project to the trash for 30 days.
+      description: Move the project to the trash for 30 days.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -2815,7 +2814,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     post:
       operationId: createReport
-      description: Queues a PDF of the chosen captures that are uploaded and not team-only.
+      description: Queue a PDF of the chosen captures that are uploaded and not team-only.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -2969,7 +2968,7 @@ paths:
   /reports/{reportId}/retry:
     post:
       operationId: retryReport
-      description: Queues a failed report again. A report in any other state is unchanged.
+      description: Queue a failed report again. A report in any other state is unchanged.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -3007,7 +3006,7 @@ paths:
   /reports/{reportId}/view-link:
     get:
       operationId: getReportViewLink
-      description: Returns an address at which a browser shows the PDF for the next
+      description: Return an address at which a browser shows the PDF for the next
         10 minutes.
       parameters:
       - in: header
@@ -3043,7 +3042,7 @@ paths:
     get:
       operationId: pullChanges
       description: |-
-        Lists the changes after `cursor` in the team scope, or in the scope of `projectId`.
+        List the changes after `cursor` in the team scope, or in the scope of `projectId`.
 
         A cursor from another epoch starts again from the beginning.
       parameters:
@@ -3122,8 +3121,8 @@ paths:
   /tags/{id}:
     patch:
       operationId: renameTag
-      description: Renames the tag. If another tag has the name, merges into that
-        tag and returns it.
+      description: Rename the tag. If another tag has the name, merge into that tag
+        and return it.
       parameters:
       - in: header
         name: Idempotency-Key
@@ -3303,7 +3302,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     put:
       operationId: uploadTeamLogo
-      description: Takes a PNG, JPEG, WebP or HEIC image of up to 10 MB, in one request.
+      description: Take a PNG, JPEG, WebP or HEIC image of up to 10 MB, in one request.
       parameters:
       - in: header
         name: X-Content-MD5
@@ -3520,7 +3519,7 @@ paths:
                 $ref: '#/components/schemas/Error'
     delete:
       operationId: deleteVoiceCaption
-      description: Deletes the audio and its transcript. Only its author or an admin
+      description: Delete the audio and its transcript. Only its author or an admin
         may.
       parameters:
       - in: header
@@ -3651,7 +3650,7 @@ paths:
   /voice-captions/{id}/retry:
     post:
       operationId: retryVoiceCaption
-      description: Queues a failed transcription again.
+      description: Queue a failed transcription again.
       parameters:
       - in: header
         name: Idempotency-Key
