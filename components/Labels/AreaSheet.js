@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import maxLengths from '../../constants/maxLengths.json';
 import { spacing } from '../../constants/theme';
@@ -11,12 +11,13 @@ import Chip from '../Common/Chip';
 import IconButton from '../Common/IconButton';
 import Sheet from '../Common/Sheet';
 import TextField from '../Common/TextField';
+import { useDraftStore } from './useDraftStore';
 
 const SUGGESTION_KEYS = ['exterior', 'roof', 'attic', 'kitchen', 'bathroom', 'basement'];
 
-const AreaForm = ({ projectId, value, onChange }) => {
+const AreaForm = ({ projectId, value, draftStore, onChange }) => {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const { text, setText } = useStore(draftStore);
   const { data: projectAreas = [] } = useDatabaseQuery(listProjectAreas, { projectId });
   const suggestedAreas = SUGGESTION_KEYS.map((key) =>
     resolveAreaName(t(`camera.area.suggestions.${key}`), projectAreas),
@@ -67,6 +68,13 @@ const AreaForm = ({ projectId, value, onChange }) => {
 /** Picks one of a project's areas, or a new one; '' is no area. It closes itself on a choice. */
 const AreaSheet = ({ isVisible, subtitle, onClose, onChange, ...formProps }) => {
   const { t } = useTranslation();
+  const draftStore = useDraftStore();
+
+  const chooseArea = (area) => {
+    draftStore.setState({ text: '' });
+    onClose();
+    onChange(area);
+  };
 
   return (
     <Sheet
@@ -75,13 +83,7 @@ const AreaSheet = ({ isVisible, subtitle, onClose, onChange, ...formProps }) => 
       subtitle={subtitle}
       onClose={onClose}
     >
-      <AreaForm
-        {...formProps}
-        onChange={(area) => {
-          onClose();
-          onChange(area);
-        }}
-      />
+      <AreaForm {...formProps} draftStore={draftStore} onChange={chooseArea} />
     </Sheet>
   );
 };

@@ -1,5 +1,5 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
 import maxLengths from '../../constants/maxLengths.json';
 import { spacing } from '../../constants/theme';
@@ -11,6 +11,7 @@ import Button from '../Common/Button';
 import Chip from '../Common/Chip';
 import Sheet from '../Common/Sheet';
 import TextField from '../Common/TextField';
+import { useDraftStore } from '../Labels/useDraftStore';
 import { useTagEditor } from './useTagEditor';
 
 const STARTER_TAG_KEYS = ['damage', 'leak', 'repaired', 'safety', 'followUp'];
@@ -23,9 +24,9 @@ const ChipGroup = ({ label, children }) => (
   </View>
 );
 
-const TagForm = ({ captureIds, onClose }) => {
+const TagForm = ({ captureIds, draftStore, onClose }) => {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const { text, setText } = useStore(draftStore);
   const { teamTags, appliedTags, addTag, removeTag } = useTagEditor(captureIds);
   if (!teamTags) return null;
 
@@ -48,7 +49,9 @@ const TagForm = ({ captureIds, onClose }) => {
     if (name && !(await addTag(name))) setText(text);
   };
   const submitAndClose = async () => {
-    if (!typedName || (await addTag(typedName))) onClose();
+    if (typedName && !(await addTag(typedName))) return;
+    setText('');
+    onClose();
   };
 
   return (
@@ -106,6 +109,7 @@ const TagForm = ({ captureIds, onClose }) => {
 /** Adds tags to, and removes them from, one capture or many. Each tap is saved at once. */
 const TagSheet = ({ captures, isVisible, onClose }) => {
   const { t } = useTranslation();
+  const draftStore = useDraftStore();
 
   return (
     <Sheet
@@ -114,7 +118,11 @@ const TagSheet = ({ captures, isVisible, onClose }) => {
       subtitle={captures.length > 1 && t('common.photoCount', { count: captures.length })}
       onClose={onClose}
     >
-      <TagForm captureIds={captures.map(({ id }) => id)} onClose={onClose} />
+      <TagForm
+        captureIds={captures.map(({ id }) => id)}
+        draftStore={draftStore}
+        onClose={onClose}
+      />
     </Sheet>
   );
 };
