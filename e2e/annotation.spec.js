@@ -11,7 +11,9 @@ import {
   drawShape,
   getCanvas,
   getGridCaptures,
+  moveTwoFingers,
   openCapture,
+  spreadFingers,
 } from './support/captureSteps';
 import { openProject } from './support/projects';
 
@@ -50,6 +52,9 @@ const downloadFlattenedCopy = async ({ api }, { id }) => {
     .toMatchObject({ annotation: { uploadState: 'uploaded' } });
   return api.downloadFile(`/captures/${id}/file?variant=annotated`);
 };
+
+const fetchShapes = async ({ api }, { id }) =>
+  (await api.get(`/captures/${id}`)).annotation?.layer.shapes;
 
 const openEditor = async (phone) => {
   await openCapture(phone);
@@ -167,9 +172,46 @@ test('another phone moves one shape of a saved layer and deletes another', async
   await phone.getButton('Delete').click();
   await phone.getButton('Save').click();
 
-  const fetchShapes = async () =>
-    (await team.viewer.api.get(`/captures/${capture.id}`)).annotation.layer.shapes;
-  await expect.poll(fetchShapes).toMatchObject([{ type: 'circle' }, layer.shapes[1]]);
-  const [movedCircle] = await fetchShapes();
+  await expect
+    .poll(() => fetchShapes(team.viewer, capture))
+    .toMatchObject([{ type: 'circle' }, layer.shapes[1]]);
+  const [movedCircle] = await fetchShapes(team.viewer, capture);
   expect(movedCircle.points[0][1] / capture.height).toBeCloseTo(0.15 + 0.18, 1);
+});
+
+test.describe('after a pinch in the editor', () => {
+  let phone;
+  const getShapeBox = (type) => phone.page.getByTestId(`shape-${type}`).boundingBox();
+  const getCenterX = ({ x, width }) => x + width / 2;
+
+  test.beforeEach(async ({ team, addCapture, openPhone }) => {
+    await addCapture();
+    phone = await openPhone({ account: team.member });
+    await openEditor(phone);
+    await drawShape(phone, 'Circle', [-20, -20], [20, 20]);
+    await spreadFingers(getCanvas(phone));
+  });
+
+  test('a shape is enlarged', async () => {
+    await expect.poll(async () => (await getShapeBox('circle')).width).toBeGreaterThan(100);
+  });
+
+  test('a new shape appears under the finger', async () => {
+    const canvasCenterX = getCenterX(await getCanvas(phone).boundingBox());
+
+    await drawShape(phone, 'Box', [60, 0], [140, 80]);
+
+    expect(getCenterX(await getShapeBox('rectangle'))).toBeCloseTo(canvasCenterX + 100, 0);
+  });
+
+  test('two fingers move the photo', async () => {
+    const { x: initialX } = await getShapeBox('circle');
+
+    await moveTwoFingers(
+      getCanvas(phone),
+      [0, 25, 50, 75, 100].map((offset) => [offset - 40, offset + 40]),
+    );
+
+    await expect.poll(async () => (await getShapeBox('circle')).x).toBeGreaterThan(initialX + 40);
+  });
 });

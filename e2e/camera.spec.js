@@ -7,6 +7,7 @@ import {
   takeQueuedPhotos,
   waitForUploadedCaptures,
 } from './support/cameraSteps';
+import { spreadFingers } from './support/captureSteps';
 import { expect, test } from './support/fixtures';
 
 const SITE_A = { lat: 41.88, lng: -87.63 };
@@ -137,20 +138,11 @@ test.describe('with one project', () => {
   });
 
   test('a pinch zooms in', async () => {
-    const browserSession = await phone.page.context().newCDPSession(phone.page);
-    const sendTouch = (type, offset) =>
-      browserSession.send('Input.dispatchTouchEvent', {
-        type,
-        touchPoints: [
-          { x: 180 - offset, y: 300 },
-          { x: 180 + offset, y: 300 },
-        ],
-      });
+    const cameraView = phone.page.getByTestId('camera-view');
 
-    await sendTouch('touchStart', 20);
-    for (const offset of [40, 60, 80, 100, 120]) await sendTouch('touchMove', offset);
+    await spreadFingers(cameraView);
 
-    const scene = phone.page.getByTestId('camera-view').locator('img');
+    const scene = cameraView.locator('img');
     await expect(scene).not.toHaveCSS('transform', 'matrix(1, 0, 0, 1, 0, 0)');
   });
 });

@@ -40,7 +40,7 @@ const AnnotationEditor = ({ capture }) => {
   });
 
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen isFullWidth contentStyle={styles.content}>
       <EditorHeader editor={editor} isSaving={isPending} onSave={saveLayer} />
       <SourceNotice capture={capture} />
       <EditorCanvas

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
 
 import { PHOTO_BACKDROP_COLOR } from '../../constants/theme';
 import { saveText } from '../../tools/domain/annotationEditor';
@@ -41,9 +42,7 @@ const DrawingSurface = ({ editor, imageSize }) => {
           collapsable={false}
           onLayout={handleLayout}
           style={StyleSheet.absoluteFill}
-        >
-          <EditorShapes editor={editor} imageSize={imageSize} />
-        </View>
+        />
       </GestureDetector>
       <PromptSheet
         isVisible={textRequest !== null}
@@ -60,13 +59,31 @@ const DrawingSurface = ({ editor, imageSize }) => {
   );
 };
 
+const ZoomedView = ({ editor, children }) => {
+  const { scale, x, y } = useStore(editor, ({ zoom }) => zoom);
+  const transform = [{ translateX: x }, { translateY: y }, { scale }];
+
+  return <View style={[StyleSheet.absoluteFill, { transform }]}>{children}</View>;
+};
+
 /** imageSize is null until the size of the photo is known. */
-const EditorCanvas = ({ editor, capture, imageSize, onImageLoad }) => (
-  <View style={styles.canvas}>
-    <FittedPicture capture={{ ...capture, annotation: null }} onLoad={onImageLoad} />
-    {imageSize && <DrawingSurface editor={editor} imageSize={imageSize} />}
-  </View>
-);
+const EditorCanvas = ({ editor, capture, imageSize, onImageLoad }) => {
+  const isZoomed = useStore(editor, ({ zoom }) => zoom.scale > 1);
+
+  return (
+    <View style={styles.canvas}>
+      <ZoomedView editor={editor}>
+        <FittedPicture
+          capture={{ ...capture, annotation: null }}
+          isZoomed={isZoomed}
+          onLoad={onImageLoad}
+        />
+        {imageSize && <EditorShapes editor={editor} imageSize={imageSize} />}
+      </ZoomedView>
+      {imageSize && <DrawingSurface editor={editor} imageSize={imageSize} />}
+    </View>
+  );
+};
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, overflow: 'hidden', backgroundColor: PHOTO_BACKDROP_COLOR },

@@ -92,7 +92,13 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
-  tools: { flexDirection: 'row', gap: spacing.xs },
+  tools: {
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.xs,
+  },
   tool: {
     flex: 1,
     minHeight: 60,

@@ -10,7 +10,12 @@ import {
   startDrag,
 } from '../../tools/domain/annotationEditor';
 import { findShapeAt } from '../../tools/domain/annotationShapes';
-import { fitSize } from '../../tools/domain/geometry';
+import {
+  computePixelsPerPoint,
+  convertToImagePoint,
+  panImage,
+  scaleImage,
+} from '../../tools/domain/annotationZoom';
 import { useServices } from '../../tools/hooks/useRuntime';
 
 const TOUCH_TOLERANCE = 20;
@@ -18,18 +23,14 @@ const DRAG_THRESHOLD = 6;
 // A tap with a glove is slow.
 const MAX_TAP_DURATION_MS = 2000;
 
-/** Turns touches on a canvas, in which the image is centered and fitted, into editor transitions. */
+/** Turns touches into editor transitions: one finger draws or selects, and two zoom and pan. */
 export const useCanvasGesture = ({ editor, imageSize, canvasSize, onRequestText }) => {
   const { createId, haptics } = useServices();
   const { runTransition } = editor;
-  const fittedSize = fitSize(imageSize, canvasSize);
-  const pixelsPerPoint = imageSize.width / fittedSize.width;
-  const tolerance = TOUCH_TOLERANCE * pixelsPerPoint;
+  const sizes = { imageSize, canvasSize };
 
-  const getImagePoint = ({ x, y }) => [
-    (x - (canvasSize.width - fittedSize.width) / 2) * pixelsPerPoint,
-    (y - (canvasSize.height - fittedSize.height) / 2) * pixelsPerPoint,
-  ];
+  const getImagePoint = (event) => convertToImagePoint(event, editor.getState().zoom, sizes);
+  const getTolerance = () => TOUCH_TOLERANCE * computePixelsPerPoint(editor.getState().zoom, sizes);
 
   const followFinger = (event) =>
     runTransition(continueDrag, { point: getImagePoint(event), imageSize });
@@ -40,7 +41,7 @@ export const useCanvasGesture = ({ editor, imageSize, canvasSize, onRequestText 
     const isTextTool = state.tool === 'text';
     // The text tool ignores other shapes, so that a label can go inside a circle.
     const targets = state.shapes.filter(({ type }) => !isTextTool || type === 'text');
-    const shape = findShapeAt(targets, point, tolerance);
+    const shape = findShapeAt(targets, point, getTolerance());
 
     runTransition(setSelection, shape?.id ?? null);
     if (shape) haptics.playSelection();
@@ -56,12 +57,12 @@ export const useCanvasGesture = ({ editor, imageSize, canvasSize, onRequestText 
     .minDistance(DRAG_THRESHOLD)
     .onBegin((event) => runTransition(setTouchOrigin, getImagePoint(event)))
     .onStart((event) => {
-      runTransition(startDrag, { id: createId(), imageSize, tolerance });
+      runTransition(startDrag, { id: createId(), imageSize, tolerance: getTolerance() });
       followFinger(event);
     })
     .onUpdate(followFinger)
     .onEnd((event, isCompleted) =>
-      runTransition(isCompleted ? endDrag : cancelDrag, { tolerance }),
+      runTransition(isCompleted ? endDrag : cancelDrag, { tolerance: getTolerance() }),
     );
 
   const tap = Gesture.Tap()
@@ -70,5 +71,15 @@ export const useCanvasGesture = ({ editor, imageSize, canvasSize, onRequestText 
     .maxDuration(MAX_TAP_DURATION_MS)
     .onStart(handleTap);
 
-  return Gesture.Race(drag, tap);
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onChange((event) => runTransition(scaleImage, { ...event, sizes }));
+
+  const twoFingerPan = Gesture.Pan()
+    .runOnJS(true)
+    .minPointers(2)
+    .averageTouches(true)
+    .onChange((event) => runTransition(panImage, { ...event, sizes }));
+
+  return Gesture.Race(Gesture.Simultaneous(drag, pinch, twoFingerPan), tap);
 };

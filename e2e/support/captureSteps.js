@@ -28,8 +28,11 @@ export const dragAcross = async (locator, points) => {
   await mouse.up();
 };
 
-/** Moves two fingers apart from the center of locator. Playwright's own touchscreen has only one. */
-export const spreadFingers = async (locator) => {
+/**
+ * Moves two fingers through offsetPairs, each their distances right of the center of locator.
+ * Playwright's own touchscreen has only one finger.
+ */
+export const moveTwoFingers = async (locator, [firstPair, ...offsetPairs]) => {
   const page = locator.page();
   const devTools = await page.context().newCDPSession(page);
   const { x, y, width, height } = await locator.boundingBox();
@@ -43,11 +46,16 @@ export const spreadFingers = async (locator) => {
       })),
     });
 
-  await sendTouches('touchStart', [-20, 20]);
-  for (const offset of [30, 40, 60, 90, 120, 150])
-    await sendTouches('touchMove', [-offset, offset]);
+  await sendTouches('touchStart', firstPair);
+  for (const offsets of offsetPairs) await sendTouches('touchMove', offsets);
   await sendTouches('touchEnd', []);
 };
+
+export const spreadFingers = (locator) =>
+  moveTwoFingers(
+    locator,
+    [20, 30, 40, 60, 90, 120, 150].map((offset) => [-offset, offset]),
+  );
 
 export const chooseOption = (phone, name) => phone.page.getByRole('radio', { name }).click();
 

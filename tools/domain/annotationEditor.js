@@ -1,5 +1,6 @@
 import { ANNOTATION_COLORS, MAX_SHAPE_COUNT } from '../../constants/annotation';
 import { computeShapeBox, translateShape } from './annotationShapes';
+import { INITIAL_ZOOM } from './annotationZoom';
 import {
   clampNumber,
   computeBoundingBox,
@@ -23,6 +24,7 @@ export const createEditorState = (shapes) => ({
   tool: 'arrow',
   color: ANNOTATION_COLORS.red,
   selectedId: null,
+  zoom: INITIAL_ZOOM,
   touchOrigin: null,
   // The shape under the finger. It joins `shapes` when the drag ends.
   drag: null,

@@ -7,8 +7,11 @@ import AppText from '../../Common/AppText';
 import Icon from '../../Common/Icon';
 import CaptureRendition from '../../Grid/CaptureRendition';
 
+// Zooming decodes the whole photo, and Android cannot draw a bitmap over 100 MB.
+const MAX_DECODED_PIXELS = 25_000_000;
+
 /** The whole picture, fitted to its parent. The thumbnail shows until the preview has loaded. */
-const FittedPicture = ({ capture, variant = 'preview', ...imageProps }) => {
+const FittedPicture = ({ capture, variant = 'preview', isZoomed = false, ...imageProps }) => {
   const { t } = useTranslation();
   const { isOnline } = useConnectivity();
   const hasLocalFile = capture.originalPath || Object.keys(capture.renditionFiles).length > 0;
@@ -24,7 +27,13 @@ const FittedPicture = ({ capture, variant = 'preview', ...imageProps }) => {
         </>
       )}
       <CaptureRendition capture={capture} variant="thumbnail" contentFit="contain" />
-      <CaptureRendition capture={capture} variant={variant} contentFit="contain" {...imageProps} />
+      <CaptureRendition
+        capture={capture}
+        variant={variant}
+        contentFit="contain"
+        allowDownscaling={!isZoomed || capture.width * capture.height > MAX_DECODED_PIXELS}
+        {...imageProps}
+      />
     </View>
   );
 };

@@ -11,8 +11,6 @@ import FittedPicture from './FittedPicture';
 const MAX_ZOOM = 6;
 const DOUBLE_TAP_ZOOM = 2.5;
 const ZOOMED_THRESHOLD = 1.02;
-// Zooming decodes the whole photo, and Android cannot draw a bitmap over 100 MB.
-const MAX_DECODED_PIXELS = 25_000_000;
 
 const PhotoPage = ({ capture, isCurrent, isOriginalShown, onTap, onZoomChange }) => {
   const label = useCaptureLabel(capture);
@@ -63,7 +61,7 @@ const PhotoPage = ({ capture, isCurrent, isOriginalShown, onTap, onZoomChange })
         <FittedPicture
           capture={capture}
           variant={isOriginalShown ? 'originalPreview' : 'preview'}
-          allowDownscaling={!isZoomed || capture.width * capture.height > MAX_DECODED_PIXELS}
+          isZoomed={isZoomed}
         />
       </ReactNativeZoomableView>
     </View>
