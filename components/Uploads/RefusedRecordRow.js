@@ -1,12 +1,17 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
 import { discardRefusedCreate, retryRefusedCreate } from '../../tools/actions/manageUploads';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';
 import AppText from '../Common/AppText';
+import Icon from '../Common/Icon';
 import ListRow from '../Common/ListRow';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useSheets } from '../Common/useSheets';
 import DiscardSheet from './DiscardSheet';
+import UploadThumbnail from './UploadThumbnail';
 
 const NAMED_ENTITY_TYPES = ['project', 'checklist', 'checklistTemplate'];
 
@@ -25,11 +30,12 @@ const RefusedRecordRow = ({ entry }) => {
     <>
       <ListRow
         isStrong
-        icon="alert-circle"
-        iconColor="danger"
+        leading={<UploadThumbnail upload={{ kind: 'record' }} />}
+        trailing={<Icon name="alert-circle" color="danger" />}
         title={title}
         subtitle={kindName}
         onPress={() => openSheet('menu')}
+        style={styles.row}
       >
         <AppText variant="detail" color="danger">
           {getErrorMessage(entry.refusalCode, 'uploads')}
@@ -55,5 +61,9 @@ const RefusedRecordRow = ({ entry }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { flex: 1, paddingHorizontal: spacing.md },
+});
 
 export default RefusedRecordRow;

@@ -7,8 +7,7 @@ import { isUploadBlocked } from '../../tools/domain/uploadSummary';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import ListRow from '../Common/ListRow';
-import Sheet from '../Common/Sheet';
+import ActionSheet from '../Common/ActionSheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
 import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
@@ -17,16 +16,15 @@ import { useUploadDescription } from './useUploadDescription';
 
 const CAPTURE_KINDS = ['photo', 'video'];
 
-/** The menu of one upload, and the sheets that it leads to. `uploads` is the whole queue. */
-const UploadActions = ({ upload, uploads, onRetry, onClose }) => {
+/** The menu of one of `uploads`, and the sheets that it leads to. `sheets` is from useSheets. */
+const UploadActions = ({ upload, uploads, sheets: { openSheet, getSheetProps }, onRetry }) => {
   const session = useSession();
   const { files, sharing } = session.services;
   const { t } = useTranslation();
   const description = useUploadDescription(upload);
   const showToast = useToast();
   const canEdit = usePermission('edit');
-  const [uploadsToMove, setUploadsToMove] = useState(null);
-  const [isDiscarding, setIsDiscarding] = useState(false);
+  const [uploadsToMove, setUploadsToMove] = useState([]);
 
   const canMove = ({ kind, teamId }) =>
     canEdit && teamId === session.teamId && CAPTURE_KINDS.includes(kind);
@@ -34,10 +32,9 @@ const UploadActions = ({ upload, uploads, onRetry, onClose }) => {
     (other) => canMove(other) && other.refusalCode && other.refusalCode === upload.refusalCode,
   );
 
-  const { runAction: shareFile } = useAsyncAction(() => {
-    onClose();
-    return sharing.shareFile(files.getUri(upload.path));
-  });
+  const { runAction: shareFile } = useAsyncAction(() =>
+    sharing.shareFile(files.getUri(upload.path)),
+  );
 
   const { runAction: moveToProject } = useAsyncAction(async (project) => {
     await moveCaptures(session, {
@@ -47,60 +44,53 @@ const UploadActions = ({ upload, uploads, onRetry, onClose }) => {
     showToast({ tone: 'success', message: t('uploads.moved', { name: getProjectTitle(project) }) });
   });
 
-  const retryUpload = () => {
-    onClose();
-    onRetry([upload]);
+  const openProjectPicker = (selectedUploads) => {
+    setUploadsToMove(selectedUploads);
+    openSheet('move');
   };
 
-  const menuItems = [
+  const actions = [
     (isUploadBlocked(upload) || upload.status === 'retrying') && {
       icon: 'refresh',
-      title: t('uploads.retry'),
-      onPress: retryUpload,
+      label: t('uploads.retry'),
+      onPress: () => onRetry([upload]),
     },
     canMove(upload) && {
-      icon: 'folder-open-outline',
-      title: t('uploads.move'),
-      onPress: () => setUploadsToMove([upload]),
+      icon: 'arrow-redo-outline',
+      label: t('uploads.move'),
+      onPress: () => openProjectPicker([upload]),
     },
     sameRefusalUploads.length > 1 && {
       icon: 'albums-outline',
-      title: t('uploads.moveAll', { count: sameRefusalUploads.length }),
-      onPress: () => setUploadsToMove(sameRefusalUploads),
+      label: t('uploads.moveAll', { count: sameRefusalUploads.length }),
+      onPress: () => openProjectPicker(sameRefusalUploads),
     },
-    { icon: 'share-outline', title: t('uploads.share'), onPress: shareFile },
+    { icon: 'share-outline', label: t('uploads.share'), onPress: shareFile },
     isUploadBlocked(upload) && {
       icon: 'trash-outline',
-      title: t('uploads.discard.action'),
+      label: t('uploads.discard.action'),
       isDanger: true,
-      onPress: () => setIsDiscarding(true),
+      onPress: () => openSheet('discard'),
     },
   ];
 
   return (
     <>
-      <Sheet
-        isVisible={!uploadsToMove && !isDiscarding}
-        isPadded={false}
+      <ActionSheet
+        {...getSheetProps('menu')}
         title={upload.projectName ?? t('uploads.noProject')}
         subtitle={description}
-        onClose={onClose}
-      >
-        {menuItems.filter(Boolean).map((item) => (
-          <ListRow key={item.icon} iconColor="body" hasChevron={false} {...item} />
-        ))}
-      </Sheet>
+        actions={actions}
+      />
       <ProjectPickerSheet
-        isVisible={Boolean(uploadsToMove)}
+        {...getSheetProps('move')}
         title={t('uploads.move')}
         excludedProjectId={upload.projectId}
         onSelect={moveToProject}
-        onClose={onClose}
       />
       <DiscardSheet
-        isVisible={isDiscarding}
+        {...getSheetProps('discard')}
         onConfirm={() => discardUpload(session, { uploadId: upload.id })}
-        onClose={onClose}
       />
     </>
   );

@@ -1,36 +1,40 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { GUTTER, spacing } from '../../constants/theme';
 import { retryUploads } from '../../tools/actions/manageUploads';
 import { isUploadBlocked } from '../../tools/domain/uploadSummary';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import Card from '../Common/Card';
+import CardSegment from '../Common/CardSegment';
 import SectionLabel from '../Common/SectionLabel';
 import SlidingRow from '../Common/SlidingRow';
 import { useAsyncAction } from '../Common/useAsyncAction';
+import { useSheets } from '../Common/useSheets';
 import QueueSummary from './QueueSummary';
 import RefusedRecordRow from './RefusedRecordRow';
 import UploadActions from './UploadActions';
 import UploadedToday from './UploadedToday';
 import UploadRow from './UploadRow';
 
-const buildSectionRows = (name, uploads) => {
-  const uploadRows = uploads.map((upload, index) => ({
-    type: 'upload',
-    id: upload.id,
-    upload,
+const buildUploadRow = (upload) => ({ type: 'upload', id: upload.id, upload });
+
+const buildEntryRow = (entry) => ({ type: 'entry', id: String(entry.id), entry });
+
+const buildSectionRows = (name, rows) => {
+  const cardRows = rows.map((row, index) => ({
+    ...row,
     isFirst: index === 0,
-    isLast: index === uploads.length - 1,
+    isLast: index === rows.length - 1,
   }));
-  return uploads.length > 0 ? [{ type: 'heading', id: name }, ...uploadRows] : [];
+  return rows.length > 0 ? [{ type: 'heading', id: name }, ...cardRows] : [];
 };
 
 const UploadList = ({ uploads, refusedEntries }) => {
   const session = useSession();
   const { t } = useTranslation();
+  const sheets = useSheets();
   const [selectedUploadId, setSelectedUploadId] = useState(null);
   const { runAction: retryNow } = useAsyncAction((dueUploads) =>
     retryUploads(session, { uploads: dueUploads }),
@@ -38,41 +42,48 @@ const UploadList = ({ uploads, refusedEntries }) => {
   const selectedUpload = uploads.find(({ id }) => id === selectedUploadId);
   const blockedUploads = uploads.filter(isUploadBlocked);
   const waitingUploads = uploads.filter((upload) => !isUploadBlocked(upload));
+  // With only blocked uploads, the summary offers to retry them.
+  const hasMixedUploads = blockedUploads.length > 0 && waitingUploads.length > 0;
   const rows = [
-    ...buildSectionRows('blocked', blockedUploads),
-    ...buildSectionRows('waiting', waitingUploads),
+    ...buildSectionRows('blocked', [
+      ...refusedEntries.map(buildEntryRow),
+      ...blockedUploads.map(buildUploadRow),
+    ]),
+    ...buildSectionRows('waiting', waitingUploads.map(buildUploadRow)),
   ];
 
-  const renderRow = ({ item: { type, id, ...rowProps }, index }) =>
-    type === 'heading' ? (
-      <SectionLabel
-        label={t(`uploads.sections.${id}`)}
-        // With nothing else in the queue, the summary has this action.
-        actionLabel={id === 'blocked' && waitingUploads.length > 0 && t('uploads.retryAll')}
-        onAction={() => retryNow(blockedUploads)}
-        style={styles.heading}
-      />
-    ) : (
-      <SlidingRow id={id} index={index}>
-        <UploadRow
-          {...rowProps}
-          onPress={() => setSelectedUploadId(id)}
-          onRetry={() => retryNow([rowProps.upload])}
-        />
-      </SlidingRow>
-    );
+  const openMenu = (uploadId) => {
+    setSelectedUploadId(uploadId);
+    sheets.openSheet('menu');
+  };
 
-  const header = (
-    <View style={styles.header}>
-      {uploads.length > 0 && <QueueSummary uploads={uploads} onRetry={retryNow} />}
-      {refusedEntries.length > 0 && (
-        <Card hasDividers>
-          {refusedEntries.map((entry) => (
-            <RefusedRecordRow key={entry.id} entry={entry} />
-          ))}
-        </Card>
+  const renderHeading = ({ id }) => (
+    <SectionLabel
+      label={t(`uploads.sections.${id}`)}
+      actionLabel={id === 'blocked' && hasMixedUploads && t('uploads.retryAll')}
+      onAction={() => retryNow(blockedUploads)}
+      style={styles.heading}
+    />
+  );
+
+  const renderCardRow = ({ id, entry, upload, isFirst, isLast }) => (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      {entry ? (
+        <RefusedRecordRow key={id} entry={entry} />
+      ) : (
+        <UploadRow
+          upload={upload}
+          onPress={() => openMenu(id)}
+          onRetry={() => retryNow([upload])}
+        />
       )}
-    </View>
+    </CardSegment>
+  );
+
+  const renderRow = ({ item: row, index }) => (
+    <SlidingRow id={row.id} index={index}>
+      {row.type === 'heading' ? renderHeading(row) : renderCardRow(row)}
+    </SlidingRow>
   );
 
   return (
@@ -82,7 +93,9 @@ const UploadList = ({ uploads, refusedEntries }) => {
         keyExtractor={(row) => row.id}
         getItemType={(row) => row.type}
         renderItem={renderRow}
-        ListHeaderComponent={header}
+        ListHeaderComponent={
+          uploads.length > 0 ? <QueueSummary uploads={uploads} onRetry={retryNow} /> : null
+        }
         ListFooterComponent={UploadedToday}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
@@ -91,8 +104,8 @@ const UploadList = ({ uploads, refusedEntries }) => {
         <UploadActions
           upload={selectedUpload}
           uploads={uploads}
+          sheets={sheets}
           onRetry={retryNow}
-          onClose={() => setSelectedUploadId(null)}
         />
       )}
     </>
@@ -101,7 +114,6 @@ const UploadList = ({ uploads, refusedEntries }) => {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  header: { gap: spacing.md },
   heading: { marginTop: spacing.md, marginBottom: spacing.sm },
 });
 

@@ -5,7 +5,6 @@ import { isUploadBlocked } from '../../tools/domain/uploadSummary';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import { useSentBytes } from '../../tools/hooks/useUploadQueue';
 import AppText from '../Common/AppText';
-import CardSegment from '../Common/CardSegment';
 import Icon from '../Common/Icon';
 import IconButton from '../Common/IconButton';
 import ProgressBar from '../Common/ProgressBar';
@@ -24,7 +23,7 @@ const STATUS_ICONS = {
   refused: { name: 'alert-circle', color: 'danger' },
 };
 
-const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
+const UploadRow = ({ upload, onPress, onRetry }) => {
   const { t } = useTranslation();
   const description = useUploadDescription(upload);
   const sentBytes = useSentBytes(upload);
@@ -33,14 +32,14 @@ const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
   const hasProgress = !isBlocked && (upload.status === 'sending' || sentBytes > 0);
 
   return (
-    <CardSegment isFirst={isFirst} isLast={isLast}>
+    <>
       <Touchable onPress={onPress} style={styles.body}>
         <UploadThumbnail upload={upload} />
         <View style={styles.texts}>
           <AppText variant="strong" numberOfLines={1}>
             {upload.projectName ?? t('uploads.noProject')}
           </AppText>
-          <AppText variant="detail" color="body" numberOfLines={1}>
+          <AppText variant="detail" color="body" numberOfLines={2}>
             {description}
           </AppText>
           <UploadStatusText
@@ -67,7 +66,7 @@ const UploadRow = ({ upload, isFirst, isLast, onPress, onRetry }) => {
           style={styles.retry}
         />
       )}
-    </CardSegment>
+    </>
   );
 };
 

@@ -12,6 +12,7 @@ const KIND_ICONS = {
   voiceCaption: 'mic',
   annotation: 'brush',
   attachment: 'document-text',
+  record: 'folder',
 };
 
 const UploadThumbnail = ({ upload, size = 54 }) => {
