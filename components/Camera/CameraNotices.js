@@ -9,6 +9,7 @@ import IconButton from '../Common/IconButton';
 import OverlayPill from '../Common/OverlayPill';
 import Touchable from '../Common/Touchable';
 import { useErrorAnnouncement } from '../Common/useErrorAnnouncement';
+import { CONTROL_COLUMN_STYLE } from './controlColumnStyle';
 import { useCameraNotices } from './useCameraNotices';
 
 // Below this height the tool rail reaches up to the notices.
@@ -68,7 +69,7 @@ const CameraNotices = ({ camera, onOpenPicker }) => {
 const useStyles = createThemedStyles((colors) => ({
   list: { position: 'absolute', top: spacing.sm, left: 0, right: 0, gap: spacing.sm },
   besideRail: { right: TOUCH_TARGET + spacing.sm },
-  notice: { gap: 0, paddingHorizontal: 0, borderRadius: radius.lg },
+  notice: { ...CONTROL_COLUMN_STYLE, gap: 0, paddingHorizontal: 0, borderRadius: radius.lg },
   danger: { backgroundColor: colors.dangerTint, borderColor: colors.danger, borderWidth: 1 },
   body: {
     flex: 1,

@@ -7,6 +7,7 @@ import { useTheme } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import IconButton from '../Common/IconButton';
 import { useBottomInset } from '../Common/useBottomInset';
+import { CONTROL_COLUMN_STYLE } from './controlColumnStyle';
 
 /** Lays controls over a viewfinder, inside the safe area. Touches between them pass through. */
 const CameraOverlay = ({ header, onClose, children }) => {
@@ -50,7 +51,12 @@ const styles = StyleSheet.create({
   top: { top: 0, height: 150 },
   bottom: { bottom: 0, height: 240 },
   controls: { flex: 1, paddingHorizontal: GUTTER, pointerEvents: 'box-none' },
-  header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  header: {
+    ...CONTROL_COLUMN_STYLE,
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: spacing.sm,
+  },
   close: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
 });
 

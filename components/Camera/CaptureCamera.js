@@ -59,6 +59,8 @@ const CameraContent = ({
       <CameraMessage
         icon="trash-outline"
         title={getErrorMessage('project_deleted')}
+        actionLabel={t('common.goBack')}
+        onAction={onClose}
         onClose={onClose}
       />
     );

@@ -13,6 +13,7 @@ import IconButton from '../Common/IconButton';
 import OverlayPill from '../Common/OverlayPill';
 import CameraDeniedMessage from './CameraDeniedMessage';
 import CameraOverlay from './CameraOverlay';
+import { CONTROL_COLUMN_STYLE } from './controlColumnStyle';
 import ScannerFrame from './ScannerFrame';
 import TitlePill from './TitlePill';
 
@@ -133,7 +134,7 @@ const CodeScanner = (props) => (
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
-  footer: { width: '100%', maxWidth: 420, alignSelf: 'center', gap: spacing.md, marginTop: 'auto' },
+  footer: { ...CONTROL_COLUMN_STYLE, gap: spacing.md, marginTop: 'auto' },
   hintRow: { flexDirection: 'row', gap: spacing.sm },
   hint: { flex: 1 },
   torch: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { spacing, TOUCH_TARGET } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
@@ -10,6 +10,9 @@ import Touchable from '../Common/Touchable';
 import { useSheets } from '../Common/useSheets';
 import AreaSheet from '../Labels/AreaSheet';
 import StageSheet from '../Labels/StageSheet';
+
+// In a narrower window, the team-only text would leave no room for the area's name.
+const MIN_WIDTH_FOR_THREE_TEXTS = 360;
 
 const PickerChip = ({ labelName, value, style, onPress }) => {
   const styles = useStyles();
@@ -42,7 +45,10 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { openSheet, getSheetProps } = useSheets();
+  const { width, fontScale } = useWindowDimensions();
   const { area, stage, isInternal } = labels;
+  const hasPickedValue = hasPickers && Boolean(area || stage);
+  const hasTeamOnlyText = !hasPickedValue || width / fontScale >= MIN_WIDTH_FOR_THREE_TEXTS;
   const teamOnlyColor = isInternal ? 'background' : 'text';
 
   return (
@@ -75,7 +81,7 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
             size={16}
             color={teamOnlyColor}
           />
-          {(isInternal || !hasPickers) && (
+          {hasTeamOnlyText && (
             <AppText variant="label" color={teamOnlyColor}>
               {t('camera.teamOnly')}
             </AppText>

@@ -1,20 +1,40 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
+import { getProject } from '../../tools/database/projects';
+import { getProjectTitle } from '../../tools/domain/projectDisplay';
+import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import CaptionCard from '../Capture/CaptionCard';
 import AppText from '../Common/AppText';
+import Button from '../Common/Button';
 import Icon from '../Common/Icon';
 import OverlayPill from '../Common/OverlayPill';
 import Sheet from '../Common/Sheet';
 import Touchable from '../Common/Touchable';
 import CaptureImage from '../Grid/CaptureImage';
+import RecordRow from '../Voice/RecordRow';
+import { useVoiceRecorder } from '../Voice/useVoiceRecorder';
 
-const LastShotSheet = ({ isVisible, capture, onClose }) => {
+// The recorder unmounts with the sheet's content, so closing the sheet saves a running recording.
+const LastShotCaptions = ({ capture }) => {
+  const recorder = useVoiceRecorder(capture.id);
+
+  return (
+    <CaptionCard capture={capture} isRecording={recorder.isRecording}>
+      <RecordRow recorder={recorder} />
+    </CaptionCard>
+  );
+};
+
+const LastShotSheet = ({ isVisible, capture, onMove, onClose }) => {
   const navigation = useNavigation();
   const { t, formatSiteDateTime } = useTranslation();
+  const { projectId } = capture;
+  const { data: project } = useDatabaseQuery(getProject, { projectId });
   const details = [
+    project && getProjectTitle(project),
     formatSiteDateTime(capture.takenAt),
     capture.area,
     capture.stage && t(`grid.stages.${capture.stage}`),
@@ -23,7 +43,12 @@ const LastShotSheet = ({ isVisible, capture, onClose }) => {
 
   const openCapture = () => {
     onClose();
-    navigation.navigate('Capture', { captureId: capture.id, projectId: capture.projectId });
+    navigation.navigate('Capture', { captureId: capture.id, projectId });
+  };
+
+  const openProject = () => {
+    onClose();
+    navigation.navigate('Project', { projectId }, { pop: true });
   };
 
   return (
@@ -41,7 +66,23 @@ const LastShotSheet = ({ isVisible, capture, onClose }) => {
           </OverlayPill>
         </CaptureImage>
       </Touchable>
-      <CaptionCard capture={capture} />
+      <LastShotCaptions capture={capture} />
+      <View style={styles.actions}>
+        <Button
+          variant="outline"
+          isCompact
+          label={t('capture.actions.openProject')}
+          onPress={openProject}
+          style={styles.action}
+        />
+        <Button
+          variant="outline"
+          isCompact
+          label={t('selection.actions.move')}
+          onPress={onMove}
+          style={styles.action}
+        />
+      </View>
     </Sheet>
   );
 };
@@ -55,6 +96,8 @@ const styles = StyleSheet.create({
     minHeight: 34,
     paddingHorizontal: spacing.md,
   },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
 });
 
 export default LastShotSheet;

@@ -19,7 +19,7 @@ const AfterPhotoCamera = ({ beforeCaptureId, onClose, ...cameraProps }) => {
     <CaptureCamera
       {...cameraProps}
       icon="layers"
-      title={t('camera.after.title')}
+      title={t('camera.after.heading')}
       beforeCapture={beforeCapture}
       captureFields={{ beforeCaptureId, stage: 'after', area: beforeCapture?.area ?? '' }}
       isPhotoOnly

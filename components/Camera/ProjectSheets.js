@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import maxLengths from '../../constants/maxLengths.json';
 import { createProject } from '../../tools/actions/editProjects';
 import { isAccuratePosition } from '../../tools/domain/distance';
@@ -13,7 +15,12 @@ import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 const ProjectSheets = ({ visibleSheet, suggestion, position, onChangeSheet }) => {
   const session = useSession();
   const { t } = useTranslation();
-  const closeSheet = () => onChangeSheet(null);
+  const [searchText, setSearchText] = useState('');
+
+  const closeSheet = () => {
+    setSearchText('');
+    onChangeSheet(null);
+  };
 
   const createProjectAtAddress = async (address) => {
     const pin = isAccuratePosition(position) ? position : null;
@@ -50,6 +57,7 @@ const ProjectSheets = ({ visibleSheet, suggestion, position, onChangeSheet }) =>
             onPress={() => onChangeSheet('address')}
           />
         }
+        onSearchChange={setSearchText}
         onSelect={(project) => suggestion.chooseProject(project.id)}
         onClose={closeSheet}
       />
@@ -58,6 +66,7 @@ const ProjectSheets = ({ visibleSheet, suggestion, position, onChangeSheet }) =>
         title={t('camera.newProject.title')}
         subtitle={t('camera.newProject.subtitle')}
         label={t('camera.newProject.address')}
+        initialValue={searchText}
         submitLabel={t('camera.newProject.submit')}
         autoCapitalize="words"
         autoComplete="street-address"

@@ -7,6 +7,7 @@ import OverlayPill from '../Common/OverlayPill';
 import RecordingTimer from '../Common/RecordingTimer';
 import MicrophoneButton from '../Voice/MicrophoneButton';
 import VoiceRecordingBar from '../Voice/VoiceRecordingBar';
+import { CONTROL_COLUMN_STYLE } from './controlColumnStyle';
 import LabelChips from './LabelChips';
 import LastShotButton from './LastShotButton';
 import ModeSwitch from './ModeSwitch';
@@ -77,7 +78,7 @@ const ShutterControls = ({ camera, isPhotoOnly, hasLabelPickers, onMissingProjec
 };
 
 const styles = StyleSheet.create({
-  container: { width: '100%', maxWidth: 440, alignSelf: 'center', gap: spacing.xs },
+  container: { ...CONTROL_COLUMN_STYLE, gap: spacing.xs },
   // A fixed height keeps the tool rail still when a recording replaces the options.
   options: { minHeight: 72, justifyContent: 'flex-end' },
   twoOptionRows: { minHeight: 98 },

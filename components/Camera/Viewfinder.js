@@ -68,7 +68,7 @@ const Viewfinder = ({ camera, beforeCapture, beforeOpacity }) => {
           <BeforePhoto capture={beforeCapture} frameSize={frameSize} opacity={beforeOpacity} />
         )}
         <View style={visibleSize}>
-          {settings.isGridOn && <GridLines />}
+          {isRunning && settings.isGridOn && <GridLines />}
           {isRunning && <LevelLine />}
         </View>
         <Animated.View style={[StyleSheet.absoluteFill, styles.shutter, shutterStyle]} />

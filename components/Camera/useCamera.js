@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { listCaptures } from '../../tools/database/captures';
+import { getCapture, listCaptures } from '../../tools/database/captures';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useDevicePermission } from '../../tools/hooks/useDevicePermission';
 import { useIsScreenActive } from '../../tools/hooks/useIsScreenActive';
@@ -14,8 +14,13 @@ import { useProjectSuggestion } from './useProjectSuggestion';
 import { useShutter } from './useShutter';
 import { useViewfinderSettings } from './useViewfinderSettings';
 
-const getLastCapture = async (database, params) =>
-  params.projectId ? (await listCaptures(database, { ...params, limit: 1 }))[0] : null;
+// This camera's own last shot stays in reach after a change of project, so that it can be moved.
+const getLastCapture = async (database, { captureId, ...params }) => {
+  const capture = captureId && (await getCapture(database, { teamId: params.teamId, captureId }));
+  if (capture || !params.projectId) return capture;
+  const [latestCapture] = await listCaptures(database, { ...params, limit: 1 });
+  return latestCapture;
+};
 
 const useCameraPermissions = (kind) => {
   const camera = useDevicePermission('camera');
@@ -44,7 +49,11 @@ export const useCamera = ({ projectId: fixedProjectId, captureFields, ...shotCal
     fields: { projectId, ...labels, ...captureFields },
     ...shotCallbacks,
   });
-  const { data: lastCapture } = useDatabaseQuery(getLastCapture, { projectId, authorId: userId });
+  const { data: lastCapture } = useDatabaseQuery(getLastCapture, {
+    captureId: shutter.lastCaptureId,
+    projectId,
+    authorId: userId,
+  });
   const voiceRecorder = useVoiceRecorder(lastCapture?.id);
 
   // Unmounting the camera would reject a shot that it has not delivered yet. Only a camera with a

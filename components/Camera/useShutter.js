@@ -14,6 +14,7 @@ export const useShutter = ({ device, kind, position, fields, onStart, onSaved, o
   const { clock, haptics } = session.services;
   const requestLateLocation = useLateLocation(position);
   const [pendingCount, setPendingCount] = useState(0);
+  const [lastCaptureId, setLastCaptureId] = useState(null);
   const [failedKind, setFailedKind] = useState(null);
 
   const startCapture = async () => {
@@ -22,6 +23,7 @@ export const useShutter = ({ device, kind, position, fields, onStart, onSaved, o
     const shotFields = { ...fields, ...onStart?.() };
     const handleSaved = (captureId) => {
       setPendingCount((count) => count - 1);
+      setLastCaptureId(captureId);
       session.stores.settings.setState({ lastShotAtMs: takenAtMs });
       if (!locationFields) requestLateLocation({ captureId, takenAtMs });
       onSaved?.(captureId);
@@ -51,5 +53,11 @@ export const useShutter = ({ device, kind, position, fields, onStart, onSaved, o
     else startCapture();
   };
 
-  return { pendingCount, failedKind, pressShutter, clearFailure: () => setFailedKind(null) };
+  return {
+    pendingCount,
+    lastCaptureId,
+    failedKind,
+    pressShutter,
+    clearFailure: () => setFailedKind(null),
+  };
 };

@@ -11,11 +11,10 @@ import Card from '../Common/Card';
 import ListRow from '../Common/ListRow';
 import PromptSheet from '../Common/PromptSheet';
 import CaptionRow from './caption/CaptionRow';
-import RecordRow from './caption/RecordRow';
 import VoiceCaptionRow from './caption/VoiceCaptionRow';
 
-/** A capture's caption and recordings. A screen with its own microphone turns hasRecorder off. */
-const CaptionCard = ({ capture, hasRecorder = true }) => {
+/** A capture's caption and recordings. `children` are further rows. */
+const CaptionCard = ({ capture, isRecording, children }) => {
   const session = useSession();
   const canEdit = usePermission('edit');
   const { t } = useTranslation();
@@ -61,11 +60,12 @@ const CaptionCard = ({ capture, hasRecorder = true }) => {
             captureId={capture.id}
             voiceCaption={voiceCaption}
             isSuperseded={isTyped}
+            isRecording={isRecording}
             onEdit={!isTyped && index === 0 ? openEditor : undefined}
             onType={isTyped ? undefined : openEditor}
           />
         ))}
-        {canEdit && hasRecorder && <RecordRow captureId={capture.id} />}
+        {children}
       </Card>
       <PromptSheet
         isVisible={initialCaption !== null}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { GUTTER, spacing } from '../../constants/theme';
+import { GUTTER, MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
 import { getProject } from '../../tools/database/projects';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
@@ -10,6 +10,7 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import IconButton from '../Common/IconButton';
 import Screen from '../Common/Screen';
 import { useSheets } from '../Common/useSheets';
+import { useVoiceRecorder } from '../Voice/useVoiceRecorder';
 import CaptionCard from './CaptionCard';
 import CaptureFacts from './CaptureFacts';
 import CaptureLabels from './CaptureLabels';
@@ -17,6 +18,7 @@ import CaptureMenu from './CaptureMenu';
 import CaptureToolbar from './CaptureToolbar';
 import CommentsSheet from './comments/CommentsSheet';
 import EvidenceSheet from './EvidenceSheet';
+import MoveCaptureSheet from './MoveCaptureSheet';
 import PairCard from './pair/PairCard';
 import ShareFileSheet from './ShareFileSheet';
 import TeamCard from './TeamCard';
@@ -30,6 +32,7 @@ const CaptureDetail = ({ sequence, initialSheet = null }) => {
   const [isExpanded, setIsExpanded] = useState(false);
   const { capture, previousCapture, nextCapture, index, count, showCapture } = sequence;
   const { data: project } = useDatabaseQuery(getProject, { projectId: capture.projectId });
+  const recorder = useVoiceRecorder(capture.id);
   const position = { number: formatNumber(index + 1), total: formatNumber(count) };
 
   const leaveCapture = () => {
@@ -49,18 +52,20 @@ const CaptureDetail = ({ sequence, initialSheet = null }) => {
           onPress={() => openSheet('menu')}
         />
       }
+      isFullWidth
       contentStyle={styles.content}
     >
       <CaptureViewer
         sequence={sequence}
         isExpanded={isExpanded}
+        isRecording={recorder.isRecording}
         onToggleExpanded={() => setIsExpanded((wasExpanded) => !wasExpanded)}
       />
       {isExpanded ? (
         <StepBar sequence={sequence} />
       ) : (
         <ScrollView key={capture.id} style={styles.details} contentContainerStyle={styles.sections}>
-          <CaptionCard capture={capture} hasRecorder={false} />
+          <CaptionCard capture={capture} isRecording={recorder.isRecording} />
           <CaptureLabels capture={capture} />
           <CaptureFacts
             capture={capture}
@@ -71,13 +76,19 @@ const CaptureDetail = ({ sequence, initialSheet = null }) => {
           <TeamCard capture={capture} onOpenComments={() => openSheet('comments')} />
         </ScrollView>
       )}
-      <CaptureToolbar capture={capture} onOpenSheet={openSheet} onDeleted={leaveCapture} />
+      <CaptureToolbar
+        capture={capture}
+        recorder={recorder}
+        onOpenSheet={openSheet}
+        onDeleted={leaveCapture}
+      />
       <CaptureMenu
         {...getSheetProps('menu')}
         capture={capture}
         project={project}
-        onOpenEvidence={() => openSheet('evidence')}
+        onOpenSheet={openSheet}
       />
+      <MoveCaptureSheet {...getSheetProps('move')} capture={capture} />
       <CommentsSheet {...getSheetProps('comments')} capture={capture} />
       <EvidenceSheet {...getSheetProps('evidence')} capture={capture} />
       <ShareFileSheet {...getSheetProps('share')} capture={capture} />
@@ -87,8 +98,15 @@ const CaptureDetail = ({ sequence, initialSheet = null }) => {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  details: { flex: 1 },
-  sections: { gap: spacing.md, padding: GUTTER },
+  // On a tablet, the height beyond maxHeight goes to the photo.
+  details: { flex: 1, maxHeight: 420 },
+  sections: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    alignSelf: 'center',
+    gap: spacing.md,
+    padding: GUTTER,
+  },
 });
 
 export default CaptureDetail;

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { updateProject } from '../../tools/actions/editProjects';
 import { usePermission } from '../../tools/hooks/usePermission';
@@ -8,18 +7,13 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
-import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
-import { useBulkActions } from '../Selection/useBulkActions';
 
-const CaptureMenu = ({ capture, project, onOpenEvidence, ...sheetProps }) => {
+const CaptureMenu = ({ capture, project, onOpenSheet, ...sheetProps }) => {
   const session = useSession();
   const navigation = useNavigation();
   const canEdit = usePermission('edit');
   const showToast = useToast();
   const { t, formatSiteDateTime } = useTranslation();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const closePicker = () => setIsPickerVisible(false);
-  const { moveToProject } = useBulkActions([capture], closePicker);
   const { projectId } = capture;
   const isCover = project?.coverCaptureId === capture.id;
 
@@ -53,31 +47,22 @@ const CaptureMenu = ({ capture, project, onOpenEvidence, ...sheetProps }) => {
     canEdit && {
       icon: 'arrow-redo-outline',
       label: t('uploads.move'),
-      onPress: () => setIsPickerVisible(true),
+      onPress: () => onOpenSheet('move'),
     },
     {
       icon: 'shield-checkmark-outline',
       label: t('capture.evidence.title'),
-      onPress: onOpenEvidence,
+      onPress: () => onOpenSheet('evidence'),
     },
   ];
 
   return (
-    <>
-      <ActionSheet
-        title={t(`grid.${capture.kind}`)}
-        subtitle={formatSiteDateTime(capture.takenAt)}
-        actions={actions}
-        {...sheetProps}
-      />
-      <ProjectPickerSheet
-        isVisible={isPickerVisible}
-        title={t('uploads.move')}
-        excludedProjectId={projectId}
-        onSelect={moveToProject}
-        onClose={closePicker}
-      />
-    </>
+    <ActionSheet
+      title={t(`grid.${capture.kind}`)}
+      subtitle={formatSiteDateTime(capture.takenAt)}
+      actions={actions}
+      {...sheetProps}
+    />
   );
 };
 

@@ -9,18 +9,16 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
 import Toolbar from '../Common/Toolbar';
 import { useBulkActions } from '../Selection/useBulkActions';
-import { useVoiceRecorder } from '../Voice/useVoiceRecorder';
 import VoiceRecordingBar from '../Voice/VoiceRecordingBar';
 import { useCanDelete } from './useCanDelete';
 
-const CaptureToolbar = ({ capture, onOpenSheet, onDeleted }) => {
+const CaptureToolbar = ({ capture, recorder, onOpenSheet, onDeleted }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const canEdit = usePermission('edit');
   const canDelete = useCanDelete(capture);
-  const recorder = useVoiceRecorder(capture.id);
   const { moveToTrash } = useBulkActions([capture], onDeleted);
 
   const actions = [
@@ -52,21 +50,24 @@ const CaptureToolbar = ({ capture, onOpenSheet, onDeleted }) => {
 
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {recorder.isRecording && (
-        <View style={styles.recording}>
-          <VoiceRecordingBar recorder={recorder} />
-          {!recorder.isHeld && (
-            <Button isCompact label={t('common.save')} onPress={recorder.buttonProps.onPress} />
-          )}
-        </View>
-      )}
-      <Toolbar actions={actions} />
+      <View style={styles.column}>
+        {recorder.isRecording && (
+          <View style={styles.recording}>
+            <VoiceRecordingBar recorder={recorder} />
+            {!recorder.isHeld && (
+              <Button isCompact label={t('common.save')} onPress={recorder.buttonProps.onPress} />
+            )}
+          </View>
+        )}
+        <Toolbar actions={actions} />
+      </View>
     </View>
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
+  column: { width: '100%', maxWidth: 500, alignSelf: 'center' },
   recording: {
     flexDirection: 'row',
     alignItems: 'center',

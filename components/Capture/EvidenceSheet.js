@@ -34,7 +34,7 @@ const EvidenceSheet = ({ capture, ...sheetProps }) => {
   const receivedAt = getReceivedSiteTime(capture);
   const notRecorded = t('capture.evidence.notRecorded');
   const formatTimestamp = (isoTime) => `${formatSiteDate(isoTime)}\n${formatSiteTime(isoTime)}`;
-  const fileDetails = [formatBytes(capture.sizeBytes), width && `${width}×${height}`];
+  const fileDetails = [formatBytes(capture.sizeBytes), width && `${width} × ${height}`];
 
   return (
     <Sheet
@@ -61,7 +61,7 @@ const EvidenceSheet = ({ capture, ...sheetProps }) => {
         <FieldRow
           values={{
             source: t(`capture.evidence.sources.${capture.source}`),
-            file: fileDetails.filter(Boolean).join(' · '),
+            file: fileDetails.filter(Boolean).join('\n'),
           }}
         />
       </Card>

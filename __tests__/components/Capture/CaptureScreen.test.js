@@ -185,6 +185,17 @@ it('streams a video once it is started', async () => {
   expect(player.source.uri).toContain(`/captures/${capture.id}/file?variant=playback`);
 });
 
+it('stops a video when a recording starts', async () => {
+  const { setServerFields, openScreen } = await startCapturePhone();
+  await setServerFields({ kind: 'video', durationS: 42 });
+  const { user } = openScreen();
+  await user.press(await findButton('Play the video'));
+
+  await user.press(await findButton('Record a voice caption'));
+
+  expect(await screen.findByRole('button', { name: 'Play the video' })).toBeDisabled();
+});
+
 it('opens the camera for the after photo', async () => {
   const { capture, openScreen } = await startCapturePhone();
   const { user, navigation } = openScreen();

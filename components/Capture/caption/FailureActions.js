@@ -8,10 +8,12 @@ import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import Button from '../../Common/Button';
 import ConfirmSheet from '../../Common/ConfirmSheet';
-import IconButton from '../../Common/IconButton';
 import OnlineButton from '../../Common/OnlineButton';
 import { useAsyncAction } from '../../Common/useAsyncAction';
 import { useCanDelete } from '../useCanDelete';
+
+// The same recording would fail again for these reasons.
+const PERMANENT_FAILURE_REASONS = ['silence', 'damaged_audio', 'too_long'];
 
 /** What an editor can do with a recording that did not become text. */
 const FailureActions = ({ captureId, voiceCaption, onType }) => {
@@ -22,11 +24,12 @@ const FailureActions = ({ captureId, voiceCaption, onType }) => {
   const [isConfirming, setIsConfirming] = useState(false);
   const params = { captureId, voiceCaptionId: voiceCaption.id };
   const { runAction, isPending } = useAsyncAction(() => retryTranscription(session, params));
+  const canRetry = canEdit && !PERMANENT_FAILURE_REASONS.includes(voiceCaption.failureReason);
 
-  if (!canEdit) return null;
+  if (!canRetry && !onType && !canDelete) return null;
   return (
     <View style={styles.row}>
-      <View style={styles.buttons}>
+      {canRetry && (
         <OnlineButton
           variant="outline"
           isCompact
@@ -35,23 +38,24 @@ const FailureActions = ({ captureId, voiceCaption, onType }) => {
           onPress={runAction}
           style={styles.button}
         />
-        {onType && (
-          <Button
-            variant="outline"
-            isCompact
-            label={t('capture.caption.type')}
-            onPress={onType}
-            style={styles.button}
-          />
-        )}
-      </View>
+      )}
+      {onType && (
+        <Button
+          variant="outline"
+          isCompact
+          label={t('capture.caption.type')}
+          onPress={onType}
+          style={styles.button}
+        />
+      )}
       {canDelete && (
-        <IconButton
-          icon="trash-outline"
-          color="muted"
-          label={t('capture.caption.delete.action')}
+        <Button
+          variant="danger"
+          isCompact
+          label={t('common.delete')}
+          aria-label={t('capture.caption.delete.action')}
           onPress={() => setIsConfirming(true)}
-          style={styles.delete}
+          style={styles.button}
         />
       )}
       <ConfirmSheet
@@ -69,14 +73,12 @@ const FailureActions = ({ captureId, voiceCaption, onType }) => {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xs,
+    flexWrap: 'wrap',
+    gap: spacing.sm,
     paddingBottom: spacing.md,
     paddingHorizontal: spacing.lg,
   },
-  buttons: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
-  delete: { marginRight: -spacing.md },
 });
 
 export default FailureActions;

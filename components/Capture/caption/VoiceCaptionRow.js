@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { getVoiceCaptionFileRoute } from '../../../tools/api/voiceCaptions';
+import { isUploadBlocked } from '../../../tools/domain/uploadSummary';
 import { useMediaSource } from '../../../tools/hooks/useCaptureSource';
 import { useConnectivity } from '../../../tools/hooks/useConnectivity';
 import { useLocalUpload } from '../../../tools/hooks/useLocalUpload';
@@ -10,6 +11,7 @@ import AppText from '../../Common/AppText';
 import IconButton from '../../Common/IconButton';
 import CaptionRow from './CaptionRow';
 import FailureActions from './FailureActions';
+import RetryUploadButton from './RetryUploadButton';
 import { useAudioPlayback } from './useAudioPlayback';
 
 /** Returns the key of the line that says why a recording has no text, or null once it has. */
@@ -21,7 +23,14 @@ const getExplanationKey = ({ transcribeState, failureReason }, upload) => {
 };
 
 /** isSuperseded means that a typed caption stands above it, so its transcript is secondary. */
-const VoiceCaptionRow = ({ captureId, voiceCaption, isSuperseded, onEdit, onType }) => {
+const VoiceCaptionRow = ({
+  captureId,
+  voiceCaption,
+  isSuperseded,
+  isRecording,
+  onEdit,
+  onType,
+}) => {
   const styles = useStyles();
   const { t, formatDuration } = useTranslation();
   const { id, text, durationS, transcribeState, uploadState } = voiceCaption;
@@ -32,9 +41,12 @@ const VoiceCaptionRow = ({ captureId, voiceCaption, isSuperseded, onEdit, onType
     path: upload?.path,
     route: isOnServer && isOnline && getVoiceCaptionFileRoute(id),
   });
-  const { isPlaying, positionS, hasError, togglePlayback } = useAudioPlayback(source);
+  const { isPlaying, positionS, hasError, canToggle, togglePlayback } = useAudioPlayback(source, {
+    isRecording,
+  });
 
   const hasFailed = transcribeState === 'failed';
+  const isBlocked = upload !== null && isUploadBlocked(upload);
   const times = [positionS, durationS].filter(Boolean).map(formatDuration).join(' / ');
   const label = [t('uploads.kinds.voiceCaption'), times].filter(Boolean).join(' · ');
   const [title, detail] = text && !isSuperseded ? [text, label] : [label, text];
@@ -51,7 +63,7 @@ const VoiceCaptionRow = ({ captureId, voiceCaption, isSuperseded, onEdit, onType
             color="accent"
             size={20}
             label={isPlaying ? t('capture.caption.pause') : t('capture.caption.play')}
-            isDisabled={!source && !isPlaying}
+            isDisabled={!canToggle}
             onPress={togglePlayback}
             style={styles.play}
           />
@@ -59,7 +71,11 @@ const VoiceCaptionRow = ({ captureId, voiceCaption, isSuperseded, onEdit, onType
       >
         {Boolean(detail) && <AppText variant="detail">{detail}</AppText>}
         {explanationKey && (
-          <AppText variant="detail" color={hasFailed ? 'warning' : 'muted'} aria-live="polite">
+          <AppText
+            variant="detail"
+            color={hasFailed || isBlocked ? 'warning' : 'muted'}
+            aria-live="polite"
+          >
             {t(`capture.caption.${explanationKey}`)}
           </AppText>
         )}
@@ -70,6 +86,7 @@ const VoiceCaptionRow = ({ captureId, voiceCaption, isSuperseded, onEdit, onType
           </AppText>
         )}
       </CaptionRow>
+      {isBlocked && <RetryUploadButton upload={upload} />}
       {hasFailed && (
         <FailureActions captureId={captureId} voiceCaption={voiceCaption} onType={onType} />
       )}

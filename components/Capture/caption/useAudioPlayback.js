@@ -5,21 +5,24 @@ import { useServices } from '../../../tools/hooks/useRuntime';
 
 const IDLE_STATUS = { isPlaying: false, positionS: 0, hasError: false };
 
-/** Plays source on demand. Nothing loads before the first tap, and leaving the screen stops it. */
-export const useAudioPlayback = (source) => {
+/**
+ * Plays source on demand. Nothing loads before the first tap, and leaving the screen stops it.
+ * Nothing plays while isRecording, because playback on iOS ends a recording.
+ */
+export const useAudioPlayback = (source, { isRecording }) => {
   const { audio } = useServices();
-  const isScreenActive = useIsScreenActive();
+  const isAllowed = useIsScreenActive() && !isRecording;
   const [status, setStatus] = useState(IDLE_STATUS);
   const playerRef = useRef(null);
 
   useEffect(() => {
-    if (!isScreenActive) return undefined;
+    if (!isAllowed) return undefined;
     return () => {
       playerRef.current?.release();
       playerRef.current = null;
       setStatus(IDLE_STATUS);
     };
-  }, [isScreenActive]);
+  }, [isAllowed]);
 
   const togglePlayback = () => {
     if (!playerRef.current || status.hasError) {
@@ -30,5 +33,6 @@ export const useAudioPlayback = (source) => {
     else playerRef.current.play();
   };
 
-  return { ...status, togglePlayback };
+  const canToggle = !isRecording && (Boolean(source) || status.isPlaying);
+  return { ...status, canToggle, togglePlayback };
 };

@@ -54,7 +54,7 @@ const Comparison = ({ pair }) => {
   };
 
   return (
-    <Screen title={t('capture.pair.title')} subtitle={before.area}>
+    <Screen title={t('capture.pair.title')} subtitle={before.area} isFullWidth>
       <View style={styles.stage}>
         <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.centered]}>
           <ComparisonSlider

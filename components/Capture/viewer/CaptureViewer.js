@@ -12,7 +12,7 @@ import OriginalToggle from './OriginalToggle';
 import PhotoPage from './PhotoPage';
 import VideoPage from './VideoPage';
 
-const CaptureViewer = ({ sequence, isExpanded, onToggleExpanded }) => {
+const CaptureViewer = ({ sequence, isExpanded, isRecording, onToggleExpanded }) => {
   const { t } = useTranslation();
   const { capture } = sequence;
   const [zoomedId, setZoomedId] = useState(null);
@@ -23,7 +23,7 @@ const CaptureViewer = ({ sequence, isExpanded, onToggleExpanded }) => {
   const renderPage = (pageCapture) => {
     const isCurrent = pageCapture.id === capture.id;
     return pageCapture.kind === 'video' ? (
-      <VideoPage capture={pageCapture} isCurrent={isCurrent} />
+      <VideoPage capture={pageCapture} isCurrent={isCurrent} isRecording={isRecording} />
     ) : (
       <PhotoPage
         capture={pageCapture}

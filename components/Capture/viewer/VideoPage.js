@@ -30,7 +30,7 @@ const VideoPlayer = ({ source, onError }) => {
 };
 
 /** Shows the poster until the user starts the video, so that swiping downloads no video. */
-const VideoPage = ({ capture, isCurrent }) => {
+const VideoPage = ({ capture, isCurrent, isRecording }) => {
   const { t, formatDuration } = useTranslation();
   const { isOnline } = useConnectivity();
   const isFocused = useIsFocused();
@@ -39,7 +39,7 @@ const VideoPage = ({ capture, isCurrent }) => {
   const [playingSource, setPlayingSource] = useState(null);
   const [hasFailed, setHasFailed] = useState(false);
 
-  if (playingSource && !(isCurrent && isFocused)) setPlayingSource(null);
+  if (playingSource && (!isCurrent || !isFocused || isRecording)) setPlayingSource(null);
 
   const startPlayback = () => {
     setHasFailed(false);
@@ -68,7 +68,7 @@ const VideoPage = ({ capture, isCurrent }) => {
         icon="play"
         size={32}
         label={t('capture.viewer.playVideo')}
-        isDisabled={!source}
+        isDisabled={!source || isRecording}
         onPress={startPlayback}
         style={styles.play}
       />

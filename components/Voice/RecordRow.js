@@ -1,15 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../constants/theme';
-import { useTranslation } from '../../../tools/hooks/useTranslation';
-import AppText from '../../Common/AppText';
-import MicrophoneButton from '../../Voice/MicrophoneButton';
-import { useVoiceRecorder } from '../../Voice/useVoiceRecorder';
-import VoiceRecordingBar from '../../Voice/VoiceRecordingBar';
+import { spacing } from '../../constants/theme';
+import { useTranslation } from '../../tools/hooks/useTranslation';
+import AppText from '../Common/AppText';
+import MicrophoneButton from './MicrophoneButton';
+import VoiceRecordingBar from './VoiceRecordingBar';
 
-const RecordRow = ({ captureId }) => {
+const RecordRow = ({ recorder }) => {
   const { t } = useTranslation();
-  const recorder = useVoiceRecorder(captureId);
 
   return (
     <View style={styles.row}>
