@@ -1,6 +1,7 @@
 import { createProject } from '../../dev/apiClient/projects';
 import { getProjectChip, holdMicrophone, takeQueuedPhotos } from '../support/cameraSteps';
 import { expect, test } from '../support/fixtures';
+import { openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
 
 const POSITION = { lat: 41.8801, lng: -87.63 };
@@ -109,4 +110,15 @@ test('first project', async ({ openPhone, team }) => {
   await phone.restartApp();
   await expect(phone.page.getByText(phone.t('camera.notices.mountError'))).toBeVisible();
   await captureState(phone, 'failed to start');
+});
+
+test('deleted project', async ({ openPhone, team }) => {
+  const project = await createProject(team.admin);
+  const phone = await openPhone({ account: team.member });
+  await openProject(phone);
+  await phone.getButton('Take photo').click();
+  await expect(phone.getButton('Area')).toBeVisible();
+  await team.admin.api.delete(`/projects/${project.id}`);
+  await expect(phone.getText('This project was deleted.')).toBeVisible();
+  await captureState(phone, 'project deleted');
 });

@@ -143,3 +143,25 @@ test('failed caption and after photo', async ({ team, openPhone }) => {
   await expect(phone.getButton('Take photo')).toBeEnabled();
   await captureState(phone, 'after-photo');
 });
+
+test('long text', async ({ team, openPhone }) => {
+  const address = '2200 N Lakeview Terrace, building C, unit 1408';
+  const project = await createProject(team.member, { address, ...SITE });
+  await uploadCapture(team.member, { projectId: project.id, scene: 'gutter' });
+  const capture = await uploadCapture(team.member, {
+    projectId: project.id,
+    ...SITE,
+    lat: 41.95,
+    scene: 'chimney',
+    area: 'North slope, above the garage and porch',
+    caption:
+      'Step flashing has lifted along the whole north side of the chimney, and the mortar cap is cracked through. The owner says it leaks only in a west wind.',
+  });
+  for (const name of ['Needs a structural engineer', 'Insurance supplement', 'Leak']) {
+    await team.member.api.post(`/captures/${capture.id}/tags`, { name });
+  }
+  const phone = await openPhone({ account: team.member });
+  await openCapture(phone, { title: address });
+  await captureState(phone, 'long-text');
+  await captureSheet(phone, 'Pair with another photo', 'pair-picker');
+});

@@ -9,6 +9,23 @@ import { captureState } from '../support/screenshots/capture';
 
 const SCENES = ['house-front', 'roof-damage', 'chimney'];
 const EXIF = { IFD2: { DateTimeOriginal: '2024:07:04 09:25:08' } };
+const VIDEO = { name: 'IMG_2044.mp4', mimeType: 'video/mp4', buffer: readFileSync(VIDEO_PATH) };
+
+// The fake phone moves a file by fetching it.
+const stallVideoImports = ({ page }) =>
+  page.evaluate(() => {
+    const { fetch } = window;
+    window.fetch = (url, options) =>
+      String(url).endsWith('.mp4') ? new Promise(() => {}) : fetch(url, options);
+  });
+
+// The fake picker clicks a file input.
+const breakPicker = ({ page }) =>
+  page.evaluate(() => {
+    window.HTMLInputElement.prototype.click = () => {
+      throw new Error('Injected by breakPicker');
+    };
+  });
 
 test('import', async ({ team, openPhone }) => {
   await createProject(team.admin);
@@ -22,7 +39,7 @@ test('import', async ({ team, openPhone }) => {
   await pickFiles(phone, openPicker, [
     ...photos,
     await buildLibraryPhoto('condenser'),
-    { name: 'IMG_2044.mp4', mimeType: 'video/mp4', buffer: readFileSync(VIDEO_PATH) },
+    VIDEO,
     { ...photos[0], name: 'IMG_2041.jpg' },
     { ...photos[1], name: 'IMG_2042.jpg' },
     { name: 'IMG_2050.dng', mimeType: 'image/x-adobe-dng', buffer: Buffer.from('raw') },
@@ -36,6 +53,21 @@ test('import', async ({ team, openPhone }) => {
   await captureState(phone, 'all-duplicates');
   await phone.getButton('Done').click();
 
-  await Promise.all([phone.page.waitForEvent('filechooser'), openPicker()]);
+  const [chooser] = await Promise.all([phone.page.waitForEvent('filechooser'), openPicker()]);
+  await captureState(phone, 'preparing');
+
+  await stallVideoImports(phone);
+  await chooser.setFiles([photos[0], photos[1], VIDEO, photos[2]]);
+  await expect(phone.getText('Saving 3 of 4')).toBeVisible();
   await captureState(phone, 'progress');
+});
+
+test('picker failure', async ({ team, openPhone }) => {
+  await createProject(team.admin);
+  const phone = await openPhone({ account: team.member });
+  await openProject(phone);
+  await breakPicker(phone);
+  await phone.getButton('Import from this phone').click();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'picker-failed');
 });

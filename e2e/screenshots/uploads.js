@@ -4,13 +4,12 @@ import {
   getProjectChip,
   recordVideo,
   recordVoiceCaption,
+  skipBackOffsUntil,
   takeQueuedPhotos,
   waitForUploadedCaptures,
 } from '../support/cameraSteps';
 import { expect, test } from '../support/fixtures';
 import { captureState } from '../support/screenshots/capture';
-
-const HOUR_MS = 3_600_000;
 
 test('queue', async ({ openPhone, team }) => {
   const project = await createProject(team.admin);
@@ -85,15 +84,15 @@ test('interrupted transfers', async ({ openPhone, team }) => {
   await captureState(phone, 'paused');
 
   await phone.setConnectionType('wifi');
-  let hourCount = 0;
-  await expect(async () => {
-    hourCount += 1;
-    await phone.page.clock.setSystemTime(Date.now() + hourCount * HOUR_MS);
-    await expect(phone.getText(`Stopped after ${MAX_ATTEMPT_COUNT} tries`)).toBeVisible({
-      timeout: 2_000,
-    });
-  }).toPass();
+  await skipBackOffsUntil(phone, phone.getText(`Stopped after ${MAX_ATTEMPT_COUNT} tries`));
   await captureState(phone, 'failed');
+
+  await phone.setConnectionType('cellular');
+  await phone.openTab('Camera');
+  await phone.getButton('Take photo').click();
+  await phone.openTab('Uploads');
+  await expect(phone.getText('1 waiting for Wi-Fi')).toBeVisible();
+  await captureState(phone, 'failed and waiting');
 });
 
 test('unreachable server and refused project', async ({ openPhone, team }) => {

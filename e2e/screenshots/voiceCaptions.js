@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { uploadCapture } from '../../dev/apiClient/captures';
-import { createProject } from '../../dev/apiClient/projects';
+import { skipBackOffsUntil } from '../support/cameraSteps';
+import { expect, test } from '../support/captureFixtures';
 import { openCapture, recordCaption } from '../support/captureSteps';
-import { expect, test } from '../support/fixtures';
 import { captureState } from '../support/screenshots/capture';
+
+const TRANSCRIPT = 'water stain on ceiling';
 
 const buildFailure = (failureReason) => ({ transcribeState: 'failed', failureReason });
 
@@ -18,11 +19,11 @@ const RECORDINGS_BY_STATE = {
 };
 
 // The worker leaves these states too soon, or reaches them too slowly, so the pull is rewritten.
-const injectRecordings = ({ page }) =>
+const injectRecordings = ({ page }, recordings) =>
   page.context().route('**/sync?*projectId=*', async (route) => {
     const json = await (await route.fetch()).json();
     for (const { entity } of json.changes.filter(({ entityType }) => entityType === 'capture')) {
-      entity.voiceCaptions = RECORDINGS_BY_STATE[entity.area].map((fields) => ({
+      entity.voiceCaptions = recordings.map((fields) => ({
         id: randomUUID(),
         durationS: 4,
         uploadState: 'uploaded',
@@ -33,23 +34,66 @@ const injectRecordings = ({ page }) =>
   });
 
 for (const state of Object.keys(RECORDINGS_BY_STATE)) {
-  test(state, async ({ team, openPhone }) => {
-    const project = await createProject(team.member);
-    const phone = await openPhone({ account: team.member });
-    await injectRecordings(phone);
-    await uploadCapture(team.member, { projectId: project.id, area: state });
+  test(state, async ({ team, addCapture, openPhone }) => {
+    const phone = await openPhone({ account: team.admin });
+    await injectRecordings(phone, RECORDINGS_BY_STATE[state]);
+    await addCapture();
     await openCapture(phone);
     await captureState(phone, state);
   });
 }
 
-test('recording that does not upload', async ({ team, openPhone }) => {
-  const project = await createProject(team.member);
-  await uploadCapture(team.member, { projectId: project.id });
+test('playback failure', async ({ team, addCapture, openPhone }) => {
   const phone = await openPhone({ account: team.member });
+  // The server has no file for an injected recording.
+  await injectRecordings(phone, [{ transcribeState: 'done', text: TRANSCRIPT }]);
+  await addCapture({ caption: TRANSCRIPT });
   await openCapture(phone);
-  await phone.failRequests('/voice-captions/');
-  await recordCaption(phone);
-  await expect(phone.getText(phone.t('capture.caption.waiting.retrying')).first()).toBeVisible();
-  await captureState(phone, 'upload retrying');
+  await phone.getButton('Play the voice caption').click();
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureState(phone, 'playback failed');
+});
+
+test.describe('recording that is not uploaded', () => {
+  let phone;
+  const getStatusText = (status) => phone.getText(phone.t(`capture.caption.waiting.${status}`));
+
+  const captureStatus = async (status) => {
+    await getStatusText(status).scrollIntoViewIfNeeded();
+    await captureState(phone, `upload ${status}`);
+  };
+
+  test.beforeEach(async ({ team, addCapture, openPhone }) => {
+    await addCapture();
+    phone = await openPhone({ account: team.member });
+    await openCapture(phone);
+  });
+
+  test('sending and queued', async () => {
+    await phone.stallRequests('/voice-captions/');
+    await recordCaption(phone);
+    await captureStatus('sending');
+
+    // Three files are sent at a time, so a fourth waits.
+    await recordCaption(phone);
+    await recordCaption(phone);
+    await expect(getStatusText('sending')).toHaveCount(3);
+    await recordCaption(phone);
+    await captureStatus('queued');
+  });
+
+  test('retrying and failed', async () => {
+    await phone.failRequests('/voice-captions/');
+    await recordCaption(phone);
+    await captureStatus('retrying');
+
+    await skipBackOffsUntil(phone, getStatusText('failed'));
+    await captureStatus('failed');
+  });
+
+  test('refused', async () => {
+    await phone.failRequests('/voice-captions/', { status: 422, code: 'invalid_media' });
+    await recordCaption(phone);
+    await captureStatus('refused');
+  });
 });

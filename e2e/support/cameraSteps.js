@@ -1,5 +1,7 @@
 import { expect } from './fixtures';
 
+const HOUR_MS = 3_600_000;
+
 export const getProjectChip = (phone) => phone.page.getByRole('button', { name: /^Project: / });
 
 export const getQueueBadge = (phone, count) => phone.getButton(phone.t('camera.queue', { count }));
@@ -30,6 +32,16 @@ export const recordVoiceCaption = async (phone) => {
   await holdMicrophone(phone);
   await phone.page.mouse.up();
   await expect(phone.getButton('Last shot, with a caption')).toBeVisible();
+};
+
+/** Advances the phone's clock past one back-off after another, until `locator` is visible. */
+export const skipBackOffsUntil = async (phone, locator) => {
+  let hourCount = 0;
+  await expect(async () => {
+    hourCount += 1;
+    await phone.page.clock.setSystemTime(Date.now() + hourCount * HOUR_MS);
+    await expect(locator).toBeVisible({ timeout: 2_000 });
+  }).toPass();
 };
 
 /** Resolves to a project's uploaded captures, oldest first, once the server has exactly `count`. */
