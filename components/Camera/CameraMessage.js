@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '../../constants/theme';
@@ -20,9 +20,7 @@ const CameraMessage = ({ onClose, ...emptyStateProps }) => {
       {onClose && (
         <IconButton icon="close" label={t('common.close')} onPress={onClose} style={styles.close} />
       )}
-      <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState {...emptyStateProps} />
-      </ScrollView>
+      <EmptyState {...emptyStateProps} />
     </View>
   );
 };
@@ -30,7 +28,6 @@ const CameraMessage = ({ onClose, ...emptyStateProps }) => {
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   close: { margin: spacing.sm },
-  content: { flexGrow: 1 },
 }));
 
 export default CameraMessage;

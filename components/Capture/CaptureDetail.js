@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { GUTTER, MAX_CONTENT_WIDTH, spacing } from '../../constants/theme';
+import { GUTTER, contentColumn, spacing } from '../../constants/theme';
 import { getProject } from '../../tools/database/projects';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
@@ -100,13 +100,7 @@ const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
   // On a tablet, the height beyond maxHeight goes to the photo.
   details: { flex: 1, maxHeight: 420 },
-  sections: {
-    width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
-    alignSelf: 'center',
-    gap: spacing.md,
-    padding: GUTTER,
-  },
+  sections: { ...contentColumn, gap: spacing.md, padding: GUTTER },
 });
 
 export default CaptureDetail;

@@ -1,5 +1,5 @@
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
+import MoveSheets from '../Projects/MoveSheets';
 import { useBulkActions } from '../Selection/useBulkActions';
 
 const MoveCaptureSheet = ({ capture, isVisible, onClose }) => {
@@ -7,7 +7,7 @@ const MoveCaptureSheet = ({ capture, isVisible, onClose }) => {
   const { moveToProject } = useBulkActions([capture], onClose);
 
   return (
-    <ProjectPickerSheet
+    <MoveSheets
       isVisible={isVisible}
       title={t('uploads.move')}
       excludedProjectId={capture.projectId}

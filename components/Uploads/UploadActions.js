@@ -10,7 +10,7 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
-import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
+import MoveSheets from '../Projects/MoveSheets';
 import DiscardSheet from './DiscardSheet';
 import { useUploadDescription } from './useUploadDescription';
 
@@ -82,7 +82,7 @@ const UploadActions = ({ upload, uploads, sheets: { openSheet, getSheetProps }, 
         subtitle={description}
         actions={actions}
       />
-      <ProjectPickerSheet
+      <MoveSheets
         {...getSheetProps('move')}
         title={t('uploads.move')}
         excludedProjectId={upload.projectId}

@@ -96,3 +96,12 @@ it('offers the existing project when a new one has its address', async () => {
 
   expect(await findButton(/^Project: 48 Birch Ln\. Your choice/)).toBeOnTheScreen();
 });
+
+it('starts a new project from the searched address', async () => {
+  await user.press(await findButton(/^Project: /));
+  await user.paste(await screen.findByPlaceholderText('Search by name or address'), '9 Elm Ct');
+
+  await user.press(await findButton('New project'));
+
+  expect(await screen.findByLabelText('Address')).toHaveDisplayValue('9 Elm Ct');
+});

@@ -7,7 +7,7 @@ const IDLE_STATUS = { isPlaying: false, positionS: 0, hasError: false };
 
 /**
  * Plays source on demand. Nothing loads before the first tap, and leaving the screen stops it.
- * Nothing plays while isRecording, because playback on iOS ends a recording.
+ * Nothing plays while isRecording, because the microphone would record it.
  */
 export const useAudioPlayback = (source, { isRecording }) => {
   const { audio } = useServices();
