@@ -9,7 +9,7 @@ const AddItemsButton = ({ onPress }) => {
 
   return (
     <Button
-      variant="text"
+      variant="outline"
       icon="add"
       label={t('checklists.itemForm.addTitle')}
       onPress={onPress}
@@ -19,7 +19,7 @@ const AddItemsButton = ({ onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  button: { marginTop: spacing.sm },
+  button: { marginTop: spacing.md },
 });
 
 export default AddItemsButton;

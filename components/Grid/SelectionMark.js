@@ -27,7 +27,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: 26,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.overlay,
+    backgroundColor: '#00000040',
     borderColor: colors.onOverlay,
     borderRadius: radius.pill,
     borderWidth: 2,

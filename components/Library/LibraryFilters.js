@@ -5,6 +5,7 @@ import { listMembers } from '../../tools/database/teams';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import Avatar from '../Common/Avatar';
 import Chip from '../Common/Chip';
 import ChipRow from '../Common/ChipRow';
 import OptionSheet from '../Common/OptionSheet';
@@ -82,7 +83,7 @@ const LibraryFilters = ({ filters, onChange }) => {
         options={members.map(({ userId, displayName }) => ({
           value: userId,
           label: displayName,
-          icon: 'person-outline',
+          leading: <Avatar name={displayName} />,
         }))}
         onChange={(id) =>
           onChange('author', { id, name: members.find(({ userId }) => userId === id).displayName })

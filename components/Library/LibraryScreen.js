@@ -88,7 +88,7 @@ const LibraryScreen = ({ navigation, route }) => {
       banner={<OfflineBanner message={t('library.offline')} />}
       actions={
         <>
-          {library.isSearching && <Spinner />}
+          {library.isSearching && <Spinner style={styles.spinner} />}
           {canStartSelecting && (
             <Button
               variant="text"
@@ -125,6 +125,7 @@ const LibraryScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   inset: { paddingHorizontal: GUTTER, paddingVertical: spacing.xs },
+  spinner: { marginRight: spacing.md },
   footer: { alignItems: 'center', padding: spacing.lg },
 });
 

@@ -75,18 +75,14 @@ const SearchResultCard = ({ capture, project, terms, isSelected, onPress, onLong
           />
         </View>
       ))}
-      <View style={styles.line}>
-        <HighlightedText
-          text={projectTitle}
-          terms={terms}
-          variant="detail"
-          numberOfLines={1}
-          style={styles.shrinkingText}
-        />
-        <AppText variant="detail" style={styles.date}>
-          · {formatSiteDate(capture.takenAt)}
-        </AppText>
-      </View>
+      <HighlightedText
+        text={projectTitle}
+        terms={terms}
+        variant="detail"
+        color="body"
+        numberOfLines={1}
+      />
+      <AppText variant="detail">{formatSiteDate(capture.takenAt)}</AppText>
     </Touchable>
   );
 };
@@ -97,7 +93,6 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: spacing.xs },
   icon: { marginTop: 2 },
   shrinkingText: { flexShrink: 1 },
-  date: { flexShrink: 0 },
 });
 
 export default memo(SearchResultCard);

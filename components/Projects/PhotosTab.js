@@ -14,6 +14,8 @@ import Button from '../Common/Button';
 import EmptyState from '../Common/EmptyState';
 import ErrorState from '../Common/ErrorState';
 import FirstPullGate from '../Common/FirstPullGate';
+import { useFooterPadding } from '../Common/Footer';
+import OfflineBanner from '../Common/OfflineBanner';
 import { usePullToRefresh } from '../Common/usePullToRefresh';
 import CaptureGrid from '../Grid/CaptureGrid';
 import GridSkeleton from '../Grid/GridSkeleton';
@@ -36,7 +38,7 @@ const PhotosTab = ({ project, selection, onImport, onScroll }) => {
   const projectId = project.id;
   const query = useDatabaseQuery(listCaptures, { projectId, ...filters, limit });
   const { data: countsByDate } = useDatabaseQuery(countCapturesByDate, { projectId, ...filters });
-  const buttonBottom = Math.max(insets.bottom, spacing.lg);
+  const buttonBottom = useFooterPadding();
 
   const openCapture = useCallback(
     (capture) => navigation.navigate('Capture', { captureId: capture.id, projectId, ...filters }),
@@ -96,6 +98,7 @@ const PhotosTab = ({ project, selection, onImport, onScroll }) => {
 
   return (
     <View style={styles.tab}>
+      <OfflineBanner style={styles.offlineBanner} />
       <PhotoFilters projectId={projectId} filters={filters} onChange={setFilters} />
       {renderContent()}
       {selection.isSelecting && (
@@ -119,6 +122,7 @@ const PhotosTab = ({ project, selection, onImport, onScroll }) => {
 
 const styles = StyleSheet.create({
   tab: { flex: 1 },
+  offlineBanner: { marginHorizontal: 0, marginBottom: 0, borderRadius: 0 },
   cameraButton: {
     position: 'absolute',
     right: GUTTER,

@@ -27,7 +27,10 @@ test('activity, selection and trash', async ({ team, openPhone }) => {
   await captureState(phone, 'selection');
 
   await phone.getButton('Move').click();
+  await expect(phone.getText(projects.water.address)).toBeVisible();
   await captureState(phone, 'move');
+  await phone.getButton('New project').click();
+  await captureState(phone, 'move-new-project');
   await closeSheet(phone);
 
   await phone.getButton('Organize').click();

@@ -72,6 +72,8 @@ test('projects of a new team', async ({ team, openPhone }) => {
 
 test('projects of a viewer', async ({ team, openPhone }) => {
   await createProject(team.admin, { address: LONG_ADDRESS });
+  const archivedProject = await createProject(team.admin);
+  await team.admin.api.patch(`/projects/${archivedProject.id}`, { status: 'archived' });
   const phone = await openPhone({
     account: team.viewer,
     beforeLaunch: ({ stallRequests }) => stallRequests('/sync'),

@@ -61,6 +61,7 @@ export const createDateFormatters = ({ t, localeTag, deviceTimeZone, clock }) =>
   const formatDate = (instant) => formatSiteDate(getLocalDay(instant));
   const formatTime = (instant) => localTimeFormat.format(new Date(instant));
   const joinDayAndTime = (day, time) => `${getRecentDayName(day) ?? formatSiteDate(day)}, ${time}`;
+  const formatSiteDateTime = (isoTime) => joinDayAndTime(isoTime, formatSiteTime(isoTime));
 
   const formatFutureTime = (instant, remainingMs) => {
     if (remainingMs >= DAY_MS) return formatDate(instant);
@@ -87,7 +88,9 @@ export const createDateFormatters = ({ t, localeTag, deviceTimeZone, clock }) =>
     getLocalDay,
     formatSiteDate,
     formatSiteTime,
-    formatSiteDateTime: (isoTime) => joinDayAndTime(isoTime, formatSiteTime(isoTime)),
+    formatSiteDateTime,
+    formatShortSiteDateTime: (isoTime) =>
+      countDaysSince(isoTime) === 0 ? formatSiteTime(isoTime) : formatSiteDateTime(isoTime),
     formatDayHeading: (day) =>
       getRecentDayName(day) ?? capitalizeText(formatDay(day, dateWithWeekdayFormat)),
     formatDate,

@@ -31,7 +31,7 @@ it('shows who checked an item and when', async () => {
   await user.press(await screen.findByRole('checkbox', { checked: false }));
 
   expect(await screen.findByRole('checkbox', { checked: true })).toHaveTextContent(
-    new RegExp(`${team.member.displayName} · Today`),
+    new RegExp(`${team.member.displayName} · \\d+:\\d\\d`),
   );
 });
 

@@ -1,8 +1,8 @@
 import { SYMBOLOGY_NAMES, TYPED_SCAN_FORMAT } from '../../../constants/checklists';
 import { NO_BREAK_SPACE } from '../../../constants/text';
 
-const describeCompletion = ({ doneByName, doneAt }, { t, formatSiteDateTime }) => {
-  const time = formatSiteDateTime(doneAt).replaceAll(' ', NO_BREAK_SPACE);
+const describeCompletion = ({ doneByName, doneAt }, { t, formatShortSiteDateTime }) => {
+  const time = formatShortSiteDateTime(doneAt).replaceAll(' ', NO_BREAK_SPACE);
   return [doneByName ?? t('common.formerMember'), time].filter(Boolean).join(' · ');
 };
 
