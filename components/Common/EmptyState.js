@@ -15,6 +15,7 @@ const EmptyState = ({
   actionLabel,
   actionIcon,
   onAction,
+  isAboveKeyboard = false,
   style,
   children,
 }) => {
@@ -24,7 +25,7 @@ const EmptyState = ({
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.container, style]}
+      contentContainerStyle={[styles.container, isAboveKeyboard && styles.topAligned, style]}
     >
       <View style={styles.iconCircle}>
         <Icon name={icon} size={40} color={iconColor} />
@@ -55,6 +56,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  topAligned: { justifyContent: 'flex-start' },
   iconCircle: {
     width: 88,
     height: 88,

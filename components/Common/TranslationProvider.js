@@ -20,7 +20,13 @@ const TranslationProvider = ({ children }) => {
     [languageSetting, deviceLocale, timeZone, clock],
   );
 
-  return <TranslationContext value={translator}>{children}</TranslationContext>;
+  // A new `today` renders each "Today" and "Yesterday" again after a night in the background.
+  const today = useSyncExternalStore(appState.subscribe, () =>
+    translator.getLocalDay(clock.getNowMs()),
+  );
+  const value = useMemo(() => ({ ...translator, today }), [translator, today]);
+
+  return <TranslationContext value={value}>{children}</TranslationContext>;
 };
 
 export default TranslationProvider;

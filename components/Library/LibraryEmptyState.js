@@ -13,6 +13,7 @@ const LibraryEmptyState = ({ hasCriteria, isLocal, onClear }) => {
   return hasCriteria ? (
     <EmptyState
       icon="search-outline"
+      isAboveKeyboard
       title={t('library.noMatch.title')}
       message={isLocal ? t('library.noMatch.localMessage') : t('library.noMatch.message')}
     >

@@ -60,6 +60,7 @@ const ProjectsScreen = ({ navigation }) => {
     return search ? (
       <EmptyState
         icon="search-outline"
+        isAboveKeyboard
         title={t('projects.noMatch.title')}
         message={t('projects.noMatch.message')}
       >

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { uploadAttachment } from '../../../dev/apiClient/attachments';
 import { saveAttachment } from '../../../tools/actions/editAttachments';
+import { findButton } from '../../support/openCamera';
 import { writePickedDocument } from '../../support/pickedFiles';
 import { renderScreen } from '../../support/renderScreen';
 import { startMemberPhone } from '../../support/startMemberPhone';
@@ -14,8 +15,6 @@ let phone, projectId, team;
 beforeEach(async () => {
   ({ phone, projectId, team } = await startMemberPhone());
 });
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 const openFiles = (targetPhone = phone) =>
   renderScreen(targetPhone, 'ProjectFiles', { projectId }).user;

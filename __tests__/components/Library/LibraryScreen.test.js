@@ -4,11 +4,11 @@ import { createProject } from '../../../dev/apiClient/projects';
 import { addTag } from '../../../dev/apiClient/tags';
 import { createTestTeam } from '../../support/createTestTeam';
 import { answerMatching, buildErrorResponse } from '../../support/interceptors';
+import { findButton } from '../../support/openCamera';
 import { renderScreen, startScreenPhone } from '../../support/renderScreen';
 import { uploadPhoto } from '../../support/uploadPhoto';
 
 const renderLibrary = (phone) => renderScreen(phone, 'Tabs', { screen: 'Library' });
-const findButton = (name) => screen.findByRole('button', { name });
 const typeSearch = async (user, text) =>
   user.paste(await screen.findByPlaceholderText(/^Search captions/), text);
 const countPhotos = () => screen.queryAllByLabelText(/^Photo, /).length;

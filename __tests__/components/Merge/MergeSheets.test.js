@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createProject } from '../../../dev/apiClient/projects';
 import { createTestTeam } from '../../support/createTestTeam';
 import { answerMatching, buildErrorResponse } from '../../support/interceptors';
+import { findButton } from '../../support/openCamera';
 import { renderScreen } from '../../support/renderScreen';
 import { startPhone } from '../../support/startPhone';
 
@@ -14,8 +15,6 @@ beforeEach(async () => {
   target = await createProject(team.admin, { name: 'New build', address: '408 Larch Ave' });
   phone = await startPhone({ account: team.admin });
 });
-
-const findButton = (name) => screen.findByRole('button', { name });
 
 const openMenu = async (targetPhone = phone) => {
   const view = renderScreen(targetPhone, 'Project', { projectId: source.id });

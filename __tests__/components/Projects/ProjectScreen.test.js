@@ -6,12 +6,31 @@ import { findButton } from '../../support/openCamera';
 import { renderScreen, startScreenPhone } from '../../support/renderScreen';
 import { uploadPhoto } from '../../support/uploadPhoto';
 
-it('moves a selected photo to a new project at the searched address', async () => {
-  const { team } = await createTestTeam();
+const DAY_MS = 86_400_000;
+
+let team, phone, user;
+
+beforeEach(async () => {
+  ({ team } = await createTestTeam());
   const { id: projectId } = await createProject(team.admin);
   await uploadPhoto(team.member, { projectId });
-  const phone = await startScreenPhone({ account: team.member });
-  const { user } = renderScreen(phone, 'Project', { projectId });
+  phone = await startScreenPhone({ account: team.member });
+  ({ user } = renderScreen(phone, 'Project', { projectId }));
+});
+
+it('heads the photos "Yesterday" after a day in the background', async () => {
+  await screen.findByText('Today');
+  phone.controls.setConnectionType('none');
+  await screen.findByText(/^No signal/);
+  phone.controls.setForeground(false);
+  phone.controls.setNowMs(Date.now() + DAY_MS);
+
+  phone.controls.setForeground(true);
+
+  expect(await screen.findByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
+});
+
+it('moves a selected photo to a new project at the searched address', async () => {
   await user.longPress(await findButton(/^Photo, /));
   await user.press(await findButton('Move'));
   await user.paste(await screen.findByPlaceholderText('Search by name or address'), '48 Birch Ln');
