@@ -15,7 +15,7 @@ const DEFAULT_ICONS = {
 };
 
 // The action wraps below a text that it would make narrower than this.
-const MIN_TEXT_WIDTH = 170;
+const MIN_TEXT_WIDTH = 150;
 
 const Banner = ({
   tone = 'warning',

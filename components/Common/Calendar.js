@@ -5,7 +5,6 @@ import { useWindowDimensions, View } from 'react-native';
 import CalendarPicker from 'react-native-calendar-picker';
 
 import { TOUCH_TARGET, radius, spacing, typography } from '../../constants/theme';
-import { useServices } from '../../tools/hooks/useRuntime';
 import { createThemedStyles, useTheme } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import { getCalendarLabels } from '../../tools/i18n/calendarLabels';
@@ -30,16 +29,16 @@ const Arrow = ({ icon, label }) => {
 /** `value`, `minDay`, `maxDay` and the argument of `onChange` are YYYY-MM-DD strings. */
 const Calendar = ({ value, minDay, maxDay, onChange }) => {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const { t, localeTag, getLocalDay } = useTranslation();
-  const { clock } = useServices();
+  const { colors, isDark } = useTheme();
+  const { t, localeTag, today } = useTranslation();
   const window = useWindowDimensions();
   const labels = useMemo(() => getCalendarLabels(localeTag), [localeTag]);
-  const today = getLocalDay(clock.getNowMs());
   const width = Math.min(window.width - 2 * spacing.sm, MAX_WIDTH);
 
   return (
     <CalendarPicker
+      // CalendarPicker reads its colors only when it mounts or resizes.
+      key={isDark}
       {...labels}
       width={width}
       height={width}
@@ -59,7 +58,7 @@ const Calendar = ({ value, minDay, maxDay, onChange }) => {
       monthTitleStyle={typography.heading}
       yearTitleStyle={typography.heading}
       headerWrapperStyle={styles.header}
-      dayLabelsWrapper={styles.weekdays}
+      dayLabelsWrapper={{ ...styles.weekdays, width }}
       customDayHeaderStyles={() => ({ textStyle: styles.weekday })}
       customDatesStyles={() => ({
         allowDisabled: true,
@@ -85,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   weekdays: { borderTopWidth: 0, borderBottomWidth: 0 },
-  weekday: { ...typography.detail, color: colors.muted },
+  weekday: { ...typography.detail, flexShrink: 1, color: colors.muted },
   dayCell: { height: TOUCH_TARGET },
   // CalendarPicker applies its own 30-point width and height last, so only minimums enlarge a day.
   day: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, borderRadius: radius.pill },

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { GUTTER, radius, spacing } from '../../constants/theme';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
+import { useRole } from '../../tools/hooks/usePermission';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from './AppText';
@@ -12,6 +13,7 @@ const OfflineBanner = ({ message, style }) => {
   const styles = useStyles();
   const { t } = useTranslation();
   const { isOnline } = useConnectivity();
+  const isViewer = useRole() === 'viewer';
   const isTablet = useIsTablet();
 
   if (isOnline) return null;
@@ -19,7 +21,7 @@ const OfflineBanner = ({ message, style }) => {
     <View role="status" aria-live="polite" style={[styles.banner, isTablet && styles.inset, style]}>
       <Icon name="cloud-offline-outline" size={18} color="warning" />
       <AppText variant="subtitle" color="text" style={styles.message}>
-        {message ?? t('common.offline')}
+        {message ?? t(isViewer ? 'common.viewerOffline' : 'common.offline')}
       </AppText>
     </View>
   );

@@ -29,6 +29,7 @@ const Screen = ({
   const bottomInset = useBottomInset();
   const contentInset = footer ? 0 : bottomInset;
   const footerPadding = useFooterPadding();
+  const columnStyle = !isFullWidth && contentColumn;
 
   return (
     <View
@@ -38,8 +39,12 @@ const Screen = ({
       ]}
     >
       {background}
-      <View style={[styles.body, !isFullWidth && contentColumn]}>
-        {headerProps.title !== undefined && <ScreenHeader {...headerProps} />}
+      {headerProps.title !== undefined && (
+        <View style={headerProps.isLargeTitle && columnStyle}>
+          <ScreenHeader {...headerProps} />
+        </View>
+      )}
+      <View style={[styles.body, columnStyle]}>
         {banner}
         {isScrollable ? (
           <KeyboardAwareScrollView

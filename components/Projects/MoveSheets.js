@@ -45,6 +45,7 @@ const OpenMoveSheets = ({ onSelect, onClose, ...pickerProps }) => {
         isVisible={isCreating}
         title={t('projects.newProject')}
         label={t('projects.fields.address')}
+        placeholder={t('projects.form.addressPlaceholder')}
         initialValue={search}
         submitLabel={t('projects.createAndMove')}
         autoCapitalize="words"

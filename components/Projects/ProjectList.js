@@ -11,9 +11,7 @@ import { useIsTablet } from '../Common/useIsTablet';
 import { usePullToRefresh } from '../Common/usePullToRefresh';
 import NearbyProjectCard from './NearbyProjectCard';
 import ProjectRow from './ProjectRow';
-import ProjectTile, { TILE_MARGIN } from './ProjectTile';
-
-const TABLET_COLUMN_COUNT = 3;
+import ProjectTile, { TILE_COLUMN_COUNT, TILE_MARGIN } from './ProjectTile';
 
 const ProjectList = ({ projects, nearbyProject, onEndReached }) => {
   const navigation = useNavigation();
@@ -51,7 +49,7 @@ const ProjectList = ({ projects, nearbyProject, onEndReached }) => {
   return (
     <FlashList
       data={projects}
-      numColumns={isTablet ? TABLET_COLUMN_COUNT : 1}
+      numColumns={isTablet ? TILE_COLUMN_COUNT : 1}
       keyExtractor={(project) => project.id}
       renderItem={renderProject}
       ListHeaderComponent={header}

@@ -78,8 +78,12 @@ const ProjectScreen = ({ route }) => {
           )}
         </Tabs.Screen>
         {OTHER_TABS.map(({ name, TabComponent }) => (
-          <Tabs.Screen key={name} name={name} options={{ sceneStyle: contentColumn }}>
-            {() => <TabComponent projectId={projectId} />}
+          <Tabs.Screen key={name} name={name}>
+            {() => (
+              <View style={styles.column}>
+                <TabComponent projectId={projectId} />
+              </View>
+            )}
           </Tabs.Screen>
         ))}
       </Tabs.Navigator>
@@ -92,6 +96,7 @@ const ProjectScreen = ({ route }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  column: { flex: 1, ...contentColumn },
 }));
 
 export default ProjectScreen;

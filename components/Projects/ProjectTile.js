@@ -6,6 +6,7 @@ import Card from '../Common/Card';
 import CaptureImage from '../Grid/CaptureImage';
 import ProjectSummary from './ProjectSummary';
 
+export const TILE_COLUMN_COUNT = 3;
 export const TILE_MARGIN = spacing.md / 2;
 
 /** A project in the tablet's grid. */

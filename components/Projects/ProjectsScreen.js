@@ -12,8 +12,8 @@ import FirstPullGate from '../Common/FirstPullGate';
 import OfflineBanner from '../Common/OfflineBanner';
 import Screen from '../Common/Screen';
 import SearchField from '../Common/SearchField';
-import SkeletonList from '../Common/SkeletonList';
 import ProjectList from './ProjectList';
+import ProjectsSkeleton from './ProjectsSkeleton';
 import { useProjectList } from './useProjectList';
 
 const ProjectsScreen = ({ navigation }) => {
@@ -25,18 +25,12 @@ const ProjectsScreen = ({ navigation }) => {
   const otherStatus = status === 'active' ? 'archived' : 'active';
   const openForm = () => navigation.navigate('ProjectForm');
 
-  const skeleton = (
-    <View style={styles.inset}>
-      <SkeletonList rowCount={6} hasThumbnail />
-    </View>
-  );
-
   const renderContent = () => {
     if (list.error) return <ErrorState error={list.error} onRetry={list.retry} />;
-    if (list.isLoading) return skeleton;
+    if (list.isLoading) return <ProjectsSkeleton />;
     if (!hasProjects) {
       return (
-        <FirstPullGate skeleton={skeleton}>
+        <FirstPullGate skeleton={<ProjectsSkeleton />}>
           <EmptyState
             icon="home-outline"
             title={canEdit ? t('projects.empty.title') : t('projects.empty.viewerTitle')}
