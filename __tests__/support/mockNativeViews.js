@@ -22,6 +22,10 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
 }));
 
+// The preset's window is 750 points wide, at which screens use their tablet layout.
+const PHONE_SIZE = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
+
 // react-native-draggable-flatlist reads this deprecated export, whose getter prints a warning.
 Object.defineProperty(require('react-native'), 'InteractionManager', {
   value: { runAfterInteractions: (callback) => setImmediate(callback) },

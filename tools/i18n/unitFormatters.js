@@ -27,7 +27,8 @@ export const createUnitFormatters = ({ t, localeTag, measurementSystem }) => {
     t(key, { value: formatNumber(value < 10 ? value : Math.round(value)) });
 
   const formatBytes = (byteCount) => {
-    const unit = BYTE_UNITS.find(({ sizeBytes }) => byteCount >= sizeBytes) ?? BYTE_UNITS.at(-1);
+    const unit = BYTE_UNITS.find(({ sizeBytes }) => byteCount >= sizeBytes);
+    if (!unit) return formatQuantity('common.units.kilobytes', byteCount > 0 ? 1 : 0);
     return formatQuantity(unit.key, byteCount / unit.sizeBytes);
   };
 
