@@ -1,11 +1,20 @@
+import path from 'node:path';
+
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/findChromium';
 import { PREVIEW_URL } from './e2e/support/server';
 
+// The contract tests open no page, so they run while this project exports the app.
+export const WEB_EXPORT_PROJECT = {
+  name: 'web-export',
+  testDir: path.join(__dirname, 'e2e/support'),
+  testMatch: 'webExport.setup.js',
+  timeout: 900_000,
+};
+
 export default defineConfig({
   testDir: 'e2e',
-  globalSetup: require.resolve('./e2e/support/globalSetup'),
   fullyParallel: true,
   workers: '75%',
   forbidOnly: Boolean(process.env.CI),
@@ -25,7 +34,8 @@ export default defineConfig({
     gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
   },
   projects: [
-    { name: 'acceptance', testMatch: 'e2e/*.spec.js' },
+    WEB_EXPORT_PROJECT,
+    { name: 'acceptance', testMatch: 'e2e/*.spec.js', dependencies: [WEB_EXPORT_PROJECT.name] },
     { name: 'contract-django', testDir: 'e2e/contract' },
     { name: 'contract-memory', testDir: 'e2e/contract', use: { usesMemoryServer: true } },
   ],

@@ -1,1 +1,0 @@
-export { updateWebExport as default } from '../../dev/stack/webExport';
