@@ -17,7 +17,7 @@ import { useAsyncAction } from '../Common/useAsyncAction';
 
 const LOGO_MIME_TYPES = ['image/png', 'image/jpeg', 'image/webp', 'image/heic', 'image/heif'];
 
-const LogoRow = () => {
+const LogoRow = ({ icon }) => {
   const styles = useStyles();
   const session = useSession();
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ const LogoRow = () => {
   return (
     <>
       <ListRow
-        icon="image-outline"
+        icon={icon}
         title={t('account.logo.title')}
         subtitle={source ? t('account.logo.shown') : t('account.logo.add')}
         needsNetwork

@@ -48,7 +48,7 @@ const SettingsScreen = ({ navigation }) => {
         <>
           <SectionLabel label={t('team.title')} />
           <Card hasDividers>
-            {canManageTeam && <LogoRow />}
+            {canManageTeam && <LogoRow icon="image-outline" />}
             <ListRow
               icon="archive-outline"
               title={t('account.exportAll')}

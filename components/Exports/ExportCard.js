@@ -11,13 +11,13 @@ import Card from '../Common/Card';
 import ConfirmSheet from '../Common/ConfirmSheet';
 import IconButton from '../Common/IconButton';
 import ListRow from '../Common/ListRow';
-import ExclusionBanners from '../FileJobs/ExclusionBanners';
 import JobFailure from '../FileJobs/JobFailure';
 import JobProgress from '../FileJobs/JobProgress';
 import { useRefreshJobs } from '../FileJobs/useJobQuery';
 import ExportDownload from './ExportDownload';
+import ExportNotices from './ExportNotices';
 
-const ExportCard = ({ exportJob }) => {
+const ExportCard = ({ exportJob, hasMainAction = false }) => {
   const { id: exportId, state } = exportJob;
   const { t, formatBytes, formatDateTime } = useTranslation();
   const { client } = useSession();
@@ -75,12 +75,8 @@ const ExportCard = ({ exportJob }) => {
         )}
         {isReady && (
           <>
-            <ExportDownload exportJob={exportJob} />
-            <ExclusionBanners
-              pendingCaptures={exportJob.excludedCaptures}
-              internalCount={exportJob.excludedInternalCount}
-              bannerStyle={styles.exclusion}
-            />
+            <ExportDownload exportJob={exportJob} isMainAction={hasMainAction} />
+            <ExportNotices exportJob={exportJob} />
           </>
         )}
       </View>
@@ -100,12 +96,6 @@ const ExportCard = ({ exportJob }) => {
 
 const styles = StyleSheet.create({
   header: { paddingRight: spacing.xs },
-  exclusion: {
-    padding: 0,
-    paddingVertical: spacing.xs,
-    backgroundColor: 'transparent',
-    borderWidth: 0,
-  },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
 

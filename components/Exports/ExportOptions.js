@@ -1,7 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { radius } from '../../constants/theme';
-import { countInternalCaptures, listPendingCaptures } from '../../tools/database/fileJobInputs';
+import {
+  countInternalCaptures,
+  listPendingCaptures,
+  listPendingFiles,
+} from '../../tools/database/fileJobInputs';
 import { getProject } from '../../tools/database/projects';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
@@ -12,16 +16,16 @@ import SwitchRow from '../Common/SwitchRow';
 import ExclusionBanners from '../FileJobs/ExclusionBanners';
 import CaptureImage from '../Grid/CaptureImage';
 import UnsentCapturesNotice from '../Projects/UnsentCapturesNotice';
+import PendingFilesBanner from './PendingFilesBanner';
 
 /** What the next export will hold: one project, or all of them when there is no projectId. */
 const ExportOptions = ({ projectId = null, withInternal, onChangeWithInternal }) => {
   const { t } = useTranslation();
   const { data: project } = useDatabaseQuery(getProject, { projectId });
   const { data: internalCount } = useDatabaseQuery(countInternalCaptures, { projectId });
-  const { data: pendingCaptures } = useDatabaseQuery(listPendingCaptures, {
-    projectId,
-    withInternal,
-  });
+  const scope = { projectId, withInternal };
+  const { data: pendingCaptures = [] } = useDatabaseQuery(listPendingCaptures, scope);
+  const { data: pendingFiles = [] } = useDatabaseQuery(listPendingFiles, scope);
   const projectTitle = project ? getProjectTitle(project) : '';
 
   const getInternalHint = () => {
@@ -48,7 +52,8 @@ const ExportOptions = ({ projectId = null, withInternal, onChangeWithInternal })
           onValueChange={onChangeWithInternal}
         />
       </Card>
-      <ExclusionBanners pendingCaptures={pendingCaptures ?? []} />
+      <ExclusionBanners pendingCaptures={pendingCaptures} />
+      <PendingFilesBanner pendingFiles={pendingFiles} />
       {projectId && <UnsentCapturesNotice projectId={projectId} />}
     </>
   );

@@ -33,6 +33,7 @@ const ExportsScreen = ({ route }) => {
     { hasErrorToast: false },
   );
   const [latestExport, ...earlierExports] = exportJobs ?? [];
+  const isDownloadNext = latestExport?.state === 'ready' && !latestExport.hasWithdrawnContent;
   const createKey = latestExport ? 'exports.createAnother' : 'exports.create';
   const isExporting = exportJobs?.some(
     (exportJob) => isJobRunning(exportJob) && exportJob.projectId === (projectId ?? null),
@@ -42,6 +43,7 @@ const ExportsScreen = ({ route }) => {
     <>
       <ErrorBanner error={creation.error} area="exports" />
       <OnlineButton
+        variant={isDownloadNext ? 'outline' : 'filled'}
         label={t(isExporting ? 'exports.creating' : createKey)}
         icon="archive-outline"
         isLoading={isOnline && (creation.isPending || isExporting)}
@@ -54,7 +56,11 @@ const ExportsScreen = ({ route }) => {
     <Screen title={t('exports.title')} footer={footer} isScrollable>
       {latestExport && (
         <>
-          <ExportCard key={latestExport.id} exportJob={latestExport} />
+          <ExportCard
+            key={latestExport.id}
+            exportJob={latestExport}
+            hasMainAction={isDownloadNext}
+          />
           <SectionLabel label={t('exports.next')} />
         </>
       )}

@@ -15,8 +15,8 @@ const DeleteReportSheet = ({ isVisible, report, onDeleted, onClose }) => {
   return (
     <ConfirmSheet
       isVisible={isVisible}
-      title={t('reports.delete.title', { title: report.title })}
-      message={t('reports.delete.message')}
+      title={t('reports.delete.title')}
+      message={t('reports.delete.message', { title: report.title })}
       confirmLabel={t('reports.delete.action')}
       needsNetwork
       errorArea="reports"

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_TARGET, spacing } from '../../constants/theme';
@@ -12,6 +11,7 @@ import Card from '../Common/Card';
 import IconButton from '../Common/IconButton';
 import ListRow from '../Common/ListRow';
 import Spinner from '../Common/Spinner';
+import { useSheets } from '../Common/useSheets';
 import JobProgress from '../FileJobs/JobProgress';
 import { useRefreshJobs } from '../FileJobs/useJobQuery';
 import DeleteReportSheet from './DeleteReportSheet';
@@ -28,18 +28,19 @@ const ReportCard = ({ report }) => {
   const refreshJobs = useRefreshJobs();
   const { contents, byline } = useReportTexts(report);
   const { openFile, shareFile, isOpening, isDownloading } = useReportFile(report);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [isDeleteVisible, setIsDeleteVisible] = useState(false);
+  const { openSheet, getSheetProps } = useSheets();
 
   const isReady = report.state === 'ready';
+  // An outdated report is shared from its own screen, below the warning.
+  const isShareable = isReady && !report.hasWithdrawnContent;
   const actions = [
-    isReady && { label: t('reports.open'), icon: 'open-outline', onPress: openFile },
-    isReady && { label: t('reports.share'), icon: 'share-outline', onPress: shareFile },
+    isShareable && { label: t('reports.open'), icon: 'open-outline', onPress: openFile },
+    isShareable && { label: t('reports.share'), icon: 'share-outline', onPress: shareFile },
     canReport && {
       label: t('reports.delete.action'),
       icon: 'trash-outline',
       isDanger: true,
-      onPress: () => setIsDeleteVisible(true),
+      onPress: () => openSheet('delete'),
     },
   ].filter(Boolean);
 
@@ -48,13 +49,20 @@ const ReportCard = ({ report }) => {
       <ListRow
         isStrong
         title={report.title}
-        subtitle={byline}
         leading={<ReportCover report={report} width={COVER_WIDTH} />}
         hasChevron={false}
         onPress={() => navigation.navigate('Report', { reportId: report.id })}
         style={styles.row}
       >
+        <AppText variant="detail" numberOfLines={1}>
+          {byline}
+        </AppText>
         {isReady && <AppText variant="detail">{contents}</AppText>}
+        {report.hasWithdrawnContent && (
+          <AppText variant="detail" color="warning">
+            {t('reports.outdated.label')}
+          </AppText>
+        )}
         {report.state === 'failed' && (
           <AppText variant="detail" color="danger">
             {t('reports.failed')}
@@ -73,23 +81,17 @@ const ReportCard = ({ report }) => {
               icon="ellipsis-horizontal"
               color="muted"
               label={t('reports.optionsFor', { title: report.title })}
-              onPress={() => setIsMenuVisible(true)}
+              onPress={() => openSheet('menu')}
             />
           )
         )}
       </View>
       <ActionSheet
-        isVisible={isMenuVisible}
+        {...getSheetProps('menu')}
         title={report.title}
         actions={actions.map((action) => ({ ...action, needsNetwork: true }))}
-        onClose={() => setIsMenuVisible(false)}
       />
-      <DeleteReportSheet
-        isVisible={isDeleteVisible}
-        report={report}
-        onDeleted={refreshJobs}
-        onClose={() => setIsDeleteVisible(false)}
-      />
+      <DeleteReportSheet {...getSheetProps('delete')} report={report} onDeleted={refreshJobs} />
     </Card>
   );
 };

@@ -9,14 +9,14 @@ const PAPER_ASPECT_RATIO = 8.5 / 11;
 const TEXT_LINE_WIDTHS = ['100%', '100%', '60%'];
 
 /** A drawing of a first page with the report's first photo. Paper is white in both themes. */
-const ReportCover = ({ report, width }) => {
+const ReportCover = ({ report, width, variant }) => {
   const { data: capture } = useDatabaseQuery(getCapture, { captureId: report.captureIds[0] });
 
   return (
     <View aria-hidden style={[styles.paper, { width, padding: width / 11 }]}>
       <View style={styles.title} />
       <View style={[styles.textLine, styles.subtitle]} />
-      <CaptureImage capture={capture} style={styles.photo} />
+      <CaptureImage capture={capture} variant={variant} style={styles.photo} />
       {TEXT_LINE_WIDTHS.map((lineWidth, index) => (
         <View key={index} style={[styles.textLine, { width: lineWidth }]} />
       ))}

@@ -8,21 +8,22 @@ import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
+import Banner from '../Common/Banner';
 import Card from '../Common/Card';
 import IconButton from '../Common/IconButton';
-import OnlineButton from '../Common/OnlineButton';
 import Screen from '../Common/Screen';
 import ExclusionBanners from '../FileJobs/ExclusionBanners';
 import JobFailure from '../FileJobs/JobFailure';
 import JobProgress from '../FileJobs/JobProgress';
 import DeleteReportSheet from './DeleteReportSheet';
 import ReportCover from './ReportCover';
-import { useReportFile } from './useReportFile';
+import ReportFileButtons from './ReportFileButtons';
 import { useReportTexts } from './useReportTexts';
 
 // The cover's width is this share of the window height that the texts and buttons leave.
 const COVER_WIDTH_RATIO = 0.45;
 const RESERVED_HEIGHT = 360;
+const MIN_COVER_WIDTH = 72;
 
 const ReportDetails = ({ report }) => {
   const { t } = useTranslation();
@@ -31,8 +32,14 @@ const ReportDetails = ({ report }) => {
   const { height } = useWindowDimensions();
   const canReport = usePermission('report');
   const { contents, byline } = useReportTexts(report);
-  const { openFile, shareFile, isOpening, isDownloading } = useReportFile(report);
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
+
+  const coverWidth = Math.max(MIN_COVER_WIDTH, (height - RESERVED_HEIGHT) * COVER_WIDTH_RATIO);
+  const openBuilder = () =>
+    navigation.replace('ReportBuilder', {
+      projectId: report.projectId,
+      captureIds: report.captureIds,
+    });
 
   const footersByState = {
     generating: (
@@ -49,23 +56,7 @@ const ReportDetails = ({ report }) => {
         onRetry={() => postReportRetry(client, report.id)}
       />
     ),
-    ready: (
-      <>
-        <OnlineButton
-          variant="outline"
-          label={t('reports.open')}
-          icon="open-outline"
-          isLoading={isOpening}
-          onPress={openFile}
-        />
-        <OnlineButton
-          label={t('reports.share')}
-          icon="share-outline"
-          isLoading={isDownloading}
-          onPress={shareFile}
-        />
-      </>
-    ),
+    ready: <ReportFileButtons report={report} onReplace={canReport ? openBuilder : undefined} />,
   };
 
   const deleteButton = canReport && (
@@ -83,9 +74,10 @@ const ReportDetails = ({ report }) => {
       footer={footersByState[report.state]}
       isScrollable
     >
+      {report.hasWithdrawnContent && <Banner message={t('reports.outdated.message')} />}
       <View style={styles.summary}>
         <View style={styles.cover}>
-          <ReportCover report={report} width={(height - RESERVED_HEIGHT) * COVER_WIDTH_RATIO} />
+          <ReportCover report={report} width={coverWidth} variant="preview" />
         </View>
         <AppText role="heading" variant="heading" isCentered>
           {report.title}

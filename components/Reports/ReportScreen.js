@@ -10,7 +10,7 @@ import Skeleton from '../Common/Skeleton';
 import { useJobQuery } from '../FileJobs/useJobQuery';
 import ReportDetails from './ReportDetails';
 
-const ReportScreen = ({ route }) => {
+const ReportScreen = ({ navigation, route }) => {
   const { reportId } = route.params;
   const { t } = useTranslation();
   const { data: report, error, refetch } = useJobQuery('report', fetchReport, reportId);
@@ -29,7 +29,12 @@ const ReportScreen = ({ route }) => {
   return (
     <Screen title={t('reports.report')}>
       {isDeleted ? (
-        <EmptyState icon="trash-outline" title={t('reports.errors.not_found')} />
+        <EmptyState
+          icon="trash-outline"
+          title={t('reports.errors.not_found')}
+          actionLabel={t('common.goBack')}
+          onAction={() => navigation.goBack()}
+        />
       ) : (
         <QueryFallback area="reports" error={error} onRetry={refetch} skeleton={skeleton} />
       )}

@@ -1,6 +1,6 @@
 import { getCaptureFileRoute } from '../api/captures';
 import { getSiteDate } from '../domain/captureTime';
-import { shareServerFile } from './shareServerFile';
+import { downloadServerFile } from './downloadServerFile';
 
 const JPEG_TYPE = 'image/jpeg';
 const EXTENSIONS_BY_SUBTYPE = { jpeg: 'jpg', quicktime: 'mov' };
@@ -14,17 +14,20 @@ const getExtension = (mimeType) => {
  * Opens the share sheet with a capture's 'original' or 'annotated' file: the one at localPath, or
  * else a download.
  */
-export const shareCaptureFile = (session, { capture, variant, localPath, ...transferOptions }) => {
+export const shareCaptureFile = async (
+  session,
+  { capture, variant, localPath, ...transferOptions },
+) => {
   const { files, sharing } = session.services;
   // contentType is unknown until the upload ends; the system then goes by the file's extension.
   const mimeType = variant === 'annotated' ? JPEG_TYPE : capture.contentType || undefined;
   if (localPath) return sharing.shareFile(files.getUri(localPath), { mimeType });
 
   const fileName = `${getSiteDate(capture.takenAt)}-${capture.id.slice(-6)}.${getExtension(mimeType)}`;
-  return shareServerFile(session, {
+  const uri = await downloadServerFile(session, {
     ...transferOptions,
     file: { id: `${capture.id}-${variant}`, fileName, sizeBytes: capture.sizeBytes },
     route: getCaptureFileRoute(capture.id, variant),
-    mimeType,
   });
+  return sharing.shareFile(uri, { mimeType });
 };

@@ -1,6 +1,6 @@
 // What a report or an export would leave out. A projectId of null stands for the whole team.
 
-import { UNSENT_CAPTURES_SQL } from './uploadQueue';
+import { UNSENT_CAPTURES_SQL, UNSENT_FILES_SQL } from './uploadQueue';
 
 const IS_IN_SCOPE_SQL = 'team_id = ?1 AND (?2 IS NULL OR project_id = ?2)';
 const IS_INTERNAL_SQL = `coalesce(body ->> 'isInternal', false)`;
@@ -13,6 +13,15 @@ export const listPendingCaptures = (database, { teamId, projectId = null, withIn
        AND (NOT is_uploaded OR id IN (SELECT id FROM (${UNSENT_CAPTURES_SQL})))
        AND (?3 OR NOT ${IS_INTERNAL_SQL})
      ORDER BY taken_at_ms`,
+    [teamId, projectId, Number(withInternal)],
+  );
+
+/** Lists this phone's unsent project files, voice captions and markup, oldest first. */
+export const listPendingFiles = (database, { teamId, projectId = null, withInternal = false }) =>
+  database.selectRows(
+    `SELECT id, kind, coalesce(payload ->> 'name', '') AS name FROM (${UNSENT_FILES_SQL})
+     WHERE ${IS_IN_SCOPE_SQL} AND (?3 OR NOT ${IS_INTERNAL_SQL})
+     ORDER BY sequence`,
     [teamId, projectId, Number(withInternal)],
   );
 

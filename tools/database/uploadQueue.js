@@ -9,6 +9,14 @@ export const UNSENT_CAPTURES_SQL = `
   FROM uploads CROSS JOIN captures ON captures.team_id = uploads.team_id AND captures.id = uploads.id
   WHERE ${IS_UNSENT_SQL}`;
 
+// Project files, voice captions and flattened copies. `body` is that of their capture, if any.
+export const UNSENT_FILES_SQL = `
+  SELECT uploads.team_id, uploads.id, uploads.kind, uploads.sequence, uploads.payload, captures.body,
+    coalesce(captures.project_id, uploads.payload ->> 'projectId') AS project_id
+  FROM uploads
+  LEFT JOIN captures ON captures.team_id = uploads.team_id AND captures.id = uploads.entity_id
+  WHERE ${IS_UNSENT_SQL} AND NOT ${IS_CAPTURE_SQL}`;
+
 // An upload reports the refusal or back-off of the outbox entry that it waits for as its own.
 const QUEUE_ITEMS_SQL = `
   SELECT uploads.id, uploads.team_id AS teamId, uploads.kind, uploads.entity_id AS entityId,

@@ -25,6 +25,24 @@ const openExports = async ({ exportFields, isForProject = true } = {}) => {
   return { phone, user, projectId, createZip };
 };
 
+/** Starts a download whose response arrives once finishDownload is called. */
+const startDownload = async () => {
+  const { phone, user } = await openExports({ exportFields: {} });
+  let finishDownload;
+  const completion = new Promise((resolve) => {
+    finishDownload = resolve;
+  });
+  phone.interceptRequests(
+    answerMatching(
+      ({ path }) => /^\/exports\/.*\/file$/.test(path),
+      (request, forwardRequest) => completion.then(() => forwardRequest()),
+    ),
+  );
+  await user.press(await findButton('Download'));
+  await findButton('Cancel');
+  return { phone, user, finishDownload };
+};
+
 it('exports the project that it was opened for', async () => {
   const { projectId, createZip } = await openExports();
 
@@ -85,18 +103,62 @@ it('downloads and shares the ZIP', async () => {
 });
 
 it('cancels a download', async () => {
-  const { user, phone } = await openExports({ exportFields: {} });
-  phone.interceptRequests(
-    answerMatching(
-      ({ path }) => path.endsWith('/file'),
-      () => new Promise(() => {}),
-    ),
-  );
-  await user.press(await findButton('Download'));
+  const { user } = await startDownload();
 
   await user.press(await findButton('Cancel'));
 
   expect(await findButton('Download')).toBeOnTheScreen();
+});
+
+it('shows a running download after the screen is reopened', async () => {
+  const { user } = await startDownload();
+  await user.press(await findButton('Back'));
+
+  await user.press(await findButton('Exports'));
+
+  expect(await findButton('Cancel')).toBeOnTheScreen();
+});
+
+it('does not open the share sheet over another screen', async () => {
+  const { user, phone, finishDownload } = await startDownload();
+  await user.press(await findButton('Back'));
+
+  finishDownload();
+
+  await screen.findByText('“Export.zip” is downloaded');
+  expect(phone.controls.getSharedItems()).toEqual([]);
+});
+
+it('shares from a toast a download that finished after the screen closed', async () => {
+  const { user, phone, finishDownload } = await startDownload();
+  await user.press(await findButton('Back'));
+  finishDownload();
+
+  await user.press(await findButton('Share'));
+
+  expect(phone.controls.getSharedItems()).toMatchObject([{ mimeType: 'application/zip' }]);
+});
+
+it('offers no link to a ZIP with withdrawn content', async () => {
+  await openExports({ exportFields: { hasWithdrawnContent: true, url: null } });
+
+  await screen.findByText(/so its link is off/);
+
+  expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();
+});
+
+it('counts the files that the server has lost', async () => {
+  await openExports({ exportFields: { missingFileCount: 2 } });
+
+  expect(await screen.findByText(/^2 files are missing from the server/)).toBeOnTheScreen();
+});
+
+it('counts by kind the unsent files that a finished export left out', async () => {
+  const kinds = ['voiceCaption', 'attachment', 'voiceCaption'];
+  const excludedFiles = kinds.map((kind, index) => ({ id: `file-${index}`, kind, name: '' }));
+  await openExports({ exportFields: { excludedFiles } });
+
+  expect(await screen.findByText(/: 1 project file, 2 voice captions$/)).toBeOnTheScreen();
 });
 
 it('copies the link', async () => {

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createReportFixture } from '../../support/createReportFixture';
 import { answerMatching, buildErrorResponse } from '../../support/interceptors';
+import { writePickedDocument } from '../../support/pickedFiles';
 import { renderScreen, startScreenPhone } from '../../support/renderScreen';
 
 const findButton = (name) => screen.findByRole('button', { name });
@@ -56,6 +57,15 @@ it.each([
   expect(await createReport()).toMatchObject(expectedFields);
 });
 
+it('lets an admin add the missing logo', async () => {
+  const { user, phone } = await openBuilder({ role: 'admin' });
+  phone.controls.setPickedFiles([await writePickedDocument(phone, { name: 'logo.png' })]);
+
+  await user.press(await findButton(/^Company logo/));
+
+  expect(await screen.findByRole('switch', { name: 'Company logo' })).toBeChecked();
+});
+
 it('asks for a title', async () => {
   const { user } = await openBuilder();
   await user.clear(await screen.findByLabelText('Title'));
@@ -80,7 +90,8 @@ it('moves a photo with a screen reader action', async () => {
 it('removes a photo through the menu of its handle', async () => {
   const { user, captures, createReport } = await openBuilder();
   await user.press(await findButton('Choose and order'));
-  await user.press(await findButton('Move photo 1'));
+  // user.press holds for real time, which on a busy machine reaches the handle's drag delay.
+  fireEvent.press(await findButton('Move photo 1'));
 
   await user.press(await findButton('Remove from report'));
   await user.press(await findButton('Done'));

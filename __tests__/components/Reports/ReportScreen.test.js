@@ -53,6 +53,21 @@ it('lists the excluded captures in site time', async () => {
   expect(await screen.findByText(/Mar 4.*9:40/)).toBeOnTheScreen();
 });
 
+it('warns before an outdated report is shared', async () => {
+  await openReport({ hasWithdrawnContent: true });
+
+  expect(await screen.findByText(/^This PDF shows a photo that was since/)).toBeOnTheScreen();
+  expect(await findButton('Share anyway')).toBeOnTheScreen();
+});
+
+it('opens the builder from an outdated report', async () => {
+  const { user } = await openReport({ hasWithdrawnContent: true });
+
+  await user.press(await findButton('New report'));
+
+  expect(await findButton('Caption of photo 1')).toBeOnTheScreen();
+});
+
 it('gives the cause of a failure', async () => {
   await openReport(FAILED);
 

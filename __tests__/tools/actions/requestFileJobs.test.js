@@ -1,5 +1,10 @@
+import { saveAttachment } from '../../../tools/actions/editAttachments';
+import { updateCapture } from '../../../tools/actions/editCaptures';
 import { requestExport, requestReport } from '../../../tools/actions/requestFileJobs';
+import { saveVoiceCaption } from '../../../tools/actions/saveVoiceCaption';
 import { createReportFixture } from '../../support/createReportFixture';
+import { answerMatching, buildErrorResponse, isFileUpload } from '../../support/interceptors';
+import { writePickedDocument } from '../../support/pickedFiles';
 import { startPhone } from '../../support/startPhone';
 
 let phone, projectId, captureId;
@@ -37,6 +42,47 @@ it('names a pending team-only photo in an export that asks for them', async () =
   const exportJob = await requestExport(phone.session, { withInternal: true });
 
   expect(exportJob.excludedCaptureIds).toEqual([pendingId]);
+});
+
+describe('with unsent files', () => {
+  const savePermit = async () =>
+    saveAttachment(phone.session, { projectId, file: await writePickedDocument(phone) });
+
+  const recordCaption = async () => {
+    const uri = await phone.controls.writePickerFile({ content: 'audio', extension: 'm4a' });
+    return saveVoiceCaption(phone.session, { captureId, uri, language: 'en', durationS: 2 });
+  };
+
+  beforeEach(() => {
+    phone.interceptRequests(
+      answerMatching(isFileUpload, () => buildErrorResponse(503, 'service_unavailable')),
+    );
+  });
+
+  it('names a project file', async () => {
+    const id = await savePermit();
+
+    const { excludedFiles } = await requestExport(phone.session, { projectId });
+
+    expect(excludedFiles).toEqual([{ id, kind: 'attachment', name: 'Permit.pdf' }]);
+  });
+
+  it('names a voice caption', async () => {
+    const id = await recordCaption();
+
+    const { excludedFiles } = await requestExport(phone.session, { projectId });
+
+    expect(excludedFiles).toEqual([{ id, kind: 'voiceCaption', name: '' }]);
+  });
+
+  it('does not name the voice caption of a team-only photo', async () => {
+    await updateCapture(phone.session, { captureId, fields: { isInternal: true } });
+    await recordCaption();
+
+    const { excludedFiles } = await requestExport(phone.session, { projectId });
+
+    expect(excludedFiles).toEqual([]);
+  });
 });
 
 it("sends the phone's region", async () => {

@@ -68,7 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
   },
   dragged: { backgroundColor: colors.accentTint, borderColor: colors.accentBorder },
-  photos: { flex: 1, gap: spacing.xs, paddingVertical: spacing.sm },
+  photos: { flex: 1, gap: spacing.sm, paddingVertical: spacing.sm },
   photo: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   thumbnail: { width: 68, height: 68, borderRadius: radius.sm },
   number: { position: 'absolute', top: spacing.xs, left: spacing.xs },

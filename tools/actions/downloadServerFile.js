@@ -12,9 +12,9 @@ const checkFreeSpace = async (files, sizeBytes) => {
   }
 };
 
-/** Downloads `route` as `file`, {id, fileName, sizeBytes}, once, and opens the share sheet with it. */
-export const shareServerFile = async (session, { file, route, mimeType, signal, onProgress }) => {
-  const { files, keepAwake, sharing } = session.services;
+/** Downloads `route` as `file`, {id, fileName, sizeBytes}, unless it is cached. Returns its URI. */
+export const downloadServerFile = async (session, { file, route, signal, onProgress }) => {
+  const { files, keepAwake } = session.services;
   // The recipient sees the last path segment, so the file's id goes in the directory name.
   const path = `${session.downloadsDirectory}/${file.id}/${file.fileName}`;
 
@@ -23,5 +23,5 @@ export const shareServerFile = async (session, { file, route, mimeType, signal, 
     const releaseWakeLock = keepAwake.keepScreenAwake(file.id);
     await downloadFile(session, { route, path, signal, onProgress }).finally(releaseWakeLock);
   }
-  await sharing.shareFile(files.getUri(path), { mimeType });
+  return files.getUri(path);
 };
