@@ -10,8 +10,8 @@ const uploadCaptioned = (account, project, captions) =>
   );
 
 const copyLinkUrl = async (phone) => {
-  await phone.getButton('Copy link').click();
-  await expect(phone.getText('Link copied')).toBeVisible();
+  await phone.getButton('Copy').click();
+  await expect(phone.getText('Copied')).toBeVisible();
   return phone.getClipboardText();
 };
 
@@ -33,7 +33,7 @@ test('acceptance check 8: a link asks for its password, counts a view and can be
     await phone.getButton('Set password').click();
     await phone.page.getByRole('switch', { name: 'Expires' }).click();
     await phone.getButton('Tomorrow').click();
-    await phone.getButton('Create link').click();
+    await phone.getButton('Create and share').click();
   });
 
   await test.step('the password is required', async () => {
@@ -70,7 +70,7 @@ test('a link shows only the photos chosen for it', async ({ team, openPhone, ope
   await phone.page.getByRole('radio', { name: 'Choose photos' }).click();
   await phone.page.getByRole('checkbox', { name: 'Gutter' }).click();
   await phone.getButton('Done').click();
-  await phone.getButton('Create link').click();
+  await phone.getButton('Create and share').click();
 
   await page.goto(await copyLinkUrl(phone));
   await expect(page.getByRole('figure')).toHaveText([/Gutter/]);

@@ -22,17 +22,16 @@ const LinkCard = ({ link, onPress }) => {
   const { t, formatSiteDate } = useTranslation();
   const { data: cover } = useDatabaseQuery(getCapture, { captureId: link.coverCaptureId });
   const isActive = link.state === 'active';
-  const details = [
-    link.all ? t('sharing.scope.project') : t('common.photoCount', { count: link.captureCount }),
-    isActive && link.expiresAt && t('sharing.until', { date: formatSiteDate(link.expiresAt) }),
-  ];
+  const scope = link.all
+    ? t('sharing.scope.project')
+    : t('common.photoCount', { count: link.captureCount });
 
   return (
     <Card hasDividers onPress={onPress}>
       <ListRow
         isStrong
         title={link.label || t('sharing.title')}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={scope}
         leading={
           <CaptureImage capture={cover} style={[styles.cover, !isActive && styles.inactive]} />
         }
@@ -46,6 +45,12 @@ const LinkCard = ({ link, onPress }) => {
           text={t('sharing.downloadCount', { count: link.downloadCount })}
         />
         {link.hasPassword && <Fact icon="lock-closed-outline" text={t('sharing.password.title')} />}
+        {isActive && link.expiresAt && (
+          <Fact
+            icon="time-outline"
+            text={t('sharing.until', { date: formatSiteDate(link.expiresAt) })}
+          />
+        )}
       </View>
     </Card>
   );

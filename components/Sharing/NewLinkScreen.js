@@ -38,7 +38,7 @@ const NewLinkScreen = ({ projectId, initialCaptureIds, onCreated }) => {
       <ErrorBanner error={error} area="sharing" />
       <OnlineButton
         label={t('sharing.create')}
-        icon="link-outline"
+        icon="share-outline"
         isLoading={isPending}
         isDisabled={!hasValidScope}
         onPress={runAction}

@@ -2,25 +2,25 @@ import { updateLink } from '../../tools/actions/editLinks';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Banner from '../Common/Banner';
+import CopyField from '../Common/CopyField';
 import OnlineButton from '../Common/OnlineButton';
 import QueryFallback from '../Common/QueryFallback';
 import Screen from '../Common/Screen';
 import ExcludedCapturesBanner from './ExcludedCapturesBanner';
-import LinkAddress from './LinkAddress';
 import LinkCounts from './LinkCounts';
 import LinkOptions from './LinkOptions';
 import LinkPreviewCard from './LinkPreviewCard';
 import LinkSkeleton from './LinkSkeleton';
 import RevokeLinkButton from './RevokeLinkButton';
 import { useLink, useLinkAction } from './useLinks';
-import { useLinkSharing } from './useLinkSharing';
+import { useShareText } from './useShareText';
 
-const SavedLinkScreen = ({ linkId }) => {
+const SavedLinkScreen = ({ linkId, onReplace }) => {
   const { t, formatDate } = useTranslation();
   const canShare = usePermission('share');
   const { data: link, error, refetch } = useLink(linkId);
   const saveChanges = useLinkAction(updateLink);
-  const { copyLink, shareLink } = useLinkSharing(link);
+  const shareText = useShareText();
 
   if (!link) {
     return (
@@ -32,12 +32,19 @@ const SavedLinkScreen = ({ linkId }) => {
 
   const isEditable = canShare && link.state !== 'revoked';
   const isShareable = canShare && link.state === 'active' && link.url !== null;
-  const footer = isShareable && (
-    <OnlineButton label={t('sharing.share')} icon="share-outline" onPress={shareLink} />
+  const shareButton = isShareable && (
+    <OnlineButton
+      label={t('sharing.share')}
+      icon="share-outline"
+      onPress={() => shareText(link.url)}
+    />
+  );
+  const replaceButton = canShare && link.state === 'revoked' && (
+    <OnlineButton label={t('sharing.newLink')} icon="add" onPress={onReplace} />
   );
 
   return (
-    <Screen title={t('sharing.title')} isScrollable footer={footer}>
+    <Screen title={t('sharing.title')} isScrollable footer={shareButton || replaceButton}>
       <LinkPreviewCard link={link} />
       {link.state === 'revoked' && (
         <Banner
@@ -49,9 +56,12 @@ const SavedLinkScreen = ({ linkId }) => {
       {isEditable && link.state === 'expired' && (
         <Banner icon="time-outline" message={t('sharing.expiredNotice')} />
       )}
+      {isEditable && link.isFrozen && (
+        <Banner icon="person-remove-outline" message={t('sharing.errors.link_frozen')} />
+      )}
       {isEditable && <ExcludedCapturesBanner link={link} />}
       <LinkCounts link={link} />
-      {isShareable && <LinkAddress url={link.url} onCopy={copyLink} />}
+      {isShareable && <CopyField text={link.url} />}
       {isEditable && (
         <>
           <LinkOptions

@@ -4,13 +4,23 @@ import EmptyState from '../Common/EmptyState';
 import Screen from '../Common/Screen';
 import NewLinkScreen from './NewLinkScreen';
 import SavedLinkScreen from './SavedLinkScreen';
+import { useShareText } from './useShareText';
 
 const ShareLinkScreen = ({ navigation, route }) => {
   const { projectId, linkId, captureIds } = route.params;
   const { t } = useTranslation();
   const canShare = usePermission('share');
+  const shareText = useShareText();
 
-  if (linkId) return <SavedLinkScreen linkId={linkId} />;
+  const openNewLink = () => navigation.replace('ShareLink', { projectId });
+
+  const handleCreated = (link) => {
+    if (!navigation.isFocused()) return;
+    navigation.setParams({ linkId: link.id });
+    shareText(link.url);
+  };
+
+  if (linkId) return <SavedLinkScreen linkId={linkId} onReplace={openNewLink} />;
   if (!canShare) {
     return (
       <Screen title={t('sharing.title')}>
@@ -19,11 +29,7 @@ const ShareLinkScreen = ({ navigation, route }) => {
     );
   }
   return (
-    <NewLinkScreen
-      projectId={projectId}
-      initialCaptureIds={captureIds}
-      onCreated={(link) => navigation.setParams({ linkId: link.id })}
-    />
+    <NewLinkScreen projectId={projectId} initialCaptureIds={captureIds} onCreated={handleCreated} />
   );
 };
 

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
-import { useServices } from '../../tools/hooks/useRuntime';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
@@ -10,7 +9,7 @@ import Button from '../Common/Button';
 import CopyField from '../Common/CopyField';
 import OnlineButton from '../Common/OnlineButton';
 import Sheet from '../Common/Sheet';
-import { useAsyncAction } from '../Common/useAsyncAction';
+import { useShareText } from '../Sharing/useShareText';
 import QrCode from './QrCode';
 import RevokeInviteSheet from './RevokeInviteSheet';
 import { describeInvite } from './describeInvite';
@@ -21,12 +20,10 @@ const JoinLinkSheet = ({ invite, teamName, onClose }) => {
   const styles = useStyles();
   const translator = useTranslation();
   const { t } = translator;
-  const { sharing } = useServices();
+  const shareText = useShareText();
   const codeSize = Math.min(MAX_CODE_SIZE, useWindowDimensions().height / 4);
   const [isRevoking, setIsRevoking] = useState(false);
-  const { runAction: shareLink } = useAsyncAction(() =>
-    sharing.shareText(t('team.link.shareText', { teamName, url: invite.url })),
-  );
+  const shareLink = () => shareText(t('team.link.shareText', { teamName, url: invite.url }));
 
   if (isRevoking) return <RevokeInviteSheet invite={invite} onClose={onClose} />;
   return (

@@ -40,7 +40,7 @@ test('new link', async ({ team, openPhone }) => {
   await captureState(phone, 'tab-empty');
 
   await phone.getButton('New link').click();
-  await phone.getButton('Create link').waitFor();
+  await phone.getButton('Create and share').waitFor();
   await captureState(phone, 'new');
   await phone.page.getByRole('switch', { name: 'Password' }).click();
   await phone.getField('Link password').fill('roof');
@@ -57,7 +57,7 @@ test('new link', async ({ team, openPhone }) => {
   await phone.getButton('Done').click();
 
   await phone.failRequests('/links');
-  await phone.getButton('Create link').click();
+  await phone.getButton('Create and share').click();
   await phone.page.getByRole('alert').waitFor();
   await captureState(phone, 'new-error');
 });
@@ -74,6 +74,9 @@ test('saved links', async ({ team, openPhone }) => {
   await captureLink(phone, 'Gutter quote', 'revoked');
   await phone.getButton('Back').click();
   await captureLink(phone, 'For the adjuster', 'active');
+  await phone.page.getByRole('switch', { name: 'Password' }).click();
+  await captureState(phone, 'password-menu');
+  await phone.getButton('Close').click();
   await phone.page.getByRole('switch', { name: 'Expires' }).click();
   await captureState(phone, 'calendar');
   await phone.getButton('Tomorrow').click();
@@ -86,6 +89,15 @@ test('saved links', async ({ team, openPhone }) => {
   const viewerPhone = await openPhone({ account: team.viewer });
   await openLinksTab(viewerPhone, project);
   await captureLink(viewerPhone, 'For the adjuster', 'viewer');
+});
+
+test('link of a former teammate', async ({ team, openPhone }) => {
+  const { project } = await createRoofProject(team.member);
+  await createLink(team.member, { projectId: project.id, label: 'For the owner' });
+  await team.admin.api.delete(`/members/${team.member.id}`);
+  const phone = await openPhone({ account: team.admin });
+  await openLinksTab(phone, project);
+  await captureLink(phone, 'For the owner', 'frozen');
 });
 
 test('links that do not load', async ({ team, openPhone }) => {

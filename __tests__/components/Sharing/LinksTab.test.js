@@ -24,7 +24,7 @@ it('lists a new link after going back from the editor', async () => {
   const user = await openLinksTab();
   await screen.findByText('No links yet');
   await user.press(await findButton('New link'));
-  await user.press(await findButton('Create link'));
+  await user.press(await findButton('Create and share'));
   await findButton('Share link');
 
   await user.press(await findButton('Back'));

@@ -15,7 +15,7 @@ const renderEditor = (params) => renderScreen(phone, 'ShareLink', { projectId, .
 const findButton = (name) => screen.findByRole('button', { name });
 
 const submitDraft = async (user) => {
-  await user.press(await findButton('Create link'));
+  await user.press(await findButton('Create and share'));
   await findButton('Share link');
   return (await team.member.api.get('/links')).results;
 };
@@ -43,6 +43,14 @@ it('creates a link to the captures that it was opened with', async () => {
   expect(links).toMatchObject([{ all: false, captureCount: 1, coverCaptureId: captureId }]);
 });
 
+it('opens the share sheet with the new link', async () => {
+  const { user } = renderEditor();
+
+  const [link] = await submitDraft(user);
+
+  expect(phone.controls.getSharedItems()).toMatchObject([{ message: link.url }]);
+});
+
 it('shows how many team-only photos are left out', async () => {
   await phone.takePhoto({ projectId, isInternal: true });
 
@@ -56,7 +64,7 @@ it('cannot create a link when every selected capture is left out', async () => {
 
   renderEditor({ captureIds: [captureId] });
 
-  expect(await findButton('Create link')).toBeDisabled();
+  expect(await findButton('Create and share')).toBeDisabled();
 });
 
 it('refuses a password of fewer than 6 characters', async () => {
@@ -88,7 +96,7 @@ it('sends the end of the chosen day as the expiry', async () => {
 it('creates one link when the first reply is lost', async () => {
   const { user } = renderEditor();
   phone.interceptRequests(answerMatching(({ path }) => path === '/links', loseReply));
-  await user.press(await findButton('Create link'));
+  await user.press(await findButton('Create and share'));
   await screen.findByText(/connect/i);
   phone.stopIntercepting();
 
@@ -102,6 +110,6 @@ it('disables creation offline', async () => {
 
   renderEditor();
 
-  expect(await findButton(/Create link/)).toBeDisabled();
+  expect(await findButton(/Create and share/)).toBeDisabled();
   expect(screen.getAllByText('Connect to use this')[0]).toBeOnTheScreen();
 });

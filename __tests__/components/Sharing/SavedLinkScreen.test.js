@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
-import { createLink } from '../../../dev/apiClient/links';
+import { createLink, revokeLink } from '../../../dev/apiClient/links';
 import { answerMatching, buildErrorResponse } from '../../support/interceptors';
 import { renderScreen } from '../../support/renderScreen';
 import { startMemberPhone } from '../../support/startMemberPhone';
 import { startPhone } from '../../support/startPhone';
 
-let link, phone, projectId, team;
+let link, phone, projectId, server, team;
 
 beforeEach(async () => {
-  ({ phone, projectId, team } = await startMemberPhone());
+  ({ phone, projectId, server, team } = await startMemberPhone());
   link = await createLink(team.member, { projectId, label: 'Adjuster', password: 'secret1' });
 });
 
@@ -22,7 +22,7 @@ const fetchStoredLink = () => team.member.api.get(`/links/${link.id}`);
 it('copies the address', async () => {
   const { user } = renderEditor();
 
-  await user.press(await findButton('Copy link'));
+  await user.press(await findButton('Copy'));
 
   expect(phone.controls.getClipboardText()).toBe(link.url);
 });
@@ -81,7 +81,25 @@ it('stops offering a link once it is revoked', async () => {
   await user.press(await findButton('Revoke'));
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: /(Share|Copy) link/ })).toBeNull();
+  expect(screen.queryByRole('button', { name: /Share link|Copy/ })).toBeNull();
+});
+
+it('starts a new link from a revoked one', async () => {
+  await revokeLink(team.member, link);
+  const { user } = renderEditor();
+
+  await user.press(await findButton('New link'));
+
+  expect(await findButton('Create and share')).toBeOnTheScreen();
+});
+
+it('does not let a frozen link gain photos', async () => {
+  server.state.teams.get(team.id).updateEntity('link', link.id, { isFrozen: true });
+
+  renderEditor();
+
+  await screen.findByText(/^A former teammate has this link/);
+  expect(await findButton(/Whole project|chosen photos/)).toBeDisabled();
 });
 
 it('shows a viewer no address and no control', async () => {

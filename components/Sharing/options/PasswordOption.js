@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import maxLengths from '../../../constants/maxLengths.json';
 import { MIN_LINK_PASSWORD_LENGTH } from '../../../tools/domain/shareLinks';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
@@ -7,11 +5,11 @@ import ActionSheet from '../../Common/ActionSheet';
 import PromptSheet from '../../Common/PromptSheet';
 import SwitchRow from '../../Common/SwitchRow';
 import { useAsyncAction } from '../../Common/useAsyncAction';
+import { useSheets } from '../../Common/useSheets';
 
 const PasswordOption = ({ link, needsNetwork, onChange }) => {
   const { t } = useTranslation();
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [isPromptVisible, setIsPromptVisible] = useState(false);
+  const { openSheet, getSheetProps } = useSheets();
   const { runAction, isPending } = useAsyncAction(onChange, { errorArea: 'sharing' });
 
   const validateLength = (password) =>
@@ -24,7 +22,7 @@ const PasswordOption = ({ link, needsNetwork, onChange }) => {
       label: t('sharing.password.change'),
       subtitle: t('sharing.password.changeEffect'),
       icon: 'key-outline',
-      onPress: () => setIsPromptVisible(true),
+      onPress: () => openSheet('prompt'),
     },
     {
       label: t('sharing.password.remove'),
@@ -43,16 +41,15 @@ const PasswordOption = ({ link, needsNetwork, onChange }) => {
         value={link.hasPassword}
         isLoading={isPending}
         needsNetwork={needsNetwork}
-        onValueChange={(isOn) => (isOn ? setIsPromptVisible(true) : setIsMenuVisible(true))}
+        onValueChange={(isOn) => openSheet(isOn ? 'prompt' : 'menu')}
       />
       <ActionSheet
-        isVisible={isMenuVisible}
+        {...getSheetProps('menu')}
         title={t('sharing.password.title')}
         actions={menuActions}
-        onClose={() => setIsMenuVisible(false)}
       />
       <PromptSheet
-        isVisible={isPromptVisible}
+        {...getSheetProps('prompt')}
         title={t('sharing.password.promptTitle')}
         subtitle={t('sharing.password.promptMessage')}
         label={t('sharing.password.field')}
@@ -66,7 +63,6 @@ const PasswordOption = ({ link, needsNetwork, onChange }) => {
         needsNetwork={needsNetwork}
         errorArea="sharing"
         onSubmit={(password) => onChange({ password })}
-        onClose={() => setIsPromptVisible(false)}
       />
     </>
   );

@@ -60,6 +60,7 @@ const ScopeOption = ({ link, needsNetwork, onChange }) => {
             : t('sharing.scope.selection', { count: link.captureCount })
         }
         subtitle={t(link.all ? 'sharing.scope.projectEffect' : 'sharing.scope.selectionEffect')}
+        isDisabled={link.isFrozen}
         isLoading={isPending}
         needsNetwork={needsNetwork}
         onPress={() => setIsMenuVisible(true)}
