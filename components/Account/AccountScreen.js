@@ -10,12 +10,14 @@ import AppText from '../Common/AppText';
 import Avatar from '../Common/Avatar';
 import Chip from '../Common/Chip';
 import Screen from '../Common/Screen';
+import { useIsTablet } from '../Common/useIsTablet';
 import TeamSwitcherSheet from '../Team/TeamSwitcherSheet';
 import AccountTile from './AccountTile';
 import { accountTiles } from './accountTiles';
 
 const AccountScreen = () => {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const user = useAccount((account) => account.user);
   const { teamName, role } = useAccount(selectMembership);
   const [isSwitchingTeam, setIsSwitchingTeam] = useState(false);
@@ -25,7 +27,7 @@ const AccountScreen = () => {
 
   return (
     <Screen isScrollable>
-      <View style={styles.profile}>
+      <View style={[styles.profile, isTablet && styles.tabletProfile]}>
         <Avatar name={user.displayName} size={72} style={styles.avatar} />
         <AppText role="heading" variant="heading" isCentered numberOfLines={2}>
           {user.displayName || t('navigation.account')}
@@ -52,6 +54,7 @@ const AccountScreen = () => {
 
 const styles = StyleSheet.create({
   profile: { alignItems: 'center', gap: spacing.xs, paddingTop: spacing.lg },
+  tabletProfile: { paddingTop: 3 * spacing.xxl, paddingBottom: spacing.xl },
   avatar: { marginBottom: spacing.sm },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });

@@ -6,10 +6,12 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import Icon from '../Common/Icon';
+import { useIsTablet } from '../Common/useIsTablet';
 
 const AccountTile = ({ route, icon, titleKey, useSubtitle }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const subtitle = useSubtitle();
 
   return (
@@ -17,7 +19,7 @@ const AccountTile = ({ route, icon, titleKey, useSubtitle }) => {
       aria-label={t(titleKey)}
       accessibilityHint={subtitle}
       onPress={() => navigation.navigate(route)}
-      style={styles.tile}
+      style={[styles.tile, isTablet && styles.tabletTile]}
     >
       <Icon name={icon} size={38} style={styles.icon} />
       <AppText variant="strong" isCentered>
@@ -38,6 +40,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xl + spacing.xs,
   },
+  tabletTile: { flexBasis: '30%', paddingVertical: 2 * spacing.xl },
   icon: { marginBottom: spacing.sm },
   subtitle: { minHeight: typography.detail.lineHeight },
 });

@@ -66,7 +66,7 @@ const NewAdminSheet = ({ team, onPromoted, onClose }) => {
               onPress={() => setSelectedUserId(member.userId)}
             >
               <AppText variant="detail" numberOfLines={1}>
-                {member.email}
+                {`${t(`team.roles.${member.role}`)} · ${member.email}`}
               </AppText>
             </RadioRow>
           ))}

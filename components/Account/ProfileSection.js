@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { setPassword, updateProfile } from '../../tools/actions/updateProfile';
 import { useRuntime } from '../../tools/hooks/useRuntime';
 import { useAccount } from '../../tools/hooks/useStores';
@@ -9,6 +7,7 @@ import Card from '../Common/Card';
 import ListRow from '../Common/ListRow';
 import PromptSheet from '../Common/PromptSheet';
 import SectionLabel from '../Common/SectionLabel';
+import { useSheets } from '../Common/useSheets';
 import { useToast } from '../Common/useToast';
 
 const ProfileSection = () => {
@@ -16,8 +15,7 @@ const ProfileSection = () => {
   const showToast = useToast();
   const { t } = useTranslation();
   const { displayName, email, hasPassword } = useAccount((account) => account.user);
-  const [editedField, setEditedField] = useState(null);
-  const closeSheet = () => setEditedField(null);
+  const { openSheet, getSheetProps } = useSheets();
 
   const savePassword = async (password) => {
     await setPassword(runtime, { password });
@@ -33,28 +31,27 @@ const ProfileSection = () => {
           title={t('auth.displayName')}
           subtitle={displayName || t('account.notSet')}
           needsNetwork
-          onPress={() => setEditedField('displayName')}
+          onPress={() => openSheet('displayName')}
         />
         <ListRow
           icon="key-outline"
           title={t('auth.password')}
           subtitle={hasPassword ? t('account.password.isSet') : t('account.password.isNotSet')}
           needsNetwork
-          onPress={() => setEditedField('password')}
+          onPress={() => openSheet('password')}
         />
       </Card>
       <PromptSheet
         {...getDisplayNameFieldProps(t)}
-        isVisible={editedField === 'displayName'}
+        {...getSheetProps('displayName')}
         title={t('account.changeName')}
         initialValue={displayName}
         needsNetwork
         onSubmit={(text) => updateProfile(runtime, { displayName: text })}
-        onClose={closeSheet}
       />
       <PromptSheet
         {...getNewPasswordFieldProps(t)}
-        isVisible={editedField === 'password'}
+        {...getSheetProps('password')}
         title={hasPassword ? t('account.password.change') : t('account.password.set')}
         subtitle={email}
         label={t('account.password.label')}
@@ -62,7 +59,6 @@ const ProfileSection = () => {
         errorArea="auth"
         needsNetwork
         onSubmit={savePassword}
-        onClose={closeSheet}
       />
     </>
   );

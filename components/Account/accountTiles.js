@@ -10,7 +10,8 @@ import { trashTiles } from '../Trash/trashTiles';
 const useTeamSubtitle = () => {
   const { t } = useTranslation();
   const { data: members } = useDatabaseQuery(listMembers);
-  return members?.length ? t('team.peopleCount', { count: members.length }) : '';
+  if (!members) return '';
+  return members.length > 0 ? t('team.peopleCount', { count: members.length }) : t('team.tileHint');
 };
 
 const useSettingsSubtitle = () => {

@@ -2,7 +2,9 @@ import { useState } from 'react';
 
 import { deleteAccount } from '../../tools/actions/deleteAccount';
 import { useRuntime } from '../../tools/hooks/useRuntime';
+import { useTranslation } from '../../tools/hooks/useTranslation';
 import { useUnsentCount } from '../../tools/hooks/useUploadQueue';
+import { useToast } from '../Common/useToast';
 
 const STEPS_BY_ERROR_CODE = { last_admin: 'chooseAdmin', confirmation_required: 'confirmTeams' };
 
@@ -12,6 +14,8 @@ const STEPS_BY_ERROR_CODE = { last_admin: 'chooseAdmin', confirmation_required: 
  */
 export const useAccountDeletion = () => {
   const runtime = useRuntime();
+  const showToast = useToast();
+  const { t } = useTranslation();
   const unsentCount = useUnsentCount();
   const [discardCount, setDiscardCount] = useState(0);
   const [progress, setProgress] = useState({});
@@ -19,6 +23,7 @@ export const useAccountDeletion = () => {
   const requestDeletion = async ({ deleteTeams } = {}) => {
     try {
       await deleteAccount(runtime, { discardCount, deleteTeams });
+      showToast({ tone: 'success', message: t('account.deletion.done') });
     } catch (error) {
       const step = STEPS_BY_ERROR_CODE[error.code];
       if (!step) throw error;

@@ -10,9 +10,9 @@ import Button from '../Common/Button';
 import ErrorBanner from '../Common/ErrorBanner';
 import FormField from '../Common/FormField';
 import OnlineButton from '../Common/OnlineButton';
-import Screen from '../Common/Screen';
 import StepHeading from '../Common/StepHeading';
 import { useAsyncAction } from '../Common/useAsyncAction';
+import StepScreen from './StepScreen';
 import { getDisplayNameFieldProps, getNewPasswordFieldProps } from './fieldProps';
 
 const ProfileSetupScreen = () => {
@@ -34,10 +34,9 @@ const ProfileSetupScreen = () => {
   const isPasswordRefused = Boolean(error?.fields?.password);
 
   return (
-    <Screen
+    <StepScreen
       title=""
       isLargeTitle
-      isScrollable
       actions={<Button variant="text" label={t('account.signOut.action')} onPress={runSignOut} />}
       footer={
         <OnlineButton label={t('common.continue')} isLoading={isPending} onPress={submitForm} />
@@ -65,7 +64,7 @@ const ProfileSetupScreen = () => {
       {!isPasswordRefused && (
         <ErrorBanner error={error} onRetry={isRefusalError(error) ? undefined : submitForm} />
       )}
-    </Screen>
+    </StepScreen>
   );
 };
 

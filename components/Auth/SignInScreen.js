@@ -9,10 +9,10 @@ import Button from '../Common/Button';
 import ErrorBanner from '../Common/ErrorBanner';
 import FormField from '../Common/FormField';
 import OnlineButton from '../Common/OnlineButton';
-import Screen from '../Common/Screen';
 import { useJoinLink } from '../Navigation/JoinLinkProvider';
 import GradientBackground from './GradientBackground';
 import SignInHeader from './SignInHeader';
+import StepScreen from './StepScreen';
 import { getEmailFieldProps } from './fieldProps';
 import { useSignInForm } from './useSignInForm';
 
@@ -26,8 +26,7 @@ const SignInScreen = () => {
   const { control, error, isPasswordMode, submitForm } = form;
 
   return (
-    <Screen
-      isScrollable
+    <StepScreen
       background={<GradientBackground />}
       keyboardClearance={KEYBOARD_CLEARANCE}
       contentStyle={styles.content}
@@ -57,6 +56,7 @@ const SignInScreen = () => {
           autoCapitalize="none"
           autoComplete="current-password"
           autoCorrect={false}
+          autoFocus={form.hasValidEmail}
           enterKeyHint="go"
           onSubmitEditing={submitForm}
         />
@@ -79,7 +79,7 @@ const SignInScreen = () => {
       <AppText variant="detail" isCentered style={styles.note}>
         {isPasswordMode ? t('auth.forgotPassword') : t('auth.newHere')}
       </AppText>
-    </Screen>
+    </StepScreen>
   );
 };
 

@@ -8,11 +8,11 @@ import { useRuntime } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ErrorBanner from '../Common/ErrorBanner';
 import OnlineButton from '../Common/OnlineButton';
-import Screen from '../Common/Screen';
 import StepHeading from '../Common/StepHeading';
 import TextField from '../Common/TextField';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
+import StepScreen from './StepScreen';
 
 const FIELD_ERROR_CODES = ['wrong_code', 'code_expired', 'too_many_attempts'];
 
@@ -45,9 +45,8 @@ const VerifyCodeScreen = ({ route }) => {
   };
 
   return (
-    <Screen
+    <StepScreen
       title=""
-      isScrollable
       footer={
         <OnlineButton
           label={t('auth.signIn')}
@@ -78,7 +77,7 @@ const VerifyCodeScreen = ({ route }) => {
         onPress={codeRequest.runAction}
         style={styles.resend}
       />
-    </Screen>
+    </StepScreen>
   );
 };
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { requestSignInCode, signInWithPassword } from '../../tools/actions/signIn';
-import { normalizeEmail } from '../../tools/domain/accountInput';
+import { isValidEmail, normalizeEmail } from '../../tools/domain/accountInput';
 import { useRuntime } from '../../tools/hooks/useRuntime';
 import { useAccount } from '../../tools/hooks/useStores';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -19,6 +19,7 @@ export const useSignInForm = () => {
     values: { email: expiredEmail ?? '', password: '' },
     shouldUnregister: true,
   });
+  const typedEmail = useWatch({ control, name: 'email' }) ?? '';
 
   const { runAction, isPending, error, clearError } = useAsyncAction(
     async (values) => {
@@ -43,6 +44,7 @@ export const useSignInForm = () => {
     error,
     isPending,
     isPasswordMode,
+    hasValidEmail: isValidEmail(typedEmail),
     hasSessionExpired: expiredEmail !== null,
     toggleMode,
     focusPassword: () => setFocus('password'),

@@ -18,7 +18,7 @@ const AppTabs = ({ navigation }) => {
 
   useEffect(() => {
     if (!joinLink) return;
-    navigation.push('JoinTeam', { joinLink });
+    navigation.push('Invite', { joinLink });
     clearJoinLink();
   }, [clearJoinLink, joinLink, navigation]);
 

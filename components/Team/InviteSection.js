@@ -48,7 +48,8 @@ const InviteList = ({ onSelect }) => {
 };
 
 const InviteSection = ({ onOpenLink }) => {
-  const { t } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const showToast = useToast();
   const { resendInvite } = useInviteActions();
   const [menuInvite, setMenuInvite] = useState(null);
@@ -74,6 +75,7 @@ const InviteSection = ({ onOpenLink }) => {
       <ActionSheet
         isVisible={menuInvite !== null}
         title={menuInvite?.email ?? t('team.joinLink')}
+        subtitle={menuInvite && describeInvite(menuInvite, translator)}
         onClose={() => setMenuInvite(null)}
         actions={[
           menuInvite?.kind === 'email' && {

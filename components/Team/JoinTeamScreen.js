@@ -5,20 +5,18 @@ import { spacing } from '../../constants/theme';
 import { parseJoinToken } from '../../tools/domain/accountInput';
 import { useServices } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import StepScreen from '../Auth/StepScreen';
 import Button from '../Common/Button';
 import FormField from '../Common/FormField';
 import OnlineButton from '../Common/OnlineButton';
-import Screen from '../Common/Screen';
 import StepHeading from '../Common/StepHeading';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useJoinTeam } from './useJoinTeam';
 
-/** A deep link only fills the field: joining changes where photos go, so it takes a tap. */
-const JoinTeamScreen = ({ navigation, route }) => {
-  const joinLink = route.params?.joinLink ?? '';
+const JoinTeamScreen = ({ navigation }) => {
   const { clipboard } = useServices();
   const { t, getErrorMessage } = useTranslation();
-  const { control, handleSubmit, setValue } = useForm({ defaultValues: { text: joinLink } });
+  const { control, handleSubmit, setValue } = useForm({ defaultValues: { text: '' } });
   const { runAction: joinWithToken, isPending, error, clearError } = useJoinTeam();
   const submitForm = handleSubmit(({ text }) => joinWithToken(parseJoinToken(text)));
 
@@ -28,17 +26,13 @@ const JoinTeamScreen = ({ navigation, route }) => {
   });
 
   return (
-    <Screen
+    <StepScreen
       title=""
-      isScrollable
       footer={
         <OnlineButton label={t('team.join.submit')} isLoading={isPending} onPress={submitForm} />
       }
     >
-      <StepHeading
-        title={t('team.join.title')}
-        message={joinLink ? t('team.join.openedMessage') : t('team.join.message')}
-      />
+      <StepHeading title={t('team.join.title')} message={t('team.join.message')} />
       <FormField
         control={control}
         name="text"
@@ -63,15 +57,13 @@ const JoinTeamScreen = ({ navigation, route }) => {
           />
         }
       />
-      {!joinLink && (
-        <OnlineButton
-          variant="outline"
-          icon="qr-code-outline"
-          label={t('team.scan.title')}
-          onPress={() => navigation.navigate('ScanJoinLink')}
-        />
-      )}
-    </Screen>
+      <OnlineButton
+        variant="outline"
+        icon="qr-code-outline"
+        label={t('team.scan.title')}
+        onPress={() => navigation.navigate('ScanJoinLink')}
+      />
+    </StepScreen>
   );
 };
 

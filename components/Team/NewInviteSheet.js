@@ -61,7 +61,9 @@ const InviteForm = ({ onLinkCreated, onClose }) => {
           name="email"
           label={t('team.invite.email')}
           hint={t('team.invite.emailHint')}
+          placeholder={t('team.invite.emailPlaceholder')}
           autoComplete="off"
+          autoFocus
           enterKeyHint="done"
         />
       ) : (

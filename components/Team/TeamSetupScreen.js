@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import { useUnsentCount } from '../../tools/hooks/useUploadQueue';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import StepScreen from '../Auth/StepScreen';
 import Banner from '../Common/Banner';
 import EmptyState from '../Common/EmptyState';
 import IconButton from '../Common/IconButton';
 import OnlineButton from '../Common/OnlineButton';
-import Screen from '../Common/Screen';
 import CreateTeamSheet from './CreateTeamSheet';
 
 const TeamSetupScreen = ({ navigation }) => {
@@ -15,10 +15,9 @@ const TeamSetupScreen = ({ navigation }) => {
   const [isCreating, setIsCreating] = useState(false);
 
   return (
-    <Screen
+    <StepScreen
       title={t('team.setup.title')}
       isLargeTitle
-      isScrollable
       actions={
         <IconButton
           icon="settings-outline"
@@ -56,7 +55,7 @@ const TeamSetupScreen = ({ navigation }) => {
         message={t('team.setup.message')}
       />
       <CreateTeamSheet isVisible={isCreating} onClose={() => setIsCreating(false)} />
-    </Screen>
+    </StepScreen>
   );
 };
 

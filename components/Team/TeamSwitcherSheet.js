@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { switchTeam } from '../../tools/actions/updateAccount';
 import { useRuntime } from '../../tools/hooks/useRuntime';
@@ -8,12 +8,23 @@ import { useAccount } from '../../tools/hooks/useStores';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Avatar from '../Common/Avatar';
 import Divider from '../Common/Divider';
+import Icon from '../Common/Icon';
 import ListRow from '../Common/ListRow';
 import RadioRow from '../Common/RadioRow';
 import Sheet from '../Common/Sheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useToast } from '../Common/useToast';
 import CreateTeamSheet from './CreateTeamSheet';
+
+const AVATAR_SIZE = 40;
+
+const ActionRow = ({ icon, ...rowProps }) => (
+  <ListRow
+    leading={<Icon name={icon} color="muted" style={styles.icon} />}
+    needsNetwork
+    {...rowProps}
+  />
+);
 
 const TeamSwitcherSheet = ({ isVisible, onClose }) => {
   const navigation = useNavigation();
@@ -53,7 +64,7 @@ const TeamSwitcherSheet = ({ isVisible, onClose }) => {
           {memberships.map((membership) => (
             <RadioRow
               key={membership.teamId}
-              leading={<Avatar name={membership.teamName} size={40} />}
+              leading={<Avatar name={membership.teamName} size={AVATAR_SIZE} />}
               title={membership.teamName}
               subtitle={t(`team.roles.${membership.role}`)}
               isSelected={membership.teamId === currentTeamId}
@@ -62,17 +73,16 @@ const TeamSwitcherSheet = ({ isVisible, onClose }) => {
           ))}
         </View>
         <Divider />
-        <ListRow
-          icon="link-outline"
-          title={t('team.join.title')}
-          needsNetwork
-          onPress={openJoinScreen}
-        />
-        <ListRow icon="add" title={t('team.create.title')} needsNetwork onPress={openCreateSheet} />
+        <ActionRow icon="link-outline" title={t('team.join.title')} onPress={openJoinScreen} />
+        <ActionRow icon="add" title={t('team.create.title')} onPress={openCreateSheet} />
       </Sheet>
       <CreateTeamSheet isVisible={isCreating} onClose={() => setIsCreating(false)} />
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  icon: { width: AVATAR_SIZE, textAlign: 'center' },
+});
 
 export default TeamSwitcherSheet;

@@ -5,6 +5,7 @@ import { radius, spacing } from '../../constants/theme';
 import { TRASH_RETENTION_DAYS } from '../../constants/trash';
 import { useServices } from '../../tools/hooks/useRuntime';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import IconButton from '../Common/IconButton';
 import ListRow from '../Common/ListRow';
@@ -31,9 +32,7 @@ const TrashRow = ({ capture, icon, title, detail, deletedAt, onRestore }) => {
         leading={<CaptureImage capture={capture} icon={icon} style={styles.thumbnail} />}
         title={title}
         isStrong
-        subtitle={[detail, t('trash.daysLeft', { count: remainingDays })]
-          .filter(Boolean)
-          .join(' · ')}
+        subtitle={detail}
         isLoading={isPending}
         trailing={
           <IconButton
@@ -44,7 +43,9 @@ const TrashRow = ({ capture, icon, title, detail, deletedAt, onRestore }) => {
           />
         }
         style={styles.row}
-      />
+      >
+        <AppText variant="detail">{t('trash.daysLeft', { count: remainingDays })}</AppText>
+      </ListRow>
     </Card>
   );
 };

@@ -17,6 +17,19 @@ test('a revoked invite answers invite_revoked', async ({ server, team }) => {
   expect(await readError(response)).toMatchObject({ status: 410, code: 'invite_revoked' });
 });
 
+test('a preview names the team, role and inviter', async ({ server, team }) => {
+  const { api } = await createTestAccount(server);
+  const { token } = await team.admin.api.post('/invites', { kind: 'link', role: 'viewer' });
+
+  const preview = await api.post('/invites/preview', { token });
+
+  expect(preview).toEqual({
+    teamName: team.name,
+    role: 'viewer',
+    inviterName: team.admin.displayName,
+  });
+});
+
 test('a changed role shows in the member list', async ({ team: { admin, viewer } }) => {
   await admin.api.patch(`/members/${viewer.id}`, { role: 'member' });
 

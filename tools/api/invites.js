@@ -21,3 +21,9 @@ export const postInviteAcceptance = async (client, { token }) => {
   const { data } = await client.post('/invites/accept', { token });
   return data;
 };
+
+/** @returns {Promise<import('./schema').components['schemas']['InvitePreview']>} */
+export const fetchInvitePreview = async (client, { token }) => {
+  const { data } = await client.post('/invites/preview', { token });
+  return data;
+};

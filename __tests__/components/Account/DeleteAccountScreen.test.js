@@ -34,7 +34,8 @@ describe('with an unsent photo', () => {
 
     await user.press(screen.getByRole('button', { name: 'Delete for good' }));
 
-    expect(await screen.findByLabelText('Work email')).toHaveDisplayValue('');
+    expect(await screen.findByText('Your account was deleted.')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Work email')).toHaveDisplayValue('');
   });
 
   it('asks again after another photo is taken', async () => {

@@ -15,10 +15,24 @@ const findInvite = (team, token) =>
 const isOpenInvite = ({ kind, revoked, usedCount }) =>
   !revoked && (kind === 'link' || usedCount === 0);
 
-export const listInvites = ({ team }) =>
-  buildPage(team.listEntities('invite').filter(isOpenInvite).reverse());
+const getAcceptableInvite = (state, token) => {
+  const team = [...state.teams.values()].find((candidate) => findInvite(candidate, token));
+  if (!team) {
+    throw new HttpError(404, 'not_found', 'No invite has this token');
+  }
+  const invite = findInvite(team, token);
+  if (invite.revoked) {
+    throw new HttpError(410, 'invite_revoked', `Invite ${invite.id} is revoked`);
+  }
+  return { team, invite };
+};
 
-export const createInvite = ({ state, team, body }) => {
+const serializeInvite = ({ inviterName, ...invite }) => invite;
+
+export const listInvites = ({ team }) =>
+  buildPage(team.listEntities('invite').filter(isOpenInvite).map(serializeInvite).reverse());
+
+export const createInvite = ({ state, team, user, body }) => {
   const token = randomBytes(16).toString('hex');
   const invite = team.saveEntity('invite', {
     id: randomUUID(),
@@ -29,26 +43,26 @@ export const createInvite = ({ state, team, body }) => {
     revoked: false,
     usedCount: 0,
     createdAt: new Date().toISOString(),
+    inviterName: user.displayName,
     ...body,
   });
-  return buildCreatedResponse(invite);
+  return buildCreatedResponse(serializeInvite(invite));
 };
 
 export const resendInvite = ({ team, params }) =>
-  team.updateEntity('invite', params.inviteId, { expiresAt: getExpiryTime() });
+  serializeInvite(team.updateEntity('invite', params.inviteId, { expiresAt: getExpiryTime() }));
 
 export const revokeInvite = ({ team, params }) =>
-  team.updateEntity('invite', params.inviteId, { revoked: true });
+  serializeInvite(team.updateEntity('invite', params.inviteId, { revoked: true }));
+
+export const previewInvite = ({ state, body }) => {
+  const { team, invite } = getAcceptableInvite(state, body.token);
+  const { role, inviterName } = invite;
+  return { teamName: team.getEntity('team', team.id).name, role, inviterName };
+};
 
 export const acceptInvite = ({ state, user, body }) => {
-  const team = [...state.teams.values()].find((candidate) => findInvite(candidate, body.token));
-  if (!team) {
-    throw new HttpError(404, 'not_found', 'No invite has this token');
-  }
-  const invite = findInvite(team, body.token);
-  if (invite.revoked) {
-    throw new HttpError(410, 'invite_revoked', `Invite ${invite.id} is revoked`);
-  }
+  const { team, invite } = getAcceptableInvite(state, body.token);
   team.updateEntity('invite', invite.id, { usedCount: invite.usedCount + 1 });
   const membership =
     team.findEntity('membership', user.id) ?? addMembership(team, user, invite.role);
