@@ -5,7 +5,7 @@
 
 {% block content %}
   {% if not export.project_id %}
-    <p><a href="../index.html">{% translate "All projects" %}</a></p>
+    <a class="back-link" href="../index.html">{% translate "All projects" %}</a>
   {% endif %}
   <h1>{{ index.project.address|default:index.project.name }}</h1>
   {% if index.project.address and index.project.address != index.project.name %}

@@ -2,7 +2,6 @@
   --text: #06142a;
   --muted: #52647b;
   --accent: #0b5fd0;
-  --success: #1e7a35;
   --warning: #8f5400;
   --border: #d3ddea;
   --panel: #f3f6fa;
@@ -14,8 +13,7 @@ body {
   background: #fff;
   color: var(--text);
   font:
-    16px/1.45 system-ui,
-    sans-serif;
+    16px/1.45 -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -52,6 +50,8 @@ figure {
 
 a {
   color: var(--accent);
+  font-weight: 600;
+  text-decoration: none;
 }
 
 dl {
@@ -66,7 +66,6 @@ dd {
 }
 
 dt,
-th,
 .detail {
   color: var(--muted);
   font-size: 14px;
@@ -118,28 +117,52 @@ audio {
   border-bottom: 1px solid var(--border);
 }
 
-.rows a {
-  font-weight: 600;
-  text-decoration: none;
+.back-link {
+  display: inline-block;
+  margin: -12px 0 4px;
+  padding: 12px 0;
 }
 
-table {
-  width: 100%;
-  border-collapse: collapse;
-  table-layout: fixed;
+.back-link::before {
+  content: '';
+  display: inline-block;
+  width: 8px;
+  height: 8px;
+  margin: 0 6px 0 2px;
+  border: solid;
+  border-width: 0 0 2px 2px;
+  transform: rotate(45deg);
 }
 
-th,
-td {
-  padding: 10px 12px 10px 0;
-  border-bottom: 1px solid var(--border);
-  text-align: left;
-  vertical-align: top;
+.links {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr));
+  gap: 12px;
+  margin: 0;
+  padding: 0;
+  list-style: none;
 }
 
-.done {
-  color: var(--success);
-  font-weight: 600;
+h1 + .links {
+  margin-top: 24px;
+}
+
+.links li {
+  position: relative;
+  padding: 14px 16px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+}
+
+.links li:hover {
+  background: var(--panel);
+}
+
+/* Extends the link over its card. */
+.links a::after {
+  content: '';
+  position: absolute;
+  inset: 0;
 }
 
 .internal {

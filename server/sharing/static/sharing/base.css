@@ -34,11 +34,7 @@ body {
   background: var(--surface);
   color: var(--body);
   font:
-    1rem/1.45 system-ui,
-    -apple-system,
-    'Segoe UI',
-    Roboto,
-    sans-serif;
+    1rem/1.45 -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 
@@ -136,6 +132,7 @@ main {
   font: inherit;
   font-weight: 600;
   text-decoration: none;
+  text-wrap: balance;
   overflow-wrap: normal;
   cursor: pointer;
 }

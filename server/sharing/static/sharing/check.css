@@ -66,27 +66,25 @@
 }
 
 .result {
-  display: flex;
-  align-items: flex-start;
-  gap: 12px;
+  display: grid;
+  grid-template-columns: auto 1fr auto;
+  align-items: center;
+  gap: 8px 12px;
   padding: 16px;
   border: 1px solid;
   border-radius: var(--radius);
 }
-.result div {
-  flex: 1;
-}
 .result h2 {
-  margin-bottom: 4px;
   color: inherit;
   font-size: 1.125rem;
 }
 .result p {
+  grid-column: 1 / -1;
   color: var(--body);
 }
 .result img {
-  width: 72px;
-  height: 72px;
+  width: 56px;
+  height: 56px;
   border-radius: 8px;
   object-fit: cover;
 }

@@ -6,11 +6,12 @@
   padding-top: clamp(24px, 4vw, 40px);
 }
 .overview > :first-child {
-  flex: 999 1 360px;
+  flex: 999 1 240px;
 }
 .overview-actions {
   display: flex;
   flex: 1 1 auto;
+  flex-direction: row-reverse;
   gap: 8px;
 }
 .overview-actions .button-primary {
@@ -196,8 +197,38 @@ section h2 {
   .overview-actions .button {
     padding-inline: 14px;
   }
-  .check-button span {
-    display: none;
+}
+
+@media (max-width: 519px) {
+  .overview-actions {
+    flex-direction: column;
+    gap: 0;
+  }
+  .overview-actions .check-button {
+    min-height: var(--touch-target);
+    border: 0;
+    color: var(--primary);
+  }
+  #sections > section:first-child {
+    margin-top: 12px;
+  }
+
+  /* The download control moves onto the photo, which leaves the caption the tile's whole width. */
+  .tile figcaption {
+    position: relative;
+  }
+  .tile figcaption > :is(.icon-button, .menu) {
+    position: absolute;
+    right: 0;
+    bottom: 100%;
+  }
+  .tile figcaption .icon-button {
+    margin: 0;
+    padding: 7px;
+    background: var(--surface) content-box;
+  }
+  .tile-text {
+    min-height: 32px;
   }
 }
 

@@ -20,19 +20,15 @@
     {% if match %}
       <div class="result result-match" role="status">
         <svg class="icon" aria-hidden="true"><use href="#icon-shield"/></svg>
-        <div>
-          <h2>{% translate "This file is one of the originals" %}</h2>
-          <p>{% blocktranslate with time=received_at|format_date_time %}It is unchanged since it was received on {{ time }} UTC.{% endblocktranslate %}</p>
-        </div>
+        <h2>{% translate "This file is one of the originals" %}</h2>
         <img src="{{ match.thumbnail_url }}" alt="{{ match.description }}">
+        <p>{% blocktranslate with time=received_at|format_date_time %}It is unchanged since it was received on {{ time }} UTC.{% endblocktranslate %}</p>
       </div>
     {% elif form.is_valid %}
       <div class="result result-mismatch" role="status">
         <svg class="icon" aria-hidden="true"><use href="#icon-alert"/></svg>
-        <div>
-          <h2>{% translate "This file is not one of the originals" %}</h2>
-          <p>{% translate "A marked-up, converted or resized copy doesn’t match. Email and messaging apps often resize photos." %}</p>
-        </div>
+        <h2>{% translate "This file is not one of the originals" %}</h2>
+        <p>{% translate "A marked-up, converted or resized copy doesn’t match. Email and messaging apps often resize photos." %}</p>
       </div>
     {% endif %}
 
@@ -49,7 +45,7 @@
       <label for="sha256">{% translate "SHA-256 fingerprint of the file" %}</label>
       <div class="field-row">
         <input id="sha256" name="sha256" value="{{ form.sha256.value|default:'' }}" autocomplete="off" autocapitalize="off" spellcheck="false" required
-               aria-describedby="sha256-hint" {% if form.errors %}aria-invalid="true"{% endif %}>
+               aria-describedby="sha256-hint" {% if form.errors %}aria-invalid="true" autofocus{% endif %}>
         <button class="button button-secondary">{% translate "Check" context "verify a file" %}</button>
       </div>
       {% if form.errors %}<p class="field-error" role="alert">{% translate "A fingerprint has 64 characters, from 0 to 9 and A to F." %}</p>{% endif %}

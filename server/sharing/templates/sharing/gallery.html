@@ -21,13 +21,13 @@
       </div>
       {% if summary.capture_count %}
         <div class="overview-actions">
-          <a class="button button-secondary check-button" href="{% url 'gallery-check' link.slug %}" aria-label="{% translate 'Check a file' %}">
-            <svg class="icon" aria-hidden="true"><use href="#icon-shield"/></svg>
-            <span>{% translate "Check a file" %}</span>
-          </a>
           <a class="button button-primary" href="{% url 'gallery-zip' link.slug %}">
             <svg class="icon" aria-hidden="true"><use href="#icon-download"/></svg>
             {% blocktranslate with size=summary.size_bytes|format_size %}Download all ({{ size }}){% endblocktranslate %}
+          </a>
+          <a class="button button-secondary check-button" href="{% url 'gallery-check' link.slug %}">
+            <svg class="icon" aria-hidden="true"><use href="#icon-shield"/></svg>
+            {% translate "Check a file" %}
           </a>
         </div>
       {% endif %}

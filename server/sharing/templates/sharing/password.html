@@ -6,7 +6,7 @@
     <form class="notice card" method="post" action="{% url 'gallery' slug %}">
       <span class="notice-icon"><svg class="icon" aria-hidden="true"><use href="#icon-lock"/></svg></span>
       <h1>{% translate "This gallery is private" %}</h1>
-      <p>{% translate "Enter the password that came with your link." %}</p>
+      <p>{% translate "Enter the password that the sender gave you." %}</p>
       <div class="field">
         <label for="password">{% translate "Password" %}</label>
         <input id="password" name="password" type="password" autocomplete="current-password" required autofocus

@@ -22,8 +22,7 @@ body {
   background: radial-gradient(circle at 20% 0, #0b3268, transparent 480px) var(--background);
   color: var(--body);
   font:
-    16px/1.5 system-ui,
-    sans-serif;
+    16px/1.5 -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif;
   overflow-wrap: anywhere;
 }
 

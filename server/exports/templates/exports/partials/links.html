@@ -1,4 +1,4 @@
-<ul class="rows">
+<ul class="links">
   {% for link in links %}
     <li>
       <a href="{{ link.path|urlencode }}">{{ link.label }}</a>
