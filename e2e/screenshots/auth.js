@@ -56,6 +56,36 @@ test('sign-up', async ({ openPhone, server }) => {
   await captureState(phone, 'scanner');
 });
 
+test('scanner without the camera', async ({ openPhone, server }) => {
+  const account = await createTestAccount(server);
+  const phone = await openPhone({ account, permissions: { camera: 'denied' } });
+  await phone.getButton('Join a team').click();
+  await phone.getButton('Scan a QR code').click();
+  await expect(phone.getText('Allow the camera')).toBeVisible();
+  await captureState(phone, 'scanner denied');
+});
+
+test('opened invite', async ({ openPhone, server, team: { admin } }) => {
+  const invite = await admin.api.post('/invites', { kind: 'link', role: 'member' });
+  const phone = await openPhone({
+    account: await createTestAccount(server),
+    path: `/join/${invite.token}`,
+    connection: 'none',
+  });
+  await expect(phone.getText('Connect to see this invite')).toBeVisible();
+  await captureState(phone, 'invite offline');
+
+  await phone.setConnectionType('wifi');
+  await expect(phone.getButton('Join team')).toBeVisible();
+  await captureState(phone, 'invite');
+
+  await phone.setConnectionType('none');
+  await admin.api.post(`/invites/${invite.id}/revoke`);
+  await phone.setConnectionType('wifi');
+  await expect(phone.getButton('Continue')).toBeVisible();
+  await captureState(phone, 'invite revoked');
+});
+
 test('locked phone', async ({ openPhone, server }) => {
   const phone = await openPhone({ account: await createTestAccount(server) });
   await phone.setSecureStorageLocked(true);

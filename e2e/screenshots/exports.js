@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
@@ -10,6 +11,17 @@ import { unpackZip } from '../support/documents';
 import { test } from '../support/fixtures';
 import { openProjectExports, overrideJobs } from '../support/reportSteps';
 import { capturePage, captureState } from '../support/screenshots/capture';
+import { LANGUAGE_TAGS } from '../support/variants';
+
+const LONG_ADDRESS = '14800 North Frank Lloyd Wright Boulevard, Building C, Suite 2140, Scottsdale';
+
+const extractZip = async (zip, outputDirectory) => {
+  for (const [archivePath, content] of unpackZip(zip)) {
+    const outputPath = path.join(outputDirectory, archivePath);
+    await mkdir(path.dirname(outputPath), { recursive: true });
+    await writeFile(outputPath, content);
+  }
+};
 
 const openAllExports = async (phone) => {
   await phone.openTab('Account');
@@ -64,23 +76,36 @@ test('all projects', async ({ team, openPhone }) => {
   await phone.restoreRequests();
 });
 
+test('outdated and incomplete', async ({ team, openPhone }) => {
+  const project = await createProject(team.member, { address: LONG_ADDRESS });
+  const pendingFiles = ['attachment', 'voiceCaption'].map((kind) => ({ id: randomUUID(), kind }));
+  await createExport(team.member, { projectId: project.id, pendingFiles });
+  const phone = await openPhone({ account: team.member });
+  await overrideJobs(phone, [{ hasWithdrawnContent: true, url: null, missingFileCount: 2 }]);
+  await openAllExports(phone);
+  await phone.getButton('Download').waitFor();
+  await captureState(phone, 'outdated-long-text');
+  await phone.restoreRequests();
+});
+
 test('pages', async ({ team, openBrowser }, testInfo) => {
   const { projects } = await seedTeam(team);
   await createCapture(team.member, { projectId: projects.roof.id });
-  const exportJob = await createExport(team.member);
-  const files = unpackZip(await team.member.api.downloadFile(`/exports/${exportJob.id}/file`));
-  for (const [archivePath, content] of files) {
-    const outputPath = testInfo.outputPath(archivePath);
-    await mkdir(path.dirname(outputPath), { recursive: true });
-    await writeFile(outputPath, content);
-  }
 
-  const page = await openBrowser();
-  await page.goto(pathToFileURL(testInfo.outputPath('index.html')).href);
-  await capturePage(page, 'team-index');
-  await page.getByRole('link', { name: projects.roof.address }).click();
-  await capturePage(page, 'project-index');
-  await team.member.api.delete(`/exports/${exportJob.id}`);
-  await page.goto(exportJob.url);
-  await capturePage(page, 'link-unavailable');
+  for (const language of Object.keys(LANGUAGE_TAGS)) {
+    const exportJob = await createExport(team.member, { language });
+    const zip = await team.member.api.downloadFile(`/exports/${exportJob.id}/file`);
+    await extractZip(zip, testInfo.outputPath(language));
+
+    const page = await openBrowser({ language });
+    await page.goto(pathToFileURL(testInfo.outputPath(language, 'index.html')).href);
+    await capturePage(page, 'team-index');
+    await page.getByRole('link', { name: projects.roof.address }).click();
+    await capturePage(page, 'project-index');
+    await page.getByRole('figure').nth(2).scrollIntoViewIfNeeded();
+    await capturePage(page, 'project-photos');
+    await team.member.api.delete(`/exports/${exportJob.id}`);
+    await page.goto(exportJob.url);
+    await capturePage(page, 'link-unavailable');
+  }
 });

@@ -10,7 +10,11 @@ import { captureImage, captureState } from '../support/screenshots/capture';
 
 const LONG_TITLE = 'Supplemental hail and wind damage assessment of the north and west slopes';
 const LONG_CAPTION = 'The decking along the eave is soft and reads above 28% moisture. '.repeat(12);
-const LANGUAGES_BY_PER_PAGE = { 1: 'es', 2: 'en', 4: 'fr' };
+const PDF_LAYOUTS = [
+  { perPage: 1, language: 'es' },
+  { perPage: 2, language: 'en' },
+  { perPage: 4, language: 'fr', withSections: false },
+];
 
 test('builder', async ({ team, openPhone }) => {
   const { projects } = await seedTeam(team);
@@ -62,6 +66,10 @@ test('builder', async ({ team, openPhone }) => {
   await phone.getButton('Create PDF').click();
   await phone.getButton('Share PDF').waitFor();
   await captureState(phone, 'ready');
+  await phone.stallRequests('/reports/');
+  await phone.getButton('Share PDF').click();
+  await captureState(phone, 'downloading');
+  await phone.getButton('Cancel').click();
   await phone.setConnectionType('none');
   await captureState(phone, 'ready-offline');
 });
@@ -85,6 +93,25 @@ test('job states', async ({ team, openPhone }) => {
   await captureState(phone, 'failed');
   await phone.getButton('Delete report').click();
   await captureState(phone, 'delete');
+});
+
+test('report that changes', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  const captures = [await uploadCapture(team.member, { projectId: project.id })];
+  const report = await createReport(team.member, { captures });
+  const phone = await openPhone({ account: team.member });
+  await overrideJobs(phone, [{ hasWithdrawnContent: true }]);
+  await openReportsTab(phone, project);
+  await phone.getText(report.title).click();
+  await phone.getButton('Share anyway').waitFor();
+  await captureState(phone, 'outdated');
+
+  await phone.setConnectionType('none');
+  await phone.restoreRequests();
+  await team.member.api.delete(`/reports/${report.id}`);
+  await phone.setConnectionType('wifi');
+  await phone.getText('This report was deleted.').waitFor();
+  await captureState(phone, 'deleted');
 });
 
 test('no reports', async ({ team, openPhone }) => {
@@ -124,11 +151,14 @@ test('pdf layouts', async ({ team }) => {
   await team.member.api.patch(`/captures/${captures.roof[1].id}`, { caption: LONG_CAPTION });
   await createCapture(team.member, { projectId: captures.roof[0].projectId });
 
-  for (const [perPage, language] of Object.entries(LANGUAGES_BY_PER_PAGE)) {
-    const options = { perPage: Number(perPage), language, withStamp: true, withChecklists: true };
+  for (const layout of PDF_LAYOUTS) {
+    const { language, perPage } = layout;
+    const options = { ...layout, withStamp: true, withChecklists: true };
     const report = await createReport(team.member, { captures: captures.roof, ...options });
     const pdf = await team.member.api.downloadFile(`/reports/${report.id}/file`);
     const pages = await renderPdfPages(pdf);
-    pages.forEach((png, index) => captureImage(png, `${perPage}-per-page-${index + 1}`));
+    pages.forEach((png, index) =>
+      captureImage(png, `${language}-${perPage}-per-page-${index + 1}`),
+    );
   }
 });

@@ -27,8 +27,8 @@ export const openLinksTab = async (phone, project) => {
 };
 
 export const submitGalleryPassword = async (page, password) => {
-  await page.getByLabel('Password').fill(password);
-  await page.getByRole('button', { name: 'View photos' }).click();
+  await page.locator('input[type="password"]').fill(password);
+  await page.getByRole('button').click();
 };
 
 export const checkGalleryFile = (page, buffer) =>

@@ -37,11 +37,12 @@ export const captureState = async (phone, state) => {
   await applyAppearance(phone, originalAppearance);
 };
 
-/** Saves a web page, such as the gallery or an email, at phone and desktop widths. */
+/** Saves a web page, such as the gallery or an email, at each width under its own language. */
 export const capturePage = async (page, state) => {
   const originalViewport = page.viewportSize();
-  const viewportsByGroup = { 'web-phone': VIEWPORTS.phone, 'web-desktop': DESKTOP_VIEWPORT };
-  for (const [group, viewport] of Object.entries(viewportsByGroup)) {
+  const language = await page.locator('html').getAttribute('lang');
+  for (const [size, viewport] of Object.entries({ ...VIEWPORTS, desktop: DESKTOP_VIEWPORT })) {
+    const group = `web-${language}-${size}`;
     await page.setViewportSize(viewport);
     saveScreenshot({ area: getArea(), group, state }, await takeStableScreenshot(page));
   }
