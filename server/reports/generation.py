@@ -2,6 +2,7 @@
 
 import tempfile
 from collections.abc import Sequence
+from contextlib import suppress
 from pathlib import Path
 from uuid import UUID
 
@@ -85,11 +86,12 @@ def _get_page_size(report: Report) -> tuple[float, float]:
 
 
 def _read_rendition(capture: Capture, *, needs_preview: bool) -> bytes:
-    """Return the preview or print copy with the current annotation, even before its own job ran."""
+    """Return the preview or print copy with the current annotation, or make a missing one."""
     annotation = capture.annotation
     source = annotation if annotation and annotation.is_uploaded else capture
     if key := source.preview_key if needs_preview else source.print_copy_key:
-        return b"".join(iterate_file(key))
+        with suppress(FileNotFoundError):
+            return b"".join(iterate_file(key))
     with open_local_path(source.storage_key) as path, path.open("rb") as file:
         is_video = capture.kind == CaptureKind.VIDEO
         try:

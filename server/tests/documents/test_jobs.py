@@ -166,6 +166,15 @@ def test_retry_keeps_the_file_of_a_ready_job(member_client, project):
     assert Report.objects.get().storage_key == report.storage_key
 
 
+def test_lost_preview_does_not_fail_the_job(storage):
+    report = ReportFactory()
+    storage.delete(Capture.objects.get().preview_key)
+
+    generate_report(report_id=report.id)
+
+    assert read_outcome(report) == ("ready", "")
+
+
 def test_undecodable_photo_does_not_fail_the_job(storage):
     report = ReportFactory()
     Capture.objects.update(preview_key="")
