@@ -44,11 +44,11 @@ class TeamView(AccountView):
 
     def initial(self, request: Request, *args: Any, **kwargs: Any) -> None:
         super().initial(request, *args, **kwargs)
-        method = "GET" if request.method == "HEAD" else str(request.method)
+        method = self._get_method()
         if method not in self.allowed_methods:
             raise MethodNotAllowed(method)
         self.membership = get_own_membership(user=self.user, team_id=_parse_team_id(request))
-        self._check_role(method)
+        self._check_role()
 
         key = request.headers.get(IDEMPOTENCY_KEY_HEADER)
         if key and _accepts_idempotency_key(method, request.path):
@@ -60,9 +60,13 @@ class TeamView(AccountView):
     def _recheck_access(self) -> None:
         """The member can be removed or demoted while the request waits for the team lock."""
         self.membership.role = get_current_role(membership=self.membership)
-        self._check_role(str(self.request.method))
+        self._check_role()
 
-    def _check_role(self, method: str) -> None:
+    def _get_method(self) -> str:
+        return "GET" if self.request.method == "HEAD" else str(self.request.method)
+
+    def _check_role(self) -> None:
+        method = self._get_method()
         minimum_role = self.minimum_roles.get(method)
         if minimum_role is None or not self.membership.has_role(minimum_role):
             raise PermissionDenied(f"Role {self.membership.role} may not {method} this route")
