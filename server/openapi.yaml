@@ -1749,7 +1749,7 @@ paths:
   /health:
     get:
       operationId: getHealth
-      description: Answers 200 when the database, Redis and storage answer, else 503.
+      description: Answer 200 when the database, Redis and storage answer, else 503.
       tags:
       - health
       security:
@@ -1975,7 +1975,7 @@ paths:
   /library:
     get:
       operationId: listLibrary
-      description: Lists the team's uploaded captures, newest first.
+      description: List the team's uploaded captures, newest first.
       parameters:
       - in: header
         name: X-Team-Id

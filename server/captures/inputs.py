@@ -19,7 +19,7 @@ from common.fields import CleanTextField, FiniteFloatField, LatitudeField, Longi
 from mediafiles.images import MAX_EDGE_PX
 
 
-class CaptureUpdateSerializer(serializers.Serializer[dict[str, Any]]):
+class CaptureUpdateSerializer(serializers.Serializer):
     """After creation, only the author can set the location, and only while there is none."""
 
     project_id = serializers.UUIDField()
@@ -61,15 +61,15 @@ class CaptureCreateSerializer(CaptureUpdateSerializer):
     checklist_item_id = serializers.UUIDField(allow_null=True, required=False)
 
 
-class AnnotationCreateSerializer(serializers.Serializer[dict[str, Any]]):
+class AnnotationCreateSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     layer = AnnotationLayerSerializer()
 
 
-class CommentCreateSerializer(serializers.Serializer[dict[str, Any]]):
+class CommentCreateSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     text = CleanTextField(max_length=MAX_COMMENT_LENGTH, is_multiline=True)
 
 
-class VariantQuerySerializer(serializers.Serializer[dict[str, Any]]):
+class VariantQuerySerializer(serializers.Serializer):
     variant = serializers.ChoiceField(Variant.choices, default=Variant.ORIGINAL.value)

@@ -15,7 +15,7 @@ SHAPE_TYPES = ["arrow", "circle", "rectangle", "freehand", "text"]
 POINT_COUNTS = {"arrow": 2, "circle": 2, "rectangle": 2, "text": 1}
 
 
-class AnnotationShapeSerializer(serializers.Serializer[dict[str, Any]]):
+class AnnotationShapeSerializer(serializers.Serializer):
     id = serializers.CharField(max_length=64)
     type = serializers.ChoiceField(SHAPE_TYPES)
     color = serializers.RegexField(r"^#[0-9A-Fa-f]{6}$")
@@ -43,7 +43,7 @@ class AnnotationShapeSerializer(serializers.Serializer[dict[str, Any]]):
         return attrs
 
 
-class AnnotationLayerSerializer(serializers.Serializer[dict[str, Any]]):
+class AnnotationLayerSerializer(serializers.Serializer):
     """Shapes in the pixel coordinates of the upright photo of `width` by `height`."""
 
     version = serializers.IntegerField(min_value=LAYER_VERSION, max_value=LAYER_VERSION)

@@ -1,10 +1,10 @@
 from datetime import datetime, timedelta
 
-from django.conf import settings
 from django.db import models
 from django.db.models import Q
 from django.utils import timezone
 
+from accounts.models import User
 from changes.models import SyncedModel
 from common.models import LeasedJob, UuidModel
 from common.times import convert_to_utc_offset
@@ -44,9 +44,7 @@ class Capture(SyncedModel, UploadedFile):
 
     team = models.ForeignKey(Team, models.CASCADE, related_name="captures")
     project = models.ForeignKey(Project, models.CASCADE, related_name="captures")
-    author = models.ForeignKey(
-        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
-    )
+    author = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     kind = models.CharField(max_length=5, choices=CaptureKind)
     source = models.CharField(max_length=6, choices=CaptureSource, default=CaptureSource.CAMERA)
     taken_at = models.DateTimeField()
@@ -110,9 +108,6 @@ class Capture(SyncedModel, UploadedFile):
             )
         ]
 
-    def __str__(self) -> str:
-        return f"{self.kind} {self.id}"
-
     @property
     def local_taken_at(self) -> datetime:
         """`taken_at` with the UTC offset of the job site."""
@@ -138,32 +133,22 @@ class Annotation(UuidModel, UploadedFile):
 
     team = models.ForeignKey(Team, models.CASCADE, related_name="+")
     capture = models.ForeignKey(Capture, models.CASCADE, related_name="annotations")
-    author = models.ForeignKey(
-        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
-    )
+    author = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     layer = models.JSONField()
     preview_key = StorageKeyField()
     print_copy_key = StorageKeyField()
     thumbnail_key = StorageKeyField()
     created_at = models.DateTimeField(default=timezone.now)
 
-    def __str__(self) -> str:
-        return f"annotation {self.id}"
-
 
 class Comment(UuidModel):
     capture = models.ForeignKey(Capture, models.CASCADE, related_name="comments")
-    author = models.ForeignKey(
-        settings.AUTH_USER_MODEL, models.SET_NULL, null=True, related_name="+"
-    )
+    author = models.ForeignKey(User, models.SET_NULL, null=True, related_name="+")
     text = models.TextField()
     created_at = models.DateTimeField(default=timezone.now)
 
     class Meta:
         ordering = ["created_at", "id"]
-
-    def __str__(self) -> str:
-        return f"comment {self.id}"
 
 
 class RenditionKind(models.TextChoices):

@@ -80,7 +80,7 @@ class CaptureSerializer(serializers.ModelSerializer[Capture]):
         return super().get_fields() | added_fields
 
 
-class TrashSerializer(serializers.Serializer[dict[str, Any]]):
+class TrashSerializer(serializers.Serializer):
     results = CaptureSerializer(many=True)
     next_cursor = serializers.CharField(allow_null=True)
     projects = DeletedProjectSerializer(many=True)

@@ -20,7 +20,7 @@ def get_epoch_start_version(team_id: uuid.UUID) -> int:
 
 @transaction.atomic
 def start_new_epoch() -> str:
-    """Voids every cursor and upload acknowledgement that phones hold."""
+    """Void every cursor and upload acknowledgement that phones hold."""
     value = uuid.uuid4()
     SyncEpoch.objects.update_or_create(id=EPOCH_ROW_ID, defaults={"value": value})
     ChangeCounter.objects.update(epoch_start_version=F("version"))

@@ -17,7 +17,7 @@ def notify_team_changed(team_id: UUID) -> None:
 
 
 def notify_access_revoked(team_id: UUID) -> None:
-    """Makes each socket of the team check its membership and device session again."""
+    """Make each socket of the team check its membership and device session again."""
     _send_event_on_commit(team_id, "verify_access")
 
 

@@ -29,7 +29,7 @@ def set_lock_precondition(check_precondition: Callable[[], None]) -> Iterator[No
 
 @contextmanager
 def lock_team(team_id: UUID) -> Iterator[ChangeCounter]:
-    """Opens a transaction that excludes the team's other writers. Do no file or mail I/O in it.
+    """Open a transaction that excludes the team's other writers. Do no file or mail I/O in it.
 
     Nested blocks share the outermost one, which saves the counter and notifies the team's
     sockets. An exception that leaves any of them rolls all of them back.
@@ -56,22 +56,22 @@ def lock_team(team_id: UUID) -> Iterator[ChangeCounter]:
 
 
 def record_change(entity: SyncedModel) -> None:
-    """Gives `entity` the team's next version. A set `deleted_at` is recorded as a tombstone."""
+    """Give `entity` the team's next version. A set `deleted_at` is recorded as a tombstone."""
     record_changes([entity])
 
 
 def record_changes(entities: Iterable[SyncedModel]) -> None:
-    """Does `record_change` for `entities` of one model and one team."""
+    """Do `record_change` for `entities` of one model and one team."""
     _write_changes(list(entities), is_deleted=False)
 
 
 def record_deletion(entity: SyncedModel) -> None:
-    """Writes a tombstone in the current scope of `entity`. Call it before a delete or move."""
+    """Write a tombstone in the current scope of `entity`. Call it before a delete or move."""
     record_deletions([entity])
 
 
 def record_deletions(entities: Iterable[SyncedModel]) -> None:
-    """Does `record_deletion` for `entities` of one model and one team."""
+    """Do `record_deletion` for `entities` of one model and one team."""
     _write_changes(list(entities), is_deleted=True)
 
 

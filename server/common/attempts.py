@@ -33,7 +33,7 @@ class TooManyAttemptsError(ApiError):
 
 
 def consume_attempt(limit: AttemptLimit, key: str) -> None:
-    """Counts one attempt for `key`, or raises TooManyAttemptsError.
+    """Count one attempt for `key`, or raise TooManyAttemptsError.
 
     Call it before checking the secret, and outside any transaction that a failure rolls back.
     """
@@ -65,7 +65,7 @@ def delete_expired_counters() -> None:
 
 
 def get_client_address(request: Any) -> str:
-    """Returns the client's IP address, trusting only PROXY_COUNT entries of X-Forwarded-For."""
+    """Return the client's IP address, trusting only PROXY_COUNT entries of X-Forwarded-For."""
     return str(BaseThrottle().get_ident(request))
 
 

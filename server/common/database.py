@@ -5,14 +5,14 @@ from django.db import connection, transaction
 
 
 def release_connection() -> None:
-    """Returns this thread's connection to the pool before slow I/O, unless it is in use."""
+    """Return this thread's connection to the pool before slow I/O, unless it is in use."""
     if not connection.in_atomic_block:
         connection.close()
 
 
 @contextmanager
 def open_snapshot() -> Iterator[None]:
-    """Makes all queries in the block see the database as of the first one."""
+    """Make all queries in the block see the database as of the first one."""
     if connection.in_atomic_block:
         yield
         return

@@ -10,7 +10,7 @@ from django.utils.crypto import get_random_string
 logger = logging.getLogger(__name__)
 
 
-def check_database() -> None:
+def _check_database() -> None:
     with connection.cursor() as cursor:
         cursor.execute("SELECT 1")
 
@@ -23,13 +23,13 @@ def check_redis() -> None:
         client.ping()
 
 
-def check_storage() -> None:
+def _check_storage() -> None:
     key = default_storage.save(f"health/{get_random_string(16)}", ContentFile(b"ok"))
     default_storage.delete(key)
 
 
 def list_unavailable_backends() -> list[str]:
-    checks = {"database": check_database, "redis": check_redis, "storage": check_storage}
+    checks = {"database": _check_database, "redis": check_redis, "storage": _check_storage}
     unavailable_backends = []
     for name, check in checks.items():
         try:

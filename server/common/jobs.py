@@ -37,7 +37,7 @@ def route_task(*args: Any, task: Task | None = None, **kwargs: Any) -> dict[str,
 
 
 def publish_on_commit(publish: Callable[[], object], *, description: str) -> None:
-    """Calls `publish` in a background thread after the commit, and logs its failure.
+    """Call `publish` in a background thread after the commit, and log its failure.
 
     A request therefore neither waits for Redis nor fails with it. PostgreSQL holds the state
     from which periodic tasks and pulls recover a lost message.
@@ -57,6 +57,6 @@ def enqueue_on_commit(task: Task, *args: Any, **kwargs: Any) -> None:
 
 
 def schedule_periodic_task(task: Task, *, interval: timedelta) -> None:
-    """Adds `task` to the beat schedule. A run that waited a whole `interval` is dropped."""
+    """Add `task` to the beat schedule. A run that waited a whole `interval` is dropped."""
     interval_s = interval.total_seconds()
     current_app.add_periodic_task(interval_s, task.s(), name=task.name, expires=interval_s)

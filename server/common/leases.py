@@ -23,7 +23,7 @@ JobT = TypeVar("JobT", bound=LeasedJob)
 
 @transaction.atomic
 def claim_job(unfinished_jobs: QuerySet[JobT], job_id: Any) -> JobT | None:
-    """Leases the job, or returns None if it has ended or another worker holds it.
+    """Lease the job, or return None if it has ended or another worker holds it.
 
     The caller fails a job that `has_exhausted_attempts`, and runs any other.
     """
@@ -36,7 +36,7 @@ def claim_job(unfinished_jobs: QuerySet[JobT], job_id: Any) -> JobT | None:
 
 
 def update_leased_job(job: LeasedJob, **fields: Any) -> bool:
-    """Saves `fields` and renews the lease, or returns False if `job` was deleted or reclaimed."""
+    """Save `fields` and renew the lease, or return False if `job` was deleted or reclaimed."""
     lease_end = timezone.now() + job.lease_duration
     held_rows = type(job)._base_manager.filter(pk=job.pk, available_at=job.available_at)
     is_held = held_rows.update(available_at=lease_end, **fields) == 1
@@ -46,7 +46,7 @@ def update_leased_job(job: LeasedJob, **fields: Any) -> bool:
 
 
 def build_reset_fields() -> dict[str, Any]:
-    """Returns the field values that make a job available now, with all of its attempts."""
+    """Return the field values that make a job available now, with all of its attempts."""
     return {"attempt_count": 0, "available_at": timezone.now()}
 
 

@@ -13,7 +13,7 @@ from common.text import clean_text
 def send_templated_mail(
     *, template_prefix: str, recipient: str, locale: str, context: dict[str, Any]
 ) -> None:
-    """Sends the templates `<template_prefix>_subject.txt`, `.txt` and `.html` as one message."""
+    """Send the templates `<template_prefix>_subject.txt`, `.txt` and `.html` as one message."""
     with translation.override(locale):
         subject = clean_text(render_to_string(f"{template_prefix}_subject.txt", context))
         text_body = render_to_string(f"{template_prefix}.txt", context).strip()

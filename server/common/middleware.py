@@ -1,5 +1,4 @@
 import logging
-from http import HTTPStatus
 
 from django.http import HttpRequest, HttpResponse
 from django.shortcuts import render
@@ -22,4 +21,4 @@ class OutagePageMiddleware(MiddlewareMixin):
             "title": gettext("We can’t open this right now."),
             "hint": gettext("The problem is on our side. Try again in a few minutes."),
         }
-        return render(request, "common/notice.html", context, status=HTTPStatus.SERVICE_UNAVAILABLE)
+        return render(request, "common/notice.html", context, status=503)

@@ -49,7 +49,7 @@ class AttemptCounter(models.Model):
 
 
 def apply_changes(instance: models.Model, values: Mapping[str, Any]) -> list[str]:
-    """Saves the `values` that differ from those of `instance`, and returns their field names."""
+    """Save the `values` that differ from those of `instance`, and return their field names."""
     changed_fields = [name for name, value in values.items() if getattr(instance, name) != value]
     for name in changed_fields:
         setattr(instance, name, values[name])

@@ -47,12 +47,12 @@ def paginate_queryset(
     queryset: QuerySet[ModelT], request: Request, *, ordering_field: str = "created_at"
 ) -> Page[ModelT]:
     query = parse_input(PageQuerySerializer, request.query_params)
-    return fetch_page(
+    return _fetch_page(
         queryset, ordering_field=ordering_field, cursor=query.get("cursor"), limit=query["limit"]
     )
 
 
-def fetch_page(
+def _fetch_page(
     queryset: QuerySet[ModelT], *, ordering_field: str, cursor: str | None, limit: int
 ) -> Page[ModelT]:
     rows = list(apply_cursor(queryset, ordering_field=ordering_field, cursor=cursor)[: limit + 1])
@@ -87,7 +87,7 @@ def build_page_response(
 
 @cache
 def build_page_serializer(serializer_class: type[serializers.Serializer]) -> Any:
-    """Returns the OpenAPI description of a page of `serializer_class`."""
+    """Return the OpenAPI description of a page of `serializer_class`."""
     return inline_serializer(
         name=serializer_class.__name__.removesuffix("Serializer") + "Page",
         fields={

@@ -18,7 +18,7 @@ class JsonRenderer(JSONRenderer):
 def _camelize_keys(data: Any) -> Any:
     if isinstance(data, dict):
         return {
-            _camelize_name(key): value if key in IGNORED_FIELDS else _camelize_keys(value)
+            camelize_name(key): value if key in IGNORED_FIELDS else _camelize_keys(value)
             for key, value in data.items()
         }
     if isinstance(data, (list, tuple)):
@@ -27,5 +27,5 @@ def _camelize_keys(data: Any) -> Any:
 
 
 @lru_cache(maxsize=1024)
-def _camelize_name(name: str | int) -> str:
+def camelize_name(name: str | int) -> str:
     return camelize_re.sub(underscore_to_camel, str(name))

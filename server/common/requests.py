@@ -8,4 +8,4 @@ class Utf8Request(ASGIRequest):
 
     @encoding.setter
     def encoding(self, value: str | None) -> None:
-        """Ignores the charset of Content-Type, where Django accepts any codec, even zlib."""
+        """Ignore the charset of Content-Type, where Django accepts any codec, even zlib."""

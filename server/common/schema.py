@@ -4,8 +4,9 @@ import re
 from typing import Any
 
 from drf_spectacular.openapi import AutoSchema
-from inflection import camelize
 from rest_framework import serializers
+
+from common.renderers import camelize_name
 
 
 class ErrorSerializer(serializers.Serializer):
@@ -40,13 +41,9 @@ def camelize_path_parameters(result: dict[str, Any], **kwargs: Any) -> dict[str,
         for operation in operations.values():
             for parameter in operation.get("parameters", []):
                 if parameter["in"] == "path":
-                    parameter["name"] = _camelize_name(parameter["name"])
+                    parameter["name"] = camelize_name(parameter["name"])
     result["paths"] = {
-        re.sub(r"(?<={)\w+", lambda match: _camelize_name(match[0]), path): operations
+        re.sub(r"(?<={)\w+", lambda match: camelize_name(match[0]), path): operations
         for path, operations in result["paths"].items()
     }
     return result
-
-
-def _camelize_name(name: str) -> str:
-    return camelize(name, uppercase_first_letter=False)

@@ -7,8 +7,8 @@ from common.jobs import schedule_periodic_task
 
 
 @shared_task
-def delete_expired_counters() -> None:
+def delete_expired_counters_task() -> None:
     attempts.delete_expired_counters()
 
 
-schedule_periodic_task(delete_expired_counters, interval=timedelta(hours=1))
+schedule_periodic_task(delete_expired_counters_task, interval=timedelta(hours=1))

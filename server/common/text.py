@@ -6,7 +6,7 @@ INVISIBLE_CHARACTERS = re.compile("[\x01-\x08\x0e-\x1b\x7f\u200b\ufeff]")
 
 
 def clean_text(text: str, *, is_multiline: bool = False) -> str:
-    """Returns `text` in NFC, trimmed, with each run of white space as one space."""
+    """Return `text` in NFC, trimmed, with each run of white space as one space."""
     normalized_text = unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", text))
     lines = normalized_text.splitlines() if is_multiline else [normalized_text]
     return "\n".join(" ".join(line.split()) for line in lines).strip()

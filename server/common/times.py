@@ -5,7 +5,7 @@ MAX_UTC_OFFSET = timedelta(hours=15, minutes=59)
 
 
 def has_storable_offset(time: datetime) -> bool:
-    """Returns whether `time` has a UTC offset of whole minutes, within MAX_UTC_OFFSET."""
+    """Return whether `time` has a UTC offset of whole minutes, within MAX_UTC_OFFSET."""
     offset = time.utcoffset()
     return (
         offset is not None and abs(offset) <= MAX_UTC_OFFSET and not offset % timedelta(minutes=1)

@@ -6,7 +6,7 @@ from rest_framework.serializers import Serializer
 def parse_input(
     serializer_class: type[Serializer], data: Any, *, partial: bool = False
 ) -> dict[str, Any]:
-    """Returns the validated fields of a request body or query, or raises ValidationError."""
+    """Return the validated fields of a request body or query, or raise ValidationError."""
     serializer = serializer_class(data=data, partial=partial)
     serializer.is_valid(raise_exception=True)
     return dict(serializer.validated_data)

@@ -22,7 +22,7 @@ class HealthView(PublicView):
         responses=inline_serializer("Health", {"status": serializers.CharField()}),
     )
     def get(self, request: Request) -> Response:
-        """Answers 200 when the database, Redis and storage answer, else 503."""
+        """Answer 200 when the database, Redis and storage answer, else 503."""
         unavailable_backends = list_unavailable_backends()
         if unavailable_backends:
             message = f"Unavailable: {', '.join(unavailable_backends)}"

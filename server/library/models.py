@@ -29,9 +29,6 @@ class CaptureEntry(models.Model):
             GinIndex(name="capture_entry_lexemes", fields=["lexemes"], gin_pending_list_limit=256),
         ]
 
-    def __str__(self) -> str:
-        return f"entry of capture {self.capture_id}"
-
 
 class ProjectEntry(models.Model):
     project = models.OneToOneField(Project, models.CASCADE, primary_key=True, related_name="+")
@@ -40,6 +37,3 @@ class ProjectEntry(models.Model):
 
     class Meta:
         indexes = [GinIndex(name="project_entry_lexemes", fields=["lexemes"], fastupdate=False)]
-
-    def __str__(self) -> str:
-        return f"entry of project {self.project_id}"

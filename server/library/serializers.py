@@ -1,5 +1,3 @@
-from typing import Any
-
 from rest_framework import ISO_8601, serializers
 
 from common.fields import CleanTextField
@@ -13,7 +11,7 @@ class SiteDateField(serializers.DateField):
     input_formats = [ISO_8601, "%Y-%m-%dT%H:%M:%S%z", "%Y-%m-%dT%H:%M:%S.%f%z"]
 
 
-class LibraryQuerySerializer(serializers.Serializer[dict[str, Any]]):
+class LibraryQuerySerializer(serializers.Serializer):
     search = CleanTextField(
         max_length=MAX_SEARCH_LENGTH,
         allow_blank=True,

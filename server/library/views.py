@@ -20,7 +20,7 @@ class LibraryView(TeamView):
         responses=build_page_serializer(CaptureSerializer),
     )
     def get(self, request: Request) -> Response:
-        """Lists the team's uploaded captures, newest first."""
+        """List the team's uploaded captures, newest first."""
         page = fetch_library_page(
             team_id=self.membership.team_id,
             filters=LibraryFilters(**parse_input(LibraryQuerySerializer, request.query_params)),

@@ -28,13 +28,13 @@ class FileProblem:
 
 
 def find_damaged_files(*, verify_checksums: bool) -> Iterator[FileProblem]:
-    for row, key in iterate_references():
+    for row, key in _iterate_references():
         owner = f"{row._meta.label} {row.pk}"
         if not default_storage.exists(key):
             yield FileProblem("missing", key, owner)
         elif isinstance(row, UploadedFile) and key == row.storage_key:
             has_wrong_size = get_file_size(key) != row.size_bytes
-            if has_wrong_size or (verify_checksums and compute_sha256(key) != row.sha256):
+            if has_wrong_size or (verify_checksums and _compute_sha256(key) != row.sha256):
                 yield FileProblem("corrupt", key, owner)
 
 
@@ -43,12 +43,12 @@ def find_orphaned_files() -> Iterator[FileProblem]:
     known_keys = set(FileDeletion.objects.values_list("key", flat=True))
     for model in apps.get_models():
         known_keys.update(iterate_keys(model._base_manager.all()))
-    for key in iterate_stored_keys(""):
+    for key in _iterate_stored_keys(""):
         if key not in known_keys and default_storage.get_modified_time(key) < cutoff:
             yield FileProblem("orphaned", key)
 
 
-def iterate_references() -> Iterator[tuple[Model, str]]:
+def _iterate_references() -> Iterator[tuple[Model, str]]:
     for model in apps.get_models():
         if field_names := list_key_field_names(model):
             for row in model._base_manager.iterator():
@@ -56,7 +56,7 @@ def iterate_references() -> Iterator[tuple[Model, str]]:
                 yield from ((row, key) for key in keys if key)
 
 
-def iterate_stored_keys(directory: str) -> Iterator[str]:
+def _iterate_stored_keys(directory: str) -> Iterator[str]:
     try:
         subdirectories, filenames = default_storage.listdir(directory)
     except FileNotFoundError:
@@ -64,10 +64,10 @@ def iterate_stored_keys(directory: str) -> Iterator[str]:
     for filename in filenames:
         yield posixpath.join(directory, filename)
     for subdirectory in subdirectories:
-        yield from iterate_stored_keys(posixpath.join(directory, subdirectory))
+        yield from _iterate_stored_keys(posixpath.join(directory, subdirectory))
 
 
-def compute_sha256(key: str) -> str:
+def _compute_sha256(key: str) -> str:
     sha256 = hashlib.sha256()
     for block in iterate_file(key):
         sha256.update(block)

@@ -101,7 +101,7 @@ def inspect_image(file: IO[bytes]) -> MediaInfo:
         if get_orientation(image) in SIDEWAYS_ORIENTATIONS:
             width, height = height, width
         if content_type == JPEG_CONTENT_TYPE and not has_jpeg_end_marker(file):
-            check_unterminated_jpeg(image)
+            _check_unterminated_jpeg(image)
         elif image.format == "HEIF" and has_truncated_box(file):
             raise InvalidMediaError("The HEIC file is truncated")
         elif image.format == "PNG":
@@ -109,7 +109,7 @@ def inspect_image(file: IO[bytes]) -> MediaInfo:
     return MediaInfo(content_type, width, height)
 
 
-def check_unterminated_jpeg(image: Image.Image) -> None:
+def _check_unterminated_jpeg(image: Image.Image) -> None:
     """Some encoders omit the end marker; decoding tells those files from truncated ones."""
     # A JPEG of several scans needs the memory of its full size, even in draft mode.
     if image.info.get("progressive") or image.width * image.height > MAX_REQUEST_PIXEL_COUNT:
@@ -133,11 +133,11 @@ def decode_image(file: IO[bytes], min_short_edge_px: int | None = None) -> Image
             transposition is not None or source.mode != "RGB" or source.has_transparency_data
         )
         is_large = source.width * source.height > MAX_COPIED_PIXEL_COUNT
-        image = halve_to_rgb(source) if needs_copy and is_large else convert_to_rgb(source)
+        image = _halve_to_rgb(source) if needs_copy and is_large else convert_to_rgb(source)
     return image if transposition is None else image.transpose(transposition)
 
 
-def halve_to_rgb(source: Image.Image) -> Image.Image:
+def _halve_to_rgb(source: Image.Image) -> Image.Image:
     """Convert and reduce strip by strip, which makes no full-size copy."""
     image = Image.new("RGB", (math.ceil(source.width / 2), math.ceil(source.height / 2)))
     for top in range(0, source.height, STRIP_HEIGHT_PX):

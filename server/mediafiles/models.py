@@ -53,14 +53,8 @@ class UploadPart(models.Model):
             )
         ]
 
-    def __str__(self) -> str:
-        return f"{self.model_label} {self.record_id} [{self.start}, {self.end})"
-
 
 class FileDeletion(models.Model):
     """A stored file that no row refers to any more, and that a task has yet to delete."""
 
     key = models.CharField(max_length=255)
-
-    def __str__(self) -> str:
-        return self.key

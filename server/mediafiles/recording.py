@@ -37,7 +37,7 @@ def read_photo_time(file: IO[bytes]) -> RecordedTime | None:
     except (KeyError, OSError, SyntaxError, TypeError, ValueError, struct.error):
         return None
     # EXIF separates the parts of the date with colons.
-    time = parse_time(text.replace(":", "-", 2))
+    time = _parse_time(text.replace(":", "-", 2))
     return RecordedTime(time, has_local_offset=True) if time else None
 
 
@@ -49,9 +49,9 @@ def read_video_tags(file: IO[bytes]) -> dict[str, str]:
 
 def parse_video_time(tags: Mapping[str, str]) -> RecordedTime | None:
     # An export from an Apple device resets creation_time, and keeps the Apple tag.
-    if time := parse_time(tags.get(APPLE_TIME_TAG, "")):
+    if time := _parse_time(tags.get(APPLE_TIME_TAG, "")):
         return RecordedTime(time, has_local_offset=True)
-    if time := parse_time(tags.get("creation_time", "")):
+    if time := _parse_time(tags.get("creation_time", "")):
         return RecordedTime(time, has_local_offset=False)
     return None
 
@@ -67,7 +67,7 @@ def parse_video_location(tags: Mapping[str, str]) -> RecordedLocation | None:
     return RecordedLocation(lat, lng)
 
 
-def parse_time(text: str) -> datetime | None:
+def _parse_time(text: str) -> datetime | None:
     """Parse a plausible ISO 8601 time whose offset is a whole number of minutes."""
     try:
         time = datetime.fromisoformat(text)

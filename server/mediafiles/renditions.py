@@ -33,9 +33,9 @@ def encode_renditions(image: Image.Image) -> Renditions:
     """Return the JPEG renditions of an upright RGB image, never enlarging it."""
     preview = image
     if min(image.size) > MAX_PREVIEW_SHORT_EDGE_PX:
-        preview = downscale_image(image, PREVIEW_SHORT_EDGE_PX, reducing_gap=1)
+        preview = _downscale_image(image, PREVIEW_SHORT_EDGE_PX, reducing_gap=1)
     print_copy = preview.reduce(2) if min(preview.size) >= PREVIEW_SHORT_EDGE_PX else preview
-    thumbnail = downscale_image(print_copy, THUMBNAIL_SHORT_EDGE_PX)
+    thumbnail = _downscale_image(print_copy, THUMBNAIL_SHORT_EDGE_PX)
     return Renditions(
         preview=encode_jpeg(preview, quality=PREVIEW_QUALITY),
         print_copy=encode_print_jpeg(print_copy, max_bytes=MAX_PRINT_COPY_BYTES),
@@ -43,7 +43,7 @@ def encode_renditions(image: Image.Image) -> Renditions:
     )
 
 
-def downscale_image(
+def _downscale_image(
     image: Image.Image, short_edge_px: int, *, reducing_gap: int | None = None
 ) -> Image.Image:
     """Resize `image`. A fast box filter first takes it to `reducing_gap` times the final size."""

@@ -33,12 +33,12 @@ def build_file_response(
     """Serve the stored file `key`, answering HEAD, Range and conditional requests."""
     release_connection()
     etag = quote_etag(hashlib.sha256(key.encode()).hexdigest()[:32])
-    response = get_conditional_response(request, etag=etag) or build_content_response(
+    response = get_conditional_response(request, etag=etag) or _build_content_response(
         request, key=key, content_type=content_type, etag=etag
     )
     for name, value in {**DOWNLOAD_HEADERS, "ETag": etag, "Accept-Ranges": "bytes"}.items():
         response[name] = value
-    response["Content-Disposition"] = build_content_disposition(filename, as_attachment)
+    response["Content-Disposition"] = _build_content_disposition(filename, as_attachment)
     return response
 
 
@@ -50,13 +50,13 @@ def build_stream_response(
     response = StreamingHttpResponse(
         iterate_async(chunks), content_type=content_type, headers=DOWNLOAD_HEADERS
     )
-    response["Content-Disposition"] = build_content_disposition(filename, as_attachment=True)
+    response["Content-Disposition"] = _build_content_disposition(filename, as_attachment=True)
     if size_bytes is not None:
         response["Content-Length"] = size_bytes
     return response
 
 
-def build_content_response(
+def _build_content_response(
     request: HttpRequest, *, key: str, content_type: str, etag: str
 ) -> HttpResponseBase:
     try:
@@ -66,7 +66,7 @@ def build_content_response(
 
     requested_range = None
     if request.headers.get("If-Range", etag) == etag:
-        requested_range = parse_range(request.headers.get("Range", ""), size_bytes)
+        requested_range = _parse_range(request.headers.get("Range", ""), size_bytes)
     if requested_range is not None and len(requested_range) == 0:
         return HttpResponse(status=416, headers={"Content-Range": f"bytes */{size_bytes}"})
 
@@ -81,7 +81,7 @@ def build_content_response(
     return response
 
 
-def parse_range(header: str, size_bytes: int) -> range | None:
+def _parse_range(header: str, size_bytes: int) -> range | None:
     """Return the requested offsets: empty if unsatisfiable, None if `header` is to be ignored."""
     match = RANGE_PATTERN.fullmatch(header)
     if match is None:
@@ -94,7 +94,7 @@ def parse_range(header: str, size_bytes: int) -> range | None:
     return range(int(first), min(int(last) + 1, size_bytes))
 
 
-def build_content_disposition(filename: str | None, as_attachment: bool) -> str:
+def _build_content_disposition(filename: str | None, as_attachment: bool) -> str:
     safe_filename = sanitize_file_name(filename, max_length=MAX_FILENAME_LENGTH) if filename else ""
     return content_disposition_header(as_attachment, safe_filename) or "inline"
 

@@ -6,7 +6,7 @@ from changes.epoch import get_epoch
 from mediafiles.models import UploadedFile, UploadState
 
 
-class AcknowledgementSerializer(serializers.Serializer[dict[str, Any]]):
+class AcknowledgementSerializer(serializers.Serializer):
     id = serializers.UUIDField()
     upload_state = serializers.ChoiceField(UploadState.choices)
     received_bytes = serializers.IntegerField()

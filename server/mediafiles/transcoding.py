@@ -25,7 +25,7 @@ def is_browser_playable(file: IO[bytes]) -> bool:
     """Return whether `file` is 8-bit H.264 with AAC or no audio, in MP4 or MOV."""
     with open_media(file) as container:
         video = container.streams.video[0].codec_context
-        audio_stream = find_audio_stream(container)
+        audio_stream = _find_audio_stream(container)
         return (
             get_demuxer_name(container) == "mov"
             and video.name == "h264"
@@ -34,7 +34,7 @@ def is_browser_playable(file: IO[bytes]) -> bool:
         )
 
 
-def find_audio_stream(container: InputContainer) -> av.AudioStream | None:
+def _find_audio_stream(container: InputContainer) -> av.AudioStream | None:
     # iPhones add a spatial audio stream for which FFmpeg has no decoder.
     return next((stream for stream in container.streams.audio if stream.codec_context), None)
 
@@ -53,11 +53,11 @@ def transcode_to_h264(file: IO[bytes], output_path: Path) -> None:
         open_media(file) as container,
         av.open(output_path, "w", "mp4", container_options={"movflags": "faststart"}) as output,
     ):
-        add_h264_stream(output, container.streams.video[0], output_frame)
-        transcode_frames(container, output, graph)
+        _add_h264_stream(output, container.streams.video[0], output_frame)
+        _transcode_frames(container, output, graph)
 
 
-def add_h264_stream(output: OutputContainer, source: av.VideoStream, frame: av.VideoFrame) -> None:
+def _add_h264_stream(output: OutputContainer, source: av.VideoStream, frame: av.VideoFrame) -> None:
     stream = output.add_stream("libx264", source.average_rate or DEFAULT_FRAME_RATE, H264_OPTIONS)
     stream.codec_context.width = frame.width
     stream.codec_context.height = frame.height
@@ -65,9 +65,9 @@ def add_h264_stream(output: OutputContainer, source: av.VideoStream, frame: av.V
     stream.codec_context.time_base = source.time_base
 
 
-def transcode_frames(container: InputContainer, output: OutputContainer, graph: Graph) -> None:
+def _transcode_frames(container: InputContainer, output: OutputContainer, graph: Graph) -> None:
     source_streams: list[av.VideoStream | av.AudioStream] = [container.streams.video[0]]
-    if audio_stream := find_audio_stream(container):
+    if audio_stream := _find_audio_stream(container):
         source_streams.append(audio_stream)
         output.add_stream("aac", AUDIO_SAMPLE_RATE_HZ, layout="stereo")
     for frame in container.decode(*source_streams):

@@ -21,7 +21,7 @@ REQUIRED_BOX_TYPES = {b"mdat", b"moov", b"meta"}
 def has_jpeg_end_marker(file: IO[bytes]) -> bool:
     """Search backwards, since only a trailer such as a motion photo's video follows the marker."""
     # The segments before the scan can hold an EXIF thumbnail, which has its own end marker.
-    block_offsets = range(find_jpeg_scan_offset(file), file.seek(0, io.SEEK_END), SEARCH_BYTES)
+    block_offsets = range(_find_jpeg_scan_offset(file), file.seek(0, io.SEEK_END), SEARCH_BYTES)
     for offset in reversed(block_offsets):
         file.seek(offset)
         # The extra byte covers a marker that spans two blocks.
@@ -30,7 +30,7 @@ def has_jpeg_end_marker(file: IO[bytes]) -> bool:
     return False
 
 
-def find_jpeg_scan_offset(file: IO[bytes]) -> int:
+def _find_jpeg_scan_offset(file: IO[bytes]) -> int:
     offset = file.seek(len(JPEG_START_OF_IMAGE))
     while len(header := file.read(JPEG_SEGMENT_HEADER.size)) == JPEG_SEGMENT_HEADER.size:
         marker, segment_length = JPEG_SEGMENT_HEADER.unpack(header)

@@ -31,44 +31,44 @@ def receive_upload(*, record: RecordT, headers: UploadHeaders, blocks: Iterable[
     if record.is_size_declared and headers.total_bytes != record.size_bytes:
         message = f"File size {headers.total_bytes} does not match sizeBytes {record.size_bytes}"
         raise ApiError("size_mismatch", message, status_code=422)
-    check_start(record, headers)
+    _check_start(record, headers)
     release_connection()
     with spool_blocks(blocks) as body:
         if body.md5 != headers.md5 or body.size_bytes != headers.end - headers.start:
             message = f"X-Content-MD5 {headers.md5} does not match the body's MD5 {body.md5}"
             raise ApiError("checksum_mismatch", message, status_code=422)
-        if record.is_uploaded or headers.end <= count_held_bytes(record, headers):
+        if record.is_uploaded or headers.end <= _count_held_bytes(record, headers):
             return record
         if headers.end < headers.total_bytes:
-            return store_part(record, headers, body)
+            return _store_part(record, headers, body)
         if headers.start == 0:
-            return store_file(record, body)
-        return assemble_file(record, headers, body)
+            return _store_file(record, body)
+        return _assemble_file(record, headers, body)
 
 
-def count_held_bytes(record: UploadedFile, headers: UploadHeaders) -> int:
+def _count_held_bytes(record: UploadedFile, headers: UploadHeaders) -> int:
     """Return how much of the described file is stored. Parts of another size don't count."""
     is_same_file = record.is_uploaded or record.size_bytes == headers.total_bytes
     return record.received_bytes if is_same_file else 0
 
 
-def check_start(record: UploadedFile, headers: UploadHeaders) -> None:
-    held_bytes = count_held_bytes(record, headers)
+def _check_start(record: UploadedFile, headers: UploadHeaders) -> None:
+    held_bytes = _count_held_bytes(record, headers)
     if headers.start > held_bytes and not record.is_uploaded:
         raise RangeMismatchError(start=headers.start, received_bytes=held_bytes)
 
 
-def store_part(record: RecordT, headers: UploadHeaders, body: SpooledFile) -> RecordT:
+def _store_part(record: RecordT, headers: UploadHeaders, body: SpooledFile) -> RecordT:
     key = save_file(build_key(f"teams/{record.team_id}/parts"), body.file)
     with lock_team(record.team_id):
-        record = reload_record(record)
-        held_bytes = count_held_bytes(record, headers)
+        record = _reload_record(record)
+        held_bytes = _count_held_bytes(record, headers)
         if record.is_uploaded or not headers.start <= held_bytes < headers.end:
             # A concurrent request stored these bytes, or reset the upload.
             schedule_file_deletion([key])
         else:
             if held_bytes == 0:
-                delete_with_files(list_parts(record))
+                delete_with_files(_list_parts(record))
             UploadPart.objects.create(
                 model_label=record._meta.label,
                 record_id=record.pk,
@@ -83,23 +83,23 @@ def store_part(record: RecordT, headers: UploadHeaders, body: SpooledFile) -> Re
             }
             apply_changes(record, changes)
             get_upload_handler(record).publish_change(record)
-    check_start(record, headers)
+    _check_start(record, headers)
     return record
 
 
-def assemble_file(record: RecordT, headers: UploadHeaders, body: SpooledFile) -> RecordT:
-    parts = list(list_parts(record).order_by("end"))
+def _assemble_file(record: RecordT, headers: UploadHeaders, body: SpooledFile) -> RecordT:
+    parts = list(_list_parts(record).order_by("end"))
     release_connection()
-    with spool_blocks(concatenate_parts(parts, headers, body)) as complete_file:
+    with spool_blocks(_concatenate_parts(parts, headers, body)) as complete_file:
         if complete_file.size_bytes == headers.total_bytes:
-            return store_file(record, complete_file)
+            return _store_file(record, complete_file)
     # A part is gone: a concurrent request completed the upload, or the storage lost the part.
     record = reset_upload(record)
-    check_start(record, headers)
+    _check_start(record, headers)
     return record
 
 
-def concatenate_parts(
+def _concatenate_parts(
     parts: list[UploadPart], headers: UploadHeaders, body: SpooledFile
 ) -> Iterator[bytes]:
     """Yield the bytes of `parts` and then of `body`, without overlaps, stopping at any gap."""
@@ -118,7 +118,7 @@ def concatenate_parts(
         yield from iterate_blocks(body.file)
 
 
-def store_file(record: RecordT, complete_file: SpooledFile) -> RecordT:
+def _store_file(record: RecordT, complete_file: SpooledFile) -> RecordT:
     handler = get_upload_handler(record)
     try:
         media_info = handler.inspect_file(record, complete_file.file)
@@ -128,12 +128,12 @@ def store_file(record: RecordT, complete_file: SpooledFile) -> RecordT:
     key = build_key(f"teams/{record.team_id}/originals", get_extension(media_info.content_type))
     save_file(key, complete_file.file)
     with lock_team(record.team_id):
-        record = reload_record(record)
+        record = _reload_record(record)
         if record.is_uploaded:
             schedule_file_deletion([key])
             return record
         if record.received_bytes > 0:
-            delete_with_files(list_parts(record))
+            delete_with_files(_list_parts(record))
         changes = {
             "upload_state": UploadState.UPLOADED,
             "size_bytes": complete_file.size_bytes,
@@ -153,17 +153,17 @@ def store_file(record: RecordT, complete_file: SpooledFile) -> RecordT:
 def reset_upload(record: RecordT) -> RecordT:
     """Discard the parts of an incomplete upload, so that the client starts again from byte 0."""
     with lock_team(record.team_id):
-        record = reload_record(record)
+        record = _reload_record(record)
         if record.upload_state == UploadState.UPLOADING:
-            delete_with_files(list_parts(record))
+            delete_with_files(_list_parts(record))
             apply_changes(record, {"upload_state": UploadState.PENDING, "received_bytes": 0})
             get_upload_handler(record).publish_change(record)
     return record
 
 
-def list_parts(record: UploadedFile) -> QuerySet[UploadPart]:
+def _list_parts(record: UploadedFile) -> QuerySet[UploadPart]:
     return UploadPart.objects.filter(model_label=record._meta.label, record_id=record.pk)
 
 
-def reload_record(record: RecordT) -> RecordT:
+def _reload_record(record: RecordT) -> RecordT:
     return get_object_or_404(type(record), pk=record.pk)

@@ -40,10 +40,10 @@ def inspect_video(file: IO[bytes]) -> MediaInfo:
         if not any(packet.size for packet in container.demux(video=0)):
             raise InvalidMediaError("The video stream holds no frame")
         duration_s = measure_duration_s(container)
-        return MediaInfo(get_video_content_type(container), duration_s=duration_s)
+        return MediaInfo(_get_video_content_type(container), duration_s=duration_s)
 
 
-def get_video_content_type(container: InputContainer) -> str:
+def _get_video_content_type(container: InputContainer) -> str:
     demuxer_name = get_demuxer_name(container)
     if demuxer_name == "matroska":
         return "video/webm"

@@ -29,18 +29,18 @@ def create_annotation(
         annotation = capture.annotations.create(
             id=annotation_id, team_id=capture.team_id, author_id=membership.user_id, layer=layer
         )
-        set_current_annotation(capture, annotation)
+        _set_current_annotation(capture, annotation)
     return capture, True
 
 
 def clear_annotation(*, membership: Membership, capture_id: UUID) -> Capture:
     with lock_team(membership.team_id):
         capture = get_editable_capture(team_id=membership.team_id, capture_id=capture_id)
-        set_current_annotation(capture, None)
+        _set_current_annotation(capture, None)
     return capture
 
 
-def set_current_annotation(capture: Capture, annotation: Annotation | None) -> None:
+def _set_current_annotation(capture: Capture, annotation: Annotation | None) -> None:
     if apply_changes(capture, {"annotation": annotation}):
         record_capture_change(capture)
         refresh_project_cover(capture.project)

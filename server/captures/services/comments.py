@@ -2,12 +2,13 @@ from uuid import UUID
 
 from django.shortcuts import get_object_or_404
 
-from activity.models import Activity, ActivityType
+from activity.models import ActivityType
+from activity.services import delete_activities
 from captures.changes import record_capture_change
 from captures.models import Capture, Comment
 from captures.selectors import get_capture, get_editable_capture
 from captures.services.activity import record_capture_activity
-from changes.services import lock_team, record_deletion
+from changes.services import lock_team
 from teams.models import Membership
 from teams.permissions import check_is_author_or_admin
 
@@ -40,8 +41,7 @@ def delete_comment(*, membership: Membership, capture_id: UUID, comment_id: UUID
         check_is_author_or_admin(membership, comment.author_id)
         comment.delete()
         record_capture_change(capture)
-        activities = Activity.objects.filter(team_id=capture.team_id, ref_id=capture.id)
-        for activity in activities.filter(details__commentId=str(comment_id)):
-            record_deletion(activity)
-            activity.delete()
+        delete_activities(
+            team_id=capture.team_id, ref_ids=[capture.id], details={"commentId": str(comment_id)}
+        )
     return capture

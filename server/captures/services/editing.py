@@ -30,13 +30,13 @@ def update_capture(*, membership: Membership, capture_id: UUID, fields: dict[str
         project_id = changes.pop("project_id", capture.project_id)
         project = get_destination_project(team_id=team_id, project_id=project_id)
         if changes:
-            apply_field_changes(membership, capture, changes)
+            _apply_field_changes(membership, capture, changes)
         if project.id != capture.project_id:
-            move_captures(captures=[capture], project=project)
+            _move_captures(captures=[capture], project=project)
     return capture
 
 
-def apply_field_changes(membership: Membership, capture: Capture, changes: dict[str, Any]) -> None:
+def _apply_field_changes(membership: Membership, capture: Capture, changes: dict[str, Any]) -> None:
     if LOCATION_FIELDS & changes.keys():
         check_is_author(membership, capture.author_id)
         if capture.lat is not None:
@@ -57,7 +57,7 @@ def apply_field_changes(membership: Membership, capture: Capture, changes: dict[
     record_capture_change(capture)
 
 
-def move_captures(*, captures: Sequence[Capture], project: Project) -> None:
+def _move_captures(*, captures: Sequence[Capture], project: Project) -> None:
     """Move `captures` and their feed entries to `project`. The caller holds the team lock."""
     affected_project_ids = {project.id, *(capture.project_id for capture in captures)}
     for capture in captures:

@@ -13,7 +13,7 @@ from projects.models import Project
 
 
 def refresh_project_summary(project: Project) -> None:
-    counters = list_counted_captures(project.id).aggregate(
+    counters = _list_counted_captures(project.id).aggregate(
         capture_count=Count("*"), last_capture_at=Max("taken_at")
     )
     apply_changes(project, counters)
@@ -30,7 +30,7 @@ def increment_project_counters(capture: Capture) -> None:
 
 def refresh_project_cover(project: Project) -> None:
     """Display the chosen cover while it is in the project, or else the newest capture."""
-    captures = list_counted_captures(project.id).exclude(preview_key="")
+    captures = _list_counted_captures(project.id).exclude(preview_key="")
     captures = captures.select_related("annotation").order_by("-taken_at", "-id")
     chosen_id = project.cover_capture_id
     cover = (captures.filter(id=chosen_id).first() if chosen_id else None) or captures.first()
@@ -51,5 +51,5 @@ def apply_chosen_cover(project: Project, changed_fields: Collection[str]) -> Non
     refresh_project_cover(project)
 
 
-def list_counted_captures(project_id: UUID) -> QuerySet[Capture]:
+def _list_counted_captures(project_id: UUID) -> QuerySet[Capture]:
     return Capture.objects.filter(IS_UPLOADED_AND_LIVE, project_id=project_id)

@@ -11,13 +11,13 @@ def queue_missing_renditions() -> int:
     job_count = 0
     captures = Capture.objects.filter(upload_state=UploadState.UPLOADED)
     for capture in captures.select_related("annotation").iterator():
-        if has_missing_file(list_expected_keys(capture)):
+        if _has_missing_file(_list_expected_keys(capture)):
             create_rendition_job(capture_id=capture.id, kind=RenditionKind.IMAGES)
             job_count += 1
         annotation = capture.annotation
         if annotation is None or not annotation.is_uploaded:
             continue
-        if has_missing_file(list_image_keys(annotation)):
+        if _has_missing_file(_list_image_keys(annotation)):
             create_rendition_job(
                 capture_id=capture.id, annotation_id=annotation.id, kind=RenditionKind.IMAGES
             )
@@ -25,12 +25,12 @@ def queue_missing_renditions() -> int:
     return job_count
 
 
-def list_image_keys(source: Capture | Annotation) -> list[str]:
+def _list_image_keys(source: Capture | Annotation) -> list[str]:
     return [source.preview_key, source.print_copy_key, source.thumbnail_key]
 
 
-def list_expected_keys(capture: Capture) -> list[str]:
-    keys = list_image_keys(capture)
+def _list_expected_keys(capture: Capture) -> list[str]:
+    keys = _list_image_keys(capture)
     if capture.kind == CaptureKind.VIDEO and not capture.is_original_playable:
         keys.append(capture.playback_key)
     if capture.kind == CaptureKind.PHOTO and capture.content_type != JPEG_CONTENT_TYPE:
@@ -38,5 +38,5 @@ def list_expected_keys(capture: Capture) -> list[str]:
     return keys
 
 
-def has_missing_file(keys: list[str]) -> bool:
+def _has_missing_file(keys: list[str]) -> bool:
     return not all(key and default_storage.exists(key) for key in keys)

@@ -12,10 +12,10 @@ def create_rendition_job(
     *, capture_id: UUID, kind: RenditionKind, annotation_id: UUID | None = None
 ) -> None:
     job = RenditionJob.objects.create(capture_id=capture_id, annotation_id=annotation_id, kind=kind)
-    enqueue_rendition_job(job)
+    _enqueue_rendition_job(job)
 
 
-def enqueue_rendition_job(job: RenditionJob) -> None:
+def _enqueue_rendition_job(job: RenditionJob) -> None:
     # The tasks module imports this one.
     from captures.tasks import generate_images_task, generate_playback_task
 
@@ -27,7 +27,7 @@ def requeue_stalled_rendition_jobs() -> None:
     # Each kind has its own batch, so that a backlog of videos can't hold thumbnails back.
     for kind in RenditionKind:
         for job in list_stalled_jobs(RenditionJob.objects.filter(kind=kind)):
-            enqueue_rendition_job(job)
+            _enqueue_rendition_job(job)
 
 
 def claim_rendition_job(job_id: int) -> RenditionJob | None:

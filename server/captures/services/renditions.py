@@ -32,27 +32,27 @@ def generate_renditions(*, job_id: int) -> None:
     if job is None:
         return
     try:
-        changes = store_renditions(job)
+        changes = _store_renditions(job)
     except RefusedFileError as error:
         fail_rendition_job(job, str(error))
     else:
-        commit_renditions(job, changes)
+        _commit_renditions(job, changes)
 
 
-def store_renditions(job: RenditionJob) -> dict[str, Any]:
+def _store_renditions(job: RenditionJob) -> dict[str, Any]:
     source = job.annotation or job.capture
     directory = f"teams/{source.team_id}/renditions"
     with open_local_path(source.storage_key) as path, path.open("rb") as file:
         if job.kind == RenditionKind.PLAYBACK:
-            return store_playback_copy(file, directory)
+            return _store_playback_copy(file, directory)
         if job.capture.kind == CaptureKind.VIDEO:
-            return store_video_images(file, directory)
+            return _store_video_images(file, directory)
         if job.annotation or source.content_type == JPEG_CONTENT_TYPE:
-            return store_images(decode_image(file, PREVIEW_SHORT_EDGE_PX), directory)
-        return store_images_with_jpeg_copy(decode_image(file), directory)
+            return _store_images(decode_image(file, PREVIEW_SHORT_EDGE_PX), directory)
+        return _store_images_with_jpeg_copy(decode_image(file), directory)
 
 
-def store_images(image: Image.Image, directory: str) -> dict[str, Any]:
+def _store_images(image: Image.Image, directory: str) -> dict[str, Any]:
     renditions = encode_renditions(image)
     return {
         "preview_key": save_bytes(build_key(directory, ".jpg"), renditions.preview),
@@ -61,29 +61,29 @@ def store_images(image: Image.Image, directory: str) -> dict[str, Any]:
     }
 
 
-def store_images_with_jpeg_copy(image: Image.Image, directory: str) -> dict[str, Any]:
+def _store_images_with_jpeg_copy(image: Image.Image, directory: str) -> dict[str, Any]:
     jpeg = encode_jpeg(image, quality=FULL_RESOLUTION_QUALITY)
     jpeg_key = save_bytes(build_key(directory, ".jpg"), jpeg)
-    return {**store_images(image, directory), "jpeg_key": jpeg_key}
+    return {**_store_images(image, directory), "jpeg_key": jpeg_key}
 
 
-def store_video_images(file: IO[bytes], directory: str) -> dict[str, Any]:
+def _store_video_images(file: IO[bytes], directory: str) -> dict[str, Any]:
     poster = decode_poster(file)
     return {
         "width": poster.width,
         "height": poster.height,
         "is_original_playable": is_browser_playable(file),
-        **store_images(poster, directory),
+        **_store_images(poster, directory),
     }
 
 
-def store_playback_copy(file: IO[bytes], directory: str) -> dict[str, Any]:
+def _store_playback_copy(file: IO[bytes], directory: str) -> dict[str, Any]:
     with tempfile.NamedTemporaryFile() as output_file:
         transcode_to_h264(file, Path(output_file.name))
         return {"playback_key": save_file(build_key(directory, ".mp4"), output_file)}
 
 
-def commit_renditions(claimed_job: RenditionJob, changes: dict[str, Any]) -> None:
+def _commit_renditions(claimed_job: RenditionJob, changes: dict[str, Any]) -> None:
     key_names = changes.keys() & list_key_field_names(Capture)
     with lock_team(claimed_job.capture.team_id):
         jobs = RenditionJob.objects.select_related("capture__project", "annotation")

@@ -19,7 +19,7 @@ def delete_capture(*, membership: Membership, capture_id: UUID) -> None:
         capture = get_capture(team_id=membership.team_id, capture_id=capture_id)
         check_is_author_or_admin(membership, capture.author_id)
         if capture.deleted_at is None:
-            set_deleted_at(capture, timezone.now())
+            _set_deleted_at(capture, timezone.now())
 
 
 def restore_capture(*, membership: Membership, capture_id: UUID) -> Capture:
@@ -28,11 +28,11 @@ def restore_capture(*, membership: Membership, capture_id: UUID) -> Capture:
         check_is_author_or_admin(membership, capture.author_id)
         get_writable_project(team_id=membership.team_id, project_id=capture.project_id)
         if capture.deleted_at is not None:
-            set_deleted_at(capture, None)
+            _set_deleted_at(capture, None)
     return capture
 
 
-def set_deleted_at(capture: Capture, deleted_at: datetime | None) -> None:
+def _set_deleted_at(capture: Capture, deleted_at: datetime | None) -> None:
     apply_changes(capture, {"deleted_at": deleted_at})
     record_capture_change(capture)
     notify_checklist_item(capture, capture.checklist_item_id)

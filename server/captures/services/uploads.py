@@ -19,7 +19,7 @@ from mediafiles.upload_handlers import UploadHandler
 from mediafiles.videos import inspect_video
 
 
-def inspect_capture_file(capture: Capture, file: IO[bytes]) -> MediaInfo:
+def _inspect_capture_file(capture: Capture, file: IO[bytes]) -> MediaInfo:
     is_photo = capture.kind == CaptureKind.PHOTO
     media_info = inspect_image(file) if is_photo else run_isolated(inspect_video, file)
     check_limit("Video duration in seconds", media_info.duration_s or 0, MAX_VIDEO_DURATION_S)
@@ -28,7 +28,7 @@ def inspect_capture_file(capture: Capture, file: IO[bytes]) -> MediaInfo:
     return media_info
 
 
-def complete_capture_upload(capture: Capture, media_info: MediaInfo) -> None:
+def _complete_capture_upload(capture: Capture, media_info: MediaInfo) -> None:
     apply_recorded_fields(capture, media_info)
     changes: dict[str, Any]
     if media_info.duration_s is None:
@@ -50,19 +50,19 @@ def complete_capture_upload(capture: Capture, media_info: MediaInfo) -> None:
     create_rendition_job(capture_id=capture.id, kind=RenditionKind.IMAGES)
 
 
-def complete_annotation_upload(annotation: Annotation, media_info: MediaInfo) -> None:
+def _complete_annotation_upload(annotation: Annotation, media_info: MediaInfo) -> None:
     create_rendition_job(
         capture_id=annotation.capture_id, annotation_id=annotation.id, kind=RenditionKind.IMAGES
     )
 
 
 CAPTURE_UPLOAD_HANDLER = UploadHandler(
-    inspect_file=inspect_capture_file,
-    complete_upload=complete_capture_upload,
+    inspect_file=_inspect_capture_file,
+    complete_upload=_complete_capture_upload,
     publish_change=record_capture_change,
 )
 ANNOTATION_UPLOAD_HANDLER: UploadHandler[Annotation] = UploadHandler(
     inspect_file=lambda annotation, file: inspect_image(file),
-    complete_upload=complete_annotation_upload,
+    complete_upload=_complete_annotation_upload,
     publish_change=lambda annotation: record_capture_change(annotation.capture),
 )

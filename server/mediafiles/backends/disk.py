@@ -18,25 +18,25 @@ class DurableFileSystemStorage(FileSystemStorage):
 
     def _save(self, name: str, content: "File[bytes]") -> str:
         path = Path(self.path(name))
-        create_directory(path.parent)
+        _create_directory(path.parent)
         temporary_path = path.with_name(f"{uuid.uuid4().hex}.tmp")
         try:
             with temporary_path.open("xb") as output_file:
                 for block_number, block in enumerate(content.chunks(WRITE_BLOCK_BYTES), start=1):
                     output_file.write(block)
                     if block_number % BLOCKS_PER_WRITEBACK == 0:
-                        start_writeback(output_file)
+                        _start_writeback(output_file)
                 output_file.flush()
                 os.fsync(output_file.fileno())
             temporary_path.replace(path)
         except BaseException:
             temporary_path.unlink(missing_ok=True)
             raise
-        sync_directory(path.parent)
+        _sync_directory(path.parent)
         return name
 
 
-def start_writeback(file: IO[bytes]) -> None:
+def _start_writeback(file: IO[bytes]) -> None:
     """Have Linux write `file` to the disk now, and not only in the final fsync.
 
     It also keeps a large export from pushing the thumbnails out of the page cache.
@@ -45,15 +45,15 @@ def start_writeback(file: IO[bytes]) -> None:
         os.posix_fadvise(file.fileno(), 0, 0, os.POSIX_FADV_DONTNEED)
 
 
-def create_directory(directory: Path) -> None:
+def _create_directory(directory: Path) -> None:
     if directory.is_dir():
         return
-    create_directory(directory.parent)
+    _create_directory(directory.parent)
     directory.mkdir(exist_ok=True)
-    sync_directory(directory.parent)
+    _sync_directory(directory.parent)
 
 
-def sync_directory(directory: Path) -> None:
+def _sync_directory(directory: Path) -> None:
     """Flush the entries of `directory`; the fsync of a file does not cover its name."""
     descriptor = os.open(directory, os.O_RDONLY)
     try:

@@ -1,14 +1,13 @@
 import uuid
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from captures import registry
 from captures.selectors import list_synced_captures
 from captures.serializers import CaptureSerializer
 from tests.captures.factories import AnnotationFactory, CaptureFactory, CommentFactory
 from tests.projects.factories import ProjectFactory
+from tests.queries import count_queries
 
 ITEM_ID = uuid.uuid4()
 
@@ -25,19 +24,17 @@ def add_commented_capture(project):
     CommentFactory(capture=AnnotationFactory(capture__project=project).capture)
 
 
-def count_serialization_queries(team):
-    with CaptureQueriesContext(connection) as queries:
-        assert CaptureSerializer(list_synced_captures(team_id=team.id), many=True).data
-    return len(queries)
+def serialize_captures(team):
+    assert CaptureSerializer(list_synced_captures(team_id=team.id), many=True).data
 
 
 def test_query_count_does_not_grow_with_the_number_of_captures(team, project):
     add_commented_capture(project)
-    expected_count = count_serialization_queries(team)
+    expected_count = count_queries(serialize_captures, team)
 
     add_commented_capture(project)
 
-    assert count_serialization_queries(team) == expected_count
+    assert count_queries(serialize_captures, team) == expected_count
 
 
 def test_change_listener_receives_the_changed_capture(member_client, capture, monkeypatch):

@@ -8,7 +8,7 @@ from django.db import transaction
 from kombu.exceptions import OperationalError
 
 from common.jobs import enqueue_on_commit, publish_on_commit
-from common.tasks import delete_expired_counters
+from common.tasks import delete_expired_counters_task
 from config.celery import app
 from mediafiles.tasks import delete_scheduled_files_task
 from tests.concurrency import TIMEOUT_S
@@ -49,12 +49,12 @@ def test_commit_does_not_wait_for_the_broker(run_commit_hooks, monkeypatch):
 
 
 def test_periodic_task_is_in_the_beat_schedule():
-    assert app.conf.beat_schedule[delete_expired_counters.name]["schedule"] == 3600
+    assert app.conf.beat_schedule[delete_expired_counters_task.name]["schedule"] == 3600
 
 
 @pytest.mark.parametrize(
     ("task", "expected_queue"),
-    [(delete_scheduled_files_task, "slow"), (delete_expired_counters, "default")],
+    [(delete_scheduled_files_task, "slow"), (delete_expired_counters_task, "default")],
 )
 def test_task_is_routed_by_its_base_class(task, expected_queue):
     route = app.amqp.router.route({}, task.name, task_type=task)
@@ -66,4 +66,4 @@ def test_memory_error_does_not_reach_celery(monkeypatch):
     monkeypatch.setattr("common.attempts.delete_expired_counters", Mock(side_effect=MemoryError))
 
     with pytest.raises(RuntimeError, match="ran out of memory"):
-        delete_expired_counters()
+        delete_expired_counters_task()

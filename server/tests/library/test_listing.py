@@ -11,16 +11,11 @@ from tests.captures.factories import CaptureFactory, CommentFactory
 from tests.library.pages import fetch_library_ids
 from tests.mediafiles.samples import build_image
 from tests.mediafiles.transfers import put_file
+from tests.queries import count_queries
 from tests.replies import get_error
 from tests.tags.factories import create_capture_tag
 
 TAKEN_AT = datetime(2026, 3, 5, 5, tzinfo=UTC)
-
-
-def count_queries(client, **query):
-    with CaptureQueriesContext(connection) as queries:
-        fetch_library_ids(client, **query)
-    return len(queries)
 
 
 def create_entries(project, lexemes):
@@ -141,13 +136,13 @@ def test_pages_hold_each_match_once_newest_first(
 
 def test_query_count_does_not_grow_with_the_page(viewer_client, member, create_capture):
     create_capture_tag(member, create_capture(), "Leak")
-    expected_count = count_queries(viewer_client, search="leak")
+    expected_count = count_queries(fetch_library_ids, viewer_client, search="leak")
     for index in range(10):
         capture = create_capture()
         create_capture_tag(member, capture, f"Leak {index}")
         CommentFactory(capture=capture)
 
-    assert count_queries(viewer_client, search="leak") == expected_count
+    assert count_queries(fetch_library_ids, viewer_client, search="leak") == expected_count
 
 
 @pytest.mark.parametrize("search", ["asbestos", "zeppelin"])
