@@ -9,7 +9,7 @@ import ActionSheet from './ActionSheet';
 import Icon from './Icon';
 import Touchable from './Touchable';
 
-const DRAG_DELAY_MS = 150;
+const DRAG_DELAY_MS = 300;
 // Above the 8 to 10 points at which a phone starts to scroll, so that a swipe still scrolls.
 const DRAG_ACTIVATION_DISTANCE = 12;
 
