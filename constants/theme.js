@@ -33,7 +33,7 @@ export const radius = { sm: 8, md: 12, lg: 20, pill: 999 };
 export const GUTTER = spacing.lg;
 export const TOUCH_TARGET = 48;
 export const CONTROL_HEIGHT = 52;
-export const MAX_CONTENT_WIDTH = 720;
+const MAX_CONTENT_WIDTH = 720;
 export const MAX_FONT_MULTIPLIER = 1.6;
 export const PHOTO_BACKDROP_COLOR = '#000000';
 

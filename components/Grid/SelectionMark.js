@@ -27,7 +27,7 @@ const useStyles = createThemedStyles((colors) => ({
     height: 26,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: '#00000040',
+    backgroundColor: '#00000066',
     borderColor: colors.onOverlay,
     borderRadius: radius.pill,
     borderWidth: 2,

@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightContext, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
@@ -28,6 +28,11 @@ const OTHER_TABS = [
   { name: 'Links', TabComponent: LinksTab },
   { name: 'Reports', TabComponent: ReportsTab },
 ];
+
+// This tab bar is at the top, so useBottomInset must not assume that it covers the home bar.
+const renderTabLayout = ({ children }) => (
+  <BottomTabBarHeightContext value={undefined}>{children}</BottomTabBarHeightContext>
+);
 
 const ProjectScreen = ({ route }) => {
   const { projectId } = route.params;
@@ -59,6 +64,7 @@ const ProjectScreen = ({ route }) => {
       />
       <Tabs.Navigator
         backBehavior="none"
+        screenLayout={renderTabLayout}
         tabBar={(props) => <ProjectTabBar {...props} />}
         screenListeners={({ route: tab }) => ({ focus: () => handleTabFocus(tab.name) })}
         screenOptions={({ route: tab }) => ({

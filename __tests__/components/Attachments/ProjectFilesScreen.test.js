@@ -64,7 +64,7 @@ it('asks for a connection to open a file that is not on the phone', async () => 
 
   openFiles();
 
-  expect(await findButton(/Connect to use this/)).toBeDisabled();
+  expect(await screen.findByRole('button', { name: /Connect to use this/ })).toBeDisabled();
 });
 
 it('deletes a file after a confirmation', async () => {

@@ -52,7 +52,7 @@ it('disables the merge offline', async () => {
 
   await openMenu();
 
-  expect(await findButton(/Merge into another project/)).toBeDisabled();
+  expect(await screen.findByRole('button', { name: /Merge into another project/ })).toBeDisabled();
 });
 
 it('offers a member no merge', async () => {

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createProject } from '../../../dev/apiClient/projects';
 import { createTestTeam } from '../../support/createTestTeam';
@@ -7,15 +8,21 @@ import { renderScreen, startScreenPhone } from '../../support/renderScreen';
 import { uploadPhoto } from '../../support/uploadPhoto';
 
 const DAY_MS = 86_400_000;
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 
 let team, phone, user;
 
 beforeEach(async () => {
+  useSafeAreaInsets.mockReturnValue(INSETS);
   ({ team } = await createTestTeam());
   const { id: projectId } = await createProject(team.admin);
   await uploadPhoto(team.member, { projectId });
   phone = await startScreenPhone({ account: team.member });
   ({ user } = renderScreen(phone, 'Project', { projectId }));
+});
+
+it('keeps the camera button above the home bar', async () => {
+  expect(await findButton('Take photo')).toHaveStyle({ bottom: INSETS.bottom });
 });
 
 it('heads the photos "Yesterday" after a day in the background', async () => {
