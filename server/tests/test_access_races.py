@@ -54,7 +54,7 @@ def test_write_by_a_deleted_account_is_no_server_error(route, second_admin, run_
 
 def test_removed_admin_creates_no_invite(admin, second_admin, run_after_access_check):
     run_after_access_check(
-        TeamView, lambda: remove_member(second_admin=admin, user_id=second_admin.user_id)
+        TeamView, lambda: remove_member(actor=admin, user_id=second_admin.user_id)
     )
 
     response = create_team_client(second_admin).post("/invites", LINK_INVITE)
