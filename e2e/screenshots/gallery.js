@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
+import { createAnnotation } from '../../dev/apiClient/annotations';
 import { uploadCapture } from '../../dev/apiClient/captures';
 import { createLink, revokeLink } from '../../dev/apiClient/links';
 import { createProject } from '../../dev/apiClient/projects';
@@ -65,6 +66,12 @@ for (const language of Object.keys(LANGUAGE_TAGS)) {
     await addCapture({ area: 'Street', kind: 'video', content: fs.readFileSync(VIDEO_PATH) });
     await page.reload();
     await capturePage(page, 'by-area');
+
+    const { annotation } = await createAnnotation(member, { capture: before });
+    await member.api.uploadFile(`/annotations/${annotation.id}/file`, readScene('roof-damage'));
+    await page.reload();
+    await page.locator('summary').click();
+    await capturePage(page, 'download-menu');
 
     await member.api.patch(`/projects/${projectId}`, { name: MARKUP_TEXT });
     await addCapture({ caption: `${MARKUP_TEXT} `.repeat(20) });
