@@ -24,21 +24,43 @@ const ChipGroup = ({ label, children }) => (
   </View>
 );
 
-const TagForm = ({ captureIds, draftStore, onClose }) => {
+/** useTagEditor, with the typed text and the tag name that it spells. */
+const useTagForm = ({ captureIds, draftStore }) => {
   const { t } = useTranslation();
   const { text, setText } = useStore(draftStore);
-  const { teamTags, appliedTags, addTag, removeTag } = useTagEditor(captureIds);
-  if (!teamTags) return null;
+  const editor = useTagEditor(captureIds);
+  const { teamTags = [] } = editor;
 
-  const total = captureIds.length;
   const starterNames = STARTER_TAG_KEYS.map((key) => t(`tags.starters.${key}`));
   const knownNames = [
     ...teamTags.map(({ name }) => name),
     ...starterNames.filter((name) => !findTagByName(teamTags, name)),
   ];
-  const knownName = knownNames.find((name) => isSameTagName(name, text));
-  const typedName = knownName ?? cleanTagName(text);
-  const isNewName = Boolean(typedName) && !knownName;
+  const typedName = knownNames.find((name) => isSameTagName(name, text)) ?? cleanTagName(text);
+  return { ...editor, text, setText, knownNames, typedName };
+};
+
+const DoneButton = ({ onClose, ...formProps }) => {
+  const { t } = useTranslation();
+  const { typedName, setText, addTag } = useTagForm(formProps);
+
+  const submitAndClose = async () => {
+    if (typedName && !(await addTag(typedName))) return;
+    setText('');
+    onClose();
+  };
+
+  return <Button label={t('common.done')} onPress={submitAndClose} />;
+};
+
+const TagForm = (formProps) => {
+  const { t } = useTranslation();
+  const { teamTags, appliedTags, text, knownNames, typedName, setText, addTag, removeTag } =
+    useTagForm(formProps);
+  if (!teamTags) return null;
+
+  const total = formProps.captureIds.length;
+  const isNewName = Boolean(typedName) && !knownNames.includes(typedName);
   const suggestedNames = knownNames
     .filter((name) => findTagByName(appliedTags, name)?.captureCount !== total)
     .filter((name) => matchesSearch(name, text))
@@ -47,11 +69,6 @@ const TagForm = ({ captureIds, draftStore, onClose }) => {
   const submitName = async (name) => {
     setText('');
     if (name && !(await addTag(name))) setText(text);
-  };
-  const submitAndClose = async () => {
-    if (typedName && !(await addTag(typedName))) return;
-    setText('');
-    onClose();
   };
 
   return (
@@ -101,7 +118,6 @@ const TagForm = ({ captureIds, draftStore, onClose }) => {
           )}
         </ChipGroup>
       )}
-      <Button label={t('common.done')} onPress={submitAndClose} />
     </>
   );
 };
@@ -110,19 +126,17 @@ const TagForm = ({ captureIds, draftStore, onClose }) => {
 const TagSheet = ({ captures, isVisible, onClose }) => {
   const { t } = useTranslation();
   const draftStore = useDraftStore();
+  const formProps = { captureIds: captures.map(({ id }) => id), draftStore };
 
   return (
     <Sheet
       isVisible={isVisible}
       title={t('tags.title')}
       subtitle={captures.length > 1 && t('common.photoCount', { count: captures.length })}
+      footer={<DoneButton {...formProps} onClose={onClose} />}
       onClose={onClose}
     >
-      <TagForm
-        captureIds={captures.map(({ id }) => id)}
-        draftStore={draftStore}
-        onClose={onClose}
-      />
+      <TagForm {...formProps} />
     </Sheet>
   );
 };
