@@ -11,8 +11,9 @@ import { useSheets } from '../Common/useSheets';
 import AreaSheet from '../Labels/AreaSheet';
 import StageSheet from '../Labels/StageSheet';
 
-// In a narrower window, the team-only text would leave no room for the area's name.
-const MIN_WIDTH_FOR_THREE_TEXTS = 360;
+// In a narrower window, the team-only text would leave no room for the area's.
+const MIN_WIDTH_WITH_TITLES = 300;
+const MIN_WIDTH_WITH_VALUES = 360;
 
 const PickerChip = ({ labelName, value, style, onPress }) => {
   const styles = useStyles();
@@ -40,6 +41,32 @@ const PickerChip = ({ labelName, value, style, onPress }) => {
   );
 };
 
+/** While off, it looks like an unset PickerChip, so that its text is not taken for the state. */
+const TeamOnlyChip = ({ isOn, hasText, onPress }) => {
+  const styles = useStyles();
+  const { t } = useTranslation();
+
+  return (
+    <Touchable
+      role="switch"
+      aria-label={t('camera.teamOnly')}
+      aria-checked={isOn}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <OverlayPill style={[styles.chip, isOn && styles.teamOnly]}>
+        {isOn && <Icon name="lock-closed" size={15} color="background" />}
+        {hasText && (
+          <AppText variant="label" color={isOn ? 'background' : 'body'}>
+            {t('camera.teamOnly')}
+          </AppText>
+        )}
+        {!isOn && <Icon name={hasText ? 'add' : 'lock-open-outline'} size={15} />}
+      </OverlayPill>
+    </Touchable>
+  );
+};
+
 /** With hasPickers false, only the team-only switch shows. */
 const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
   const styles = useStyles();
@@ -47,9 +74,7 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
   const { openSheet, getSheetProps } = useSheets();
   const { width, fontScale } = useWindowDimensions();
   const { area, stage, isInternal } = labels;
-  const hasPickedValue = hasPickers && Boolean(area || stage);
-  const hasTeamOnlyText = !hasPickedValue || width / fontScale >= MIN_WIDTH_FOR_THREE_TEXTS;
-  const teamOnlyColor = isInternal ? 'background' : 'text';
+  const minWidth = area || stage ? MIN_WIDTH_WITH_VALUES : MIN_WIDTH_WITH_TITLES;
 
   return (
     <View style={styles.row}>
@@ -68,26 +93,11 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
           />
         </>
       )}
-      <Touchable
-        role="switch"
-        aria-label={t('camera.teamOnly')}
-        aria-checked={isInternal}
+      <TeamOnlyChip
+        isOn={isInternal}
+        hasText={!hasPickers || width / fontScale >= minWidth}
         onPress={() => onChange({ isInternal: !isInternal })}
-        style={styles.target}
-      >
-        <OverlayPill style={[styles.chip, isInternal && styles.teamOnly]}>
-          <Icon
-            name={isInternal ? 'lock-closed' : 'lock-open-outline'}
-            size={16}
-            color={teamOnlyColor}
-          />
-          {hasTeamOnlyText && (
-            <AppText variant="label" color={teamOnlyColor}>
-              {t('camera.teamOnly')}
-            </AppText>
-          )}
-        </OverlayPill>
-      </Touchable>
+      />
       <AreaSheet
         {...getSheetProps('area')}
         subtitle={t('camera.area.subtitle')}
@@ -105,14 +115,14 @@ const LabelChips = ({ projectId, labels, hasPickers, onChange }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { maxWidth: '100%', flexDirection: 'row', alignSelf: 'center', gap: spacing.sm },
+  row: { maxWidth: '100%', flexDirection: 'row', alignSelf: 'center', gap: spacing.xs + 2 },
   target: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
   chip: {
     minHeight: 34,
     minWidth: TOUCH_TARGET,
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.sm + 2,
   },
   teamOnly: { backgroundColor: colors.warning },
   shrinking: { flexShrink: 1 },

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { radius, spacing } from '../../constants/theme';
 import { getProject } from '../../tools/database/projects';
@@ -17,6 +17,8 @@ import CaptureImage from '../Grid/CaptureImage';
 import RecordRow from '../Voice/RecordRow';
 import { useVoiceRecorder } from '../Voice/useVoiceRecorder';
 
+const PICTURE_HEIGHT_FRACTION = 0.28;
+
 // The recorder unmounts with the sheet's content, so closing the sheet saves a running recording.
 const LastShotCaptions = ({ capture }) => {
   const recorder = useVoiceRecorder(capture.id);
@@ -31,6 +33,7 @@ const LastShotCaptions = ({ capture }) => {
 const LastShotSheet = ({ isVisible, capture, onMove, onClose }) => {
   const navigation = useNavigation();
   const { t, formatSiteDateTime } = useTranslation();
+  const pictureHeight = PICTURE_HEIGHT_FRACTION * useWindowDimensions().height;
   const { projectId } = capture;
   const { data: project } = useDatabaseQuery(getProject, { projectId });
   const details = [
@@ -59,7 +62,11 @@ const LastShotSheet = ({ isVisible, capture, onMove, onClose }) => {
       onClose={onClose}
     >
       <Touchable onPress={openCapture}>
-        <CaptureImage capture={capture} variant="preview" style={styles.picture}>
+        <CaptureImage
+          capture={capture}
+          variant="preview"
+          style={[styles.picture, { height: pictureHeight }]}
+        >
           <OverlayPill style={styles.hint}>
             <Icon name="expand" size={16} />
             <AppText variant="label">{t('camera.lastShot.open')}</AppText>
@@ -88,7 +95,7 @@ const LastShotSheet = ({ isVisible, capture, onMove, onClose }) => {
 };
 
 const styles = StyleSheet.create({
-  picture: { aspectRatio: 3 / 2, borderRadius: radius.md },
+  picture: { borderRadius: radius.md },
   hint: {
     position: 'absolute',
     right: spacing.sm,

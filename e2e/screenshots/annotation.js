@@ -1,6 +1,13 @@
 import { uploadCapture } from '../../dev/apiClient/captures';
 import { createProject } from '../../dev/apiClient/projects';
-import { addText, chooseOption, drawShape, openCapture } from '../support/captureSteps';
+import {
+  addText,
+  chooseOption,
+  drawShape,
+  getCanvas,
+  openCapture,
+  spreadFingers,
+} from '../support/captureSteps';
 import { expect, test } from '../support/fixtures';
 import { captureState } from '../support/screenshots/capture';
 
@@ -28,7 +35,8 @@ test('annotate', async ({ team, openPhone }) => {
 
   await phone.setConnectionType('none');
   await chooseOption(phone, 'Arrow');
-  await captureState(phone, 'offline');
+  await spreadFingers(getCanvas(phone));
+  await captureState(phone, 'offline and zoomed');
 
   await phone.getButton('Cancel').click();
   await captureState(phone, 'discard');

@@ -23,7 +23,7 @@ const seedProject = async (team) => {
     stage: 'before',
     caption: 'Water stain on ceiling, about two feet across',
   });
-  const context = { ...team, captures: { water: [stain], roof: [stain] } };
+  const context = { ...team, stainCapture: stain, captures: { roof: [stain] } };
   await Promise.all(
     [seedAnnotations, seedComments, seedVoiceCaptions].map((step) => step(context)),
   );
