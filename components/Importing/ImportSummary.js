@@ -1,3 +1,6 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../constants/theme';
 import { listCapturesByIds } from '../../tools/database/captures';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -22,9 +25,13 @@ const ImportSummary = ({ summary }) => {
       {captureIds.length > 0 && (
         <>
           <ThumbnailStrip captures={captures} totalCount={captures.length} />
-          <AppText variant="subtitle" color="body">
-            {notes.filter(Boolean).join(' ')}
-          </AppText>
+          <View style={styles.notes}>
+            {notes.filter(Boolean).map((note) => (
+              <AppText key={note} variant="subtitle">
+                {note}
+              </AppText>
+            ))}
+          </View>
         </>
       )}
       {skippedCount > 0 && (
@@ -40,5 +47,9 @@ const ImportSummary = ({ summary }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  notes: { gap: spacing.xs },
+});
 
 export default ImportSummary;

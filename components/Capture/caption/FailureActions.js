@@ -55,7 +55,6 @@ const FailureActions = ({ captureId, voiceCaption, onType }) => {
           label={t('common.delete')}
           aria-label={t('capture.caption.delete.action')}
           onPress={() => setIsConfirming(true)}
-          style={styles.button}
         />
       )}
       <ConfirmSheet
