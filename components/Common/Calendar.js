@@ -58,7 +58,7 @@ const Calendar = ({ value, minDay, maxDay, onChange }) => {
       monthTitleStyle={typography.heading}
       yearTitleStyle={typography.heading}
       headerWrapperStyle={styles.header}
-      dayLabelsWrapper={{ ...styles.weekdays, width }}
+      dayLabelsWrapper={styles.weekdays}
       customDayHeaderStyles={() => ({ textStyle: styles.weekday })}
       customDatesStyles={() => ({
         allowDisabled: true,
@@ -84,7 +84,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   weekdays: { borderTopWidth: 0, borderBottomWidth: 0 },
-  weekday: { ...typography.detail, flexShrink: 1, color: colors.muted },
+  weekday: { ...typography.detail, color: colors.muted },
   dayCell: { height: TOUCH_TARGET },
   // CalendarPicker applies its own 30-point width and height last, so only minimums enlarge a day.
   day: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, borderRadius: radius.pill },

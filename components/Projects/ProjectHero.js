@@ -16,7 +16,7 @@ import CaptureImage from '../Grid/CaptureImage';
 export const useHeroHeight = () => (useIsTablet() ? 280 : 176);
 
 const { background } = darkTheme.colors;
-const SHADE_COLORS = [`${background}8C`, `${background}40`, `${background}B3`, `${background}F2`];
+const SHADE_COLORS = [`${background}8C`, `${background}66`, `${background}B3`, `${background}F2`];
 
 /** The project's header over its cover photo. */
 const ProjectHero = ({ project, actions }) => {

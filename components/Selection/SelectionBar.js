@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { GUTTER } from '../../constants/theme';
+import { GUTTER, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import ActionSheet from '../Common/ActionSheet';
@@ -87,7 +87,7 @@ const SelectionBar = ({ selection, onSelectAll, style }) => {
 const useStyles = createThemedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopColor: colors.border, borderTopWidth: 1 },
   summary: { flexDirection: 'row', alignItems: 'center', paddingRight: GUTTER },
-  count: { flex: 1 },
+  count: { flex: 1, marginRight: spacing.sm },
 }));
 
 export default SelectionBar;
