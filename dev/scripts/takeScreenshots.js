@@ -67,8 +67,9 @@ const takeScreenshots = async () => {
     ['test', '--config', CONFIG_PATH, '--grep', options.grep, ...scenarioPaths],
     { env, stdio: 'inherit' },
   );
-  for (const groupDirectory of areas.flatMap(listGroupDirectories)) {
-    console.log((await writeContactSheets(groupDirectory)).join('\n'));
+  for (const area of areas) {
+    const sheetPaths = await Promise.all(listGroupDirectories(area).map(writeContactSheets));
+    console.log(sheetPaths.flat().join('\n'));
   }
   process.exitCode = status ?? 1;
 };
