@@ -48,14 +48,15 @@ def _build_overview(content: ReportContent, width: float, free_height: float) ->
         return fact_grid
 
     wide_image_height = width * content.cover_image.height / content.cover_image.width
-    if wide_image_height + BLOCK_GAP + measure_height(fact_grid, width) <= free_height:
+    if wide_image_height + FACT_GAP + measure_height(fact_grid, width) <= free_height:
         image = FittedImage(content.cover_image, width, wide_image_height)
-        return [image, Spacer(0, BLOCK_GAP), *fact_grid]
+        return [image, Spacer(0, FACT_GAP), *fact_grid]
 
     image = FittedImage(
         content.cover_image, width * SIDE_IMAGE_WIDTH_RATIO, max(free_height, SIDE_IMAGE_HEIGHT)
     )
-    fact_column = [flowable for fact in facts for flowable in fact]
+    # Without its leading spacer, the first fact aligns with the top of the image.
+    fact_column = [flowable for fact in facts for flowable in fact][1:]
     image_column_width = image.width + 8
     fact_column_width = width - image_column_width - theme.COLUMN_GAP
     return [build_columns([[image], fact_column], [image_column_width, fact_column_width])]
@@ -63,9 +64,9 @@ def _build_overview(content: ReportContent, width: float, free_height: float) ->
 
 def _build_fact(label: str, value: str) -> list[Flowable]:
     return [
+        Spacer(0, FACT_GAP),
         TextBlock(label, theme.DETAIL_STYLE),
         TextBlock(value, theme.SUBHEADING_STYLE),
-        Spacer(0, FACT_GAP),
     ]
 
 

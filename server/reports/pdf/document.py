@@ -35,8 +35,7 @@ def write_pdf(
         return bookmarks[-1]
 
     for section in content.sections:
-        photo_range = _format_photo_range(section)
-        bookmark = add_bookmark(section.title, photo_range) if section.title else None
+        bookmark = add_bookmark(section.title or gettext("Photos"), _format_photo_range(section))
         body += build_photo_rows(section, bookmark, grid)
     for checklist in content.checklists:
         title = gettext("Checklist: %(name)s") % {"name": checklist.name}

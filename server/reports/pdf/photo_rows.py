@@ -45,9 +45,7 @@ class PhotoRow(Flowable):
         self.cells.drawOn(self.canv, 0, self.height - self.heading_height - self.cells_height)
 
 
-def build_photo_rows(
-    section: PhotoSection, bookmark: Bookmark | None, grid: PhotoGrid
-) -> list[Flowable]:
+def build_photo_rows(section: PhotoSection, bookmark: Bookmark, grid: PhotoGrid) -> list[Flowable]:
     if grid.photos_per_page == 4 and len(section.groups) == 1:
         # A section's only photo would leave half of its row empty.
         grid = replace(grid, photos_per_page=2)

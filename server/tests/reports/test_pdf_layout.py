@@ -5,6 +5,7 @@ import pytest
 from captures.models import MAX_CAPTION_LENGTH
 from reports.models import MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH
 from tests.captures.factories import UploadedCaptureFactory
+from tests.checklists.factories import ChecklistFactory, ChecklistItemFactory
 from tests.mediafiles.samples import build_image
 from tests.reports.documents import (
     count_photos_per_page,
@@ -96,6 +97,45 @@ def test_contents_give_the_page_of_each_section(member_client, project):
     pdf = create_pdf(member_client, captures, perPage=2)
 
     assert "Contents Roof Photos 1–2 2 Attic Photo 3 3" in extract_text(pdf.pages[0])
+
+
+def test_contents_list_photos_that_have_no_section(member_client, project):
+    ChecklistItemFactory(checklist=ChecklistFactory(project=project))
+    captures = UploadedCaptureFactory.create_batch(2, project=project)
+
+    pdf = create_pdf(member_client, captures, withSections=False, withChecklists=True)
+
+    assert "Contents Photos Photos 1–2 2 Checklist" in extract_text(pdf.pages[0])
+
+
+def test_long_checklist_repeats_its_name_on_each_following_page(member_client, project):
+    checklist = ChecklistFactory(project=project, name="Dry-in")
+    ChecklistItemFactory.create_batch(60, checklist=checklist)
+    capture = UploadedCaptureFactory(project=project)
+
+    pdf = create_pdf(member_client, [capture], perPage=1, withChecklists=True)
+
+    expected_text = "Checklist: Dry-in (continued) Item Status"
+    assert [expected_text in extract_text(page) for page in pdf.pages[2:]] == [False, True, True]
+
+
+def test_long_checklist_is_printed_in_full(member_client, project):
+    checklist = ChecklistFactory(project=project)
+    ChecklistItemFactory.create_batch(60, checklist=checklist, title="Tarp secured")
+
+    pdf = create_pdf(member_client, [UploadedCaptureFactory(project=project)], withChecklists=True)
+
+    assert extract_text(*pdf.pages).count("Tarp secured") == 60
+
+
+def test_short_checklist_stays_on_one_page(member_client, project):
+    checklist = ChecklistFactory(project=project)
+    ChecklistItemFactory.create_batch(9, checklist=checklist, title="Tarp secured")
+    capture = UploadedCaptureFactory(project=project)
+
+    pdf = create_pdf(member_client, [capture], perPage=1, withChecklists=True)
+
+    assert extract_text(pdf.pages[-1]).count("Tarp secured") == 9
 
 
 def test_section_title_repeats_on_a_following_page(member_client, project):
