@@ -19,20 +19,26 @@
     </dl>
   {% endif %}
 
-  {% if index.reports %}
-    <h2>{% translate "Reports" %}</h2>
-    {% include "exports/partials/links.html" with links=index.reports %}
-  {% endif %}
-
-  {% if index.checklists %}
-    <h2>{% translate "Checklists" %}</h2>
-    {% include "exports/partials/links.html" with links=index.checklists %}
-  {% endif %}
-
-  {% if index.files %}
-    <h2>{% translate "Files" %}</h2>
-    {% include "exports/partials/links.html" with links=index.files %}
-  {% endif %}
+  <div class="documents">
+    {% if index.reports %}
+      <section>
+        <h2>{% translate "Reports" %}</h2>
+        {% include "exports/partials/links.html" with links=index.reports %}
+      </section>
+    {% endif %}
+    {% if index.checklists %}
+      <section>
+        <h2>{% translate "Checklists" %}</h2>
+        {% include "exports/partials/links.html" with links=index.checklists %}
+      </section>
+    {% endif %}
+    {% if index.files %}
+      <section>
+        <h2>{% translate "Files" %}</h2>
+        {% include "exports/partials/links.html" with links=index.files %}
+      </section>
+    {% endif %}
+  </div>
 
   {% for section in sections %}
     <h2>{{ section.title|default:_("Photos") }}</h2>

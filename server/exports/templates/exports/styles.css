@@ -5,7 +5,7 @@
   --warning: #8f5400;
   --border: #d3ddea;
   --panel: #f3f6fa;
-  --gutter: max(16px, (100vw - 1120px) / 2);
+  --gutter: max(16px, 4vw, (100vw - 1120px) / 2);
 }
 
 body {
@@ -85,6 +85,19 @@ dt,
   gap: 12px;
 }
 
+/* A section's only photo has its caption beside it. */
+@media (min-width: 720px) {
+  .grid > :only-child {
+    grid-column: 1 / -1;
+  }
+
+  .grid > :only-child > figure:only-child {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 12px;
+  }
+}
+
 img,
 video {
   display: block;
@@ -103,18 +116,47 @@ audio {
 }
 
 .caption {
+  margin-bottom: 4px;
   white-space: pre-line;
 }
 
+.facts,
+.tags {
+  display: flex;
+  flex-wrap: wrap;
+  font-size: 13px;
+}
+
+.facts {
+  column-gap: 12px;
+}
+
+.tags {
+  gap: 4px;
+  margin-top: 8px;
+}
+
+.tags span {
+  padding: 2px 10px;
+  border: 1px solid var(--border);
+  border-radius: 12px;
+  background: var(--panel);
+}
+
 .rows {
-  margin: 0;
-  padding: 0;
+  margin: 12px 0 0;
+  padding: 0 16px;
+  border-radius: 12px;
+  background: var(--panel);
   list-style: none;
 }
 
 .rows li {
-  padding: 10px 0;
-  border-bottom: 1px solid var(--border);
+  padding: 12px 0;
+}
+
+.rows li + li {
+  border-top: 1px solid var(--border);
 }
 
 .back-link {
@@ -134,6 +176,12 @@ audio {
   transform: rotate(45deg);
 }
 
+.documents {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(240px, 100%), 1fr));
+  column-gap: 12px;
+}
+
 .links {
   display: grid;
   grid-template-columns: repeat(auto-fill, minmax(min(280px, 100%), 1fr));
@@ -141,6 +189,10 @@ audio {
   margin: 0;
   padding: 0;
   list-style: none;
+}
+
+.links.full-width {
+  grid-template-columns: 1fr;
 }
 
 h1 + .links {

@@ -31,6 +31,10 @@
   </ul>
 {% endif %}
 
-<h2>{% translate "Manifest" %}</h2>
-<p><a href="manifest.csv">manifest.csv</a></p>
-<p class="detail">{% translate "A spreadsheet with the time, location, author, caption, tags and SHA-256 of each original." %}</p>
+<h2>{% translate "Photo list" %}</h2>
+<ul class="links full-width">
+  <li>
+    <a href="manifest.csv">manifest.csv</a>
+    <p class="detail">{% translate "A spreadsheet with the time, location, author, caption, tags and SHA-256 of each original." %}</p>
+  </li>
+</ul>

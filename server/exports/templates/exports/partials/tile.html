@@ -9,8 +9,10 @@
   {% endif %}
   <figcaption>
     <p class="caption">{{ tile.caption }}</p>
-    <p class="detail">{{ tile.details|join:" · " }}</p>
-    {% if tile.tags %}<p class="detail">{{ tile.tags|join:", " }}</p>{% endif %}
+    <p class="detail facts">{% for detail in tile.details %}<span>{{ detail }}</span> {% endfor %}</p>
+    {% if tile.tags %}
+      <p class="detail tags">{% for tag in tile.tags %}<span>{{ tag }}</span> {% endfor %}</p>
+    {% endif %}
     {% if tile.is_internal %}<p class="detail internal">{% translate "Team only" %}</p>{% endif %}
     {% if tile.is_video or tile.display_path != tile.original_path %}
       <p class="detail"><a href="{{ tile.original_path|urlencode }}">{% translate "Original" %}</a></p>
