@@ -95,7 +95,7 @@ const ExportCard = ({ exportJob, hasMainAction = false }) => {
 };
 
 const styles = StyleSheet.create({
-  header: { paddingRight: spacing.xs },
+  header: { paddingTop: spacing.lg, paddingRight: spacing.xs },
   body: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 });
 

@@ -5,7 +5,7 @@ import { useAsyncAction } from '../Common/useAsyncAction';
 import { useRefreshJobs } from './useJobQuery';
 
 /** The cause of a failed job, with a retry button unless canRetry is false. */
-const JobFailure = ({ job, area, canRetry = true, onRetry }) => {
+const JobFailure = ({ job, area, canRetry = true, isMainAction = false, onRetry }) => {
   const { t, getErrorMessage } = useTranslation();
   const refreshJobs = useRefreshJobs();
   const { runAction: retryJob, isPending } = useAsyncAction(
@@ -17,17 +17,18 @@ const JobFailure = ({ job, area, canRetry = true, onRetry }) => {
   );
 
   return (
-    <Banner tone="danger" message={getErrorMessage(job.failureReason, area)}>
+    <>
+      <Banner tone="danger" message={getErrorMessage(job.failureReason, area)} />
       {canRetry && (
         <OnlineButton
-          variant="outline"
+          variant={isMainAction ? 'filled' : 'outline'}
           icon="refresh"
           label={t('common.retry')}
           isLoading={isPending}
           onPress={retryJob}
         />
       )}
-    </Banner>
+    </>
   );
 };
 

@@ -54,7 +54,7 @@ const ReportCard = ({ report }) => {
         onPress={() => navigation.navigate('Report', { reportId: report.id })}
         style={styles.row}
       >
-        <AppText variant="detail" numberOfLines={1}>
+        <AppText variant="detail" numberOfLines={2}>
           {byline}
         </AppText>
         {isReady && <AppText variant="detail">{contents}</AppText>}
@@ -69,7 +69,11 @@ const ReportCard = ({ report }) => {
           </AppText>
         )}
         {isJobRunning(report) && (
-          <JobProgress label={t('reports.generating')} progress={report.progress} />
+          <JobProgress
+            label={t('reports.generating')}
+            progress={report.progress}
+            style={styles.progress}
+          />
         )}
       </ListRow>
       <View style={styles.menu}>
@@ -99,6 +103,7 @@ const ReportCard = ({ report }) => {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
   row: { flex: 1, paddingLeft: spacing.md, paddingRight: 0 },
+  progress: { marginVertical: spacing.xs },
   menu: { width: TOUCH_TARGET, alignItems: 'center' },
 });
 

@@ -3,18 +3,33 @@ import { StyleSheet, View } from 'react-native';
 import { lightTheme } from '../../constants/theme';
 import { getCapture } from '../../tools/database/captures';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
+import AppText from '../Common/AppText';
 import CaptureImage from '../Grid/CaptureImage';
 
 const PAPER_ASPECT_RATIO = 8.5 / 11;
 const TEXT_LINE_WIDTHS = ['100%', '100%', '60%'];
+// A narrower page draws its title as a bar, because the text would be too small to read.
+const MIN_TITLED_WIDTH = 168;
 
 /** A drawing of a first page with the report's first photo. Paper is white in both themes. */
 const ReportCover = ({ report, width, variant }) => {
   const { data: capture } = useDatabaseQuery(getCapture, { captureId: report.captureIds[0] });
+  const titleSize = { fontSize: width / 14, lineHeight: width / 12 };
 
   return (
     <View aria-hidden style={[styles.paper, { width, padding: width / 11 }]}>
-      <View style={styles.title} />
+      {width >= MIN_TITLED_WIDTH ? (
+        <AppText
+          variant="heading"
+          numberOfLines={2}
+          allowFontScaling={false}
+          style={[styles.title, titleSize]}
+        >
+          {report.title}
+        </AppText>
+      ) : (
+        <View style={styles.titleBar} />
+      )}
       <View style={[styles.textLine, styles.subtitle]} />
       <CaptureImage capture={capture} variant={variant} style={styles.photo} />
       {TEXT_LINE_WIDTHS.map((lineWidth, index) => (
@@ -35,9 +50,10 @@ const styles = StyleSheet.create({
     borderRadius: 5,
     borderWidth: 1,
   },
-  title: { width: '72%', height: '5%', backgroundColor: colors.text, borderRadius: 2 },
+  title: { color: colors.text },
+  titleBar: { width: '72%', height: '5%', backgroundColor: colors.muted, borderRadius: 2 },
   subtitle: { width: '44%' },
-  textLine: { height: '2.5%', backgroundColor: colors.border, borderRadius: 2 },
+  textLine: { height: '2%', backgroundColor: colors.border, borderRadius: 2 },
   photo: { height: '55%', backgroundColor: colors.input },
 });
 

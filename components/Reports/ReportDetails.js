@@ -53,6 +53,7 @@ const ReportDetails = ({ report }) => {
         job={report}
         area="reports"
         canRetry={canReport}
+        isMainAction
         onRetry={() => postReportRetry(client, report.id)}
       />
     ),
@@ -83,7 +84,7 @@ const ReportDetails = ({ report }) => {
           {report.title}
         </AppText>
         <AppText variant="subtitle" color="body" isCentered>
-          {contents}
+          {report.state === 'failed' ? t('reports.failed') : contents}
         </AppText>
         <AppText variant="detail" isCentered>
           {byline}

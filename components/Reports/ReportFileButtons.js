@@ -3,7 +3,7 @@ import OnlineButton from '../Common/OnlineButton';
 import DownloadProgress from '../FileJobs/DownloadProgress';
 import { useReportFile } from './useReportFile';
 
-/** The server opens no outdated report in a browser, so `onReplace` takes that button's position. */
+/** The server opens no outdated report in a browser, so its main action is `onReplace`. */
 const ReportFileButtons = ({ report, onReplace }) => {
   const { t } = useTranslation();
   const file = useReportFile(report);
@@ -20,9 +20,6 @@ const ReportFileButtons = ({ report, onReplace }) => {
           onPress={file.openFile}
         />
       )}
-      {isOutdated && onReplace && (
-        <OnlineButton label={t('reports.newReport')} icon="add" onPress={onReplace} />
-      )}
       {file.isDownloading ? (
         <DownloadProgress
           receivedBytes={file.receivedBytes}
@@ -36,6 +33,9 @@ const ReportFileButtons = ({ report, onReplace }) => {
           icon="share-outline"
           onPress={file.shareFile}
         />
+      )}
+      {isOutdated && onReplace && (
+        <OnlineButton label={t('reports.newReport')} icon="add" onPress={onReplace} />
       )}
     </>
   );

@@ -142,7 +142,7 @@ it('shares from a toast a download that finished after the screen closed', async
 it('offers no link to a ZIP with withdrawn content', async () => {
   await openExports({ exportFields: { hasWithdrawnContent: true, url: null } });
 
-  await screen.findByText(/so its link is off/);
+  await screen.findByText(/so its link no longer works/);
 
   expect(screen.queryByRole('button', { name: 'Copy link' })).toBeNull();
 });

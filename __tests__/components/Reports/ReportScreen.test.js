@@ -56,7 +56,7 @@ it('lists the excluded captures in site time', async () => {
 it('warns before an outdated report is shared', async () => {
   await openReport({ hasWithdrawnContent: true });
 
-  expect(await screen.findByText(/^This PDF shows a photo that was since/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^This PDF shows a photo that has since/)).toBeOnTheScreen();
   expect(await findButton('Share anyway')).toBeOnTheScreen();
 });
 

@@ -36,7 +36,7 @@ it('removes a deleted report from the list', async () => {
   const { user } = await openTab();
   await user.press(await findButton('Options for Hail'));
   await user.press(await findButton('Delete report'));
-  await screen.findByText(/^“Hail” is deleted/);
+  await screen.findByText(/^“Hail” will be deleted/);
 
   await user.press(await findButton('Delete report'));
 

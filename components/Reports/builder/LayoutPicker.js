@@ -80,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
     gap: 4,
     backgroundColor: lightTheme.colors.surface,
-    borderColor: lightTheme.colors.border,
+    borderColor: darkTheme.colors.muted,
     borderRadius: 5,
     borderWidth: 1,
   },
