@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { hasPermission } from '../../tools/domain/permissions';
@@ -15,9 +15,13 @@ import TeamSwitcherSheet from '../Team/TeamSwitcherSheet';
 import AccountTile from './AccountTile';
 import { accountTiles } from './accountTiles';
 
+// In a shorter window, full-size tiles would put Settings below the tab bar.
+const FULL_SIZE_MIN_HEIGHT = 700;
+
 const AccountScreen = () => {
   const { t } = useTranslation();
   const isTablet = useIsTablet();
+  const isCompact = useWindowDimensions().height < FULL_SIZE_MIN_HEIGHT;
   const user = useAccount((account) => account.user);
   const { teamName, role } = useAccount(selectMembership);
   const [isSwitchingTeam, setIsSwitchingTeam] = useState(false);
@@ -28,7 +32,7 @@ const AccountScreen = () => {
   return (
     <Screen isScrollable>
       <View style={[styles.profile, isTablet && styles.tabletProfile]}>
-        <Avatar name={user.displayName} size={72} style={styles.avatar} />
+        <Avatar name={user.displayName} size={isCompact ? 48 : 72} style={styles.avatar} />
         <AppText role="heading" variant="heading" isCentered numberOfLines={2}>
           {user.displayName || t('navigation.account')}
         </AppText>
@@ -44,7 +48,7 @@ const AccountScreen = () => {
       </View>
       <View style={styles.tiles}>
         {tiles.map((tile) => (
-          <AccountTile key={tile.route} {...tile} />
+          <AccountTile key={tile.route} {...tile} isCompact={isCompact} />
         ))}
       </View>
       <TeamSwitcherSheet isVisible={isSwitchingTeam} onClose={() => setIsSwitchingTeam(false)} />

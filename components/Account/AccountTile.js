@@ -8,7 +8,7 @@ import Card from '../Common/Card';
 import Icon from '../Common/Icon';
 import { useIsTablet } from '../Common/useIsTablet';
 
-const AccountTile = ({ route, icon, titleKey, useSubtitle }) => {
+const AccountTile = ({ route, icon, titleKey, useSubtitle, isCompact }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const isTablet = useIsTablet();
@@ -19,9 +19,9 @@ const AccountTile = ({ route, icon, titleKey, useSubtitle }) => {
       aria-label={t(titleKey)}
       accessibilityHint={subtitle}
       onPress={() => navigation.navigate(route)}
-      style={[styles.tile, isTablet && styles.tabletTile]}
+      style={[styles.tile, isTablet && styles.tabletTile, isCompact && styles.compactTile]}
     >
-      <Icon name={icon} size={38} style={styles.icon} />
+      <Icon name={icon} size={isCompact ? 24 : 38} style={styles.icon} />
       <AppText variant="strong" isCentered>
         {t(titleKey)}
       </AppText>
@@ -41,6 +41,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xl + spacing.xs,
   },
   tabletTile: { flexBasis: '30%', paddingVertical: 2 * spacing.xl },
+  compactTile: { paddingVertical: spacing.sm },
   icon: { marginBottom: spacing.sm },
   subtitle: { minHeight: typography.detail.lineHeight },
 });
