@@ -39,18 +39,24 @@ const LinkCard = ({ link, onPress }) => {
         style={styles.header}
       />
       <View style={styles.facts}>
-        <Fact icon="eye-outline" text={t('sharing.viewCount', { count: link.viewCount })} />
-        <Fact
-          icon="download-outline"
-          text={t('sharing.downloadCount', { count: link.downloadCount })}
-        />
-        {link.hasPassword && <Fact icon="lock-closed-outline" text={t('sharing.password.title')} />}
-        {isActive && link.expiresAt && (
+        <View style={styles.factGroup}>
+          <Fact icon="eye-outline" text={t('sharing.viewCount', { count: link.viewCount })} />
           <Fact
-            icon="time-outline"
-            text={t('sharing.until', { date: formatSiteDate(link.expiresAt) })}
+            icon="download-outline"
+            text={t('sharing.downloadCount', { count: link.downloadCount })}
           />
-        )}
+        </View>
+        <View style={styles.factGroup}>
+          {link.hasPassword && (
+            <Fact icon="lock-closed-outline" text={t('sharing.password.title')} />
+          )}
+          {isActive && link.expiresAt && (
+            <Fact
+              icon="time-outline"
+              text={t('sharing.until', { date: formatSiteDate(link.expiresAt) })}
+            />
+          )}
+        </View>
       </View>
     </Card>
   );
@@ -67,6 +73,7 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
     padding: spacing.md,
   },
+  factGroup: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
   fact: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs + 2 },
 });
 

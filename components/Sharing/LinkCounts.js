@@ -12,13 +12,15 @@ const CountCard = ({ icon, count, labelKey }) => {
 
   return (
     <Card accessible role="group" aria-label={`${count} ${label}`} style={styles.card}>
-      <Icon name={icon} size={24} color="accent" />
-      <View style={styles.texts}>
-        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+      <View style={styles.header}>
+        <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
           {formatNumber(count)}
         </AppText>
-        <AppText variant="detail">{label}</AppText>
+        <Icon name={icon} size={24} color="accent" />
       </View>
+      <AppText variant="detail" numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </AppText>
     </Card>
   );
 };
@@ -31,18 +33,10 @@ const LinkCounts = ({ link }) => (
 );
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  card: {
-    flexGrow: 1,
-    minWidth: '36%',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
-    paddingVertical: spacing.sm + 2,
-  },
-  texts: { flexShrink: 1 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  card: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm + 2 },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  count: { flexShrink: 1 },
 });
 
 export default LinkCounts;

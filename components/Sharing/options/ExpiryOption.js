@@ -14,11 +14,19 @@ import { useAsyncAction } from '../../Common/useAsyncAction';
 const PRESET_DAY_COUNTS = [1, 7, 30];
 
 const ExpiryOption = ({ link, needsNetwork, onChange }) => {
-  const { t, formatDayHeading, getLocalDay } = useTranslation();
+  const { t, formatDayHeading, formatSiteDate, getLocalDay } = useTranslation();
   const { clock } = useServices();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const { runAction, isPending } = useAsyncAction(onChange, { errorArea: 'sharing' });
   const expiryDay = link.expiresAt && getSiteDate(link.expiresAt);
+  const isExpired = link.state === 'expired';
+
+  const describeExpiry = () => {
+    if (!expiryDay) return t('sharing.expiry.off');
+    return isExpired
+      ? t('sharing.expiry.expired', { date: formatSiteDate(expiryDay) })
+      : t('sharing.expiry.on', { day: formatDayHeading(expiryDay) });
+  };
 
   const chooseDay = (day) => {
     setIsCalendarVisible(false);
@@ -29,11 +37,7 @@ const ExpiryOption = ({ link, needsNetwork, onChange }) => {
     <>
       <SwitchRow
         title={t('sharing.expiry.title')}
-        subtitle={
-          expiryDay
-            ? t('sharing.expiry.on', { day: formatDayHeading(expiryDay) })
-            : t('sharing.expiry.off')
-        }
+        subtitle={describeExpiry()}
         value={Boolean(expiryDay)}
         isLoading={isPending}
         needsNetwork={needsNetwork}
@@ -43,7 +47,7 @@ const ExpiryOption = ({ link, needsNetwork, onChange }) => {
         isVisible={isCalendarVisible}
         title={t('sharing.expiry.calendarTitle')}
         subtitle={t('sharing.expiry.calendarMessage')}
-        value={link.state === 'expired' ? null : expiryDay}
+        value={isExpired ? null : expiryDay}
         minDay={getLocalDay(clock.getNowMs())}
         onChange={chooseDay}
         onClose={() => setIsCalendarVisible(false)}
