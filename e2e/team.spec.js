@@ -106,7 +106,7 @@ test('the last admin names a new one to delete their account', async ({ openPhon
   await confirmAccountDeletion(phone);
 
   await phone.page.getByRole('radio', { name: team.member.displayName }).click();
-  await phone.getButton('Make admin and delete my account').click();
+  await phone.getButton('Hand over and delete my account').click();
 
   await expect(phone.getField('Work email')).toBeVisible();
   expect(await listRoles(team.member)).toEqual({

@@ -14,7 +14,7 @@ const InviteSummary = ({ invite: { teamName, inviterName, role } }) => {
   return (
     <View style={styles.summary}>
       <View style={styles.heading}>
-        <Avatar name={teamName} size={72} />
+        <Avatar name={teamName} size={72} style={styles.avatar} />
         <AppText role="heading" variant="title" isCentered>
           {teamName}
         </AppText>
@@ -47,6 +47,7 @@ const InviteSummary = ({ invite: { teamName, inviterName, role } }) => {
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
   heading: { alignItems: 'center', gap: spacing.sm },
+  avatar: { marginBottom: spacing.sm },
 });
 
 export default InviteSummary;

@@ -9,7 +9,7 @@ import ListRow from '../Common/ListRow';
 import { summarizeUnsentCaptures } from './unsentSummary';
 
 const MemberRow = ({ member, isCurrentUser, onPress }) => {
-  const { t, formatDateTime } = useTranslation();
+  const { t, formatRelativeTime } = useTranslation();
   const { displayName: name, email, role } = member;
   const unsent = summarizeUnsentCaptures(member);
 
@@ -27,7 +27,7 @@ const MemberRow = ({ member, isCurrentUser, onPress }) => {
         <View style={styles.unsent}>
           <Icon name="time-outline" size={15} color="warning" />
           <AppText variant="detail" color="warning" style={styles.unsentText}>
-            {t('team.unsent', { count: unsent.count, time: formatDateTime(unsent.sinceMs) })}
+            {t('team.unsent', { count: unsent.count, time: formatRelativeTime(unsent.sinceMs) })}
           </AppText>
         </View>
       )}
