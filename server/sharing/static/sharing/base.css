@@ -85,17 +85,24 @@ main {
 }
 .masthead .container,
 .footer .container {
-  display: flex;
-  flex-wrap: wrap;
-  align-items: center;
-  justify-content: space-between;
-  gap: 4px 16px;
   padding-block: clamp(12px, 2vw, 20px);
 }
-.company {
+.masthead .container {
   display: flex;
   align-items: center;
   gap: 12px;
+}
+.masthead-text,
+.footer .container {
+  display: flex;
+  flex: 1;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 2px 16px;
+}
+.masthead .detail {
+  font-size: clamp(0.75rem, 3.4vw, 0.875rem);
 }
 .company-logo {
   max-width: 140px;

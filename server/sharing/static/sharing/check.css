@@ -15,6 +15,9 @@
   display: flex;
   gap: 8px;
 }
+.field-row input {
+  text-overflow: ellipsis;
+}
 .text-link {
   display: flex;
   align-items: center;
@@ -41,6 +44,7 @@
   background: var(--background);
   color: var(--primary);
   text-align: center;
+  text-wrap: balance;
 }
 .file-picker:is(:hover, :focus-within) {
   border-style: solid;
@@ -89,8 +93,22 @@
   object-fit: cover;
 }
 .result-match {
+  background: #eff8f1;
   color: var(--success);
 }
 .result-mismatch {
+  background: #fdf5e6;
   color: var(--warning);
+}
+
+@media (min-width: 520px) {
+  .result {
+    row-gap: 4px;
+  }
+  .result p {
+    grid-column: 2;
+  }
+  .result img {
+    grid-row: span 2;
+  }
 }

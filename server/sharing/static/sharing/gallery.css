@@ -18,16 +18,35 @@
   flex: 1 1 auto;
 }
 .subtitle {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 0.9em;
+  overflow: hidden;
   margin-top: 8px;
   color: var(--muted);
   font-size: clamp(1rem, 2vw, 1.125rem);
 }
 .subtitle span {
-  display: inline-block;
+  position: relative;
+}
+/* The separator is in the column gap, so .subtitle clips it at the start of each line. */
+.subtitle span::before {
+  content: '·';
+  position: absolute;
+  right: 100%;
+  width: 0.9em;
+  text-align: center;
 }
 
 #sections > section {
   margin-top: 32px;
+}
+#sections > .notice {
+  align-content: center;
+  min-height: 45vh;
+  margin-top: 24px;
+  border-radius: var(--radius);
+  background: var(--background);
 }
 section h2 {
   display: flex;
@@ -141,7 +160,7 @@ section h2 {
 }
 .icon-button:is(:hover, :active),
 .menu[open] .icon-button {
-  background: var(--input);
+  background-color: var(--input);
 }
 .icon-button::-webkit-details-marker {
   display: none;
@@ -155,7 +174,7 @@ section h2 {
   z-index: 1;
   right: 0;
   overflow: hidden;
-  width: min(44vw, 220px);
+  width: min(50vw - 20px, 220px);
   border: 1px solid var(--border);
   border-radius: var(--radius);
   background: var(--surface);
@@ -190,8 +209,11 @@ section h2 {
   .tile-caption {
     font-size: 0.875rem;
   }
-  .tile .detail,
-  .masthead .detail {
+  .menu-items a {
+    padding-inline: 12px;
+    font-size: 0.875rem;
+  }
+  .tile .detail {
     font-size: 0.8125rem;
   }
   .overview-actions .button {

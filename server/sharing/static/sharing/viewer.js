@@ -22,6 +22,9 @@ const buildSlide = (element) => ({
 
 const listSlides = () => [...sections.querySelectorAll('a.tile-media')].map(buildSlide);
 
+const buildIconHtml = (name) =>
+  `<svg class="icon icon-${name}" aria-hidden="true"><use href="#icon-${name}"/></svg>`;
+
 const buildDownloadButton = (link) => {
   const button = downloadTemplate.content.firstElementChild.cloneNode(true);
   button.href = link.href;
@@ -127,6 +130,10 @@ const openViewer = async (element) => {
     bgOpacity: 1,
     wheelToZoom: true,
     padding: { top: TOOLBAR_HEIGHT_PX, bottom: CAPTION_HEIGHT_PX, left: 0, right: 0 },
+    closeSVG: buildIconHtml('close'),
+    zoomSVG: buildIconHtml('zoom-in') + buildIconHtml('zoom-out'),
+    arrowPrevSVG: buildIconHtml('back'),
+    arrowNextSVG: buildIconHtml('forward'),
     closeTitle: sections.dataset.closeTitle,
     zoomTitle: sections.dataset.zoomTitle,
     arrowPrevTitle: sections.dataset.previousTitle,

@@ -17,7 +17,7 @@
     <div class="overview">
       <div>
         <h1 dir="auto">{{ link.title }}</h1>
-        <p class="subtitle">{% for fact in summary.facts %}<span>{{ fact }}{% if not forloop.last %} ·{% endif %}</span> {% endfor %}</p>
+        <p class="subtitle">{% for fact in summary.facts %}<span>{{ fact }}</span> {% endfor %}</p>
       </div>
       {% if summary.capture_count %}
         <div class="overview-actions">
@@ -73,12 +73,12 @@
   <footer class="footer">
     <div class="container">
       <p class="detail">{{ team.name }}{% if team.phone %} · {{ team.phone }}{% endif %}</p>
-      <p class="detail">{% translate "Times are local to the job site." %}</p>
+      {% if summary.capture_count %}<p class="detail">{% translate "Times are local to the job site." %}</p>{% endif %}
     </div>
   </footer>
 
   <template id="viewer-caption">
-    <div class="viewer-text" aria-live="polite"><p dir="auto"></p><p class="detail"></p></div>
+    <div class="viewer-text" aria-live="polite"><p class="viewer-description" dir="auto" tabindex="0"></p><p class="detail"></p></div>
     <div class="viewer-downloads"></div>
   </template>
   <template id="viewer-download">
