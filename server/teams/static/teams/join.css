@@ -24,6 +24,7 @@ body {
   font:
     16px/1.5 -apple-system, 'Segoe UI', Roboto, system-ui, sans-serif;
   overflow-wrap: anywhere;
+  text-wrap: pretty;
 }
 
 main {
@@ -46,6 +47,7 @@ h1 {
   color: var(--text);
   font-size: 28px;
   line-height: 1.2;
+  text-wrap: balance;
 }
 
 h2 {
