@@ -10,7 +10,6 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import DarkTheme from '../Common/DarkTheme';
 import IconButton from '../Common/IconButton';
-import OverlayPill from '../Common/OverlayPill';
 import CameraDeniedMessage from './CameraDeniedMessage';
 import CameraOverlay from './CameraOverlay';
 import { CONTROL_COLUMN_STYLE } from './controlColumnStyle';
@@ -96,13 +95,9 @@ const ScannerContent = ({
       >
         <View style={styles.footer}>
           <View style={styles.hintRow}>
-            <OverlayPill style={styles.hint}>
-              <AppText variant="label" isCentered style={styles.hint}>
-                {hasMountError
-                  ? t('camera.notices.mountError')
-                  : (hint ?? t('camera.scanner.hint'))}
-              </AppText>
-            </OverlayPill>
+            <AppText variant="label" isCentered style={styles.hint}>
+              {hasMountError ? t('camera.notices.mountError') : (hint ?? t('camera.scanner.hint'))}
+            </AppText>
             <IconButton
               variant="overlay"
               role="switch"
@@ -135,8 +130,9 @@ const CodeScanner = (props) => (
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   footer: { ...CONTROL_COLUMN_STYLE, gap: spacing.md, marginTop: 'auto' },
-  hintRow: { flexDirection: 'row', gap: spacing.sm },
-  hint: { flex: 1 },
+  hintRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  // The margin equals the torch's width and gap, which centers the hint under the frame.
+  hint: { flex: 1, marginLeft: CONTROL_HEIGHT + spacing.sm },
   torch: { width: CONTROL_HEIGHT, height: CONTROL_HEIGHT },
 }));
 
