@@ -10,6 +10,7 @@ import {
   selectSelectedShape,
 } from '../../tools/domain/annotationEditor';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import { CONTROL_COLUMN_STYLE } from '../Camera/controlColumnStyle';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 
@@ -63,6 +64,7 @@ const EditorHint = ({ editor }) => {
 const styles = StyleSheet.create({
   // A fixed height, since the canvas above must not resize during a drag.
   row: {
+    ...CONTROL_COLUMN_STYLE,
     height: 56,
     flexDirection: 'row',
     alignItems: 'center',

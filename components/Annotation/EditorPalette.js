@@ -7,6 +7,7 @@ import { GUTTER, TOUCH_TARGET, radius, spacing } from '../../constants/theme';
 import { selectSelectedShape, setColor, setTool } from '../../tools/domain/annotationEditor';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
+import { CONTROL_COLUMN_STYLE } from '../Camera/controlColumnStyle';
 import AppText from '../Common/AppText';
 import Icon from '../Common/Icon';
 import Touchable from '../Common/Touchable';
@@ -76,9 +77,9 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.sm,
     backgroundColor: colors.surface,
   },
-  colors: { flexDirection: 'row', justifyContent: 'center' },
+  colors: { ...CONTROL_COLUMN_STYLE, flexDirection: 'row' },
   colorTarget: {
-    width: TOUCH_TARGET,
+    flex: 1,
     height: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
@@ -92,13 +93,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
-  tools: {
-    width: '100%',
-    maxWidth: 440,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    gap: spacing.xs,
-  },
+  tools: { ...CONTROL_COLUMN_STYLE, flexDirection: 'row', gap: spacing.xs },
   tool: {
     flex: 1,
     minHeight: 60,
