@@ -1,5 +1,6 @@
 import { useWindowDimensions, View } from 'react-native';
 
+import { NO_BREAK_SPACE } from '../../constants/text';
 import { radius, spacing, TOUCH_TARGET } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -28,13 +29,16 @@ const Notice = ({ tone = 'warning', icon, message, actionLabel, onAction, onDism
       aria-live="polite"
       style={[styles.notice, tone === 'danger' && styles.danger]}
     >
-      <Body style={styles.body} {...(actionLabel && { onPress: () => onAction() })}>
+      <Body
+        style={[styles.body, onDismiss && styles.dismissibleBody]}
+        {...(actionLabel && { onPress: () => onAction() })}
+      >
         <Icon name={icon} size={20} color={tone} />
         <AppText variant="subtitle" color="text" style={styles.message}>
           {message}
           {Boolean(actionLabel) && (
             <AppText variant="label" color="accent">
-              {` ${actionLabel}`}
+              {` ${actionLabel.replaceAll(' ', NO_BREAK_SPACE)}`}
             </AppText>
           )}
         </AppText>
@@ -69,18 +73,26 @@ const CameraNotices = ({ camera, onOpenPicker }) => {
 const useStyles = createThemedStyles((colors) => ({
   list: { position: 'absolute', top: spacing.sm, left: 0, right: 0, gap: spacing.sm },
   besideRail: { right: TOUCH_TARGET + spacing.sm },
-  notice: { ...CONTROL_COLUMN_STYLE, gap: 0, paddingHorizontal: 0, borderRadius: radius.lg },
-  danger: { backgroundColor: colors.dangerTint, borderColor: colors.danger, borderWidth: 1 },
+  notice: {
+    ...CONTROL_COLUMN_STYLE,
+    gap: 0,
+    paddingHorizontal: 0,
+    backgroundColor: colors.warningTint,
+    borderColor: colors.warningBorder,
+    borderRadius: radius.lg,
+    borderWidth: 1,
+  },
+  danger: { backgroundColor: colors.dangerTint, borderColor: colors.danger },
   body: {
     flex: 1,
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.sm,
+    paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  dismissibleBody: { paddingRight: 0 },
   message: { flex: 1 },
 }));
 

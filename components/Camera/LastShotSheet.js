@@ -32,13 +32,13 @@ const LastShotCaptions = ({ capture }) => {
 
 const LastShotSheet = ({ isVisible, capture, onMove, onClose }) => {
   const navigation = useNavigation();
-  const { t, formatSiteDateTime } = useTranslation();
+  const { t, formatShortSiteDateTime } = useTranslation();
   const pictureHeight = PICTURE_HEIGHT_FRACTION * useWindowDimensions().height;
   const { projectId } = capture;
   const { data: project } = useDatabaseQuery(getProject, { projectId });
   const details = [
     project && getProjectTitle(project),
-    formatSiteDateTime(capture.takenAt),
+    formatShortSiteDateTime(capture.takenAt),
     capture.area,
     capture.stage && t(`grid.stages.${capture.stage}`),
     capture.isInternal && t('camera.teamOnly'),

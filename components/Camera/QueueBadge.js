@@ -39,6 +39,7 @@ const styles = StyleSheet.create({
   badge: {
     minHeight: CONTROL_HEIGHT,
     minWidth: CONTROL_HEIGHT,
+    alignSelf: 'center',
     justifyContent: 'center',
     gap: spacing.xs + 2,
     paddingHorizontal: spacing.md,

@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   bar: { width: BAR_WIDTH, minHeight: BAR_WIDTH, borderRadius: radius.pill },
-  hint: { maxWidth: '50%', textAlign: 'right' },
+  hint: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
   discard: { marginHorizontal: -spacing.sm },
 });
 
