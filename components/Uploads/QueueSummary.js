@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
 import { sendQueuedUploadsOnCellular } from '../../tools/actions/manageUploads';
 import { summarizeUploads } from '../../tools/domain/uploadSummary';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
@@ -39,6 +42,7 @@ const QueueSummary = ({ uploads, onRetry }) => {
           variant="outline"
           label={t('uploads.sendOnCellular', values)}
           onPress={sendOnCellular}
+          style={styles.sendButton}
         />
       )}
       {canRetry && (
@@ -52,5 +56,9 @@ const QueueSummary = ({ uploads, onRetry }) => {
     </Banner>
   );
 };
+
+const styles = StyleSheet.create({
+  sendButton: { paddingVertical: spacing.sm },
+});
 
 export default QueueSummary;

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { discardRefusedCreate, retryRefusedCreate } from '../../tools/actions/manageUploads';
@@ -33,13 +33,17 @@ const RefusedRecordRow = ({ entry }) => {
         leading={<UploadThumbnail upload={{ kind: 'record' }} />}
         trailing={<Icon name="alert-circle" color="danger" />}
         title={title}
-        subtitle={kindName}
         onPress={() => openSheet('menu')}
         style={styles.row}
       >
-        <AppText variant="detail" color="danger">
-          {getErrorMessage(entry.refusalCode, 'uploads')}
-        </AppText>
+        <View>
+          <AppText variant="detail" color="body">
+            {kindName}
+          </AppText>
+          <AppText variant="detail" color="danger">
+            {getErrorMessage(entry.refusalCode, 'uploads')}
+          </AppText>
+        </View>
       </ListRow>
       <ActionSheet
         {...getSheetProps('menu')}

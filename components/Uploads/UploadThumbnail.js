@@ -30,7 +30,8 @@ const UploadThumbnail = ({ upload, size = 54 }) => {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {(upload.kind !== 'photo' || !source) && (
+      {!source && <Icon name={KIND_ICONS[upload.kind]} color="muted" />}
+      {source && upload.kind !== 'photo' && (
         <View style={styles.badge}>
           <Icon name={KIND_ICONS[upload.kind]} size={16} color="onOverlay" />
         </View>
