@@ -6,19 +6,25 @@ import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import Card from '../Common/Card';
+import Icon from '../Common/Icon';
 import SectionLabel from '../Common/SectionLabel';
 import ThumbnailStrip from '../Grid/ThumbnailStrip';
 import SkippedFilesRow from './SkippedFilesRow';
+
+const ImportNote = ({ icon, text }) => (
+  <View style={styles.note}>
+    <Icon name={icon} size={20} color="muted" />
+    <AppText variant="subtitle" style={styles.noteText}>
+      {text}
+    </AppText>
+  </View>
+);
 
 const ImportSummary = ({ summary }) => {
   const { captureIds, undatedCount, skippedCount, skippedGroups } = summary;
   const { t } = useTranslation();
   const { data: captures = [] } = useDatabaseQuery(listCapturesByIds, { captureIds });
-  const notes = [
-    t('importing.saved'),
-    undatedCount > 0 && t('importing.undated', { count: undatedCount }),
-    captures.some(({ kind }) => kind === 'video') && t('importing.videoDates'),
-  ];
+  const hasVideo = captures.some(({ kind }) => kind === 'video');
 
   return (
     <>
@@ -26,11 +32,14 @@ const ImportSummary = ({ summary }) => {
         <>
           <ThumbnailStrip captures={captures} totalCount={captures.length} />
           <View style={styles.notes}>
-            {notes.filter(Boolean).map((note) => (
-              <AppText key={note} variant="subtitle">
-                {note}
-              </AppText>
-            ))}
+            <ImportNote icon="cloud-upload-outline" text={t('importing.saved')} />
+            {undatedCount > 0 && (
+              <ImportNote
+                icon="calendar-outline"
+                text={t('importing.undated', { count: undatedCount })}
+              />
+            )}
+            {hasVideo && <ImportNote icon="videocam-outline" text={t('importing.videoDates')} />}
           </View>
         </>
       )}
@@ -49,7 +58,9 @@ const ImportSummary = ({ summary }) => {
 };
 
 const styles = StyleSheet.create({
-  notes: { gap: spacing.xs },
+  notes: { gap: spacing.sm },
+  note: { flexDirection: 'row', gap: spacing.md },
+  noteText: { flex: 1 },
 });
 
 export default ImportSummary;
