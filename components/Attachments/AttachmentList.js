@@ -38,6 +38,8 @@ const AttachmentList = ({ projectId }) => {
       <AttachmentRow
         attachment={attachment}
         upload={uploads.find(({ id }) => id === attachment.id)}
+        isFirst={index === 0}
+        isLast={index === query.data.length - 1}
         onDelete={() => setAttachmentToDelete(attachment)}
       />
     </SlidingRow>
@@ -77,7 +79,7 @@ const AttachmentList = ({ projectId }) => {
 };
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+  content: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
 });
 
 export default AttachmentList;

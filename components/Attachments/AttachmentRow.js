@@ -5,7 +5,7 @@ import { canDeleteRecord } from '../../tools/domain/permissions';
 import { useRole } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import Card from '../Common/Card';
+import CardSegment from '../Common/CardSegment';
 import IconButton from '../Common/IconButton';
 import ListRow from '../Common/ListRow';
 import ProgressBar from '../Common/ProgressBar';
@@ -14,7 +14,7 @@ import FileTypeIcon from './FileTypeIcon';
 import { useAttachmentFile } from './useAttachmentFile';
 
 /** upload is the file's queue item, while it is unsent. */
-const AttachmentRow = ({ attachment, upload, onDelete }) => {
+const AttachmentRow = ({ attachment, upload, isFirst, isLast, onDelete }) => {
   const { name, sizeBytes, createdAt, originalPath } = attachment;
   const { t, formatBytes, formatDate } = useTranslation();
   const { userId } = useSession();
@@ -23,7 +23,7 @@ const AttachmentRow = ({ attachment, upload, onDelete }) => {
   const size = formatBytes(sizeBytes);
 
   return (
-    <Card style={styles.card}>
+    <CardSegment isFirst={isFirst} isLast={isLast} style={styles.card}>
       <ListRow
         isStrong
         leading={<FileTypeIcon name={name} />}
@@ -62,7 +62,7 @@ const AttachmentRow = ({ attachment, upload, onDelete }) => {
           onPress={onDelete}
         />
       )}
-    </Card>
+    </CardSegment>
   );
 };
 
