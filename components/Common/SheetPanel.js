@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +8,7 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from './AppText';
 import IconButton from './IconButton';
 import { useIsTablet } from './useIsTablet';
+import { useLayoutSize } from './useLayoutSize';
 
 const DIALOG_WIDTH = 520;
 const MAX_DIALOG_HEIGHT = 800;
@@ -25,6 +27,10 @@ const SheetPanel = ({
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const isTablet = useIsTablet();
+  const [viewportSize, handleViewportLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = Math.round(contentHeight - viewportSize.height) > 0;
+  const footerStyle = [styles.footer, (isTall || isOverflowing) && styles.footerEdge];
   const bottomStyle = { paddingBottom: Math.max(isTablet ? 0 : insets.bottom, spacing.lg) };
   const contentStyle = [isPadded && styles.padded, !footer && bottomStyle];
 
@@ -55,14 +61,16 @@ const SheetPanel = ({
         <ScrollView
           alwaysBounceVertical={false}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={contentStyle}
+          onLayout={handleViewportLayout}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
+          contentContainerStyle={[contentStyle, footer && styles.aboveFooter]}
         >
           {children}
         </ScrollView>
       ) : (
         <View style={[styles.body, contentStyle]}>{children}</View>
       )}
-      {footer && <View style={[styles.footer, bottomStyle]}>{footer}</View>}
+      {footer && <View style={[footerStyle, bottomStyle]}>{footer}</View>}
     </View>
   );
 };
@@ -95,7 +103,15 @@ const useStyles = createThemedStyles((colors) => ({
   titles: { flex: 1, gap: 2, justifyContent: 'center', paddingVertical: spacing.md },
   body: { flexGrow: 1, flexShrink: 1 },
   padded: { gap: spacing.md, paddingHorizontal: GUTTER },
-  footer: { gap: spacing.sm, paddingHorizontal: GUTTER, paddingTop: spacing.lg },
+  aboveFooter: { paddingBottom: spacing.sm },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.md,
+    borderTopColor: 'transparent',
+    borderTopWidth: 1,
+  },
+  footerEdge: { borderTopColor: colors.border },
 }));
 
 export default SheetPanel;
