@@ -1,6 +1,3 @@
-import { StyleSheet, View } from 'react-native';
-
-import { spacing } from '../../constants/theme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from './AppText';
 import Button from './Button';
@@ -9,7 +6,8 @@ import OnlineButton from './OnlineButton';
 import Sheet from './Sheet';
 import { useAsyncAction } from './useAsyncAction';
 
-const Confirmation = ({
+const OpenConfirmSheet = ({
+  title,
   message,
   confirmLabel,
   cancelLabel,
@@ -30,37 +28,29 @@ const Confirmation = ({
     { hasErrorToast: false },
   );
 
-  return (
+  const footer = (
     <>
+      <ErrorBanner error={error} area={errorArea} />
+      <ConfirmButton
+        variant={isDanger ? 'danger' : 'filled'}
+        label={confirmLabel}
+        isLoading={isPending}
+        onPress={runAction}
+      />
+      <Button variant="text" label={cancelLabel ?? t('common.cancel')} onPress={() => onClose()} />
+    </>
+  );
+
+  return (
+    <Sheet isVisible title={title} footer={footer} onClose={onClose}>
       {Boolean(message) && <AppText color="body">{message}</AppText>}
       {children}
-      <ErrorBanner error={error} area={errorArea} />
-      <View style={styles.buttons}>
-        <ConfirmButton
-          variant={isDanger ? 'danger' : 'filled'}
-          label={confirmLabel}
-          isLoading={isPending}
-          onPress={runAction}
-        />
-        <Button
-          variant="text"
-          label={cancelLabel ?? t('common.cancel')}
-          onPress={() => onClose()}
-        />
-      </View>
-    </>
+    </Sheet>
   );
 };
 
 /** Closes once `onConfirm` has resolved, and shows the error if it rejects. */
-const ConfirmSheet = ({ isVisible, title, onClose, ...confirmationProps }) => (
-  <Sheet isVisible={isVisible} title={title} onClose={onClose}>
-    <Confirmation onClose={onClose} {...confirmationProps} />
-  </Sheet>
-);
-
-const styles = StyleSheet.create({
-  buttons: { gap: spacing.xs, paddingTop: spacing.sm },
-});
+const ConfirmSheet = ({ isVisible, ...sheetProps }) =>
+  isVisible ? <OpenConfirmSheet {...sheetProps} /> : null;
 
 export default ConfirmSheet;

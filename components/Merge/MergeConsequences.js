@@ -41,9 +41,9 @@ const MergeConsequences = ({ source, target }) => {
         </View>
         <ProjectCard project={target} label={t('merge.target')} color="success" />
       </View>
+      <Consequence icon="warning-outline" color="warning" message={t('merge.permanent')} />
       <Consequence icon="albums-outline" message={t('merge.contents')} />
       <Consequence icon="link-outline" message={t('merge.links')} />
-      <Consequence icon="warning-outline" color="warning" message={t('merge.permanent')} />
     </>
   );
 };
