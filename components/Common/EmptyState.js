@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../tools/hooks/useTheme';
 import AppText from './AppText';
 import Button from './Button';
 import Icon from './Icon';
+import { useIsShortWindow } from './useIsShortWindow';
 
 /** Fills its parent, and scrolls where large text or a small phone leaves too little room. */
 const EmptyState = ({
@@ -20,15 +21,21 @@ const EmptyState = ({
   children,
 }) => {
   const styles = useStyles();
+  const isCompact = useIsShortWindow();
 
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.container, isAboveKeyboard && styles.topAligned, style]}
+      contentContainerStyle={[
+        styles.container,
+        isCompact && styles.compactContainer,
+        isAboveKeyboard && styles.topAligned,
+        style,
+      ]}
     >
-      <View style={styles.iconCircle}>
-        <Icon name={icon} size={40} color={iconColor} />
+      <View style={[styles.iconCircle, isCompact && styles.compactIconCircle]}>
+        <Icon name={icon} size={isCompact ? 28 : 40} color={iconColor} />
       </View>
       <AppText role="heading" variant="heading" isCentered>
         {title}
@@ -56,6 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     padding: spacing.xl,
   },
+  compactContainer: { paddingVertical: spacing.md },
   topAligned: { justifyContent: 'flex-start' },
   iconCircle: {
     width: 88,
@@ -68,6 +76,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radius.pill,
     borderWidth: 1,
   },
+  compactIconCircle: { width: 56, height: 56, marginBottom: 0 },
   message: { maxWidth: 340 },
   actions: { maxWidth: '100%', gap: spacing.sm, marginTop: spacing.md },
   button: { paddingHorizontal: spacing.xl },

@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
+import { useIsShortWindow } from '../Common/useIsShortWindow';
 import { useHeroHeight } from './ProjectHero';
 
-const MIN_WINDOW_HEIGHT = 640;
 const COLLAPSE_OFFSET = 48;
 
 /** Gives the hero's space to the grid on a small phone, and once the grid is scrolled. */
 export const useCollapsingHero = () => {
-  const { height } = useWindowDimensions();
+  const isShortWindow = useIsShortWindow();
   const heroHeight = useHeroHeight();
   const [isScrolled, setIsScrolled] = useState(false);
 
@@ -19,5 +18,5 @@ export const useCollapsingHero = () => {
     if (contentOffset.y > COLLAPSE_OFFSET && overflowHeight > heroHeight) setIsScrolled(true);
   };
 
-  return { isCollapsed: isScrolled || height < MIN_WINDOW_HEIGHT, handleScroll };
+  return { isCollapsed: isScrolled || isShortWindow, handleScroll };
 };
