@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
     columnGap: spacing.md,
     rowGap: spacing.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 2 },
   action: { flexShrink: 1, marginVertical: -spacing.md },
 });
 

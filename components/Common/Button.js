@@ -35,6 +35,7 @@ const Button = ({
       style={[
         styles.button,
         isCompact && styles.compact,
+        Boolean(hint) && styles.withHint,
         styles[variant],
         isDisabled && variant !== 'text' && styles.disabled,
         style,
@@ -76,6 +77,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: 'transparent',
   },
   compact: { minHeight: COMPACT_HEIGHT, gap: spacing.xs, paddingHorizontal: spacing.md },
+  withHint: { paddingVertical: spacing.sm - 1 },
   filled: { backgroundColor: colors.primary },
   outline: { backgroundColor: colors.surface, borderColor: colors.accentBorder },
   danger: { borderColor: colors.dangerBorder },

@@ -129,7 +129,7 @@ const useStyles = createThemedStyles((colors) => ({
   inputAfterIcon: { paddingLeft: spacing.sm },
   multiline: { minHeight: 2 * TOUCH_TARGET, paddingVertical: spacing.md, textAlignVertical: 'top' },
   hint: { marginBottom: spacing.xs },
-  error: { flexDirection: 'row', gap: spacing.xs, marginBottom: spacing.xs },
+  error: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginBottom: spacing.xs },
   errorText: { flex: 1 },
 }));
 

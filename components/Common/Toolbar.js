@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { contentColumn } from '../../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import Touchable from './Touchable';
@@ -34,7 +35,7 @@ const Toolbar = ({ actions }) => (
 );
 
 const styles = StyleSheet.create({
-  toolbar: { flexDirection: 'row' },
+  toolbar: { ...contentColumn, flexDirection: 'row' },
   action: {
     flexGrow: 1,
     flexShrink: 1,

@@ -13,7 +13,7 @@ const ThumbnailStrip = ({ captures, totalCount }) => {
   const shownCaptures = captures.slice(0, totalCount > SLOT_COUNT ? SLOT_COUNT - 1 : SLOT_COUNT);
 
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, captures.length >= SLOT_COUNT && styles.fullStrip]}>
       {shownCaptures.map((capture) => (
         <CaptureImage key={capture.id} capture={capture} style={styles.slot} />
       ))}
@@ -30,6 +30,7 @@ const ThumbnailStrip = ({ captures, totalCount }) => {
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { maxWidth: 440, flexDirection: 'row', gap: spacing.xs },
+  fullStrip: { justifyContent: 'space-between' },
   slot: { width: '23.5%', aspectRatio: 1, borderRadius: radius.sm },
   remainder: {
     alignItems: 'center',

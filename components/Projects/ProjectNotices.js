@@ -64,13 +64,14 @@ const ProjectNotices = ({ project }) => {
       {canEdit && !isArchived && project.lat === null && (
         <PinOffer projectId={project.id} onAccept={updateFields} />
       )}
-      <ProjectFilesRow projectId={project.id} style={styles.notice} />
+      <ProjectFilesRow projectId={project.id} style={styles.filesRow} />
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: GUTTER, marginTop: spacing.sm },
+  notice: { marginHorizontal: GUTTER, marginTop: spacing.md },
+  filesRow: { marginHorizontal: GUTTER, marginTop: spacing.sm },
   buttons: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
