@@ -4,17 +4,31 @@ import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import CalendarPicker from 'react-native-calendar-picker';
 
-import { TOUCH_TARGET, radius, spacing, typography } from '../../constants/theme';
+import {
+  MAX_FONT_MULTIPLIER,
+  TOUCH_TARGET,
+  radius,
+  spacing,
+  typography,
+} from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../tools/hooks/useTheme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import { getCalendarLabels } from '../../tools/i18n/calendarLabels';
 import Icon from './Icon';
 
 const MAX_WIDTH = 420;
+const COLUMN_COUNT = 7;
 // CalendarPicker lays out seven 50-point columns and scales them by width / scaleFactor.
 const SCALE_FACTOR = 350;
 
 const parseOptionalDay = (day) => (day ? parseISO(day) : undefined);
+
+// CalendarPicker passes no maxFontSizeMultiplier to its texts, so their styles apply the limit.
+const limitTextSize = (textStyle, fontScale) => {
+  const ratio = Math.min(1, MAX_FONT_MULTIPLIER / fontScale);
+  const { fontSize, lineHeight } = textStyle;
+  return { ...textStyle, fontSize: fontSize * ratio, lineHeight: lineHeight * ratio };
+};
 
 const Arrow = ({ icon, label }) => {
   const styles = useStyles();
@@ -34,6 +48,9 @@ const Calendar = ({ value, minDay, maxDay, onChange }) => {
   const window = useWindowDimensions();
   const labels = useMemo(() => getCalendarLabels(localeTag), [localeTag]);
   const width = Math.min(window.width - 2 * spacing.sm, MAX_WIDTH);
+  const headingStyle = limitTextSize(typography.heading, window.fontScale);
+  const bodyStyle = limitTextSize(typography.body, window.fontScale);
+  const detailStyle = limitTextSize(typography.detail, window.fontScale);
 
   return (
     <CalendarPicker
@@ -54,12 +71,15 @@ const Calendar = ({ value, minDay, maxDay, onChange }) => {
       selectMonthTitle=""
       selectYearTitle={t('common.calendar.chooseYear')}
       headingLevel={2}
-      textStyle={styles.text}
-      monthTitleStyle={typography.heading}
-      yearTitleStyle={typography.heading}
+      textStyle={[bodyStyle, styles.text]}
+      monthTitleStyle={[headingStyle, styles.month]}
+      yearTitleStyle={headingStyle}
       headerWrapperStyle={styles.header}
       dayLabelsWrapper={styles.weekdays}
-      customDayHeaderStyles={() => ({ textStyle: styles.weekday })}
+      customDayHeaderStyles={() => ({
+        style: { width: width / COLUMN_COUNT },
+        textStyle: [detailStyle, styles.weekday],
+      })}
       customDatesStyles={() => ({
         allowDisabled: true,
         containerStyle: styles.dayCell,
@@ -69,13 +89,14 @@ const Calendar = ({ value, minDay, maxDay, onChange }) => {
       selectedDayTextColor={colors.background}
       todayBackgroundColor={colors.input}
       todayTextStyle={value === today ? undefined : styles.todayText}
-      disabledDatesTextStyle={styles.disabledText}
+      disabledDatesTextStyle={[bodyStyle, styles.disabledText]}
     />
   );
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  text: { ...typography.body, color: colors.text },
+  text: { color: colors.text },
+  month: { textTransform: 'capitalize' },
   header: { marginBottom: 0, padding: 0 },
   arrow: {
     width: TOUCH_TARGET,
@@ -84,12 +105,12 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'center',
   },
   weekdays: { borderTopWidth: 0, borderBottomWidth: 0 },
-  weekday: { ...typography.detail, color: colors.muted },
+  weekday: { width: 'auto', color: colors.muted },
   dayCell: { height: TOUCH_TARGET },
   // CalendarPicker applies its own 30-point width and height last, so only minimums enlarge a day.
   day: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, borderRadius: radius.pill },
   todayText: { color: colors.accent, fontWeight: '700' },
-  disabledText: { ...typography.body, color: colors.inactive },
+  disabledText: { color: colors.inactive },
 }));
 
 export default Calendar;
