@@ -6,7 +6,7 @@ import { listTags } from '../../tools/database/tags';
 import { matchesSearch } from '../../tools/domain/searchText';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import Divider from '../Common/Divider';
+import CardSegment from '../Common/CardSegment';
 import EmptyState from '../Common/EmptyState';
 import ErrorState from '../Common/ErrorState';
 import FirstPullGate from '../Common/FirstPullGate';
@@ -44,14 +44,17 @@ const TagList = ({ rowTrailing, emptyAction, onPressTag }) => {
   const matchingTags = tags
     .filter(({ name }) => matchesSearch(name, search))
     .sort((first, second) => compare(first.name, second.name));
-  const renderTag = ({ item: tag }) => (
-    <ListRow
-      icon="pricetag-outline"
-      iconColor="accent"
-      title={tag.name}
-      trailing={rowTrailing}
-      onPress={() => onPressTag(tag)}
-    />
+  const renderTag = ({ item: tag, index }) => (
+    <CardSegment isFirst={index === 0} isLast={index === matchingTags.length - 1}>
+      <ListRow
+        icon="pricetag-outline"
+        iconColor="accent"
+        title={tag.name}
+        trailing={rowTrailing}
+        onPress={() => onPressTag(tag)}
+        style={styles.row}
+      />
+    </CardSegment>
   );
 
   return (
@@ -63,17 +66,18 @@ const TagList = ({ rowTrailing, emptyAction, onPressTag }) => {
         data={matchingTags}
         renderItem={renderTag}
         keyExtractor={({ name }) => name}
-        ItemSeparatorComponent={Divider}
         ListEmptyComponent={<EmptyState icon="search-outline" title={t('tags.noMatch')} />}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.inset}
       />
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+  inset: { paddingHorizontal: GUTTER, paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  row: { flex: 1 },
 });
 
 export default TagList;
