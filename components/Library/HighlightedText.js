@@ -24,7 +24,7 @@ const HighlightedText = ({ text, terms, ...textProps }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  match: { color: colors.text, backgroundColor: colors.accentBorder, fontWeight: '700' },
+  match: { color: colors.text, backgroundColor: colors.highlight, fontWeight: '700' },
 }));
 
 export default HighlightedText;

@@ -128,7 +128,7 @@ const styles = StyleSheet.create({
     right: GUTTER,
     paddingHorizontal: spacing.xl,
     borderRadius: radius.pill,
-    boxShadow: '0 6px 16px #00000066',
+    boxShadow: '0 4px 14px #01091440',
   },
 });
 

@@ -10,7 +10,7 @@ import ListRow from '../Common/ListRow';
 const CATEGORIES = [
   { key: 'uploadedBytes', icon: 'cloud-done', color: 'success' },
   { key: 'renditionBytes', icon: 'images', color: 'accent' },
-  { key: 'unsentBytes', icon: 'time', color: 'warning' },
+  { key: 'unsentBytes', icon: 'time', color: 'warningFill' },
 ];
 
 const UsageCard = ({ usage, freeBytes }) => {

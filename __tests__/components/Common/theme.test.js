@@ -7,6 +7,7 @@ const LUMINANCE_WEIGHTS = [0.2126, 0.7152, 0.0722];
 
 const COLOR_PAIRS = [
   ['onPrimary', 'primary'],
+  ['text', 'highlight'],
   ...['background', 'surface', 'input'].flatMap((fill) =>
     [...TEXT_COLORS, ...TONES].map((text) => [text, fill]),
   ),
