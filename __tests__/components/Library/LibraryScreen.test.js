@@ -92,7 +92,7 @@ describe('with two photos', () => {
 
     renderLibrary(phone);
 
-    await screen.findByText(/^The library didn’t answer/);
+    await screen.findByText(/^The library didn’t load/);
     await waitFor(() => expect(countPhotos()).toBe(2));
   });
 
