@@ -11,6 +11,7 @@ import Touchable from './Touchable';
 const ListRow = ({
   title,
   subtitle,
+  subtitleLineCount,
   icon,
   iconColor = 'muted',
   leading,
@@ -46,7 +47,11 @@ const ListRow = ({
         <AppText variant={isStrong ? 'strong' : 'body'} color={getColor('text')} numberOfLines={2}>
           {title}
         </AppText>
-        {Boolean(detail) && <AppText variant="detail">{detail}</AppText>}
+        {Boolean(detail) && (
+          <AppText variant="detail" numberOfLines={subtitleLineCount}>
+            {detail}
+          </AppText>
+        )}
         {children}
       </View>
       {Boolean(value) && (

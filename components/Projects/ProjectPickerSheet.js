@@ -55,6 +55,7 @@ const ProjectOptions = ({
       <RadioRow
         title={getProjectTitle(project)}
         subtitle={getProjectSubtitle(project)}
+        subtitleLineCount={1}
         value={distanceM !== null && formatDistance(distanceM)}
         leading={<CaptureImage capture={project.cover} icon="home-outline" style={styles.cover} />}
         isSelected={project.id === selectedProjectId}
