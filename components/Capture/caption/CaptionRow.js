@@ -5,7 +5,7 @@ import { useTranslation } from '../../../tools/hooks/useTranslation';
 import AppText from '../../Common/AppText';
 import IconButton from '../../Common/IconButton';
 
-const CaptionRow = ({ leading, text, onEdit, children }) => {
+const CaptionRow = ({ leading, trailing, text, onEdit, children }) => {
   const { t } = useTranslation();
 
   return (
@@ -23,9 +23,10 @@ const CaptionRow = ({ leading, text, onEdit, children }) => {
           color="muted"
           label={t('capture.caption.edit')}
           onPress={onEdit}
-          style={styles.edit}
+          style={styles.trailing}
         />
       )}
+      {trailing && <View style={styles.trailing}>{trailing}</View>}
     </View>
   );
 };
@@ -40,7 +41,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
-  edit: { margin: -spacing.md, marginLeft: -spacing.sm },
+  trailing: { margin: -spacing.md, marginLeft: -spacing.sm },
 });
 
 export default CaptionRow;

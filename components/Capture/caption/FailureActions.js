@@ -1,16 +1,13 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../../constants/theme';
-import { deleteVoiceCaption, retryTranscription } from '../../../tools/actions/editVoiceCaptions';
+import { retryTranscription } from '../../../tools/actions/editVoiceCaptions';
 import { usePermission } from '../../../tools/hooks/usePermission';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import Button from '../../Common/Button';
-import ConfirmSheet from '../../Common/ConfirmSheet';
 import OnlineButton from '../../Common/OnlineButton';
 import { useAsyncAction } from '../../Common/useAsyncAction';
-import { useCanDelete } from '../useCanDelete';
 
 // The same recording would fail again for these reasons.
 const PERMANENT_FAILURE_REASONS = ['silence', 'damaged_audio', 'too_long'];
@@ -19,14 +16,12 @@ const PERMANENT_FAILURE_REASONS = ['silence', 'damaged_audio', 'too_long'];
 const FailureActions = ({ captureId, voiceCaption, onType }) => {
   const session = useSession();
   const canEdit = usePermission('edit');
-  const canDelete = useCanDelete(voiceCaption);
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
   const params = { captureId, voiceCaptionId: voiceCaption.id };
   const { runAction, isPending } = useAsyncAction(() => retryTranscription(session, params));
   const canRetry = canEdit && !PERMANENT_FAILURE_REASONS.includes(voiceCaption.failureReason);
 
-  if (!canRetry && !onType && !canDelete) return null;
+  if (!canRetry && !onType) return null;
   return (
     <View style={styles.row}>
       {canRetry && (
@@ -48,23 +43,6 @@ const FailureActions = ({ captureId, voiceCaption, onType }) => {
           style={styles.button}
         />
       )}
-      {canDelete && (
-        <Button
-          variant="danger"
-          isCompact
-          label={t('common.delete')}
-          aria-label={t('capture.caption.delete.action')}
-          onPress={() => setIsConfirming(true)}
-        />
-      )}
-      <ConfirmSheet
-        isVisible={isConfirming}
-        title={t('capture.caption.delete.title')}
-        message={t('capture.caption.delete.message')}
-        confirmLabel={t('common.delete')}
-        onConfirm={() => deleteVoiceCaption(session, params)}
-        onClose={() => setIsConfirming(false)}
-      />
     </View>
   );
 };

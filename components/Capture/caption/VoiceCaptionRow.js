@@ -9,7 +9,9 @@ import { createThemedStyles } from '../../../tools/hooks/useTheme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import AppText from '../../Common/AppText';
 import IconButton from '../../Common/IconButton';
+import { useCanDelete } from '../useCanDelete';
 import CaptionRow from './CaptionRow';
+import DeleteRecordingButton from './DeleteRecordingButton';
 import FailureActions from './FailureActions';
 import RetryUploadButton from './RetryUploadButton';
 import { useAudioPlayback } from './useAudioPlayback';
@@ -34,6 +36,7 @@ const VoiceCaptionRow = ({
   const styles = useStyles();
   const { t, formatDuration } = useTranslation();
   const { id, text, durationS, transcribeState, uploadState } = voiceCaption;
+  const canDelete = useCanDelete(voiceCaption);
   const { isOnline } = useConnectivity();
   const upload = useLocalUpload(id);
   const isOnServer = uploadState === 'uploaded';
@@ -67,6 +70,10 @@ const VoiceCaptionRow = ({
             onPress={togglePlayback}
             style={styles.play}
           />
+        }
+        trailing={
+          hasFailed &&
+          canDelete && <DeleteRecordingButton captureId={captureId} voiceCaptionId={id} />
         }
       >
         {Boolean(detail) && <AppText variant="detail">{detail}</AppText>}
