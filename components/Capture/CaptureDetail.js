@@ -98,8 +98,8 @@ const CaptureDetail = ({ sequence, initialSheet = null }) => {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: 0 },
-  // On a tablet, the height beyond maxHeight goes to the photo.
-  details: { flex: 1, maxHeight: 420 },
+  // In a short window, the viewer shrinks to leave minHeight.
+  details: { flex: 1, minHeight: 128 },
   sections: { ...contentColumn, gap: spacing.md, padding: GUTTER },
 });
 

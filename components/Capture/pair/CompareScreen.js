@@ -14,6 +14,7 @@ import { useLayoutSize } from '../../Common/useLayoutSize';
 import { useToast } from '../../Common/useToast';
 import CaptureFallback from '../CaptureFallback';
 import { useCaptureUpdate } from '../useCaptureUpdate';
+import BlurredBackdrop from '../viewer/BlurredBackdrop';
 import ComparisonSlider from './ComparisonSlider';
 
 const PhotoSummary = ({ stage, capture }) => {
@@ -56,6 +57,7 @@ const Comparison = ({ pair }) => {
   return (
     <Screen title={t('capture.pair.title')} subtitle={before.area} isFullWidth>
       <View style={styles.stage}>
+        <BlurredBackdrop capture={before} />
         <View onLayout={handleLayout} style={[StyleSheet.absoluteFill, styles.centered]}>
           <ComparisonSlider
             pair={pair}

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 
 import { PHOTO_BACKDROP_COLOR, darkTheme, spacing } from '../../../constants/theme';
 import { useCaptureSource } from '../../../tools/hooks/useCaptureSource';
@@ -12,9 +12,12 @@ import OriginalToggle from './OriginalToggle';
 import PhotoPage from './PhotoPage';
 import VideoPage from './VideoPage';
 
+const PHOTO_ASPECT_RATIO = 4 / 3;
+
 const CaptureViewer = ({ sequence, isExpanded, isRecording, onToggleExpanded }) => {
   const { t } = useTranslation();
   const { capture } = sequence;
+  const collapsedHeight = Math.round(useWindowDimensions().width / PHOTO_ASPECT_RATIO);
   const [zoomedId, setZoomedId] = useState(null);
   const [originalShownId, setOriginalShownId] = useState(null);
   const hasOriginal = Boolean(useCaptureSource(capture, 'originalPreview'));
@@ -40,7 +43,10 @@ const CaptureViewer = ({ sequence, isExpanded, isRecording, onToggleExpanded }) 
 
   return (
     <ThemeContext value={darkTheme}>
-      <View testID="capture-viewer" style={styles.viewer}>
+      <View
+        testID="capture-viewer"
+        style={[styles.viewer, isExpanded ? styles.expandedViewer : { height: collapsedHeight }]}
+      >
         <CapturePager sequence={sequence} isEnabled={zoomedId === null} renderPage={renderPage} />
         {capture.isInternal && (
           <PhotoBadge icon="lock-closed" label={t('camera.teamOnly')} style={styles.badge} />
@@ -71,7 +77,8 @@ const CaptureViewer = ({ sequence, isExpanded, isRecording, onToggleExpanded }) 
 };
 
 const styles = StyleSheet.create({
-  viewer: { flex: 1, backgroundColor: PHOTO_BACKDROP_COLOR },
+  viewer: { flexShrink: 1, backgroundColor: PHOTO_BACKDROP_COLOR },
+  expandedViewer: { flex: 1 },
   badge: { position: 'absolute', top: spacing.md, left: spacing.md, pointerEvents: 'none' },
   toggle: { position: 'absolute', bottom: spacing.md, left: spacing.md },
   expand: { position: 'absolute', right: spacing.md, bottom: spacing.md, width: 36, height: 36 },
