@@ -57,6 +57,7 @@ const VideoPage = ({ capture, isCurrent, isRecording }) => {
     return capture.durationS && formatDuration(capture.durationS);
   };
   const notice = getNotice();
+  const canPlay = Boolean(source) && !isRecording;
 
   if (playingSource) return <VideoPlayer source={playingSource} onError={handleError} />;
   return (
@@ -67,8 +68,9 @@ const VideoPage = ({ capture, isCurrent, isRecording }) => {
         variant="overlay"
         icon="play"
         size={32}
+        color={canPlay ? 'onOverlay' : 'muted'}
         label={t('capture.viewer.playVideo')}
-        isDisabled={!source || isRecording}
+        isDisabled={!canPlay}
         onPress={startPlayback}
         style={styles.play}
       />
@@ -80,7 +82,8 @@ const VideoPage = ({ capture, isCurrent, isRecording }) => {
 const styles = StyleSheet.create({
   video: { width: '100%', height: '100%' },
   poster: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm },
-  play: { width: 72, height: 72, paddingLeft: spacing.xs },
+  // At a disabled control's opacity, the button is not visible over the poster.
+  play: { width: 72, height: 72, paddingLeft: spacing.xs, opacity: 1 },
 });
 
 export default VideoPage;
