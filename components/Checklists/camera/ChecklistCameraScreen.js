@@ -9,11 +9,13 @@ import DarkTheme from '../../Common/DarkTheme';
 import FallbackScreen from '../../Common/FallbackScreen';
 import Screen from '../../Common/Screen';
 import { useCloseScreen } from '../../Common/useCloseScreen';
+import { useIsTablet } from '../../Common/useIsTablet';
 import OverlayButton from './OverlayButton';
 import { useItemSequence } from './useItemSequence';
 
 const SequenceCamera = ({ checklist, onClose, ...cameraProps }) => {
   const { t } = useTranslation();
+  const isTablet = useIsTablet();
   const sequence = useItemSequence(checklist.items);
   const { item, isFinished } = sequence;
   const title = item?.title;
@@ -45,7 +47,7 @@ const SequenceCamera = ({ checklist, onClose, ...cameraProps }) => {
         icon="play-skip-forward"
         label={t('checklists.camera.skip')}
         onPress={sequence.skipItem}
-        style={styles.skip}
+        style={isTablet ? styles.tabletSkip : styles.phoneSkip}
       />
     </CaptureCamera>
   );
@@ -90,7 +92,8 @@ const ChecklistCameraScreen = ({ route }) => {
 };
 
 const styles = StyleSheet.create({
-  skip: { alignSelf: 'flex-start' },
+  phoneSkip: { alignSelf: 'flex-start' },
+  tabletSkip: { alignSelf: 'flex-end' },
 });
 
 export default ChecklistCameraScreen;

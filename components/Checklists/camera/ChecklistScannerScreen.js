@@ -6,10 +6,10 @@ import { useDatabaseQuery } from '../../../tools/hooks/useDatabaseQuery';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import CodeScanner from '../../Camera/CodeScanner';
+import Button from '../../Common/Button';
 import { useAsyncAction } from '../../Common/useAsyncAction';
 import { useCloseScreen } from '../../Common/useCloseScreen';
 import TypedCodeSheet from '../TypedCodeSheet';
-import OverlayButton from './OverlayButton';
 
 const ChecklistScannerScreen = ({ route }) => {
   const { checklistId, itemId } = route.params;
@@ -41,7 +41,8 @@ const ChecklistScannerScreen = ({ route }) => {
       onScan={handleScan}
       onClose={closeScreen}
     >
-      <OverlayButton
+      <Button
+        variant="outline"
         icon="keypad-outline"
         label={t('checklists.scan.type')}
         onPress={() => setIsTyping(true)}

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { ITEM_TYPE_ICONS } from '../../../constants/checklists';
-import { TOUCH_TARGET, radius, spacing } from '../../../constants/theme';
+import { radius, spacing } from '../../../constants/theme';
 import { isItemOpen } from '../../../tools/domain/checklistItems';
 import { usePermission } from '../../../tools/hooks/usePermission';
 import { createThemedStyles } from '../../../tools/hooks/useTheme';
@@ -14,6 +14,8 @@ import RowMenuButton from '../RowMenuButton';
 import { describeItemState, describeScanFormat } from './describeItem';
 import ItemThumbnail from './ItemThumbnail';
 import { useItemActions } from './useItemActions';
+
+const TILE_SIZE = 44;
 
 const getStateIcon = (item) => {
   if (item.done) return { name: 'checkmark-circle', color: 'success' };
@@ -98,7 +100,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 72,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md - 2,
+    gap: spacing.sm,
     paddingLeft: spacing.md,
     paddingVertical: spacing.md,
   },
@@ -106,7 +108,7 @@ const useStyles = createThemedStyles((colors) => ({
   texts: { flex: 1, gap: 1 },
   scan: { flexDirection: 'row', flexWrap: 'wrap' },
   scanValue: { maxWidth: '100%' },
-  tile: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: radius.sm },
+  tile: { width: TILE_SIZE, height: TILE_SIZE, borderRadius: radius.sm },
   actionTile: {
     alignItems: 'center',
     justifyContent: 'center',

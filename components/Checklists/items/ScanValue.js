@@ -36,7 +36,9 @@ const useStyles = createThemedStyles((colors) => ({
     marginBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
     backgroundColor: colors.input,
+    borderColor: colors.border,
     borderRadius: radius.md,
+    borderWidth: 1,
   },
   texts: { flex: 1, paddingVertical: spacing.md },
 }));
