@@ -13,23 +13,25 @@ const SignInHeader = () => {
 
   return (
     <View style={[styles.header, !isCompact && styles.regularHeader]}>
-      <AppMark size={isCompact ? 48 : 72} />
-      <View style={styles.texts}>
-        <AppText role="heading" variant={isCompact ? 'title' : 'display'}>
+      <View style={isCompact ? styles.compactBrand : styles.regularBrand}>
+        <AppMark size={isCompact ? 48 : 72} />
+        <AppText role="heading" variant={isCompact ? 'title' : 'display'} style={styles.name}>
           {t('common.appName')}
         </AppText>
-        <AppText color="body" style={!isCompact && styles.tagline}>
-          {t('auth.tagline')}
-        </AppText>
       </View>
+      <AppText color="body" style={!isCompact && styles.tagline}>
+        {t('auth.tagline')}
+      </AppText>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   header: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.lg },
-  regularHeader: { gap: spacing.xl, paddingTop: 2 * spacing.xxl },
-  texts: { gap: spacing.md },
+  regularHeader: { paddingTop: 2 * spacing.xxl },
+  compactBrand: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  regularBrand: { gap: spacing.xl },
+  name: { flexShrink: 1 },
   tagline: { fontSize: typography.heading.fontSize, lineHeight: 26 },
 });
 

@@ -76,9 +76,11 @@ const SignInScreen = () => {
         label={isPasswordMode ? t('auth.useCode') : t('auth.usePassword')}
         onPress={form.toggleMode}
       />
-      <AppText variant="detail" isCentered style={styles.note}>
-        {isPasswordMode ? t('auth.forgotPassword') : t('auth.newHere')}
-      </AppText>
+      {(isPasswordMode || !form.hasSessionExpired) && (
+        <AppText variant="detail" isCentered style={styles.note}>
+          {isPasswordMode ? t('auth.forgotPassword') : t('auth.newHere')}
+        </AppText>
+      )}
     </StepScreen>
   );
 };
