@@ -55,7 +55,11 @@ const CaptureToolbar = ({ capture, recorder, onOpenSheet, onDeleted }) => {
           <View style={styles.recording}>
             <VoiceRecordingBar recorder={recorder} />
             {!recorder.isHeld && (
-              <Button isCompact label={t('common.save')} onPress={recorder.buttonProps.onPress} />
+              <Button
+                isCompact
+                label={t('capture.caption.saveRecording')}
+                onPress={recorder.buttonProps.onPress}
+              />
             )}
           </View>
         )}
