@@ -1,6 +1,5 @@
 import asyncio
 
-from asgiref.sync import sync_to_async
 from django.conf import settings
 from django.core.handlers.asgi import ASGIHandler
 from django.http import HttpRequest
@@ -22,10 +21,8 @@ class QueueingAsgiHandler(ASGIHandler):
         super().__init__()
         self._semaphore = asyncio.Semaphore(settings.MAX_CONCURRENT_REQUEST_COUNT)
 
-    def load_middleware(self, is_async: bool = False) -> None:
-        """All views are synchronous, and an asynchronous chain would switch threads per step."""
-        super().load_middleware(is_async=False)
-
     async def get_response_async(self, request: HttpRequest) -> HttpResponseBase:
+        # Running the middleware in one sync_to_async call would save thread switches, but each
+        # aborted request would then leak its database connection.
         async with self._semaphore:
-            return await sync_to_async(self.get_response)(request)
+            return await super().get_response_async(request)

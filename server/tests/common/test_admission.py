@@ -1,5 +1,7 @@
 import asyncio
 
+from django.core.handlers.asgi import ASGIHandler
+
 from common.admission import QueueingAsgiHandler
 
 
@@ -8,12 +10,12 @@ async def test_request_above_the_limit_waits_for_its_turn(settings, monkeypatch)
     handler = QueueingAsgiHandler()
     events = []
 
-    async def record_request(request):
+    async def record_request(self, request):
         events.append(f"start {request}")
         await asyncio.sleep(0)
         events.append(f"end {request}")
 
-    monkeypatch.setattr("common.admission.sync_to_async", lambda get_response: record_request)
+    monkeypatch.setattr(ASGIHandler, "get_response_async", record_request)
 
     await asyncio.gather(handler.get_response_async("a"), handler.get_response_async("b"))
 
