@@ -56,5 +56,5 @@ test('beat runs every periodic task, and the expired files go', async ({ stack }
   expect(new Set(Object.values(outcomes))).toEqual(new Set(['SUCCESS']));
   await expect
     .poll(() => listFileKinds(stack), { timeout: 60_000 })
-    .toEqual(['originals', 'renditions', 'renditions']);
+    .toEqual(['originals', 'renditions', 'renditions', 'renditions']);
 });
