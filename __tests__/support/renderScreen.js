@@ -1,5 +1,4 @@
 import { NavigationContainer, createNavigationContainerRef } from '@react-navigation/native';
-import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, render, userEvent } from '@testing-library/react-native';
 
 import App from '../../App';
@@ -21,14 +20,6 @@ jest.mock('expo-video', () => ({
 }));
 
 configure({ asyncUtilTimeout: 10_000 });
-
-// An unmounted query is collected after five minutes, and that timer would keep Jest running.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 // Live queries and sync update the screens at any moment, so tests wait with findBy* and waitFor
 // instead of wrapping each update in act().
