@@ -28,7 +28,6 @@
   font:
     600 15px system-ui,
     sans-serif;
-  mix-blend-mode: difference;
   pointer-events: none;
 }
 
@@ -38,5 +37,5 @@
 }
 
 body:has([data-testid='camera-view']) .status-bar {
-  mix-blend-mode: normal;
+  mix-blend-mode: normal !important;
 }
