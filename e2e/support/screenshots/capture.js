@@ -11,6 +11,8 @@ const VARIANTS = JSON.parse(process.env.SCREENSHOT_VARIANTS);
 
 const applyAppearance = async (phone, { theme, language, viewport, textScale = 1 }) => {
   await phone.page.emulateMedia({ colorScheme: theme });
+  // Chromium skips the change event if a render reads the media query before the next frame.
+  await phone.page.evaluate(() => new Promise(requestAnimationFrame));
   await phone.page.setViewportSize(viewport);
   await setTextScale(phone.page, textScale);
   await phone.setLocale(LANGUAGE_TAGS[language]);
