@@ -14,6 +14,7 @@ export const createBrowserState = () => {
     sceneName: null,
     shotCount: 0,
     codeToScan: null,
+    readFault: null,
     ...window.initialDeviceState,
     ...readStoredState(),
   }));
@@ -36,4 +37,9 @@ export const createBrowserControls = (deviceState) => ({
   ...createDeviceControls(deviceState),
   setScene: (sceneName) => deviceState.setState({ sceneName }),
   setCodeToScan: (codeToScan) => deviceState.setState({ codeToScan }),
+  stallDatabaseReads: (sqlSubstring = '') =>
+    deviceState.setState({ readFault: { type: 'stall', sqlSubstring } }),
+  failDatabaseReads: (sqlSubstring = '') =>
+    deviceState.setState({ readFault: { type: 'error', sqlSubstring } }),
+  restoreDatabaseReads: () => deviceState.setState({ readFault: null }),
 });

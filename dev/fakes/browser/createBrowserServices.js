@@ -1,10 +1,10 @@
 import { clock } from '../../../tools/device/clock';
 import { createFakeServices } from '../createFakeServices';
 import { browserAudio } from './browserAudio';
-import { browserDatabase } from './browserDatabase';
 import { browserImages } from './browserImages';
 import { browserPickers } from './browserPickers';
 import { createBrowserCameraView } from './createBrowserCameraView';
+import { createBrowserDatabase } from './createBrowserDatabase';
 import { createBrowserFiles } from './createBrowserFiles';
 import { createBrowserTransport, startDeviceWorker } from './createBrowserTransport';
 import { fetchBlob } from './fileStore';
@@ -37,7 +37,7 @@ export const createBrowserServices = async ({ deviceState, apiUrl, previewUrl })
   return {
     ...services,
     apiUrl,
-    database: browserDatabase,
+    database: createBrowserDatabase(deviceState),
     CameraView,
     files: createBrowserFiles({ deviceState, transport }),
     images: browserImages,
