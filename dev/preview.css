@@ -7,3 +7,8 @@
 :is(input, textarea):not(.panel *) {
   outline: none;
 }
+
+/* A phone's multiline field grows with its text. A textarea is two rows high, whatever it holds. */
+textarea:not(.panel *) {
+  field-sizing: content;
+}

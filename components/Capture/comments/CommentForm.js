@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import maxLengths from '../../../constants/maxLengths.json';
-import { TOUCH_TARGET } from '../../../constants/theme';
+import { TOUCH_TARGET, typography } from '../../../constants/theme';
 import { addComment } from '../../../tools/actions/editComments';
 import { useSession } from '../../../tools/hooks/useSession';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
@@ -10,6 +10,9 @@ import { useUnsavedText } from '../../Common/FormSheet';
 import IconButton from '../../Common/IconButton';
 import TextField from '../../Common/TextField';
 import { useAsyncAction } from '../../Common/useAsyncAction';
+
+const LINE_HEIGHT = typography.body.lineHeight;
+const MAX_VISIBLE_LINE_COUNT = 4;
 
 const CommentForm = ({ captureId }) => {
   const session = useSession();
@@ -49,7 +52,11 @@ const CommentForm = ({ captureId }) => {
 };
 
 const styles = StyleSheet.create({
-  input: { minHeight: TOUCH_TARGET, maxHeight: 2.5 * TOUCH_TARGET },
+  input: {
+    minHeight: TOUCH_TARGET,
+    maxHeight: TOUCH_TARGET + (MAX_VISIBLE_LINE_COUNT - 1) * LINE_HEIGHT,
+    paddingVertical: (TOUCH_TARGET - LINE_HEIGHT) / 2,
+  },
 });
 
 export default CommentForm;
