@@ -32,7 +32,7 @@ test('acceptance check 8: a link asks for its password, counts a view and can be
     await phone.getField('Link password').fill('secret1');
     await phone.getButton('Set password').click();
     await phone.page.getByRole('switch', { name: 'Expires' }).click();
-    await phone.getButton('Tomorrow').click();
+    await phone.page.getByRole('radio', { name: '1 day' }).click();
     await phone.getButton('Create and share').click();
   });
 

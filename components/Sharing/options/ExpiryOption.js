@@ -1,13 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { GUTTER, spacing } from '../../../constants/theme';
 import { getSiteDate } from '../../../tools/domain/captureTime';
 import { getExpiryTime } from '../../../tools/domain/shareLinks';
 import { useServices } from '../../../tools/hooks/useRuntime';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
 import CalendarSheet from '../../Common/CalendarSheet';
-import Chip from '../../Common/Chip';
-import ChipRow from '../../Common/ChipRow';
+import SegmentedControl from '../../Common/SegmentedControl';
 import SwitchRow from '../../Common/SwitchRow';
 import { useAsyncAction } from '../../Common/useAsyncAction';
 
@@ -20,6 +21,13 @@ const ExpiryOption = ({ link, needsNetwork, onChange }) => {
   const { runAction, isPending } = useAsyncAction(onChange, { errorArea: 'sharing' });
   const expiryDay = link.expiresAt && getSiteDate(link.expiresAt);
   const isExpired = link.state === 'expired';
+  const presets = [
+    { value: null, label: t('sharing.expiry.never') },
+    ...PRESET_DAY_COUNTS.map((count) => ({
+      value: getLocalDay(addDays(clock.getNowMs(), count)),
+      label: t('sharing.expiry.preset', { count }),
+    })),
+  ];
 
   const describeExpiry = () => {
     if (!expiryDay) return t('sharing.expiry.off');
@@ -52,19 +60,20 @@ const ExpiryOption = ({ link, needsNetwork, onChange }) => {
         onChange={chooseDay}
         onClose={() => setIsCalendarVisible(false)}
       >
-        <ChipRow>
-          <Chip label={t('sharing.expiry.never')} onPress={() => chooseDay(null)} />
-          {PRESET_DAY_COUNTS.map((count) => (
-            <Chip
-              key={count}
-              label={t('sharing.expiry.preset', { count })}
-              onPress={() => chooseDay(getLocalDay(addDays(clock.getNowMs(), count)))}
-            />
-          ))}
-        </ChipRow>
+        <SegmentedControl
+          label={t('sharing.expiry.title')}
+          options={presets}
+          value={expiryDay}
+          onChange={chooseDay}
+          style={styles.presets}
+        />
       </CalendarSheet>
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  presets: { marginHorizontal: GUTTER, marginBottom: spacing.xs },
+});
 
 export default ExpiryOption;
