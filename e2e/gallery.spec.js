@@ -6,6 +6,7 @@ import { createProject } from '../dev/apiClient/projects';
 import { readScene, VIDEO_PATH } from '../dev/scenes/sceneFiles';
 import { expect, test as baseTest } from './support/fixtures';
 import { checkGalleryFile } from './support/gallery';
+import { DESKTOP_VIEWPORT } from './support/variants';
 
 const MULTI_PAGE_PHOTO_COUNT = 11;
 
@@ -144,6 +145,23 @@ test('a before and after pair stands side by side on a phone', async ({ gallery 
   expect(afterBox.y).toBe(beforeBox.y);
   expect(afterBox.x).toBeGreaterThan(beforeBox.x + beforeBox.width);
 });
+
+for (const { device, viewport, variant } of [
+  { device: 'a phone', viewport: 'phone', variant: 'thumbnail' },
+  { device: 'a phone in landscape', viewport: { width: 844, height: 390 }, variant: 'thumbnail' },
+  { device: 'a desktop', viewport: DESKTOP_VIEWPORT, variant: 'preview' },
+]) {
+  test(`a paired photo loads its ${variant} on ${device}`, async ({ gallery }) => {
+    const before = await gallery.addCapture({ caption: 'Old roof' });
+    await gallery.addCapture({ beforeCaptureId: before.id });
+
+    const page = await gallery.openPage({ viewport });
+
+    await expect
+      .poll(() => page.getByAltText('Old roof').evaluate((image) => image.currentSrc))
+      .toContain(`/${before.id}/${variant}`);
+  });
+}
 
 test('the file check recognises an original', async ({ gallery }) => {
   await gallery.addCapture({ scene: 'gutter' });

@@ -13,7 +13,7 @@ const buildSlide = (element) => ({
   element,
   type: element.dataset.playbackUrl ? 'video' : 'image',
   src: element.dataset.previewUrl,
-  msrc: element.querySelector('img').src,
+  msrc: element.querySelector('img').currentSrc,
   width: Number(element.dataset.width),
   height: Number(element.dataset.height),
   alt: element.querySelector('img').alt,

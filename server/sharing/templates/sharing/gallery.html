@@ -48,8 +48,8 @@
             {% for item in section.items %}
               {% if item.before_tile %}
                 <div class="pair" role="group" aria-label="{{ stage_labels.pair }}">
-                  {% include "sharing/partials/tile.html" with tile=item.before_tile badge=stage_labels.before %}
-                  {% include "sharing/partials/tile.html" with tile=item.tile badge=stage_labels.after %}
+                  {% include "sharing/partials/tile.html" with tile=item.before_tile badge=stage_labels.before is_paired=True %}
+                  {% include "sharing/partials/tile.html" with tile=item.tile badge=stage_labels.after is_paired=True %}
                 </div>
               {% else %}
                 {% include "sharing/partials/tile.html" with tile=item.tile %}

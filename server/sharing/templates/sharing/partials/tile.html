@@ -5,7 +5,13 @@
        data-preview-url="{{ tile.preview_url }}" data-playback-url="{{ tile.playback_url }}"
        data-width="{{ tile.width|unlocalize }}" data-height="{{ tile.height|unlocalize }}"
        data-details="{{ tile.taken_at|format_date_time }} · {{ tile.author_name }}">
-      <img src="{{ tile.thumbnail_url }}" alt="{{ tile.description }}" loading="lazy" decoding="async">
+      <picture>
+        {% if is_paired %}
+          {# On a large screen, a paired tile is wider than its thumbnail. min-height excludes phones in landscape. #}
+          <source media="(min-width: 720px) and (min-height: 480px)" srcset="{{ tile.preview_url }}">
+        {% endif %}
+        <img src="{{ tile.thumbnail_url }}" alt="{{ tile.description }}" loading="lazy" decoding="async">
+      </picture>
       {% if badge %}<span class="badge badge-stage">{{ badge }}</span>{% endif %}
       {% if tile.duration_s %}
         <span class="badge badge-video"><svg class="icon" aria-hidden="true"><use href="#icon-play"/></svg>{{ tile.duration_s|format_duration }}</span>
