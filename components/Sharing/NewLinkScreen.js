@@ -2,6 +2,7 @@ import { MAX_LINK_CAPTURE_COUNT } from '../../tools/domain/shareLinks';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Banner from '../Common/Banner';
 import ErrorBanner from '../Common/ErrorBanner';
+import ErrorState from '../Common/ErrorState';
 import OnlineButton from '../Common/OnlineButton';
 import Screen from '../Common/Screen';
 import { useAsyncAction } from '../Common/useAsyncAction';
@@ -14,7 +15,7 @@ import { useLinkDraft } from './useLinkDraft';
 
 const NewLinkScreen = ({ projectId, initialCaptureIds, onCreated }) => {
   const { t } = useTranslation();
-  const { draft, isDirty, isLoading, changeDraft, saveDraft } = useLinkDraft({
+  const { draft, isDirty, capturesQuery, changeDraft, saveDraft } = useLinkDraft({
     projectId,
     initialCaptureIds,
   });
@@ -25,10 +26,15 @@ const NewLinkScreen = ({ projectId, initialCaptureIds, onCreated }) => {
   const hasValidScope =
     draft.all || (draft.captureCount > 0 && draft.captureCount <= MAX_LINK_CAPTURE_COUNT);
 
-  if (isLoading) {
+  if (!capturesQuery.data) {
     return (
       <Screen title={t('sharing.newLink')} isScrollable>
-        <LinkSkeleton />
+        {capturesQuery.error ? (
+          <ErrorState error={capturesQuery.error} onRetry={capturesQuery.retry} />
+        ) : (
+          <LinkSkeleton />
+        )}
+        {discardSheet}
       </Screen>
     );
   }

@@ -12,7 +12,7 @@ import { useLinkAction } from './useLinks';
 export const useLinkDraft = ({ projectId, initialCaptureIds }) => {
   const { createId } = useServices();
   const saveLink = useLinkAction(createLink);
-  const { data: captures, isLoading } = useDatabaseQuery(listCaptures, { projectId });
+  const capturesQuery = useDatabaseQuery(listCaptures, { projectId });
   const [linkId, setLinkId] = useState(createId);
   const { control, formState, setValue } = useForm({
     defaultValues: {
@@ -25,7 +25,7 @@ export const useLinkDraft = ({ projectId, initialCaptureIds }) => {
     },
   });
   const fields = useWatch({ control });
-  const summary = summarizeLinkDraft(captures ?? [], fields);
+  const summary = summarizeLinkDraft(capturesQuery.data ?? [], fields);
 
   const changeDraft = (changes) => {
     Object.entries(changes).forEach(([name, value]) =>
@@ -38,7 +38,7 @@ export const useLinkDraft = ({ projectId, initialCaptureIds }) => {
   return {
     draft: { ...fields, ...summary, projectId, hasPassword: fields.password !== null },
     isDirty: formState.isDirty,
-    isLoading,
+    capturesQuery,
     changeDraft,
     saveDraft: () => saveLink({ ...fields, id: linkId, projectId, captureIds: summary.captureIds }),
   };

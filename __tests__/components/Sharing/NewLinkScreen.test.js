@@ -87,10 +87,20 @@ it('sends the end of the chosen day as the expiry', async () => {
   const { user } = renderEditor();
 
   await user.press(await screen.findByRole('switch', { name: 'Expires' }));
-  await user.press(await findButton('7 days'));
+  await user.press(await screen.findByRole('radio', { name: '7 days' }));
 
   const expiresAt = formatISO(endOfDay(addDays(phone.runtime.services.clock.getNowMs(), 7)));
   expect(await submitDraft(user)).toMatchObject([{ expiresAt }]);
+});
+
+it('selects the preset that matches the expiry', async () => {
+  const { user } = renderEditor();
+  await user.press(await screen.findByRole('switch', { name: 'Expires' }));
+  await user.press(await screen.findByRole('radio', { name: '30 days' }));
+
+  await user.press(await screen.findByRole('switch', { name: 'Expires' }));
+
+  expect(await screen.findByRole('radio', { name: '30 days' })).toBeChecked();
 });
 
 it('creates one link when the first reply is lost', async () => {
@@ -103,6 +113,18 @@ it('creates one link when the first reply is lost', async () => {
   const links = await submitDraft(user);
 
   expect(links).toHaveLength(1);
+});
+
+it('offers a retry when the captures cannot be read', async () => {
+  const selectRows = jest.spyOn(phone.session.database, 'selectRows');
+  selectRows.mockRejectedValue(new Error('SQLITE_IOERR'));
+  const { user } = renderEditor();
+  const retryButton = await findButton('Try again');
+  selectRows.mockRestore();
+
+  await user.press(retryButton);
+
+  expect(await findButton('Create and share')).toBeEnabled();
 });
 
 it('disables creation offline', async () => {
