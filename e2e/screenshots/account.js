@@ -4,6 +4,7 @@ import { confirmAccountDeletion, getRow, openAccountTile } from '../support/acco
 import { createTestAccount } from '../support/accounts';
 import { getProjectChip, takeQueuedPhotos } from '../support/cameraSteps';
 import { expect, test } from '../support/fixtures';
+import { openStorage } from '../support/librarySteps';
 import { captureState } from '../support/screenshots/capture';
 
 const HOUR_MS = 3_600_000;
@@ -76,6 +77,48 @@ test('viewer', async ({ openPhone, team }) => {
   await openAccountTile(phone, 'Team');
   await expect(phone.getButton('Leave team')).toBeVisible();
   await captureState(phone, 'viewer team');
+});
+
+test('team that does not load', async ({ openPhone, team }) => {
+  const phone = await openPhone({ account: team.admin });
+  await phone.openTab('Account');
+  await expect(phone.getText('3 people')).toBeVisible();
+  await phone.stallDatabaseReads('FROM teams');
+  await phone.getButton('Team').click();
+  await captureState(phone, 'team loading');
+  await phone.failDatabaseReads('FROM teams');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'team database error');
+
+  await phone.restoreDatabaseReads();
+  await phone.failRequests('/invites');
+  await phone.getButton('Try again').click();
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureState(phone, 'invites error');
+  await phone.stallRequests('/invites');
+  await phone.getButton('Try again').click();
+  await captureState(phone, 'invites loading');
+});
+
+test('storage that does not load', async ({ openPhone, team }) => {
+  const phone = await openPhone({ account: team.member });
+  await phone.stallDatabaseReads('AS renditionBytes');
+  await openStorage(phone);
+  await captureState(phone, 'storage loading');
+  await phone.failDatabaseReads('AS renditionBytes');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'storage database error');
+});
+
+test('admin candidates that do not load', async ({ openPhone, team }) => {
+  const phone = await openPhone({ account: team.admin });
+  await phone.failRequests('/members');
+  await confirmAccountDeletion(phone);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'new admin error');
+  await phone.stallRequests('/members');
+  await phone.getButton('Try again').click();
+  await captureState(phone, 'new admin loading');
 });
 
 test('deletion by the last admin', async ({ openPhone, team }) => {

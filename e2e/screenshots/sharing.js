@@ -1,6 +1,7 @@
 import { addDays, addSeconds, endOfDay, formatISO } from 'date-fns';
 
 import { createLink, revokeLink } from '../../dev/apiClient/links';
+import { createProject } from '../../dev/apiClient/projects';
 import { expect, test } from '../support/fixtures';
 import { createRoofProject, openLinksTab } from '../support/gallery';
 import { captureState } from '../support/screenshots/capture';
@@ -79,7 +80,7 @@ test('saved links', async ({ team, openPhone }) => {
   await phone.getButton('Close').click();
   await phone.page.getByRole('switch', { name: 'Expires' }).click();
   await captureState(phone, 'calendar');
-  await phone.getButton('Tomorrow').click();
+  await phone.page.getByRole('radio', { name: '1 day' }).click();
   await phone.getButton('Revoke link').click();
   await captureState(phone, 'revoke-confirmation');
   await phone.getButton('Cancel').click();
@@ -113,4 +114,23 @@ test('links that do not load', async ({ team, openPhone }) => {
   await captureState(phone, 'tab-loading');
   await phone.setConnectionType('none');
   await captureState(phone, 'tab-offline');
+});
+
+test('link editors that do not load', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  const link = await createLink(team.member, { projectId: project.id, label: 'For the owner' });
+  const phone = await openPhone({ account: team.member });
+  await openLinksTab(phone, project);
+
+  await phone.stallRequests(`/links/${link.id}`);
+  await phone.getText('For the owner').click();
+  await captureState(phone, 'saved-loading');
+  await phone.getButton('Back').click();
+
+  await phone.stallDatabaseReads('FROM captures');
+  await phone.getButton('New link').click();
+  await captureState(phone, 'new-loading');
+  await phone.failDatabaseReads('FROM captures');
+  await phone.getButton('Try again').waitFor();
+  await captureState(phone, 'new-database-error');
 });
