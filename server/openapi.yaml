@@ -3,7 +3,7 @@ info:
   title: Field Job Photo API
   version: 1.0.0
 paths:
-  /annotations/{id}/file:
+  /annotations/{annotationId}/file:
     put:
       operationId: uploadAnnotationFile
       description: Upload the file, or a part of it. Bytes that the server holds are
@@ -27,7 +27,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: annotationId
         schema:
           type: string
           format: uuid
@@ -98,7 +98,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /attachments/{id}:
+  /attachments/{attachmentId}:
     delete:
       operationId: deleteAttachment
       description: A member who is not an admin must be the author.
@@ -114,7 +114,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: attachmentId
         schema:
           type: string
           format: uuid
@@ -132,7 +132,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /attachments/{id}/file:
+  /attachments/{attachmentId}/file:
     get:
       operationId: downloadAttachmentFile
       parameters:
@@ -143,7 +143,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: attachmentId
         schema:
           type: string
           format: uuid
@@ -200,7 +200,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: attachmentId
         schema:
           type: string
           format: uuid
@@ -413,7 +413,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /captures/{id}:
+  /captures/{captureId}:
     get:
       operationId: getCapture
       parameters:
@@ -424,7 +424,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -460,7 +460,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -503,7 +503,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -521,7 +521,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /captures/{id}/annotation:
+  /captures/{captureId}/annotation:
     delete:
       operationId: clearAnnotation
       parameters:
@@ -536,7 +536,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -558,7 +558,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /captures/{id}/annotations:
+  /captures/{captureId}/annotations:
     post:
       operationId: createAnnotation
       parameters:
@@ -573,7 +573,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -607,7 +607,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /captures/{id}/comments:
+  /captures/{captureId}/comments:
     post:
       operationId: addComment
       parameters:
@@ -622,7 +622,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -656,7 +656,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /captures/{id}/comments/{commentId}:
+  /captures/{captureId}/comments/{commentId}:
     delete:
       operationId: deleteComment
       parameters:
@@ -671,13 +671,13 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: commentId
+        name: captureId
         schema:
           type: string
           format: uuid
         required: true
       - in: path
-        name: id
+        name: commentId
         schema:
           type: string
           format: uuid
@@ -699,7 +699,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /captures/{id}/file:
+  /captures/{captureId}/file:
     get:
       operationId: downloadCaptureFile
       description: Download the file or a rendition. Of a capture in the trash, only
@@ -712,7 +712,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -783,7 +783,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -811,7 +811,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /captures/{id}/restore:
+  /captures/{captureId}/restore:
     post:
       operationId: restoreCapture
       parameters:
@@ -826,7 +826,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -848,7 +848,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /captures/{id}/tags:
+  /captures/{captureId}/tags:
     post:
       operationId: addCaptureTag
       description: Names that differ only in case or white space are one tag.
@@ -864,7 +864,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -906,7 +906,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: captureId
         schema:
           type: string
           format: uuid
@@ -1022,7 +1022,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /checklist-templates/{id}:
+  /checklist-templates/{templateId}:
     get:
       operationId: getChecklistTemplate
       parameters:
@@ -1033,7 +1033,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: templateId
         schema:
           type: string
           format: uuid
@@ -1071,7 +1071,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: templateId
         schema:
           type: string
           format: uuid
@@ -1112,7 +1112,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: templateId
         schema:
           type: string
           format: uuid
@@ -1218,7 +1218,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /checklists/{id}:
+  /checklists/{checklistId}:
     get:
       operationId: getChecklist
       parameters:
@@ -1229,7 +1229,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: checklistId
         schema:
           type: string
           format: uuid
@@ -1265,7 +1265,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: checklistId
         schema:
           type: string
           format: uuid
@@ -1307,7 +1307,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: checklistId
         schema:
           type: string
           format: uuid
@@ -1325,7 +1325,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /checklists/{id}/items:
+  /checklists/{checklistId}/items:
     post:
       operationId: addChecklistItems
       parameters:
@@ -1340,7 +1340,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: checklistId
         schema:
           type: string
           format: uuid
@@ -1374,7 +1374,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /checklists/{id}/items/{itemId}:
+  /checklists/{checklistId}/items/{itemId}:
     patch:
       operationId: updateChecklistItem
       description: Only `POST /captures` with `checklistItemId` completes a photo
@@ -1391,7 +1391,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: checklistId
         schema:
           type: string
           format: uuid
@@ -1439,7 +1439,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: checklistId
         schema:
           type: string
           format: uuid
@@ -1467,7 +1467,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /checklists/{id}/items/{itemId}/restore:
+  /checklists/{checklistId}/items/{itemId}/restore:
     post:
       operationId: restoreChecklistItem
       parameters:
@@ -1482,7 +1482,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: checklistId
         schema:
           type: string
           format: uuid
@@ -3118,7 +3118,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /tags/{id}:
+  /tags/{tagId}:
     patch:
       operationId: renameTag
       description: Rename the tag. If another tag has the name, merge into that tag
@@ -3135,7 +3135,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: tagId
         schema:
           type: string
           format: uuid
@@ -3176,7 +3176,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: tagId
         schema:
           type: string
           format: uuid
@@ -3484,7 +3484,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /voice-captions/{id}:
+  /voice-captions/{voiceCaptionId}:
     get:
       operationId: getVoiceCaption
       parameters:
@@ -3495,7 +3495,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: voiceCaptionId
         schema:
           type: string
           format: uuid
@@ -3533,7 +3533,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: voiceCaptionId
         schema:
           type: string
           format: uuid
@@ -3551,7 +3551,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /voice-captions/{id}/file:
+  /voice-captions/{voiceCaptionId}/file:
     get:
       operationId: downloadVoiceCaptionFile
       parameters:
@@ -3562,7 +3562,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: voiceCaptionId
         schema:
           type: string
           format: uuid
@@ -3619,7 +3619,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: voiceCaptionId
         schema:
           type: string
           format: uuid
@@ -3647,7 +3647,7 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Error'
-  /voice-captions/{id}/retry:
+  /voice-captions/{voiceCaptionId}/retry:
     post:
       operationId: retryVoiceCaption
       description: Queue a failed transcription again.
@@ -3663,7 +3663,7 @@ paths:
           format: uuid
         required: true
       - in: path
-        name: id
+        name: voiceCaptionId
         schema:
           type: string
           format: uuid

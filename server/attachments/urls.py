@@ -4,6 +4,6 @@ from attachments.views import AttachmentDetailView, AttachmentFileView, Attachme
 
 urlpatterns = [
     path("attachments", AttachmentListView.as_view()),
-    path("attachments/<uuid:pk>", AttachmentDetailView.as_view()),
-    path("attachments/<uuid:pk>/file", AttachmentFileView.as_view()),
+    path("attachments/<uuid:attachment_id>", AttachmentDetailView.as_view()),
+    path("attachments/<uuid:attachment_id>/file", AttachmentFileView.as_view()),
 ]

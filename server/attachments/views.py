@@ -37,9 +37,9 @@ class AttachmentDetailView(TeamView):
     minimum_roles = {"DELETE": Role.MEMBER}
 
     @extend_schema(operation_id="deleteAttachment", responses={204: None})
-    def delete(self, request: Request, pk: UUID) -> Response:
+    def delete(self, request: Request, attachment_id: UUID) -> Response:
         """A member who is not an admin must be the author."""
-        delete_attachment(membership=self.membership, attachment_id=pk)
+        delete_attachment(membership=self.membership, attachment_id=attachment_id)
         return Response(status=204)
 
 
@@ -47,17 +47,19 @@ class AttachmentDetailView(TeamView):
 class AttachmentFileView(FileUploadView, TeamView):
     minimum_roles = {"GET": Role.VIEWER, "PUT": Role.MEMBER}
 
-    def get_upload_record(self, request: Request, pk: UUID) -> Attachment:
-        attachment = get_attachment(team_id=self.membership.team_id, attachment_id=pk)
+    def get_upload_record(self, request: Request) -> Attachment:
+        attachment = get_attachment(
+            team_id=self.membership.team_id, attachment_id=self.kwargs["attachment_id"]
+        )
         if not attachment.is_uploaded:
             check_is_author(self.membership, attachment.author_id)
             get_writable_project(team_id=attachment.team_id, project_id=attachment.project_id)
         return attachment
 
     @extend_schema(operation_id="downloadAttachmentFile", responses=FILE_RESPONSES)
-    def get(self, request: Request, pk: UUID) -> HttpResponseBase:
+    def get(self, request: Request, attachment_id: UUID) -> HttpResponseBase:
         attachments = list_uploaded_attachments(team_id=self.membership.team_id)
-        attachment = get_object_or_404(attachments, id=pk)
+        attachment = get_object_or_404(attachments, id=attachment_id)
         return build_file_response(
             request,
             key=attachment.storage_key,

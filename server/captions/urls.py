@@ -4,7 +4,7 @@ from captions import views
 
 urlpatterns = [
     path("voice-captions", views.VoiceCaptionListView.as_view()),
-    path("voice-captions/<uuid:pk>", views.VoiceCaptionDetailView.as_view()),
-    path("voice-captions/<uuid:pk>/file", views.VoiceCaptionFileView.as_view()),
-    path("voice-captions/<uuid:pk>/retry", views.VoiceCaptionRetryView.as_view()),
+    path("voice-captions/<uuid:voice_caption_id>", views.VoiceCaptionDetailView.as_view()),
+    path("voice-captions/<uuid:voice_caption_id>/file", views.VoiceCaptionFileView.as_view()),
+    path("voice-captions/<uuid:voice_caption_id>/retry", views.VoiceCaptionRetryView.as_view()),
 ]

@@ -42,14 +42,16 @@ class VoiceCaptionDetailView(TeamView):
     minimum_roles = {"GET": Role.VIEWER, "DELETE": Role.MEMBER}
 
     @extend_schema(operation_id="getVoiceCaption", responses=VoiceCaptionSerializer)
-    def get(self, request: Request, pk: UUID) -> Response:
-        voice_caption = get_live_voice_caption(team_id=self.membership.team_id, voice_caption_id=pk)
+    def get(self, request: Request, voice_caption_id: UUID) -> Response:
+        voice_caption = get_live_voice_caption(
+            team_id=self.membership.team_id, voice_caption_id=voice_caption_id
+        )
         return Response(VoiceCaptionSerializer(voice_caption).data)
 
     @extend_schema(operation_id="deleteVoiceCaption", responses={204: None})
-    def delete(self, request: Request, pk: UUID) -> Response:
+    def delete(self, request: Request, voice_caption_id: UUID) -> Response:
         """Delete the audio and its transcript. Only its author or an admin may."""
-        delete_voice_caption(membership=self.membership, voice_caption_id=pk)
+        delete_voice_caption(membership=self.membership, voice_caption_id=voice_caption_id)
         return Response(status=204)
 
 
@@ -57,9 +59,11 @@ class VoiceCaptionRetryView(TeamView):
     minimum_roles = {"POST": Role.MEMBER}
 
     @extend_schema(operation_id="retryVoiceCaption", request=None, responses=CaptureSerializer)
-    def post(self, request: Request, pk: UUID) -> Response:
+    def post(self, request: Request, voice_caption_id: UUID) -> Response:
         """Queue a failed transcription again."""
-        capture = retry_transcription(team_id=self.membership.team_id, voice_caption_id=pk)
+        capture = retry_transcription(
+            team_id=self.membership.team_id, voice_caption_id=voice_caption_id
+        )
         return Response(serialize_capture(capture))
 
 
@@ -67,19 +71,23 @@ class VoiceCaptionRetryView(TeamView):
 class VoiceCaptionFileView(FileUploadView, TeamView):
     minimum_roles = {"GET": Role.VIEWER, "PUT": Role.MEMBER}
 
-    def get_upload_record(self, request: Request, pk: UUID) -> VoiceCaption:
-        voice_caption = get_voice_caption(team_id=self.membership.team_id, voice_caption_id=pk)
+    def get_upload_record(self, request: Request) -> VoiceCaption:
+        voice_caption = get_voice_caption(
+            team_id=self.membership.team_id, voice_caption_id=self.kwargs["voice_caption_id"]
+        )
         check_is_author(self.membership, voice_caption.author_id)
         return voice_caption
 
     @extend_schema(operation_id="downloadVoiceCaptionFile", responses=FILE_RESPONSES)
-    def get(self, request: Request, pk: UUID) -> HttpResponseBase:
-        voice_caption = get_live_voice_caption(team_id=self.membership.team_id, voice_caption_id=pk)
+    def get(self, request: Request, voice_caption_id: UUID) -> HttpResponseBase:
+        voice_caption = get_live_voice_caption(
+            team_id=self.membership.team_id, voice_caption_id=voice_caption_id
+        )
         if not voice_caption.is_uploaded:
-            raise Http404(f"Voice caption {pk} has no file yet")
+            raise Http404(f"Voice caption {voice_caption_id} has no file yet")
         return build_file_response(
             request,
             key=voice_caption.storage_key,
             content_type=voice_caption.content_type,
-            filename=f"{pk}{get_extension(voice_caption.content_type)}",
+            filename=f"{voice_caption_id}{get_extension(voice_caption.content_type)}",
         )

@@ -8,13 +8,13 @@ from captures.views.trash import CaptureRestoreView, TrashView
 
 urlpatterns = [
     path("captures", CaptureListView.as_view()),
-    path("captures/<uuid:pk>", CaptureDetailView.as_view()),
-    path("captures/<uuid:pk>/file", CaptureFileView.as_view()),
-    path("captures/<uuid:pk>/restore", CaptureRestoreView.as_view()),
-    path("captures/<uuid:pk>/annotations", AnnotationListView.as_view()),
-    path("captures/<uuid:pk>/annotation", CurrentAnnotationView.as_view()),
-    path("captures/<uuid:pk>/comments", CommentListView.as_view()),
-    path("captures/<uuid:pk>/comments/<uuid:comment_id>", CommentDetailView.as_view()),
-    path("annotations/<uuid:pk>/file", AnnotationFileView.as_view()),
+    path("captures/<uuid:capture_id>", CaptureDetailView.as_view()),
+    path("captures/<uuid:capture_id>/file", CaptureFileView.as_view()),
+    path("captures/<uuid:capture_id>/restore", CaptureRestoreView.as_view()),
+    path("captures/<uuid:capture_id>/annotations", AnnotationListView.as_view()),
+    path("captures/<uuid:capture_id>/annotation", CurrentAnnotationView.as_view()),
+    path("captures/<uuid:capture_id>/comments", CommentListView.as_view()),
+    path("captures/<uuid:capture_id>/comments/<uuid:comment_id>", CommentDetailView.as_view()),
+    path("annotations/<uuid:annotation_id>/file", AnnotationFileView.as_view()),
     path("trash", TrashView.as_view()),
 ]

@@ -37,17 +37,17 @@ UPLOAD_HEADERS = [
 # Subclasses also inherit TeamView, which authorizes the request.
 class FileUploadView(APIView, ABC):
     @abstractmethod
-    def get_upload_record(self, request: Request, pk: UUID) -> UploadedFile:
-        """Return the record `pk`, or raise if the requester may not upload its file."""
+    def get_upload_record(self, request: Request) -> UploadedFile:
+        """Return the record in the path, or raise if the requester may not upload its file."""
 
     @extend_schema(
         parameters=UPLOAD_HEADERS,
         request={"application/octet-stream": OpenApiTypes.BINARY},
         responses=AcknowledgementSerializer,
     )
-    def put(self, request: Request, pk: UUID) -> Response:
+    def put(self, request: Request, **kwargs: UUID) -> Response:
         """Upload the file, or a part of it. Bytes that the server holds are never replaced."""
-        record = self.get_upload_record(request, pk)
+        record = self.get_upload_record(request)
         headers = parse_upload_headers(request.headers)
         record = receive_upload(
             record=record, headers=headers, blocks=iterate_blocks(request.stream)

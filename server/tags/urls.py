@@ -4,6 +4,6 @@ from tags import views
 
 urlpatterns = [
     path("tags", views.TagListView.as_view()),
-    path("tags/<uuid:pk>", views.TagDetailView.as_view()),
-    path("captures/<uuid:pk>/tags", views.CaptureTagListView.as_view()),
+    path("tags/<uuid:tag_id>", views.TagDetailView.as_view()),
+    path("captures/<uuid:capture_id>/tags", views.CaptureTagListView.as_view()),
 ]

@@ -40,15 +40,15 @@ class TagDetailView(TeamView):
     minimum_roles = {"PATCH": Role.MEMBER, "DELETE": Role.MEMBER}
 
     @extend_schema(operation_id="renameTag", request=TagNameSerializer, responses=TagSerializer)
-    def patch(self, request: Request, pk: UUID) -> Response:
+    def patch(self, request: Request, tag_id: UUID) -> Response:
         """Rename the tag. If another tag has the name, merge into that tag and return it."""
         fields = parse_input(TagNameSerializer, request.data)
-        tag = services.rename_tag(team_id=self.membership.team_id, tag_id=pk, **fields)
+        tag = services.rename_tag(team_id=self.membership.team_id, tag_id=tag_id, **fields)
         return Response(TagSerializer(tag).data)
 
     @extend_schema(operation_id="deleteTag", responses={204: None})
-    def delete(self, request: Request, pk: UUID) -> Response:
-        services.delete_tag(team_id=self.membership.team_id, tag_id=pk)
+    def delete(self, request: Request, tag_id: UUID) -> Response:
+        services.delete_tag(team_id=self.membership.team_id, tag_id=tag_id)
         return Response(status=204)
 
 
@@ -58,10 +58,12 @@ class CaptureTagListView(TeamView):
     @extend_schema(
         operation_id="addCaptureTag", request=TagReferenceSerializer, responses=AddedTagSerializer
     )
-    def post(self, request: Request, pk: UUID) -> Response:
+    def post(self, request: Request, capture_id: UUID) -> Response:
         """Names that differ only in case or white space are one tag."""
         fields = parse_input(TagReferenceSerializer, request.data)
-        tag, capture = services.add_capture_tag(membership=self.membership, capture_id=pk, **fields)
+        tag, capture = services.add_capture_tag(
+            membership=self.membership, capture_id=capture_id, **fields
+        )
         return Response({**TagSerializer(tag).data, "capture": serialize_capture(capture)})
 
     @extend_schema(
@@ -69,8 +71,8 @@ class CaptureTagListView(TeamView):
         parameters=[TagReferenceSerializer],
         responses={200: CaptureSerializer},
     )
-    def delete(self, request: Request, pk: UUID) -> Response:
+    def delete(self, request: Request, capture_id: UUID) -> Response:
         query = parse_input(TagReferenceSerializer, request.query_params)
         team_id = self.membership.team_id
-        capture = services.remove_capture_tag(team_id=team_id, capture_id=pk, **query)
+        capture = services.remove_capture_tag(team_id=team_id, capture_id=capture_id, **query)
         return Response(serialize_capture(capture))

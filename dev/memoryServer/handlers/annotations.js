@@ -12,18 +12,18 @@ const setAnnotation = (team, capture, annotation) => {
 };
 
 export const createAnnotation = ({ team, params, body: { id, layer } }) => {
-  const capture = team.getEntity('capture', params.id);
+  const capture = team.getEntity('capture', params.captureId);
   if (team.findEntity('annotation', id)) return capture;
   team.saveEntity('annotation', { id, captureId: capture.id });
   return buildCreatedResponse(setAnnotation(team, capture, { id, layer, uploadState: 'pending' }));
 };
 
 export const clearAnnotation = ({ team, params }) =>
-  setAnnotation(team, team.getEntity('capture', params.id), null);
+  setAnnotation(team, team.getEntity('capture', params.captureId), null);
 
 export const uploadAnnotationFile = (context) => {
   const { team, params } = context;
-  const { id, captureId } = team.getEntity('annotation', params.id);
+  const { id, captureId } = team.getEntity('annotation', params.annotationId);
   const acknowledgement = receiveFile(context, { id });
   const capture = team.getEntity('capture', captureId, { includeDeleted: true });
   if (capture.annotation?.id === id) {

@@ -11,17 +11,18 @@ export const createAttachment = ({ team, user, body }) =>
     ...body,
   });
 
-export const deleteAttachment = ({ team, params }) => team.deleteEntity('attachment', params.id);
+export const deleteAttachment = ({ team, params }) =>
+  team.deleteEntity('attachment', params.attachmentId);
 
 export const uploadAttachmentFile = (context) => {
   const { team, params } = context;
-  const attachment = team.getEntity('attachment', params.id, { includeDeleted: true });
+  const attachment = team.getEntity('attachment', params.attachmentId, { includeDeleted: true });
   const acknowledgement = receiveFile(context, attachment);
   team.updateEntity('attachment', attachment.id, { uploadState: acknowledgement.uploadState });
   return acknowledgement;
 };
 
 export const downloadAttachmentFile = ({ team, params }) => {
-  const { id, contentType } = team.getEntity('attachment', params.id);
+  const { id, contentType } = team.getEntity('attachment', params.attachmentId);
   return buildFileResponse(team, id, contentType);
 };

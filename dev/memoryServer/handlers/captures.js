@@ -51,19 +51,22 @@ export const createCapture = ({ team, user, body }) => {
   return response;
 };
 
-export const getCapture = ({ team, params }) => team.getEntity('capture', params.id);
+export const getCapture = ({ team, params }) => team.getEntity('capture', params.captureId);
 
-export const updateCapture = ({ team, params, body }) => changeCapture(team, params.id, body);
+export const updateCapture = ({ team, params, body }) =>
+  changeCapture(team, params.captureId, body);
 
 export const deleteCapture = ({ team, params }) => {
-  changeCapture(team, params.id, { deletedAt: new Date().toISOString() });
+  changeCapture(team, params.captureId, { deletedAt: new Date().toISOString() });
 };
 
 export const restoreCapture = ({ team, params }) =>
-  changeCapture(team, params.id, { deletedAt: null });
+  changeCapture(team, params.captureId, { deletedAt: null });
 
 export const uploadCaptureFile = (context) => {
-  const capture = context.team.getEntity('capture', context.params.id, { includeDeleted: true });
+  const capture = context.team.getEntity('capture', context.params.captureId, {
+    includeDeleted: true,
+  });
   const acknowledgement = receiveFile(context, capture);
   const { epoch, ...uploadFields } = acknowledgement;
   changeCapture(context.team, capture.id, {
@@ -79,7 +82,7 @@ export const uploadCaptureFile = (context) => {
 
 /** Nothing is resized: each variant is the original or the flattened annotation, as uploaded. */
 export const downloadCaptureFile = ({ team, params, query }) => {
-  const { id, annotation, contentType } = team.getEntity('capture', params.id, {
+  const { id, annotation, contentType } = team.getEntity('capture', params.captureId, {
     includeDeleted: true,
   });
   const showsAnnotation =

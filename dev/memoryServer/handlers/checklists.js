@@ -21,8 +21,8 @@ const derivePhotoItems = (team, checklist) => {
 };
 
 const changeItems = ({ team, params }, getItems) => {
-  const items = getItems(team.getEntity('checklist', params.id).items);
-  return derivePhotoItems(team, team.updateEntity('checklist', params.id, { items }));
+  const items = getItems(team.getEntity('checklist', params.checklistId).items);
+  return derivePhotoItems(team, team.updateEntity('checklist', params.checklistId, { items }));
 };
 
 export const listChecklists = ({ team, query }) =>
@@ -43,12 +43,13 @@ export const createChecklist = ({ team, body }) =>
   });
 
 export const getChecklist = ({ team, params }) =>
-  derivePhotoItems(team, team.getEntity('checklist', params.id));
+  derivePhotoItems(team, team.getEntity('checklist', params.checklistId));
 
 export const updateChecklist = ({ team, params, body }) =>
-  derivePhotoItems(team, team.updateEntity('checklist', params.id, body));
+  derivePhotoItems(team, team.updateEntity('checklist', params.checklistId, body));
 
-export const deleteChecklist = ({ team, params }) => team.deleteEntity('checklist', params.id);
+export const deleteChecklist = ({ team, params }) =>
+  team.deleteEntity('checklist', params.checklistId);
 
 export const addChecklistItems = (context) =>
   buildCreatedResponse(changeItems(context, (items) => mergeItems(items, context.body.items)));
@@ -64,7 +65,9 @@ export const updateChecklistItem = (context) => {
 
 export const removeChecklistItem = (context) => {
   const { team, params } = context;
-  const item = team.getEntity('checklist', params.id).items.find(({ id }) => id === params.itemId);
+  const item = team
+    .getEntity('checklist', params.checklistId)
+    .items.find(({ id }) => id === params.itemId);
   if (item) team.saveEntity('removedChecklistItem', { id: item.id, item });
   return changeItems(context, (items) => items.filter(({ id }) => id !== params.itemId));
 };

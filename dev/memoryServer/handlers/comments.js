@@ -2,7 +2,7 @@ import { buildCreatedResponse } from '../responses';
 import { getPublicName } from '../users';
 
 export const addComment = ({ team, user, params, body }) => {
-  const capture = team.getEntity('capture', params.id);
+  const capture = team.getEntity('capture', params.captureId);
   if (capture.comments.some(({ id }) => id === body.id)) return capture;
   const comment = {
     ...body,
@@ -16,8 +16,8 @@ export const addComment = ({ team, user, params, body }) => {
 };
 
 export const deleteComment = ({ team, params }) => {
-  const { comments } = team.getEntity('capture', params.id);
-  return team.updateEntity('capture', params.id, {
+  const { comments } = team.getEntity('capture', params.captureId);
+  return team.updateEntity('capture', params.captureId, {
     comments: comments.filter(({ id }) => id !== params.commentId),
   });
 };

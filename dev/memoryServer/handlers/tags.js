@@ -14,25 +14,27 @@ const findTag = (team, { tagId, name = '' }) => {
 export const listTags = ({ team }) => buildPage(team.listEntities('tag').reverse());
 
 export const addCaptureTag = ({ team, params, body }) => {
-  const { tagIds } = team.getEntity('capture', params.id);
+  const { tagIds } = team.getEntity('capture', params.captureId);
   const tag = team.saveEntity('tag', {
     ...(findTag(team, body) ?? { id: randomUUID(), name: cleanTagName(body.name), mergedIds: [] }),
     lastUsedAt: new Date().toISOString(),
   });
-  const capture = changeCapture(team, params.id, { tagIds: [...new Set([...tagIds, tag.id])] });
+  const capture = changeCapture(team, params.captureId, {
+    tagIds: [...new Set([...tagIds, tag.id])],
+  });
   return { ...tag, capture };
 };
 
 export const removeCaptureTag = ({ team, params, query }) => {
-  const { tagIds } = team.getEntity('capture', params.id);
+  const { tagIds } = team.getEntity('capture', params.captureId);
   const removedIds = listTagIds(findTag(team, query));
-  return changeCapture(team, params.id, {
+  return changeCapture(team, params.captureId, {
     tagIds: tagIds.filter((id) => !removedIds.includes(id)),
   });
 };
 
 export const renameTag = ({ team, params, body }) => {
-  const tag = findTag(team, { tagId: params.id }) ?? team.getEntity('tag', params.id);
+  const tag = findTag(team, { tagId: params.tagId }) ?? team.getEntity('tag', params.tagId);
   const targetTag = findTag(team, body) ?? tag;
   if (targetTag === tag) return team.updateEntity('tag', tag.id, { name: cleanTagName(body.name) });
   team.deleteEntity('tag', tag.id);
@@ -41,4 +43,4 @@ export const renameTag = ({ team, params, body }) => {
   });
 };
 
-export const deleteTag = ({ team, params }) => team.deleteEntity('tag', params.id);
+export const deleteTag = ({ team, params }) => team.deleteEntity('tag', params.tagId);

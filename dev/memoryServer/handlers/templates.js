@@ -9,10 +9,11 @@ export const listChecklistTemplates = ({ team }) =>
 export const createChecklistTemplate = ({ team, body }) =>
   createEntityOnce(team, ENTITY_TYPE, { items: [], ...body });
 
-export const getChecklistTemplate = ({ team, params }) => team.getEntity(ENTITY_TYPE, params.id);
+export const getChecklistTemplate = ({ team, params }) =>
+  team.getEntity(ENTITY_TYPE, params.templateId);
 
 export const updateChecklistTemplate = ({ team, params, body }) =>
-  team.updateEntity(ENTITY_TYPE, params.id, body);
+  team.updateEntity(ENTITY_TYPE, params.templateId, body);
 
 export const deleteChecklistTemplate = ({ team, params }) =>
-  team.deleteEntity(ENTITY_TYPE, params.id);
+  team.deleteEntity(ENTITY_TYPE, params.templateId);

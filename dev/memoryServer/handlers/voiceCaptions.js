@@ -47,12 +47,13 @@ export const createVoiceCaption = ({ team, user, body: { captureId, ...fields } 
   return buildCreatedResponse(serializeVoiceCaption(team, fields.id));
 };
 
-export const getVoiceCaption = ({ team, params }) => serializeVoiceCaption(team, params.id);
+export const getVoiceCaption = ({ team, params }) =>
+  serializeVoiceCaption(team, params.voiceCaptionId);
 
 export const deleteVoiceCaption = ({ team, params }) => {
-  const capture = findCapture(team, params.id);
+  const capture = findCapture(team, params.voiceCaptionId);
   if (capture) {
-    const voiceCaptions = capture.voiceCaptions.filter(({ id }) => id !== params.id);
+    const voiceCaptions = capture.voiceCaptions.filter(({ id }) => id !== params.voiceCaptionId);
     team.updateEntity('capture', capture.id, { voiceCaptions });
   }
 };
@@ -60,9 +61,9 @@ export const deleteVoiceCaption = ({ team, params }) => {
 /** This server has no speech engine, so it answers like a server whose model is not installed. */
 export const uploadVoiceCaptionFile = (context) => {
   const { team, params } = context;
-  const acknowledgement = receiveFile(context, serializeVoiceCaption(team, params.id));
+  const acknowledgement = receiveFile(context, serializeVoiceCaption(team, params.voiceCaptionId));
   const { uploadState } = acknowledgement;
-  updateVoiceCaption(team, params.id, {
+  updateVoiceCaption(team, params.voiceCaptionId, {
     uploadState,
     ...(uploadState === 'uploaded' && {
       transcribeState: 'failed',
@@ -73,7 +74,7 @@ export const uploadVoiceCaptionFile = (context) => {
 };
 
 export const downloadVoiceCaptionFile = ({ team, params }) =>
-  buildFileResponse(team, params.id, 'audio/mp4');
+  buildFileResponse(team, params.voiceCaptionId, 'audio/mp4');
 
 export const retryVoiceCaption = ({ team, params }) =>
-  team.getEntity('capture', serializeVoiceCaption(team, params.id).captureId);
+  team.getEntity('capture', serializeVoiceCaption(team, params.voiceCaptionId).captureId);

@@ -20,11 +20,11 @@ class AnnotationListView(TeamView):
         request=AnnotationCreateSerializer,
         responses={200: CaptureSerializer, 201: CaptureSerializer},
     )
-    def post(self, request: Request, pk: UUID) -> Response:
+    def post(self, request: Request, capture_id: UUID) -> Response:
         fields = parse_input(AnnotationCreateSerializer, request.data)
         capture, is_created = create_annotation(
             membership=self.membership,
-            capture_id=pk,
+            capture_id=capture_id,
             annotation_id=fields["id"],
             layer=fields["layer"],
         )
@@ -35,6 +35,6 @@ class CurrentAnnotationView(TeamView):
     minimum_roles = {"DELETE": Role.MEMBER}
 
     @extend_schema(operation_id="clearAnnotation", responses={200: CaptureSerializer})
-    def delete(self, request: Request, pk: UUID) -> Response:
-        capture = clear_annotation(membership=self.membership, capture_id=pk)
+    def delete(self, request: Request, capture_id: UUID) -> Response:
+        capture = clear_annotation(membership=self.membership, capture_id=capture_id)
         return Response(serialize_capture(capture))

@@ -34,20 +34,20 @@ class CaptureDetailView(TeamView):
     minimum_roles = {"GET": Role.VIEWER, "PATCH": Role.MEMBER, "DELETE": Role.MEMBER}
 
     @extend_schema(operation_id="getCapture", responses=CaptureSerializer)
-    def get(self, request: Request, pk: UUID) -> Response:
+    def get(self, request: Request, capture_id: UUID) -> Response:
         captures = prefetch_entity_fields(list_live_captures(team_id=self.membership.team_id))
-        return Response(CaptureSerializer(get_object_or_404(captures, id=pk)).data)
+        return Response(CaptureSerializer(get_object_or_404(captures, id=capture_id)).data)
 
     @extend_schema(
         operation_id="updateCapture", request=CaptureUpdateSerializer, responses=CaptureSerializer
     )
-    def patch(self, request: Request, pk: UUID) -> Response:
+    def patch(self, request: Request, capture_id: UUID) -> Response:
         fields = parse_input(CaptureUpdateSerializer, request.data, partial=True)
-        capture = update_capture(membership=self.membership, capture_id=pk, fields=fields)
+        capture = update_capture(membership=self.membership, capture_id=capture_id, fields=fields)
         return Response(serialize_capture(capture))
 
     @extend_schema(operation_id="deleteCapture", responses={204: None})
-    def delete(self, request: Request, pk: UUID) -> Response:
+    def delete(self, request: Request, capture_id: UUID) -> Response:
         """Move the capture to the trash. A member who is not an admin must be its author."""
-        delete_capture(membership=self.membership, capture_id=pk)
+        delete_capture(membership=self.membership, capture_id=capture_id)
         return Response(status=204)

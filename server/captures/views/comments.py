@@ -20,10 +20,13 @@ class CommentListView(TeamView):
         request=CommentCreateSerializer,
         responses={200: CaptureSerializer, 201: CaptureSerializer},
     )
-    def post(self, request: Request, pk: UUID) -> Response:
+    def post(self, request: Request, capture_id: UUID) -> Response:
         fields = parse_input(CommentCreateSerializer, request.data)
         capture, is_created = add_comment(
-            membership=self.membership, capture_id=pk, comment_id=fields["id"], text=fields["text"]
+            membership=self.membership,
+            capture_id=capture_id,
+            comment_id=fields["id"],
+            text=fields["text"],
         )
         return Response(serialize_capture(capture), status=201 if is_created else 200)
 
@@ -32,6 +35,8 @@ class CommentDetailView(TeamView):
     minimum_roles = {"DELETE": Role.MEMBER}
 
     @extend_schema(operation_id="deleteComment", responses={200: CaptureSerializer})
-    def delete(self, request: Request, pk: UUID, comment_id: UUID) -> Response:
-        capture = delete_comment(membership=self.membership, capture_id=pk, comment_id=comment_id)
+    def delete(self, request: Request, capture_id: UUID, comment_id: UUID) -> Response:
+        capture = delete_comment(
+            membership=self.membership, capture_id=capture_id, comment_id=comment_id
+        )
         return Response(serialize_capture(capture))

@@ -31,9 +31,9 @@ from teams.permissions import check_is_author
 class CaptureFileView(FileUploadView, TeamView):
     minimum_roles = {"GET": Role.VIEWER, "PUT": Role.MEMBER}
 
-    def get_upload_record(self, request: Request, pk: UUID) -> Capture:
+    def get_upload_record(self, request: Request) -> Capture:
         # A capture in the trash still takes its file, so that restoring it restores the photo.
-        capture = get_capture(team_id=self.membership.team_id, capture_id=pk)
+        capture = get_capture(team_id=self.membership.team_id, capture_id=self.kwargs["capture_id"])
         if not capture.is_uploaded:
             check_is_author(self.membership, capture.author_id)
             get_writable_project(team_id=capture.team_id, project_id=capture.project_id)
@@ -44,20 +44,20 @@ class CaptureFileView(FileUploadView, TeamView):
         parameters=[VariantQuerySerializer],
         responses=FILE_RESPONSES,
     )
-    def get(self, request: Request, pk: UUID) -> HttpResponseBase:
+    def get(self, request: Request, capture_id: UUID) -> HttpResponseBase:
         """Download the file or a rendition. Of a capture in the trash, only the thumbnail."""
         variant = parse_input(VariantQuerySerializer, request.query_params)["variant"]
         captures = list_uploaded_captures(team_id=self.membership.team_id)
         if variant == Variant.THUMBNAIL:
             captures |= list_restorable_captures(membership=self.membership)
-        file = get_variant_file(get_object_or_404(captures, id=pk), variant)
+        file = get_variant_file(get_object_or_404(captures, id=capture_id), variant)
         if file is None:
-            raise Http404(f"Capture {pk} has no variant {variant}")
+            raise Http404(f"Capture {capture_id} has no variant {variant}")
         return build_file_response(
             request,
             key=file.key,
             content_type=file.content_type,
-            filename=f"{pk}{get_extension(file.content_type)}",
+            filename=f"{capture_id}{get_extension(file.content_type)}",
         )
 
 
@@ -65,8 +65,10 @@ class CaptureFileView(FileUploadView, TeamView):
 class AnnotationFileView(FileUploadView, TeamView):
     minimum_roles = {"PUT": Role.MEMBER}
 
-    def get_upload_record(self, request: Request, pk: UUID) -> Annotation:
-        annotation = get_annotation(team_id=self.membership.team_id, annotation_id=pk)
+    def get_upload_record(self, request: Request) -> Annotation:
+        annotation = get_annotation(
+            team_id=self.membership.team_id, annotation_id=self.kwargs["annotation_id"]
+        )
         check_is_author(self.membership, annotation.author_id)
         total_bytes = parse_upload_headers(request.headers).total_bytes
         check_limit("File size", total_bytes, MAX_SIZE_BYTES[CaptureKind.PHOTO])

@@ -40,6 +40,6 @@ class CaptureRestoreView(TeamView):
     minimum_roles = {"POST": Role.MEMBER}
 
     @extend_schema(operation_id="restoreCapture", request=None, responses=CaptureSerializer)
-    def post(self, request: Request, pk: UUID) -> Response:
-        capture = restore_capture(membership=self.membership, capture_id=pk)
+    def post(self, request: Request, capture_id: UUID) -> Response:
+        capture = restore_capture(membership=self.membership, capture_id=capture_id)
         return Response(serialize_capture(capture))

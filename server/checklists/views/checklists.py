@@ -54,8 +54,8 @@ class ChecklistDetailView(TeamView):
     minimum_roles = {"GET": Role.VIEWER, "PATCH": Role.MEMBER, "DELETE": Role.MEMBER}
 
     @extend_schema(operation_id="getChecklist", responses=ChecklistSerializer)
-    def get(self, request: Request, pk: UUID) -> Response:
-        checklist = get_checklist(team_id=self.membership.team_id, checklist_id=pk)
+    def get(self, request: Request, checklist_id: UUID) -> Response:
+        checklist = get_checklist(team_id=self.membership.team_id, checklist_id=checklist_id)
         return Response(ChecklistSerializer(checklist).data)
 
     @extend_schema(
@@ -63,15 +63,15 @@ class ChecklistDetailView(TeamView):
         request=ChecklistUpdateSerializer,
         responses=ChecklistSerializer,
     )
-    def patch(self, request: Request, pk: UUID) -> Response:
+    def patch(self, request: Request, checklist_id: UUID) -> Response:
         fields = parse_input(ChecklistUpdateSerializer, request.data, partial=True)
         checklist = update_checklist(
-            team_id=self.membership.team_id, checklist_id=pk, fields=fields
+            team_id=self.membership.team_id, checklist_id=checklist_id, fields=fields
         )
         return Response(ChecklistSerializer(checklist).data)
 
     @extend_schema(operation_id="deleteChecklist", responses={204: None})
-    def delete(self, request: Request, pk: UUID) -> Response:
+    def delete(self, request: Request, checklist_id: UUID) -> Response:
         """Its photos stay in the project."""
-        delete_checklist(team_id=self.membership.team_id, checklist_id=pk)
+        delete_checklist(team_id=self.membership.team_id, checklist_id=checklist_id)
         return Response(status=204)

@@ -20,10 +20,10 @@ class ItemListView(TeamView):
         request=ChecklistItemsCreateSerializer,
         responses={200: ChecklistSerializer, 201: ChecklistSerializer},
     )
-    def post(self, request: Request, pk: UUID) -> Response:
+    def post(self, request: Request, checklist_id: UUID) -> Response:
         items = parse_input(ChecklistItemsCreateSerializer, request.data)["items"]
         checklist, is_created = add_items(
-            team_id=self.membership.team_id, checklist_id=pk, items=items
+            team_id=self.membership.team_id, checklist_id=checklist_id, items=items
         )
         return Response(ChecklistSerializer(checklist).data, status=201 if is_created else 200)
 
@@ -36,18 +36,20 @@ class ItemDetailView(TeamView):
         request=ChecklistItemUpdateSerializer,
         responses=ChecklistSerializer,
     )
-    def patch(self, request: Request, pk: UUID, item_id: UUID) -> Response:
+    def patch(self, request: Request, checklist_id: UUID, item_id: UUID) -> Response:
         """Only `POST /captures` with `checklistItemId` completes a photo item."""
         fields = parse_input(ChecklistItemUpdateSerializer, request.data, partial=True)
         checklist = update_item(
-            membership=self.membership, checklist_id=pk, item_id=item_id, fields=fields
+            membership=self.membership, checklist_id=checklist_id, item_id=item_id, fields=fields
         )
         return Response(ChecklistSerializer(checklist).data)
 
     @extend_schema(operation_id="removeChecklistItem", responses={200: ChecklistSerializer})
-    def delete(self, request: Request, pk: UUID, item_id: UUID) -> Response:
+    def delete(self, request: Request, checklist_id: UUID, item_id: UUID) -> Response:
         """Its photos stay in the project."""
-        checklist = remove_item(team_id=self.membership.team_id, checklist_id=pk, item_id=item_id)
+        checklist = remove_item(
+            team_id=self.membership.team_id, checklist_id=checklist_id, item_id=item_id
+        )
         return Response(ChecklistSerializer(checklist).data)
 
 
@@ -55,6 +57,8 @@ class ItemRestoreView(TeamView):
     minimum_roles = {"POST": Role.MEMBER}
 
     @extend_schema(operation_id="restoreChecklistItem", request=None, responses=ChecklistSerializer)
-    def post(self, request: Request, pk: UUID, item_id: UUID) -> Response:
-        checklist = restore_item(team_id=self.membership.team_id, checklist_id=pk, item_id=item_id)
+    def post(self, request: Request, checklist_id: UUID, item_id: UUID) -> Response:
+        checklist = restore_item(
+            team_id=self.membership.team_id, checklist_id=checklist_id, item_id=item_id
+        )
         return Response(ChecklistSerializer(checklist).data)

@@ -47,8 +47,8 @@ class TemplateDetailView(TeamView):
     minimum_roles = {"GET": Role.VIEWER, "PATCH": Role.MEMBER, "DELETE": Role.MEMBER}
 
     @extend_schema(operation_id="getChecklistTemplate", responses=ChecklistTemplateSerializer)
-    def get(self, request: Request, pk: UUID) -> Response:
-        template = get_template(team_id=self.membership.team_id, template_id=pk)
+    def get(self, request: Request, template_id: UUID) -> Response:
+        template = get_template(team_id=self.membership.team_id, template_id=template_id)
         return Response(ChecklistTemplateSerializer(template).data)
 
     @extend_schema(
@@ -56,13 +56,15 @@ class TemplateDetailView(TeamView):
         request=TemplateUpdateSerializer,
         responses=ChecklistTemplateSerializer,
     )
-    def patch(self, request: Request, pk: UUID) -> Response:
+    def patch(self, request: Request, template_id: UUID) -> Response:
         """`items` replaces all the template's items. No existing checklist changes."""
         fields = parse_input(TemplateUpdateSerializer, request.data)
-        template = update_template(team_id=self.membership.team_id, template_id=pk, fields=fields)
+        template = update_template(
+            team_id=self.membership.team_id, template_id=template_id, fields=fields
+        )
         return Response(ChecklistTemplateSerializer(template).data)
 
     @extend_schema(operation_id="deleteChecklistTemplate", responses={204: None})
-    def delete(self, request: Request, pk: UUID) -> Response:
-        delete_template(team_id=self.membership.team_id, template_id=pk)
+    def delete(self, request: Request, template_id: UUID) -> Response:
+        delete_template(team_id=self.membership.team_id, template_id=template_id)
         return Response(status=204)
