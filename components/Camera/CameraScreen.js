@@ -1,5 +1,5 @@
 import CaptureCamera from './CaptureCamera';
 
-const CameraScreen = () => <CaptureCamera />;
+const CameraScreen = () => <CaptureCamera hasQueueBadge />;
 
 export default CameraScreen;

@@ -29,6 +29,7 @@ const CameraContent = ({
   icon = 'home',
   beforeCapture,
   isPhotoOnly = false,
+  hasQueueBadge = false,
   onClose,
   children,
   ...cameraOptions
@@ -47,7 +48,9 @@ const CameraContent = ({
     return (
       <CameraMessage
         icon="alert-circle-outline"
+        iconColor="danger"
         title={t('common.loadFailed')}
+        message={getErrorMessage(suggestion.error)}
         actionLabel={t('common.retry')}
         onAction={suggestion.retry}
         onClose={onClose}
@@ -67,20 +70,22 @@ const CameraContent = ({
   }
 
   const projectTitle = project && getProjectTitle(project);
-  const header = suggestion.isFixed ? (
-    <TitlePill
-      icon={icon}
-      title={title ?? projectTitle}
-      subtitle={subtitle ?? (title && projectTitle)}
-    />
-  ) : (
+  const header = (
     <>
-      <ProjectChip
-        suggestion={suggestion}
-        disabled={camera.device.isRecording}
-        onPress={openProjectSheet}
-      />
-      <QueueBadge />
+      {suggestion.isFixed ? (
+        <TitlePill
+          icon={icon}
+          title={title ?? projectTitle}
+          subtitle={subtitle ?? (title && projectTitle)}
+        />
+      ) : (
+        <ProjectChip
+          suggestion={suggestion}
+          disabled={camera.device.isRecording}
+          onPress={openProjectSheet}
+        />
+      )}
+      {hasQueueBadge && <QueueBadge />}
     </>
   );
 
@@ -148,6 +153,8 @@ const CaptureCamera = (props) => {
           icon="eye-outline"
           title={t('camera.viewer.title')}
           message={t('camera.viewer.message')}
+          actionLabel={props.onClose && t('common.goBack')}
+          onAction={props.onClose}
           onClose={props.onClose}
         />
       )}

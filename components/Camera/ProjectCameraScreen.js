@@ -40,7 +40,7 @@ const ProjectCameraScreen = ({ route }) => {
       onClose={closeScreen}
     />
   ) : (
-    <CaptureCamera projectId={projectId} onClose={closeScreen} />
+    <CaptureCamera projectId={projectId} hasQueueBadge onClose={closeScreen} />
   );
 };
 

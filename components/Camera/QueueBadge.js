@@ -26,7 +26,7 @@ const QueueBadge = () => {
   return (
     <OverlayPill
       aria-label={t('camera.queue', { count })}
-      onPress={() => navigation.navigate('Uploads')}
+      onPress={() => navigation.popTo('Tabs', { screen: 'Uploads' })}
       style={styles.badge}
     >
       <Icon {...getIconProps({ count, isOnline, isSending })} />

@@ -122,3 +122,34 @@ test('deleted project', async ({ openPhone, team }) => {
   await expect(phone.getText('This project was deleted.')).toBeVisible();
   await captureState(phone, 'project deleted');
 });
+
+test('member who becomes a viewer', async ({ openPhone, team }) => {
+  const address = '2200 N Lakeview Terrace';
+  await createProject(team.admin, { address });
+  const phone = await openPhone({ account: team.member, connection: 'cellular' });
+  await openProject(phone, address);
+  await phone.getButton('Take photo').click();
+  await expect(phone.getButton('Area')).toBeVisible();
+  await takeQueuedPhotos(phone, 2);
+  await captureState(phone, 'project camera with a queue');
+
+  await team.admin.api.patch(`/members/${team.member.id}`, { role: 'viewer' });
+  await expect(phone.getText('Viewers can’t take photos')).toBeVisible();
+  await captureState(phone, 'viewer');
+});
+
+test.describe('database fault', () => {
+  test.use({ expectedErrorPattern: /failDatabaseReads/ });
+
+  test('loading and error', async ({ openPhone, team }) => {
+    const phone = await openCamera({ openPhone, team });
+    await phone.stallDatabaseReads('projects LEFT JOIN unsent');
+    await phone.restartApp();
+    await expect(phone.getText(phone.t('common.loading'))).toBeVisible();
+    await captureState(phone, 'loading');
+
+    await phone.failDatabaseReads('projects LEFT JOIN unsent');
+    await expect(phone.getButton('Try again')).toBeVisible();
+    await captureState(phone, 'error');
+  });
+});

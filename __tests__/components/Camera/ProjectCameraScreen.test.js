@@ -24,6 +24,15 @@ it('saves to its own project when another is nearer', async () => {
   expect(await waitForCaptures(phone, 1)).toMatchObject([{ projectId }]);
 });
 
+it('opens Uploads from its queue badge', async () => {
+  await phone.takePhoto({ projectId });
+  const { user } = renderScreen(phone, 'ProjectCamera', { projectId });
+
+  await user.press(await findButton('1 waiting to upload'));
+
+  expect(await screen.findByText('1 waiting for signal')).toBeOnTheScreen();
+});
+
 it('saves a running video before it closes', async () => {
   const { user, navigation } = renderScreen(phone, 'ProjectCamera', { projectId });
   await user.press(await screen.findByRole('radio', { name: 'Video' }));
