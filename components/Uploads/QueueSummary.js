@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { spacing } from '../../constants/theme';
 import { sendQueuedUploadsOnCellular } from '../../tools/actions/manageUploads';
 import { summarizeUploads } from '../../tools/domain/uploadSummary';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
@@ -19,12 +16,12 @@ const APPEARANCES = {
   blocked: { tone: 'danger', icon: 'alert-circle', canRetry: true },
 };
 
-const QueueSummary = ({ uploads, onRetry }) => {
+const QueueSummary = ({ uploads, refusedCreateCount, onRetry }) => {
   const session = useSession();
   const { t, formatBytes } = useTranslation();
   const { connectionType } = useConnectivity();
   const { runAction: sendOnCellular } = useAsyncAction(() => sendQueuedUploadsOnCellular(session));
-  const summary = summarizeUploads(uploads);
+  const summary = summarizeUploads(uploads, refusedCreateCount);
   const state =
     summary.state === 'offline' && connectionType !== 'none' ? 'unreachable' : summary.state;
   const { tone, icon, canRetry } = APPEARANCES[state];
@@ -40,25 +37,16 @@ const QueueSummary = ({ uploads, onRetry }) => {
       {state === 'waitingForWifi' && (
         <Button
           variant="outline"
-          label={t('uploads.sendOnCellular', values)}
+          label={t('uploads.sendOnCellular')}
+          hint={t('uploads.cellularUsage', values)}
           onPress={sendOnCellular}
-          style={styles.sendButton}
         />
       )}
       {canRetry && (
-        <Button
-          variant="outline"
-          icon="refresh"
-          label={t('uploads.retryAll')}
-          onPress={() => onRetry(uploads)}
-        />
+        <Button variant="outline" icon="refresh" label={t('uploads.retryAll')} onPress={onRetry} />
       )}
     </Banner>
   );
 };
-
-const styles = StyleSheet.create({
-  sendButton: { paddingVertical: spacing.sm },
-});
 
 export default QueueSummary;

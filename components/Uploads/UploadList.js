@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { GUTTER, spacing } from '../../constants/theme';
-import { retryUploads } from '../../tools/actions/manageUploads';
+import { retryRefusedCreate, retryUploads } from '../../tools/actions/manageUploads';
 import { isUploadBlocked } from '../../tools/domain/uploadSummary';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -39,11 +39,13 @@ const UploadList = ({ uploads, refusedEntries }) => {
   const { runAction: retryNow } = useAsyncAction((dueUploads) =>
     retryUploads(session, { uploads: dueUploads }),
   );
+  const { runAction: retryWithRefusedCreates } = useAsyncAction(async (dueUploads) => {
+    for (const entry of refusedEntries) await retryRefusedCreate(session, { entry });
+    await retryUploads(session, { uploads: dueUploads });
+  });
   const selectedUpload = uploads.find(({ id }) => id === selectedUploadId);
   const blockedUploads = uploads.filter(isUploadBlocked);
   const waitingUploads = uploads.filter((upload) => !isUploadBlocked(upload));
-  // With only blocked uploads, the summary offers to retry them.
-  const hasMixedUploads = blockedUploads.length > 0 && waitingUploads.length > 0;
   const rows = [
     ...buildSectionRows('blocked', [
       ...refusedEntries.map(buildEntryRow),
@@ -57,11 +59,12 @@ const UploadList = ({ uploads, refusedEntries }) => {
     sheets.openSheet('menu');
   };
 
+  // With only blocked items, the summary offers to retry them.
   const renderHeading = ({ id }) => (
     <SectionLabel
       label={t(`uploads.sections.${id}`)}
-      actionLabel={id === 'blocked' && hasMixedUploads && t('uploads.retryAll')}
-      onAction={() => retryNow(blockedUploads)}
+      actionLabel={id === 'blocked' && waitingUploads.length > 0 && t('uploads.retryAll')}
+      onAction={() => retryWithRefusedCreates(blockedUploads)}
       style={styles.heading}
     />
   );
@@ -94,7 +97,11 @@ const UploadList = ({ uploads, refusedEntries }) => {
         getItemType={(row) => row.type}
         renderItem={renderRow}
         ListHeaderComponent={
-          uploads.length > 0 ? <QueueSummary uploads={uploads} onRetry={retryNow} /> : null
+          <QueueSummary
+            uploads={uploads}
+            refusedCreateCount={refusedEntries.length}
+            onRetry={() => retryWithRefusedCreates(uploads)}
+          />
         }
         ListFooterComponent={UploadedToday}
         maintainVisibleContentPosition={{ disabled: true }}

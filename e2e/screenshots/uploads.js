@@ -112,3 +112,16 @@ test('unreachable server and refused project', async ({ openPhone, team }) => {
   await expect(phone.getText('Needs attention')).toBeVisible();
   await captureState(phone, 'refused project');
 });
+
+test('loading and error', async ({ openPhone, team }) => {
+  const phone = await openPhone({ account: team.member });
+  await expect(phone.getText('Add your first job')).toBeVisible();
+  await phone.stallDatabaseReads('AS blocker');
+  await phone.openTab('Uploads');
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await captureState(phone, 'loading');
+
+  await phone.failDatabaseReads('AS blocker');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'error');
+});

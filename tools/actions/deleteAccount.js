@@ -1,7 +1,7 @@
 import { createHttpClient } from '../api/client';
 import { ApiError, isUnansweredError } from '../api/errors';
 import { fetchCurrentUser, requestAccountDeletion } from '../api/me';
-import { countUnsentUploads } from '../database/uploadQueue';
+import { countUnsentItems } from '../database/uploadQueue';
 import { eraseAccountData } from './closeAccount';
 
 const isSessionRejected = (client) =>
@@ -25,12 +25,12 @@ const deleteServerAccount = async ({ services, authorizer }, { deleteTeams }) =>
 
 /**
  * Deletes the account on the server, and then on this phone. discardCount is the number of unsent
- * files that the user agreed to lose; if the phone holds more, nothing is deleted.
+ * items that the user agreed to lose; if the phone holds more, nothing is deleted.
  */
 export const deleteAccount = async (runtime, { discardCount = 0, deleteTeams = false }) => {
   const { session } = runtime.stores.account.getState();
   await session.sync.flushOutbox();
-  const unsentCount = await countUnsentUploads(session.database);
+  const unsentCount = await countUnsentItems(session.database);
   if (unsentCount > discardCount) {
     const message = `unsentCount ${unsentCount} exceeds discardCount ${discardCount}`;
     throw new ApiError({ code: 'unsent_uploads', message });

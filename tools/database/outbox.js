@@ -67,14 +67,12 @@ export const listEditedCaptureIds = async (database, { teamId }) => {
   return rows.map(({ id }) => id);
 };
 
-/** Lists the refused creates that have no file, and so no row in the upload queue. */
+/** Matches the refused creates that have no file, and so no row in `uploads`. */
+export const IS_REFUSED_CREATE_SQL = `outbox.refusal_code IS NOT NULL
+  AND NOT EXISTS (SELECT 1 FROM uploads WHERE uploads.id = outbox.entity_id)`;
+
 export const listRefusedCreates = (database) =>
-  selectEntries(
-    database,
-    `WHERE refusal_code IS NOT NULL
-       AND NOT EXISTS (SELECT 1 FROM uploads WHERE uploads.id = outbox.entity_id)
-     ORDER BY id`,
-  );
+  selectEntries(database, `WHERE ${IS_REFUSED_CREATE_SQL} ORDER BY id`);
 
 /**
  * Returns the oldest due entry that waits for no other entry on its entity, for no create that it

@@ -1,5 +1,7 @@
 // Read-only views of the upload queue, across all teams of the account.
 
+import { IS_REFUSED_CREATE_SQL } from './outbox';
+
 const IS_UNSENT_SQL = `uploads.state = 'pending' AND uploads.deleted_at_ms IS NULL`;
 const IS_CAPTURE_SQL = `uploads.kind IN ('photo', 'video')`;
 
@@ -54,6 +56,15 @@ export const getQueueItem = (database, { id }) =>
 export const countUnsentUploads = async (database) => {
   const row = await database.selectRow(
     `SELECT count(*) AS count FROM uploads WHERE ${IS_UNSENT_SQL}`,
+  );
+  return row.count;
+};
+
+/** Counts the rows of the Uploads screen: the unsent files and the refused creates. */
+export const countUnsentItems = async (database) => {
+  const row = await database.selectRow(
+    `SELECT (SELECT count(*) FROM uploads WHERE ${IS_UNSENT_SQL})
+       + (SELECT count(*) FROM outbox WHERE ${IS_REFUSED_CREATE_SQL}) AS count`,
   );
   return row.count;
 };

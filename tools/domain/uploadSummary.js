@@ -10,15 +10,16 @@ const STATUSES_BY_SUMMARY_STATE = {
 /** Whether an upload stays unsent until the user acts. */
 export const isUploadBlocked = ({ status }) => STATUSES_BY_SUMMARY_STATE.blocked.includes(status);
 
-/** Returns the queue's state with the count and bytes of its uploads, or null for an empty queue. */
-export const summarizeUploads = (uploads) => {
+/** Returns the queue's state with the count and bytes of its items, or null for an empty queue. */
+export const summarizeUploads = (uploads, refusedCreateCount = 0) => {
   for (const [state, statuses] of Object.entries(STATUSES_BY_SUMMARY_STATE)) {
     const matches = uploads.filter(({ status }) => statuses.includes(status));
     const remainingBytes = matches.reduce(
       (total, { sizeBytes, receivedBytes }) => total + sizeBytes - receivedBytes,
       0,
     );
-    if (matches.length > 0) return { state, count: matches.length, remainingBytes };
+    const count = matches.length + (state === 'blocked' ? refusedCreateCount : 0);
+    if (count > 0) return { state, count, remainingBytes };
   }
   return null;
 };

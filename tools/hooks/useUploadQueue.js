@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { countUnsentUploads, listUnsentUploads } from '../database/uploadQueue';
+import { countUnsentItems, listUnsentUploads } from '../database/uploadQueue';
 import { getUploadStatus } from '../domain/uploadStatus';
 import { useConnectivity } from './useConnectivity';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useSettings, useUploads } from './useStores';
 
-/** The number on the queue badge: every file that the server has not acknowledged. */
-export const useUnsentCount = () => useDatabaseQuery(countUnsentUploads).data ?? 0;
+/** The number on the queue badge: every item that the Uploads screen lists. */
+export const useUnsentCount = () => useDatabaseQuery(countUnsentItems).data ?? 0;
 
 /** Lists the unsent files oldest first, each with its `status`. Progress causes no re-render. */
 export const useUploadQueue = () => {

@@ -27,11 +27,19 @@ it('says that a photo waits for signal', async () => {
   expect(await screen.findByText('46 KB · Waiting for signal')).toBeOnTheScreen();
 });
 
+it('says how much mobile data the queue would use', async () => {
+  phone.controls.setConnectionType('cellular');
+
+  openUploads();
+
+  expect(await findButton('Send now on mobile data')).toHaveTextContent(/Uses 46\sKB/);
+});
+
 it('sends on mobile data when asked', async () => {
   phone.controls.setConnectionType('cellular');
   const { user } = openUploads();
 
-  await user.press(await findButton('Send now on mobile data (46 KB)'));
+  await user.press(await findButton('Send now on mobile data'));
 
   expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
 });
@@ -126,15 +134,37 @@ describe('a refused file', () => {
   });
 });
 
-it('lists a project that the server refused', async () => {
-  const isProjectCreate = ({ method, path }) => method === 'POST' && path === '/projects';
-  phone.interceptRequests(
-    answerMatching(isProjectCreate, () => buildErrorResponse(403, 'permission_denied')),
-  );
-  await createProject(phone.session, { name: '9 Elm Ct', address: '9 Elm Ct' });
-  phone.controls.setConnectionType('wifi');
+describe('a refused project', () => {
+  let user;
 
-  openUploads();
+  beforeEach(async () => {
+    const isProjectCreate = ({ method, path }) => method === 'POST' && path === '/projects';
+    phone.interceptRequests(
+      answerMatching(isProjectCreate, () => buildErrorResponse(403, 'permission_denied')),
+    );
+    await createProject(phone.session, { name: '9 Elm Ct', address: '9 Elm Ct' });
+    phone.controls.setConnectionType('wifi');
+    await phone.finishSync();
+    ({ user } = openUploads());
+  });
 
-  expect(await findButton('9 Elm Ct')).toHaveTextContent(/Your role no longer allows uploads/);
+  it('is listed with the reason', async () => {
+    expect(await findButton('9 Elm Ct')).toHaveTextContent(/Your role no longer allows uploads/);
+  });
+
+  it('is counted in the summary', async () => {
+    expect(await screen.findByText('1 couldn’t be uploaded')).toBeOnTheScreen();
+  });
+
+  it('is counted on the tab badge', async () => {
+    expect(await screen.findByRole('tab', { name: 'Uploads, 1 waiting' })).toBeOnTheScreen();
+  });
+
+  it('is sent again by "Retry all"', async () => {
+    phone.stopIntercepting();
+
+    await user.press(await findButton('Retry all'));
+
+    expect(await screen.findByText('Everything is uploaded')).toBeOnTheScreen();
+  });
 });

@@ -17,3 +17,17 @@ it('reports sending while one upload is refused', () => {
 
   expect(summarizeUploads(uploads)).toMatchObject({ state: 'sending', count: 2 });
 });
+
+it('adds refused creates to the blocked count', () => {
+  expect(summarizeUploads([buildUpload('refused')], 2)).toMatchObject({
+    state: 'blocked',
+    count: 3,
+  });
+});
+
+it('excludes refused creates from the waiting count', () => {
+  expect(summarizeUploads([buildUpload('offline')], 2)).toMatchObject({
+    state: 'offline',
+    count: 1,
+  });
+});
