@@ -4,14 +4,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildGridRows } from '../../tools/domain/buildGridRows';
 import SlidingRow from '../Common/SlidingRow';
-import { useIsTablet } from '../Common/useIsTablet';
 import CaptureCell from './CaptureCell';
 import DayHeading from './DayHeading';
 import FadingCell from './FadingCell';
+import { useGridColumnCount } from './useGridColumnCount';
 
 export const GRID_GAP = 2;
-
-export const useGridColumnCount = () => (useIsTablet() ? 5 : 3);
 
 /**
  * Shows captures, newest first, under a heading for each day. Passing selectedIds, a Set, turns the
@@ -26,7 +24,7 @@ const CaptureGrid = ({
   onSelectDate,
   ...listProps
 }) => {
-  const columnCount = useGridColumnCount();
+  const [columnCount, handleLayout] = useGridColumnCount();
   const rows = useMemo(() => buildGridRows(captures, columnCount), [captures, columnCount]);
 
   // Cells are keyed by column, so that the list can recycle a row's views.
@@ -62,20 +60,23 @@ const CaptureGrid = ({
   );
 
   return (
-    <FlashList
-      data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.type}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
-      {...listProps}
-    />
+    <View style={styles.grid} onLayout={handleLayout}>
+      <FlashList
+        data={rows}
+        renderItem={renderRow}
+        keyExtractor={(row) => row.key}
+        getItemType={(row) => row.type}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        {...listProps}
+      />
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
+  grid: { flex: 1 },
   row: { flexDirection: 'row', gap: GRID_GAP, paddingBottom: GRID_GAP },
 });
 

@@ -3,16 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { GUTTER, spacing } from '../../constants/theme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Skeleton from '../Common/Skeleton';
-import { GRID_GAP, useGridColumnCount } from './CaptureGrid';
+import { GRID_GAP } from './CaptureGrid';
+import { useGridColumnCount } from './useGridColumnCount';
 
 const ROW_COUNT = 3;
 
 const GridSkeleton = () => {
   const { t } = useTranslation();
-  const columnCount = useGridColumnCount();
+  const [columnCount, handleLayout] = useGridColumnCount();
 
   return (
-    <View role="progressbar" aria-label={t('common.loading')} style={styles.grid}>
+    <View
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={styles.grid}
+      onLayout={handleLayout}
+    >
       <Skeleton width={120} height={16} style={styles.heading} />
       {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
