@@ -29,11 +29,14 @@ const Consequence = ({ icon, color = 'muted', message }) => (
   </View>
 );
 
+/** The warnings come first, so that a small phone shows them without scrolling. */
 const MergeConsequences = ({ source, target }) => {
   const { t } = useTranslation();
 
   return (
     <>
+      <Consequence icon="warning-outline" color="warning" message={t('merge.permanent')} />
+      <Consequence icon="link-outline" message={t('merge.links')} />
       <View>
         <ProjectCard project={source} label={t('merge.source')} color="danger" />
         <View style={styles.arrow}>
@@ -41,9 +44,7 @@ const MergeConsequences = ({ source, target }) => {
         </View>
         <ProjectCard project={target} label={t('merge.target')} color="success" />
       </View>
-      <Consequence icon="warning-outline" color="warning" message={t('merge.permanent')} />
-      <Consequence icon="albums-outline" message={t('merge.contents')} />
-      <Consequence icon="link-outline" message={t('merge.links')} />
+      <AppText variant="detail">{t('merge.contents')}</AppText>
     </>
   );
 };
