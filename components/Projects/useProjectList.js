@@ -30,7 +30,7 @@ export const useProjectList = () => {
   const position = usePosition(useIsScreenActive());
 
   const query = useDatabaseQuery(listProjects, { status, search, limit });
-  const { data: counts } = useDatabaseQuery(countProjectsByStatus);
+  const countsQuery = useDatabaseQuery(countProjectsByStatus);
   const { data: nearestProject } = useDatabaseQuery(findNearestProject, { position });
 
   const nearbyProject = status === 'active' && !search ? nearestProject : null;
@@ -43,10 +43,13 @@ export const useProjectList = () => {
   return {
     projects,
     nearbyProject,
-    counts,
-    isLoading: query.isLoading || (!counts && !query.error),
-    error: query.error,
-    retry: query.retry,
+    counts: countsQuery.data,
+    isLoading: query.isLoading || countsQuery.isLoading,
+    error: query.error ?? countsQuery.error,
+    retry: () => {
+      query.retry();
+      countsQuery.retry();
+    },
     loadMore: () => loadMore(query.data.length),
     search,
     setSearch,

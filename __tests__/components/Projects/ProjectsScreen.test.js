@@ -24,6 +24,21 @@ it('shows the empty state to a member of a new team', async () => {
   expect(await screen.findByText('No projects yet — create one')).toBeVisible();
 });
 
+it('shows the list when a failed database read is retried', async () => {
+  await createProject(team.admin);
+  const phone = await startScreenPhone({ account: team.viewer });
+  const selectRowsSpy = jest
+    .spyOn(phone.session.database, 'selectRows')
+    .mockRejectedValue(new Error('disk I/O error'));
+  const { user } = renderScreen(phone, 'Tabs', { screen: 'Projects' });
+  const retryButton = await screen.findByRole('button', { name: 'Try again' });
+  selectRowsSpy.mockRestore();
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('12 Oak St')).toBeOnTheScreen();
+});
+
 it('offers a viewer no way to create a project', async () => {
   await createProject(team.admin);
 
