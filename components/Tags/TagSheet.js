@@ -9,6 +9,7 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import Chip from '../Common/Chip';
+import ErrorBanner from '../Common/ErrorBanner';
 import Sheet from '../Common/Sheet';
 import TextField from '../Common/TextField';
 import { useDraftStore } from '../Labels/useDraftStore';
@@ -55,10 +56,11 @@ const DoneButton = ({ onClose, ...formProps }) => {
 
 const TagForm = (formProps) => {
   const { t } = useTranslation();
-  const { teamTags, appliedTags, text, knownNames, typedName, setText, addTag, removeTag } =
-    useTagForm(formProps);
-  if (!teamTags) return null;
+  const form = useTagForm(formProps);
+  if (form.error) return <ErrorBanner error={form.error} onRetry={form.retry} />;
+  if (!form.teamTags) return null;
 
+  const { appliedTags, text, knownNames, typedName, setText, addTag, removeTag } = form;
   const total = formProps.captureIds.length;
   const isNewName = Boolean(typedName) && !knownNames.includes(typedName);
   const suggestedNames = knownNames

@@ -5,11 +5,16 @@ import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useSession } from '../../tools/hooks/useSession';
 import { useAsyncAction } from '../Common/useAsyncAction';
 
+const loadCapturesAndTags = async (database, params) => ({
+  captures: await listCapturesByIds(database, params),
+  teamTags: await listTags(database, params),
+});
+
 /** The live tags of captureIds, as `appliedTags` [{name, captureCount}], and the edits on them. */
 export const useTagEditor = (captureIds) => {
   const session = useSession();
-  const { data: captures = [] } = useDatabaseQuery(listCapturesByIds, { captureIds });
-  const { data: teamTags } = useDatabaseQuery(listTags);
+  const { data, error, retry } = useDatabaseQuery(loadCapturesAndTags, { captureIds });
+  const { captures = [], teamTags } = data ?? {};
 
   const listTaggedIds = (name) =>
     captures.filter(({ tags }) => tags.includes(name)).map(({ id }) => id);
@@ -27,5 +32,5 @@ export const useTagEditor = (captureIds) => {
     removeTagFromCaptures(session, { captureIds: listTaggedIds(name), name }),
   );
 
-  return { teamTags, appliedTags, addTag, removeTag };
+  return { teamTags, appliedTags, error, retry, addTag, removeTag };
 };

@@ -103,6 +103,18 @@ describe('with two photos', () => {
     expect(screen.queryByRole('button', { name: 'Select' })).toBeNull();
   });
 
+  it('offers a retry when the tag sheet cannot read the database', async () => {
+    const { user } = renderLibrary(phone);
+    await user.press(await findButton('Select'));
+    await user.press(await screen.findByRole('checkbox', { name: /Stain/ }));
+    await user.press(await findButton(/Organize/));
+    jest.spyOn(phone.session.database, 'selectRows').mockRejectedValue(new Error('disk I/O error'));
+
+    await user.press(await findButton(/Add a tag/));
+
+    expect(await findButton('Try again')).toBeOnTheScreen();
+  });
+
   describe('both selected, in the tag sheet', () => {
     let user;
 
