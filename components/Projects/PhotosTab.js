@@ -39,6 +39,7 @@ const PhotosTab = ({ project, selection, onImport, onScroll }) => {
   const query = useDatabaseQuery(listCaptures, { projectId, ...filters, limit });
   const { data: countsByDate } = useDatabaseQuery(countCapturesByDate, { projectId, ...filters });
   const buttonBottom = useFooterPadding();
+  const aboveButtonStyle = canCapture && { paddingBottom: buttonBottom + CONTROL_HEIGHT };
 
   const openCapture = useCallback(
     (capture) => navigation.navigate('Capture', { captureId: capture.id, projectId, ...filters }),
@@ -52,7 +53,9 @@ const PhotosTab = ({ project, selection, onImport, onScroll }) => {
     );
 
   const renderContent = () => {
-    if (query.error) return <ErrorState error={query.error} onRetry={query.retry} />;
+    if (query.error) {
+      return <ErrorState error={query.error} onRetry={query.retry} style={aboveButtonStyle} />;
+    }
     if (query.isLoading) return <GridSkeleton />;
     if (query.data.length > 0) {
       return (
@@ -72,7 +75,13 @@ const PhotosTab = ({ project, selection, onImport, onScroll }) => {
       );
     }
     if (filters.area || filters.stage) {
-      return <EmptyState icon="funnel-outline" title={t('projects.noFilteredPhotos')} />;
+      return (
+        <EmptyState
+          icon="funnel-outline"
+          title={t('projects.noFilteredPhotos')}
+          style={aboveButtonStyle}
+        />
+      );
     }
     return (
       <FirstPullGate projectId={projectId} skeleton={<GridSkeleton />}>
@@ -81,7 +90,7 @@ const PhotosTab = ({ project, selection, onImport, onScroll }) => {
           icon="camera-outline"
           title={t('projects.noPhotos')}
           message={canCapture ? t('projects.noPhotosMessage') : t('projects.noPhotosViewerMessage')}
-          style={canCapture && { paddingBottom: buttonBottom + CONTROL_HEIGHT }}
+          style={aboveButtonStyle}
         >
           {canCapture && (
             <Button

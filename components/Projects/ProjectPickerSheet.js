@@ -68,7 +68,13 @@ const ProjectOptions = ({
   const renderEmptyList = () => {
     if (isLoading) return <SkeletonList hasThumbnail style={styles.skeleton} />;
     if (error) return <ErrorState error={error} onRetry={retry} />;
-    return <EmptyState icon="search-outline" title={t('camera.picker.noMatch')} />;
+    return (
+      <EmptyState
+        icon="search-outline"
+        title={t('camera.picker.noMatch')}
+        message={search && t('projects.noMatch.message')}
+      />
+    );
   };
 
   return (
