@@ -28,14 +28,14 @@ export const readPdfPages = (content) =>
     return { text, photoCount, logoCount: images.length - photoCount };
   });
 
-const encodePng = ({ data, width, height }) =>
+const encodeJpeg = ({ data, width, height }) =>
   sharp(data, { raw: { width, height, channels: 4 } })
-    .png()
+    .jpeg()
     .toBuffer();
 
 export const renderPdfPages = (content) =>
   mapPdfPages(content, async (page) => {
-    const image = await page.render({ scale: RENDER_SCALE, render: encodePng });
+    const image = await page.render({ scale: RENDER_SCALE, render: encodeJpeg });
     return image.data;
   });
 

@@ -52,6 +52,6 @@ export const capturePage = async (page, state) => {
   await page.setViewportSize(originalViewport);
 };
 
-/** Saves a PNG that was rendered outside the browser, such as a page of a PDF. */
-export const captureImage = (png, state) =>
-  saveScreenshot({ area: getArea(), group: 'images', state }, png);
+/** Saves a JPEG that was rendered outside the browser, such as a page of a PDF. */
+export const captureImage = (jpeg, state) =>
+  saveScreenshot({ area: getArea(), group: 'images', state }, jpeg);

@@ -1,15 +1,17 @@
-// A screenshot is stored as <area>/<group>/<state>.png. A group is a variant, such as dark-en-phone.
+// A screenshot is stored as <area>/<group>/<state>.jpg. A group is a variant, such as dark-en-phone.
 import fs from 'node:fs';
 import path from 'node:path';
 
 import { LOCAL_DIRECTORY } from '../../../dev/stack/paths';
 
+export const JPEG_QUALITY = 92;
+
 const getAreaDirectory = (area) => path.join(LOCAL_DIRECTORY, 'screenshots', area);
 
-export const saveScreenshot = ({ area, group, state }, png) => {
+export const saveScreenshot = ({ area, group, state }, jpeg) => {
   const directory = path.join(getAreaDirectory(area), group);
   fs.mkdirSync(directory, { recursive: true });
-  fs.writeFileSync(path.join(directory, `${state.replace(/\W+/g, '-')}.png`), png);
+  fs.writeFileSync(path.join(directory, `${state.replace(/\W+/g, '-')}.jpg`), jpeg);
 };
 
 export const clearScreenshots = (area) => {

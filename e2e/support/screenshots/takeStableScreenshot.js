@@ -1,3 +1,5 @@
+import { JPEG_QUALITY } from './screenshotFiles';
+
 const POLL_OPTIONS = { intervalMs: 100, maxCount: 12 };
 
 // Runs in the page. Comparing markup takes a fraction of the CPU of comparing screenshots.
@@ -16,8 +18,8 @@ const waitForStableDocument = async ({ intervalMs, maxCount }) => {
   }
 };
 
-/** Resolves with a PNG once the page has stopped changing, or after POLL_OPTIONS.maxCount polls. */
+/** Resolves with a JPEG once the page has stopped changing, or after POLL_OPTIONS.maxCount polls. */
 export const takeStableScreenshot = async (page) => {
   await page.evaluate(waitForStableDocument, POLL_OPTIONS);
-  return page.screenshot({ animations: 'disabled' });
+  return page.screenshot({ animations: 'disabled', type: 'jpeg', quality: JPEG_QUALITY });
 };
