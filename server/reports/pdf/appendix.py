@@ -1,4 +1,4 @@
-"""What follows the photos: checklist results and the note on excluded captures."""
+"""What follows the photos: checklist results and a long list of excluded captures."""
 
 from collections.abc import Sequence
 
@@ -76,21 +76,24 @@ def build_checklist(checklist: ChecklistTable, bookmark: Bookmark, width: float)
     return _build_part(bookmark, checklist.progress, table, width)
 
 
-def build_excluded_note(
-    descriptions: Sequence[str], bookmark: Bookmark, width: float
-) -> list[Flowable]:
-    explanation = ngettext(
+def format_exclusion_reason(capture_count: int) -> str:
+    return ngettext(
         "%(count)d photo is excluded because it had not been uploaded when this report was made.",
         "%(count)d photos are excluded because they had not been uploaded when this report "
         "was made.",
-        len(descriptions),
-    ) % {"count": len(descriptions)}
+        capture_count,
+    ) % {"count": capture_count}
+
+
+def build_excluded_list(
+    descriptions: Sequence[str], bookmark: Bookmark, width: float
+) -> list[Flowable]:
     table = Table(
         [[TextBlock(description, theme.CAPTION_STYLE)] for description in descriptions],
         colWidths=[width],
         style=[*RULED_TABLE_STYLE, ("BACKGROUND", (0, 0), (-1, -1), theme.PANEL_COLOR)],
     )
-    return _build_part(bookmark, explanation, table, width)
+    return _build_part(bookmark, format_exclusion_reason(len(descriptions)), table, width)
 
 
 def _build_part(bookmark: Bookmark, description: str, table: Table, width: float) -> list[Flowable]:

@@ -1,4 +1,4 @@
-"""The first page: company, title, claim facts, summary and contents."""
+"""The first page: company, title, claim facts, excluded captures, summary and contents."""
 
 from collections.abc import Sequence
 
@@ -6,6 +6,7 @@ from django.utils.translation import gettext
 from reportlab.platypus import Flowable, Spacer
 
 from reports.pdf import theme
+from reports.pdf.appendix import format_exclusion_reason
 from reports.pdf.content import ReportContent
 from reports.pdf.flowables import FittedImage, build_columns, measure_height
 from reports.pdf.table_of_contents import Bookmark, ContentsRow
@@ -16,13 +17,19 @@ FACT_GAP = 11
 FACT_COLUMN_COUNT = 3
 SIDE_IMAGE_WIDTH_RATIO = 0.62
 SIDE_IMAGE_HEIGHT = 240
+# In the appendix, a list this short could leave the last page nearly blank.
+MAX_COVER_EXCLUDED_COUNT = 8
 
 
 def build_cover(
     content: ReportContent, bookmarks: Sequence[Bookmark], *, width: float, height: float
 ) -> list[Flowable]:
     title = _build_title(content)
-    closing_blocks = [*_build_summary(content.summary), *_build_contents(bookmarks, width)]
+    closing_blocks = [
+        *_build_excluded_note(content.excluded_captures),
+        *_build_summary(content.summary),
+        *_build_contents(bookmarks, width),
+    ]
     free_height = height - measure_height([*title, *closing_blocks], width)
     return [*title, *_build_overview(content, width, free_height), *closing_blocks]
 
@@ -77,6 +84,16 @@ def _build_fact_grid(facts: list[list[Flowable]], width: float) -> list[Flowable
         for start in range(0, len(facts), FACT_COLUMN_COUNT)
     )
     return [build_columns(row, [column_width] * len(row)) for row in rows]
+
+
+def _build_excluded_note(descriptions: Sequence[str]) -> list[Flowable]:
+    if not descriptions or len(descriptions) > MAX_COVER_EXCLUDED_COUNT:
+        return []
+    return [
+        Spacer(0, FACT_GAP),
+        TextBlock(format_exclusion_reason(len(descriptions)), theme.CAPTION_STYLE),
+        TextBlock(" · ".join(descriptions), theme.DETAIL_STYLE),
+    ]
 
 
 def _build_summary(summary: str) -> list[Flowable]:

@@ -6,9 +6,9 @@ from django.utils.translation import gettext
 from reportlab import rl_config
 from reportlab.platypus import Flowable, PageBreak
 
-from reports.pdf.appendix import build_checklist, build_excluded_note
+from reports.pdf.appendix import build_checklist, build_excluded_list
 from reports.pdf.content import PhotoSection, ReportContent
-from reports.pdf.cover import build_cover
+from reports.pdf.cover import MAX_COVER_EXCLUDED_COUNT, build_cover
 from reports.pdf.page import PageNumberCanvas, create_document
 from reports.pdf.photo_rows import PhotoGrid, build_photo_rows
 from reports.pdf.table_of_contents import Bookmark
@@ -40,9 +40,9 @@ def write_pdf(
     for checklist in content.checklists:
         title = gettext("Checklist: %(name)s") % {"name": checklist.name}
         body += build_checklist(checklist, add_bookmark(title, checklist.progress), grid.width)
-    if content.excluded_captures:
+    if len(content.excluded_captures) > MAX_COVER_EXCLUDED_COUNT:
         bookmark = add_bookmark(gettext("Excluded from this report"), "")
-        body += build_excluded_note(content.excluded_captures, bookmark, grid.width)
+        body += build_excluded_list(content.excluded_captures, bookmark, grid.width)
 
     cover = build_cover(content, bookmarks, width=grid.width, height=grid.height)
     document.build([*cover, PageBreak(), *body], canvasmaker=PageNumberCanvas)

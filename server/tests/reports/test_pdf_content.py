@@ -83,12 +83,12 @@ def test_pages_are_numbered(member_client, capture):
     assert "Page 2 of 2" in extract_text(pdf.pages[1])
 
 
-def test_closing_note_lists_pending_captures_in_site_time(member_client, capture):
+def test_cover_lists_pending_captures_in_site_time(member_client, capture):
     pending_captures = [{"id": str(uuid.uuid4()), "takenAt": "2027-01-08T09:40:00-06:00"}]
 
     pdf = create_pdf(member_client, [capture], pendingCaptures=pending_captures)
 
-    assert extract_text(pdf.pages[-1]).endswith("report was made. Taken Jan 8, 2027, 9:40 AM")
+    assert extract_text(pdf.pages[0]).endswith("report was made. Taken Jan 8, 2027, 9:40 AM")
 
 
 def test_stamp_shows_time_offset_and_location(member_client, capture):

@@ -1,9 +1,11 @@
 import re
+import uuid
 
 import pytest
 
 from captures.models import MAX_CAPTION_LENGTH
 from reports.models import MAX_SUMMARY_LENGTH, MAX_TITLE_LENGTH
+from reports.pdf.cover import MAX_COVER_EXCLUDED_COUNT
 from tests.captures.factories import UploadedCaptureFactory
 from tests.checklists.factories import ChecklistFactory, ChecklistItemFactory
 from tests.mediafiles.samples import build_image
@@ -16,6 +18,10 @@ from tests.reports.documents import (
 
 LETTER_SIZE = (612, 792)
 A4_SIZE = (595, 842)
+
+
+def build_pending_captures(count):
+    return [{"id": str(uuid.uuid4()), "takenAt": "2027-01-08T09:40:00-06:00"} for _ in range(count)]
 
 
 @pytest.mark.parametrize(
@@ -136,6 +142,25 @@ def test_short_checklist_stays_on_one_page(member_client, project):
     pdf = create_pdf(member_client, [capture], perPage=1, withChecklists=True)
 
     assert extract_text(pdf.pages[-1]).count("Tarp secured") == 9
+
+
+def test_few_excluded_captures_add_no_page(member_client, project):
+    captures = UploadedCaptureFactory.create_batch(2, project=project)
+    pending_captures = build_pending_captures(MAX_COVER_EXCLUDED_COUNT)
+
+    pdf = create_pdf(member_client, captures, perPage=2, pendingCaptures=pending_captures)
+
+    assert count_photos_per_page(pdf) == [2]
+
+
+def test_many_excluded_captures_are_listed_after_the_photos(member_client, project):
+    captures = UploadedCaptureFactory.create_batch(2, project=project)
+    pending_captures = build_pending_captures(MAX_COVER_EXCLUDED_COUNT + 1)
+
+    pdf = create_pdf(member_client, captures, perPage=2, pendingCaptures=pending_captures)
+
+    entry_counts = [extract_text(page).count("Taken Jan 8, 2027, 9:40") for page in pdf.pages]
+    assert entry_counts == [0, 0, len(pending_captures)]
 
 
 def test_section_title_repeats_on_a_following_page(member_client, project):
