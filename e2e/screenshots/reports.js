@@ -10,6 +10,7 @@ import { captureImage, captureState } from '../support/screenshots/capture';
 
 const LONG_TITLE = 'Supplemental hail and wind damage assessment of the north and west slopes';
 const LONG_CAPTION = 'The decking along the eave is soft and reads above 28% moisture. '.repeat(12);
+const CAPTURE_LIST_SQL = 'captures.id DESC LIMIT ?';
 const PDF_LAYOUTS = [
   { perPage: 1, language: 'es' },
   { perPage: 2, language: 'en' },
@@ -112,6 +113,35 @@ test('report that changes', async ({ team, openPhone }) => {
   await phone.setConnectionType('wifi');
   await phone.getText('This report was deleted.').waitFor();
   await captureState(phone, 'deleted');
+});
+
+test('slow report', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  const captures = [await uploadCapture(team.member, { projectId: project.id })];
+  const report = await createReport(team.member, { captures });
+  const phone = await openPhone({ account: team.member });
+  await phone.failRequests('/reports/');
+  await openReportsTab(phone, project);
+  await phone.getText(report.title).click();
+  await phone.getButton('Try again').waitFor();
+  await captureState(phone, 'error');
+  await phone.stallRequests('/reports/');
+  await phone.getButton('Try again').click();
+  await captureState(phone, 'loading');
+});
+
+test('photos that do not load', async ({ team, openPhone }) => {
+  const project = await createProject(team.member);
+  const phone = await openPhone({ account: team.member });
+  await openReportsTab(phone, project);
+  await phone.getText('No reports yet').waitFor();
+  await phone.stallDatabaseReads(CAPTURE_LIST_SQL);
+  await phone.getButton('New report').click();
+  await phone.getField('Title').waitFor();
+  await captureState(phone, 'builder-loading');
+  await phone.failDatabaseReads(CAPTURE_LIST_SQL);
+  await phone.getButton('Try again').waitFor();
+  await captureState(phone, 'builder-database-error');
 });
 
 test('no reports', async ({ team, openPhone }) => {

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createReportFixture } from '../../support/createReportFixture';
+import { failDatabaseReads } from '../../support/failDatabaseReads';
 import { answerMatching, buildErrorResponse } from '../../support/interceptors';
 import { writePickedDocument } from '../../support/pickedFiles';
 import { renderScreen, startScreenPhone } from '../../support/renderScreen';
@@ -36,6 +37,18 @@ it('starts with the photos that were selected in the grid', async () => {
   const { captures, createReport } = await openBuilder({ chosenIndexes: [1] });
 
   expect((await createReport()).captureIds).toEqual([captures[1].id]);
+});
+
+it('does not call a project empty when its photos fail to load', async () => {
+  const { team, projectId } = await createReportFixture();
+  const phone = await startScreenPhone({ account: team.member });
+  failDatabaseReads(phone, 'captures.id DESC LIMIT ?');
+
+  renderScreen(phone, 'ReportBuilder', { projectId });
+
+  await findButton('Try again');
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  expect(screen.queryByText('No photos to include yet')).toBeNull();
 });
 
 it('sends the chosen layout', async () => {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { GUTTER, radius, spacing } from '../../../constants/theme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
@@ -15,8 +15,25 @@ import CaptionSheet from './CaptionSheet';
 import PhotoOrderSheet from './PhotoOrderSheet';
 
 const THUMBNAIL_SIZE = 76;
+const THUMBNAIL_GAP = spacing.sm - 2;
+const SKELETON_THUMBNAIL_COUNT = 3;
 
-const PhotoSelection = ({ draft, isLoading, onChange }) => {
+const SelectionSkeleton = () => {
+  const { t } = useTranslation();
+
+  return (
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
+      <Skeleton width={THUMBNAIL_SIZE} />
+      <View style={styles.skeletonStrip}>
+        {Array.from({ length: SKELETON_THUMBNAIL_COUNT }, (_, index) => (
+          <Skeleton key={index} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
+        ))}
+      </View>
+    </View>
+  );
+};
+
+const PhotoSelection = ({ draft, loadState, onChange }) => {
   const { t } = useTranslation();
   const [isOrderVisible, setIsOrderVisible] = useState(false);
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -36,7 +53,8 @@ const PhotoSelection = ({ draft, isLoading, onChange }) => {
     </Touchable>
   );
 
-  if (isLoading) return <Skeleton height={THUMBNAIL_SIZE + spacing.xxl} borderRadius={radius.md} />;
+  if (loadState.isLoading) return <SelectionSkeleton />;
+  if (loadState.error && !canChoose) return null;
   return (
     <>
       {photos.length > 0 ? (
@@ -94,8 +112,10 @@ const PhotoSelection = ({ draft, isLoading, onChange }) => {
 };
 
 const styles = StyleSheet.create({
+  skeleton: { gap: spacing.md, paddingTop: spacing.xs },
+  skeletonStrip: { flexDirection: 'row', gap: THUMBNAIL_GAP },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -GUTTER },
-  stripContent: { gap: spacing.sm - 2, paddingHorizontal: GUTTER },
+  stripContent: { gap: THUMBNAIL_GAP, paddingHorizontal: GUTTER },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.sm },
   number: { position: 'absolute', top: spacing.xs, left: spacing.xs },
 });

@@ -60,7 +60,7 @@ const ReportForm = ({ project, initialCaptureIds }) => {
         enterKeyHint="done"
         selectTextOnFocus
       />
-      <PhotoSelection draft={draft} isLoading={loadState.isLoading} onChange={changeDraft} />
+      <PhotoSelection draft={draft} loadState={loadState} onChange={changeDraft} />
       <ErrorBanner error={loadState.error} onRetry={loadState.retry} />
       <DraftNotices draft={draft} projectId={project.id} />
       <LayoutPicker control={control} />
