@@ -1,17 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import { radius } from '../../constants/theme';
-import {
-  countInternalCaptures,
-  listPendingCaptures,
-  listPendingFiles,
-} from '../../tools/database/fileJobInputs';
-import { getProject } from '../../tools/database/projects';
+import { getExportPreview } from '../../tools/database/fileJobInputs';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Card from '../Common/Card';
+import ErrorBanner from '../Common/ErrorBanner';
 import ListRow from '../Common/ListRow';
+import SkeletonList from '../Common/SkeletonList';
 import SwitchRow from '../Common/SwitchRow';
 import ExclusionBanners from '../FileJobs/ExclusionBanners';
 import CaptureImage from '../Grid/CaptureImage';
@@ -21,11 +18,12 @@ import PendingFilesBanner from './PendingFilesBanner';
 /** What the next export will hold: one project, or all of them when there is no projectId. */
 const ExportOptions = ({ projectId = null, withInternal, onChangeWithInternal }) => {
   const { t } = useTranslation();
-  const { data: project } = useDatabaseQuery(getProject, { projectId });
-  const { data: internalCount } = useDatabaseQuery(countInternalCaptures, { projectId });
-  const scope = { projectId, withInternal };
-  const { data: pendingCaptures = [] } = useDatabaseQuery(listPendingCaptures, scope);
-  const { data: pendingFiles = [] } = useDatabaseQuery(listPendingFiles, scope);
+  const query = useDatabaseQuery(getExportPreview, { projectId, withInternal });
+
+  if (query.isLoading) return <SkeletonList rowCount={2} />;
+  if (query.error) return <ErrorBanner error={query.error} onRetry={query.retry} />;
+
+  const { project, internalCount, pendingCaptures, pendingFiles } = query.data;
   const projectTitle = project ? getProjectTitle(project) : '';
 
   const getInternalHint = () => {

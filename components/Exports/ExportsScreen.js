@@ -5,17 +5,15 @@ import { fetchExports } from '../../tools/api/exports';
 import { isJobRunning } from '../../tools/domain/fileJobs';
 import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { useTranslation } from '../../tools/hooks/useTranslation';
-import EmptyState from '../Common/EmptyState';
 import ErrorBanner from '../Common/ErrorBanner';
 import OnlineButton from '../Common/OnlineButton';
-import QueryFallback from '../Common/QueryFallback';
 import Screen from '../Common/Screen';
 import SectionLabel from '../Common/SectionLabel';
-import SkeletonList from '../Common/SkeletonList';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import { useJobQuery } from '../FileJobs/useJobQuery';
 import { useJobRequest } from '../FileJobs/useJobRequest';
 import ExportCard from './ExportCard';
+import ExportListFallback from './ExportListFallback';
 import ExportOptions from './ExportOptions';
 
 const ExportsScreen = ({ route }) => {
@@ -69,21 +67,9 @@ const ExportsScreen = ({ route }) => {
         withInternal={withInternal}
         onChangeWithInternal={setWithInternal}
       />
-      {!exportJobs && (
-        <QueryFallback
-          area="exports"
-          error={error}
-          onRetry={refetch}
-          skeleton={<SkeletonList rowCount={2} />}
-        />
-      )}
       {exportJobs && isOnline && <ErrorBanner error={error} onRetry={refetch} />}
-      {exportJobs?.length === 0 && (
-        <EmptyState
-          icon="archive-outline"
-          title={t('exports.empty.title')}
-          message={t('exports.empty.message')}
-        />
+      {!latestExport && (
+        <ExportListFallback isEmpty={Boolean(exportJobs)} error={error} onRetry={refetch} />
       )}
       {earlierExports.length > 0 && <SectionLabel label={t('exports.earlier')} />}
       {earlierExports.map((exportJob) => (

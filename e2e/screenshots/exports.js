@@ -14,6 +14,7 @@ import { capturePage, captureState } from '../support/screenshots/capture';
 import { LANGUAGE_TAGS } from '../support/variants';
 
 const LONG_ADDRESS = '14800 North Frank Lloyd Wright Boulevard, Building C, Suite 2140, Scottsdale';
+const PENDING_CAPTURES_SQL = 'NOT is_uploaded OR id IN';
 
 const extractZip = async (zip, outputDirectory) => {
   for (const [archivePath, content] of unpackZip(zip)) {
@@ -74,6 +75,17 @@ test('all projects', async ({ team, openPhone }) => {
   await phone.getText('Packing files').waitFor();
   await captureState(phone, 'unfinished');
   await phone.restoreRequests();
+});
+
+test('unreadable phone database', async ({ team, openPhone }) => {
+  const phone = await openPhone({ account: team.member });
+  await phone.stallDatabaseReads(PENDING_CAPTURES_SQL);
+  await openAllExports(phone);
+  await phone.getText(phone.t('exports.empty.message')).waitFor();
+  await captureState(phone, 'options-loading');
+  await phone.failDatabaseReads(PENDING_CAPTURES_SQL);
+  await phone.getButton('Try again').waitFor();
+  await captureState(phone, 'options-error');
 });
 
 test('outdated and incomplete', async ({ team, openPhone }) => {

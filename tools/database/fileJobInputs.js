@@ -1,5 +1,6 @@
 // What a report or an export would leave out. A projectId of null stands for the whole team.
 
+import { getProject } from './projects';
 import { UNSENT_CAPTURES_SQL, UNSENT_FILES_SQL } from './uploadQueue';
 
 const IS_IN_SCOPE_SQL = 'team_id = ?1 AND (?2 IS NULL OR project_id = ?2)';
@@ -25,13 +26,21 @@ export const listPendingFiles = (database, { teamId, projectId = null, withInter
     [teamId, projectId, Number(withInternal)],
   );
 
-export const countInternalCaptures = async (database, { teamId, projectId = null }) => {
+const countInternalCaptures = async (database, { teamId, projectId = null }) => {
   const row = await database.selectRow(
     `SELECT count(*) AS count FROM captures WHERE ${IS_IN_SCOPE_SQL} AND ${IS_INTERNAL_SQL}`,
     [teamId, projectId],
   );
   return row.count;
 };
+
+/** The project that an export of `scope` covers, if it covers only one, and what it leaves out. */
+export const getExportPreview = async (database, scope) => ({
+  project: await getProject(database, scope),
+  internalCount: await countInternalCaptures(database, scope),
+  pendingCaptures: await listPendingCaptures(database, scope),
+  pendingFiles: await listPendingFiles(database, scope),
+});
 
 export const countProjectChecklists = async (database, { teamId, projectId }) => {
   const row = await database.selectRow(

@@ -1,11 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createExport } from '../../../dev/apiClient/fileJobs';
+import { signOut } from '../../../tools/actions/signOut';
 import { createReportFixture } from '../../support/createReportFixture';
+import { failDatabaseReads } from '../../support/failDatabaseReads';
 import { answerMatching } from '../../support/interceptors';
 import { renderScreen, startScreenPhone } from '../../support/renderScreen';
 
 const findButton = (name) => screen.findByRole('button', { name });
+
+const isZipDownload = ({ path }) => /^\/exports\/.*\/file$/.test(path);
 
 /** Opens the screen as a viewer, with one earlier export if exportFields is given. */
 const openExports = async ({ exportFields, isForProject = true } = {}) => {
@@ -33,9 +37,8 @@ const startDownload = async () => {
     finishDownload = resolve;
   });
   phone.interceptRequests(
-    answerMatching(
-      ({ path }) => /^\/exports\/.*\/file$/.test(path),
-      (request, forwardRequest) => completion.then(() => forwardRequest()),
+    answerMatching(isZipDownload, (request, forwardRequest) =>
+      completion.then(() => forwardRequest()),
     ),
   );
   await user.press(await findButton('Download'));
@@ -57,6 +60,19 @@ it('exports all projects when opened without one', async () => {
 
 it('counts the team-only photos that will be left out', async () => {
   await openExports();
+
+  expect(await screen.findByText('1 will be left out')).toBeOnTheScreen();
+});
+
+it('loads the options again after a failed database read', async () => {
+  const { team } = await createReportFixture([{ isInternal: true }]);
+  const phone = await startScreenPhone({ account: team.viewer });
+  const restoreReads = failDatabaseReads(phone, 'NOT is_uploaded OR id IN');
+  const { user } = renderScreen(phone, 'Exports');
+  const retryButton = await findButton('Try again');
+  restoreReads();
+
+  await user.press(retryButton);
 
   expect(await screen.findByText('1 will be left out')).toBeOnTheScreen();
 });
@@ -108,6 +124,16 @@ it('cancels a download', async () => {
   await user.press(await findButton('Cancel'));
 
   expect(await findButton('Download')).toBeOnTheScreen();
+});
+
+it('cancels a running download at sign-out', async () => {
+  const { phone } = await startDownload();
+  const getDownloadSignal = () => phone.requests.find(isZipDownload)?.signal;
+  await waitFor(() => expect(getDownloadSignal()?.aborted).toBe(false));
+
+  await signOut(phone.runtime);
+
+  expect(getDownloadSignal().aborted).toBe(true);
 });
 
 it('shows a running download after the screen is reopened', async () => {
