@@ -32,7 +32,7 @@ const ProjectHero = ({ project, actions }) => {
 
   return (
     <DarkTheme>
-      <View style={[styles.hero, { minHeight, paddingTop: insets.top }]}>
+      <View testID="project-hero" style={[styles.hero, { minHeight, paddingTop: insets.top }]}>
         <CaptureImage capture={project.cover} variant="preview" style={StyleSheet.absoluteFill} />
         <LinearGradient colors={SHADE_COLORS} style={StyleSheet.absoluteFill} />
         <View style={styles.buttons}>

@@ -36,6 +36,8 @@
   flex: 1;
 }
 
-body:has([data-testid='camera-view']) .status-bar {
+/* Over a photo, the text stays white. */
+body:has([data-testid='camera-view'], [data-testid='project-hero']:not([style*='display: none'] *))
+  .status-bar {
   mix-blend-mode: normal !important;
 }
