@@ -6,7 +6,7 @@ from rest_framework import serializers
 from captures.fields import OffsetDateTimeField
 from checklists.inputs import TemplateItemSerializer
 from checklists.models import Checklist, ChecklistItemType, ChecklistTemplate
-from checklists.results import ItemResult, list_item_results
+from checklists.results import ItemResult, group_item_results
 
 
 class ChecklistTemplateSerializer(serializers.ModelSerializer[ChecklistTemplate]):
@@ -38,12 +38,21 @@ class ChecklistItemSerializer(serializers.Serializer[ItemResult]):
         return result.item.scan_format or None
 
 
+class ChecklistListSerializer(serializers.ListSerializer[Checklist]):
+    """Loads the item results of all its checklists at once."""
+
+    def to_representation(self, data: Any) -> list[Any]:
+        self.context["results_by_checklist"] = group_item_results(data)
+        return super().to_representation(data)
+
+
 class ChecklistSerializer(serializers.ModelSerializer[Checklist]):
     project_id = serializers.UUIDField()
     items = serializers.SerializerMethodField()
 
     class Meta:
         model = Checklist
+        list_serializer_class = ChecklistListSerializer
         fields = read_only_fields = [
             "id",
             "version",
@@ -56,5 +65,6 @@ class ChecklistSerializer(serializers.ModelSerializer[Checklist]):
 
     @extend_schema_field(ChecklistItemSerializer(many=True))
     def get_items(self, checklist: Checklist) -> list[dict[str, Any]]:
+        results = self.context.get("results_by_checklist") or group_item_results([checklist])
         serializer = ChecklistItemSerializer()
-        return [serializer.to_representation(result) for result in list_item_results(checklist)]
+        return [serializer.to_representation(result) for result in results[checklist]]

@@ -11,7 +11,7 @@ from django.utils.translation import gettext
 from attachments.selectors import list_uploaded_attachments
 from captures.models import Capture
 from captures.variants import Variant
-from checklists.results import list_item_results
+from checklists.results import group_item_results
 from checklists.selectors import get_display_caption, get_item_titles, list_checklists
 from common.filenames import sanitize_file_name
 from documents.formats import format_checklist_progress, get_job_locale
@@ -131,8 +131,8 @@ class ProjectExporter:
                 yield entry
 
     def _iterate_checklists(self) -> Iterator[ArchiveEntry]:
-        for checklist in list_checklists(team_id=self._export.team_id, project_id=self._project.id):
-            results = list_item_results(checklist)
+        checklists = list_checklists(team_id=self._export.team_id, project_id=self._project.id)
+        for checklist, results in group_item_results(checklists).items():
             stem = sanitize_file_name(checklist.name)
             path = self._paths.reserve_path([gettext("Checklists")], stem, ".csv")
             progress = format_checklist_progress(results)

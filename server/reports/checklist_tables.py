@@ -1,6 +1,6 @@
 """Checklist results in words, in the active language."""
 
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from babel import Locale
@@ -8,7 +8,7 @@ from django.utils.text import Truncator
 from django.utils.translation import gettext
 
 from checklists.models import TYPED_SCAN_FORMAT, Checklist
-from checklists.results import ItemResult, list_item_results
+from checklists.results import ItemResult
 from common.text import clean_text
 from documents.formats import (
     format_author,
@@ -23,10 +23,13 @@ MAX_RESULT_LENGTH = 300
 
 
 def compose_checklist_table(
-    checklist: Checklist, *, photo_numbers: Mapping[UUID, int], locale: Locale
+    checklist: Checklist,
+    results: Sequence[ItemResult],
+    *,
+    photo_numbers: Mapping[UUID, int],
+    locale: Locale,
 ) -> ChecklistTable:
     """`photo_numbers` holds the number that the report prints for each of its captures."""
-    results = list_item_results(checklist)
     rows = [
         ChecklistRow(
             title=result.item.title,

@@ -7,6 +7,7 @@ from babel import Locale
 from django.utils.translation import gettext, ngettext
 
 from captures.models import Capture, CaptureKind
+from checklists.results import group_item_results
 from checklists.selectors import get_display_caption, get_item_titles, list_checklists
 from documents import formats
 from documents.sections import STAGE_LABELS, CaptureSection, build_sections, pair_captures
@@ -30,6 +31,7 @@ def compose_report(
     photo_numbers = _number_photos(capture_sections)
     sections = _compose_sections(report, capture_sections, images, photo_numbers, locale)
     checklists = list_checklists(team_id=team.id, project_id=project.id)
+    results_by_checklist = group_item_results(checklists) if report.with_checklists else {}
     claim = project.claim_number and gettext("No. %(number)s") % {"number": project.claim_number}
     licence = team.licence_number and gettext("License %(number)s") % {
         "number": team.licence_number
@@ -49,8 +51,8 @@ def compose_report(
         summary=report.summary,
         sections=sections,
         checklists=[
-            compose_checklist_table(checklist, photo_numbers=photo_numbers, locale=locale)
-            for checklist in (checklists if report.with_checklists else [])
+            compose_checklist_table(checklist, results, photo_numbers=photo_numbers, locale=locale)
+            for checklist, results in results_by_checklist.items()
         ],
         excluded_captures=formats.format_excluded_captures(report),
     )

@@ -36,7 +36,7 @@ def get_change_page(
 
 
 def _serialize_entities(team_id: UUID, changes: list[SyncChange]) -> dict[tuple[str, UUID], Any]:
-    """Load each entity type in one query, plus the prefetches that its selector declares."""
+    """Load each entity type in a number of queries that does not grow with `changes`."""
     ids_by_type = defaultdict(list)
     for change in changes:
         if not change.is_deleted:
@@ -45,10 +45,11 @@ def _serialize_entities(team_id: UUID, changes: list[SyncChange]) -> dict[tuple[
     entities = {}
     for type_name, entity_ids in ids_by_type.items():
         entity_type = entity_types[type_name]
-        serializer = entity_type.serializer_class()
+        serializer = entity_type.serializer_class(many=True)
         id_filter = {f"{entity_type.model.entity_id_field}__in": entity_ids}
-        for row in entity_type.list_entities(team_id=team_id).filter(**id_filter):
-            entities[type_name, row.entity_id] = serializer.to_representation(row)
+        rows = list(entity_type.list_entities(team_id=team_id).filter(**id_filter))
+        for row, entity in zip(rows, serializer.to_representation(rows), strict=True):
+            entities[type_name, row.entity_id] = entity
     return entities
 
 

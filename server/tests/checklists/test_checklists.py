@@ -45,6 +45,16 @@ def test_list_is_filtered_by_project(member_client, team, checklist):
     assert [result["id"] for result in response.json()["results"]] == [str(checklist.id)]
 
 
+def test_each_listed_checklist_has_only_its_own_items(member_client, project):
+    ChecklistItemFactory(checklist__project=project, checklist__name="Roof", title="Ridge")
+    ChecklistItemFactory(checklist__project=project, checklist__name="Garage", title="Door")
+
+    results = member_client.get("/checklists").json()["results"]
+
+    titles = {result["name"]: [item["title"] for item in result["items"]] for result in results}
+    assert titles == {"Roof": ["Ridge"], "Garage": ["Door"]}
+
+
 def test_edit_in_a_deleted_project_returns_409(admin_client, checklist):
     admin_client.delete(f"/projects/{checklist.project_id}")
 
@@ -72,3 +82,11 @@ def test_largest_checklist_is_serialized_in_two_queries(checklist, django_assert
 
     with django_assert_num_queries(2):
         assert len(ChecklistSerializer(checklist).data["items"]) == MAX_ITEM_COUNT
+
+
+def test_several_checklists_are_serialized_in_two_queries(project, django_assert_num_queries):
+    items = ChecklistItemFactory.create_batch(3, checklist__project=project)
+    checklists = [item.checklist for item in items]
+
+    with django_assert_num_queries(2):
+        assert len(ChecklistSerializer(checklists, many=True).data) == 3

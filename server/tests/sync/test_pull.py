@@ -6,6 +6,7 @@ from django.core.management import call_command
 from changes.services import record_change, record_changes
 from tests.activity.factories import ActivityFactory
 from tests.captures.factories import CaptureFactory, CommentFactory
+from tests.checklists.factories import ChecklistFactory, ChecklistItemFactory
 from tests.projects.factories import ProjectFactory
 from tests.queries import count_queries
 from tests.teams.factories import MembershipFactory
@@ -26,6 +27,9 @@ def add_entities(project, count):
     for capture in CaptureFactory.create_batch(count, project=project):
         CommentFactory(capture=capture)
         record_change(capture)
+    for checklist in ChecklistFactory.create_batch(count, project=project):
+        ChecklistItemFactory(checklist=checklist)
+        record_change(checklist)
 
 
 def test_change_holds_the_entity_of_the_write_reply(member_client, viewer_client, project):
