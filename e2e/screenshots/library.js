@@ -1,10 +1,15 @@
 import { seedTeam } from '../../dev/seed/seedTeam';
+import { openAccountTile } from '../support/accountSteps';
 import { takeQueuedPhotos } from '../support/cameraSteps';
 import { expect, test } from '../support/fixtures';
+import { createRoofProject } from '../support/gallery';
 import { openStorage, openTagSheet, searchLibrary } from '../support/librarySteps';
 import { chooseProjectAction, getGridPhotos, openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
 import { closeSheet } from '../support/sheets';
+
+const CAPTURES_BY_ID_SQL = 'AND captures.id IN (SELECT value FROM json_each(?))';
+const TAG_LIST_SQL = "operation = 'addCaptureTag' GROUP BY name";
 
 test('library of a working company', async ({ team, openPhone }) => {
   await seedTeam(team);
@@ -42,7 +47,11 @@ test('library of a working company', async ({ team, openPhone }) => {
 
 test('library of a new team', async ({ team, openPhone }) => {
   const phone = await openPhone({ account: team.member });
+  await phone.stallDatabaseReads(CAPTURES_BY_ID_SQL);
   await phone.openTab('Library');
+  await captureState(phone, 'loading');
+
+  await phone.restoreDatabaseReads();
   await expect(phone.getText('No photos yet')).toBeVisible();
   await captureState(phone, 'empty');
 
@@ -50,11 +59,6 @@ test('library of a new team', async ({ team, openPhone }) => {
   await searchLibrary(phone, 'crack');
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureState(phone, 'failed-no-match');
-
-  await phone.stallRequests('/library');
-  await searchLibrary(phone, 'hail');
-  await expect(phone.getButton('Try again')).toBeHidden();
-  await captureState(phone, 'loading');
 
   await phone.openTab('Account');
   await phone.getText('Tags').click();
@@ -80,6 +84,47 @@ test('tags', async ({ team, openPhone }) => {
   await phone.getButton('Save').click();
   await expect(phone.getButton('Merge tags')).toBeVisible();
   await captureState(phone, 'tag-merge');
+});
+
+test('library and tags whose database read stalls or fails', async ({ team, openPhone }) => {
+  await createRoofProject(team.admin);
+  const phone = await openPhone({ account: team.member });
+  await phone.openTab('Library');
+  await phone.getButton('Select').click();
+  await phone.page.getByRole('checkbox').first().click();
+  await phone.getButton('Organize').click();
+  await phone.failDatabaseReads(TAG_LIST_SQL);
+  await phone.getButton('Add a tag').click();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'tag-sheet-read-error');
+  await closeSheet(phone);
+  await phone.getButton('Stop selecting').click();
+
+  await phone.stallDatabaseReads(TAG_LIST_SQL);
+  await phone.getButton('Tag').click();
+  await captureState(phone, 'filter-tag-loading');
+
+  await phone.failDatabaseReads(TAG_LIST_SQL);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'filter-tag-read-error');
+  await closeSheet(phone);
+
+  await phone.setConnectionType('none');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'read-error');
+});
+
+test('trash that does not load', async ({ team, openPhone }) => {
+  const phone = await openPhone({ account: team.admin });
+  await phone.failRequests('/trash');
+  await openAccountTile(phone, 'Trash');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'trash-error');
+
+  await phone.stallRequests('/trash');
+  await phone.getButton('Try again').click();
+  await expect(phone.getButton('Try again')).toBeHidden();
+  await captureState(phone, 'trash-loading');
 });
 
 test('storage', async ({ team, openPhone }) => {

@@ -2,7 +2,7 @@ import { uploadCapture } from '../../dev/apiClient/captures';
 import { createProject } from '../../dev/apiClient/projects';
 import { expect, test } from '../support/fixtures';
 import { createRoofProject } from '../support/gallery';
-import { getGridPhotos, openProject } from '../support/projects';
+import { PROJECT_LIST_SQL, getGridPhotos, openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
 
 test('merge', async ({ team, openPhone }) => {
@@ -14,7 +14,20 @@ test('merge', async ({ team, openPhone }) => {
   await phone.getButton('More options').click();
   await captureState(phone, 'menu');
 
+  await phone.stallDatabaseReads(PROJECT_LIST_SQL);
   await phone.getButton('Merge into another project').click();
+  await captureState(phone, 'pick-loading');
+
+  await phone.failDatabaseReads(PROJECT_LIST_SQL);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'pick-read-error');
+
+  await phone.restoreDatabaseReads();
+  await phone.getField('Search by name or address').fill('larch');
+  await expect(phone.getText('No projects found')).toBeVisible();
+  await captureState(phone, 'pick-no-match');
+
+  await phone.getField('Search by name or address').clear();
   await expect(phone.getText(target.address)).toBeVisible();
   await captureState(phone, 'pick');
 

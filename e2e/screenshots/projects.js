@@ -4,6 +4,7 @@ import { seedTeam } from '../../dev/seed/seedTeam';
 import { expect, test } from '../support/fixtures';
 import { createRoofProject } from '../support/gallery';
 import {
+  PROJECT_LIST_SQL,
   chooseProjectAction,
   getGridPhotos,
   getProjectPullPath,
@@ -14,6 +15,8 @@ import { closeSheet } from '../support/sheets';
 
 const LONG_ADDRESS = '14500 Boulevard du Maréchal-de-Lattre-de-Tassigny, Building C, Unit 1204';
 const LONG_NAME = 'Full tear-off, new decking, gutters and two skylights';
+const PROJECT_SQL = 'AND projects.id = ?2';
+const CAPTURE_LIST_SQL = 'AND project_id = ? ORDER BY taken_at_ms DESC';
 
 test('projects of a working company', async ({ team, openPhone }) => {
   const { projects } = await seedTeam(team);
@@ -76,17 +79,19 @@ test('projects of a viewer', async ({ team, openPhone }) => {
   await team.admin.api.patch(`/projects/${archivedProject.id}`, { status: 'archived' });
   const phone = await openPhone({
     account: team.viewer,
-    beforeLaunch: ({ stallRequests }) => stallRequests('/sync'),
+    beforeLaunch: ({ failRequests }) =>
+      failRequests('/sync', { status: 503, code: 'service_unavailable' }),
   });
-  await expect(phone.page.getByRole('heading', { name: 'Projects' })).toBeVisible();
-  await captureState(phone, 'loading');
-
-  await phone.failRequests('/sync', { status: 503, code: 'service_unavailable' });
-  await phone.restartApp();
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureState(phone, 'error');
 
+  await phone.stallDatabaseReads(PROJECT_LIST_SQL);
   await phone.restoreRequests();
+  await phone.restartApp();
+  await expect(phone.page.getByRole('heading', { name: 'Projects' })).toBeVisible();
+  await captureState(phone, 'loading');
+
+  await phone.restoreDatabaseReads();
   await expect(phone.getText(LONG_ADDRESS)).toBeVisible();
   await captureState(phone, 'viewer-long-text');
 
@@ -124,11 +129,34 @@ test('a project that is not on the phone yet', async ({ team, openPhone }) => {
   const beforeLaunch = (phone) => phone.stallRequests(getProjectPullPath(project));
   const phone = await openPhone({ account: team.viewer, beforeLaunch });
   await openProject(phone);
-  await captureState(phone, 'photos-loading');
-
   await phone.setConnectionType('none');
   await expect(phone.getText('Not on this phone yet')).toBeVisible();
   await captureState(phone, 'photos-offline');
+});
+
+test('projects whose database read stalls or fails', async ({ team, openPhone }) => {
+  const { project } = await createRoofProject(team.admin);
+  const phone = await openPhone({ account: team.member });
+  await openProject(phone);
+  await expect(getGridPhotos(phone).first()).toBeVisible();
+  await phone.getButton('Back').click();
+
+  await phone.stallDatabaseReads(PROJECT_SQL);
+  await phone.getText(project.address).click();
+  await captureState(phone, 'project-loading');
+
+  await phone.failDatabaseReads(PROJECT_SQL);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'project-read-error');
+
+  await phone.stallDatabaseReads(CAPTURE_LIST_SQL);
+  await phone.getButton('Try again').click();
+  await expect(phone.getButton('Take photo')).toBeVisible();
+  await captureState(phone, 'photos-loading');
+
+  await phone.failDatabaseReads(CAPTURE_LIST_SQL);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'photos-read-error');
 });
 
 test.describe('a render error', () => {

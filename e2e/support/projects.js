@@ -1,3 +1,6 @@
+/** Identifies the query of listProjects to stallDatabaseReads and failDatabaseReads. */
+export const PROJECT_LIST_SQL = 'ORDER BY active_at_ms DESC LIMIT ?4';
+
 export const openProject = async (phone, title = '12 Oak St') => {
   await phone.openTab(phone.t('navigation.projects'));
   await phone.getText(title).click();
