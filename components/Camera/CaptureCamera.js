@@ -26,7 +26,7 @@ const DEFAULT_BEFORE_OPACITY = 0.4;
 const CameraContent = ({
   title,
   subtitle,
-  icon = 'home',
+  icon,
   beforeCapture,
   isPhotoOnly = false,
   hasQueueBadge = false,

@@ -7,7 +7,7 @@ import OverlayPill from '../Common/OverlayPill';
 
 const TitlePill = ({ icon, title, subtitle, ...pillProps }) => (
   <OverlayPill style={styles.pill} {...pillProps}>
-    <Icon name={icon} size={20} color="accent" />
+    {icon && <Icon name={icon} size={20} color="accent" />}
     <View style={styles.texts}>
       <AppText variant="strong" numberOfLines={pillProps.onPress ? 1 : 2}>
         {title}
