@@ -19,19 +19,22 @@ const RECORDINGS_BY_STATE = {
 };
 
 // The worker leaves these states too soon, or reaches them too slowly, so the pull is rewritten.
-const injectRecordings = ({ page }, recordings) =>
-  page.context().route('**/sync?*projectId=*', async (route) => {
+const injectRecordings = ({ page }, recordings) => {
+  // Each pull returns the same ids, so that a row keeps its playback state.
+  const voiceCaptions = recordings.map((fields) => ({
+    id: randomUUID(),
+    durationS: 4,
+    uploadState: 'uploaded',
+    ...fields,
+  }));
+  return page.context().route('**/sync?*projectId=*', async (route) => {
     const json = await (await route.fetch()).json();
     for (const { entity } of json.changes.filter(({ entityType }) => entityType === 'capture')) {
-      entity.voiceCaptions = recordings.map((fields) => ({
-        id: randomUUID(),
-        durationS: 4,
-        uploadState: 'uploaded',
-        ...fields,
-      }));
+      entity.voiceCaptions = voiceCaptions;
     }
     await route.fulfill({ json });
   });
+};
 
 for (const state of Object.keys(RECORDINGS_BY_STATE)) {
   test(state, async ({ team, addCapture, openPhone }) => {
