@@ -14,12 +14,13 @@ const UploadsScreen = () => {
   const { t } = useTranslation();
   const wifiOnly = useSettings((settings) => settings.wifiOnly);
   const { uploads, isLoading, error, retry } = useUploadQueue();
-  const { data: refusedEntries = [] } = useDatabaseQuery(listRefusedCreates);
+  const { data: refusedEntries = [], isLoading: isLoadingEntries } =
+    useDatabaseQuery(listRefusedCreates);
   const hasItems = uploads.length + refusedEntries.length > 0;
 
   const renderContent = () => {
     if (hasItems) return <UploadList uploads={uploads} refusedEntries={refusedEntries} />;
-    if (isLoading) return <SkeletonList rowCount={3} hasThumbnail />;
+    if (isLoading || isLoadingEntries) return <SkeletonList rowCount={3} hasThumbnail />;
     if (error) return <ErrorState error={error} onRetry={retry} />;
     return (
       <>

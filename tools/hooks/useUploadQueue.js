@@ -7,7 +7,7 @@ import { useConnectivity } from './useConnectivity';
 import { useDatabaseQuery } from './useDatabaseQuery';
 import { useSettings, useUploads } from './useStores';
 
-/** The number on the queue badge: every item that the Uploads screen lists. */
+/** Returns the number of items that the Uploads screen lists, or 0 until it has loaded. */
 export const useUnsentCount = () => useDatabaseQuery(countUnsentItems).data ?? 0;
 
 /** Lists the unsent files oldest first, each with its `status`. Progress causes no re-render. */

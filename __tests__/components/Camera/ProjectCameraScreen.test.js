@@ -33,6 +33,12 @@ it('opens Uploads from its queue badge', async () => {
   expect(await screen.findByText('1 waiting for signal')).toBeOnTheScreen();
 });
 
+it('shows a neutral queue badge until the count has loaded', () => {
+  renderScreen(phone, 'ProjectCamera', { projectId });
+
+  expect(screen.getByRole('button', { name: 'Uploads' })).toBeOnTheScreen();
+});
+
 it('saves a running video before it closes', async () => {
   const { user, navigation } = renderScreen(phone, 'ProjectCamera', { projectId });
   await user.press(await screen.findByRole('radio', { name: 'Video' }));
