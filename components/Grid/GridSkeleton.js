@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { GUTTER, spacing } from '../../constants/theme';
+import { GUTTER, TOUCH_TARGET } from '../../constants/theme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Skeleton from '../Common/Skeleton';
 import { GRID_GAP } from './CaptureGrid';
@@ -19,7 +19,9 @@ const GridSkeleton = () => {
       style={styles.grid}
       onLayout={handleLayout}
     >
-      <Skeleton width={120} height={16} style={styles.heading} />
+      <View style={styles.heading}>
+        <Skeleton width={120} height={16} />
+      </View>
       {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {Array.from({ length: columnCount }, (_, columnIndex) => (
@@ -32,9 +34,9 @@ const GridSkeleton = () => {
 };
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, gap: GRID_GAP, overflow: 'hidden' },
-  heading: { marginHorizontal: GUTTER, marginVertical: spacing.md },
-  row: { flexDirection: 'row', gap: GRID_GAP },
+  grid: { flex: 1, overflow: 'hidden' },
+  heading: { height: TOUCH_TARGET, justifyContent: 'center', paddingHorizontal: GUTTER },
+  row: { flexDirection: 'row', gap: GRID_GAP, paddingBottom: GRID_GAP },
   cell: { flex: 1, aspectRatio: 1 },
 });
 
