@@ -3,9 +3,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { GUTTER, contentColumn, spacing } from '../../constants/theme';
-import { getProject } from '../../tools/database/projects';
 import { getProjectTitle } from '../../tools/domain/projectDisplay';
-import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import IconButton from '../Common/IconButton';
 import Screen from '../Common/Screen';
@@ -30,8 +28,7 @@ const CaptureDetail = ({ sequence, initialSheet = null }) => {
   const { t, formatNumber } = useTranslation();
   const { openSheet, getSheetProps } = useSheets(initialSheet);
   const [isExpanded, setIsExpanded] = useState(false);
-  const { capture, previousCapture, nextCapture, index, count, showCapture } = sequence;
-  const { data: project } = useDatabaseQuery(getProject, { projectId: capture.projectId });
+  const { capture, previousCapture, nextCapture, project, index, count, showCapture } = sequence;
   const recorder = useVoiceRecorder(capture.id);
   const position = { number: formatNumber(index + 1), total: formatNumber(count) };
 

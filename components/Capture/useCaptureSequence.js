@@ -1,15 +1,21 @@
 import { useState } from 'react';
 
 import { listCaptureIds, listCapturesByIds } from '../../tools/database/captures';
+import { getProject } from '../../tools/database/projects';
 import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 
 // Two on each side, so that the pages after a swipe are already in memory.
 const LOADED_OFFSETS = [-2, -1, 0, 1, 2];
 
-const loadCaptures = async (database, params) => ({
-  requestedIds: params.captureIds,
-  captures: await listCapturesByIds(database, params),
-});
+// One result holds both, so that a capture never renders with a missing or stale project.
+const loadCapturesAndProjects = async (database, { teamId, captureIds }) => {
+  const captures = await listCapturesByIds(database, { teamId, captureIds });
+  const projectsById = {};
+  for (const { projectId } of captures) {
+    projectsById[projectId] ??= await getProject(database, { teamId, projectId });
+  }
+  return { requestedIds: captureIds, captures, projectsById };
+};
 
 /**
  * Steps through captureIds, or through the captures that match the filters, from captureId. Only
@@ -35,21 +41,28 @@ export const useCaptureSequence = ({ captureId, captureIds, projectId, area, sta
       ? [...listedIds.slice(0, currentIndex), currentId, ...listedIds.slice(currentIndex)]
       : listedIds;
 
-  const { data, error, retry } = useDatabaseQuery(loadCaptures, {
+  const { data, error, retry } = useDatabaseQuery(loadCapturesAndProjects, {
     captureIds: LOADED_OFFSETS.map((offset) => ids[currentIndex + offset]).filter(Boolean),
   });
   const findCapture = (offset) =>
     data?.captures.find(({ id }) => id === ids[currentIndex + offset]);
+  const capture = findCapture(0);
+
+  const retryQueries = () => {
+    idsQuery.retry();
+    retry();
+  };
 
   return {
     previousCapture: findCapture(-1),
-    capture: findCapture(0),
+    capture,
     nextCapture: findCapture(1),
+    project: capture && data.projectsById[capture.projectId],
     index: currentIndex,
     count: ids.length,
     isLoading: !error && !data?.requestedIds.includes(currentId),
     error,
-    retry,
+    retry: retryQueries,
     showCapture: setCurrentId,
   };
 };

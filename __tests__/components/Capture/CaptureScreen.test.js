@@ -31,6 +31,35 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeVisible();
 });
 
+it('does not show the photo before the title of its project has loaded', async () => {
+  const { phone, openScreen } = await startCapturePhone();
+  const { database } = phone.session;
+  const { selectRows } = database;
+  const stallRead = jest.fn(() => new Promise(() => {}));
+  database.selectRows = (sql, params) =>
+    sql.includes('FROM projects') ? stallRead() : selectRows(sql, params);
+
+  openScreen();
+
+  await waitFor(() => expect(stallRead).toHaveBeenCalled());
+  expect(screen.queryByTestId('capture-viewer')).toBeNull();
+});
+
+it('loads the whole sequence when a failed read is retried', async () => {
+  const { phone, addPhoto, openScreen } = await startCapturePhone();
+  await addPhoto(OLDER_PHOTO);
+  const readSpies = ['selectRow', 'selectRows'].map((name) =>
+    jest.spyOn(phone.session.database, name).mockRejectedValue(new Error('disk I/O error')),
+  );
+  const { user } = openScreen();
+  const retryButton = await findButton('Try again');
+  readSpies.forEach((spy) => spy.mockRestore());
+
+  await user.press(retryButton);
+
+  expect(await screen.findByText('1 of 2')).toBeVisible();
+});
+
 it('says why an unsent photo waits', async () => {
   const { phone, project, openScreen } = await startCapturePhone();
   phone.controls.setConnectionType('cellular');
