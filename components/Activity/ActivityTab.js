@@ -10,10 +10,10 @@ import EmptyState from '../Common/EmptyState';
 import ErrorState from '../Common/ErrorState';
 import FirstPullGate from '../Common/FirstPullGate';
 import SectionLabel from '../Common/SectionLabel';
-import SkeletonList from '../Common/SkeletonList';
 import { useBottomInset } from '../Common/useBottomInset';
 import { usePullToRefresh } from '../Common/usePullToRefresh';
 import ActivityEntry from './ActivityEntry';
+import ActivitySkeleton from './ActivitySkeleton';
 
 const PAGE_SIZE = 300;
 
@@ -29,12 +29,6 @@ const ActivityTab = ({ projectId }) => {
     retry,
   } = useDatabaseQuery(getActivityFeed, { projectId, limit });
 
-  const skeleton = (
-    <View style={styles.skeleton}>
-      <SkeletonList rowCount={5} hasThumbnail />
-    </View>
-  );
-
   const renderEntry = ({ item: entry, index }) => {
     const day = getLocalDay(entry.at);
     const isFirstOfDay = index === 0 || day !== getLocalDay(feed.entries[index - 1].at);
@@ -47,10 +41,10 @@ const ActivityTab = ({ projectId }) => {
   };
 
   if (error) return <ErrorState error={error} onRetry={retry} />;
-  if (isLoading) return skeleton;
+  if (isLoading) return <ActivitySkeleton />;
   if (feed.entries.length === 0) {
     return (
-      <FirstPullGate projectId={projectId} skeleton={skeleton}>
+      <FirstPullGate projectId={projectId} skeleton={<ActivitySkeleton />}>
         <EmptyState
           icon="pulse-outline"
           title={t('activity.empty.title')}
@@ -74,7 +68,6 @@ const ActivityTab = ({ projectId }) => {
 };
 
 const styles = StyleSheet.create({
-  skeleton: { padding: GUTTER },
   content: { paddingHorizontal: GUTTER, paddingTop: spacing.sm },
   day: { paddingBottom: spacing.xs },
 });

@@ -12,7 +12,7 @@ import OriginalToggle from './OriginalToggle';
 import PhotoPage from './PhotoPage';
 import VideoPage from './VideoPage';
 
-const PHOTO_ASPECT_RATIO = 4 / 3;
+export const PHOTO_ASPECT_RATIO = 4 / 3;
 
 const CaptureViewer = ({ sequence, isExpanded, isRecording, onToggleExpanded }) => {
   const { t } = useTranslation();
