@@ -29,11 +29,13 @@ const FieldRow = ({ values }) => {
 };
 
 const EvidenceSheet = ({ capture, ...sheetProps }) => {
-  const { t, formatBytes, formatDistance, formatSiteDate, formatSiteTime } = useTranslation();
+  const { t, formatBytes, formatDistance, formatSiteDateWithYear, formatSiteTime } =
+    useTranslation();
   const { accuracyM, width, height, sha256 } = capture;
   const receivedAt = getReceivedSiteTime(capture);
   const notRecorded = t('capture.evidence.notRecorded');
-  const formatTimestamp = (isoTime) => `${formatSiteDate(isoTime)}\n${formatSiteTime(isoTime)}`;
+  const formatTimestamp = (isoTime) =>
+    `${formatSiteDateWithYear(isoTime)}\n${formatSiteTime(isoTime)}`;
   const fileDetails = [formatBytes(capture.sizeBytes), width && `${width} × ${height}`];
 
   return (

@@ -87,6 +87,7 @@ export const createDateFormatters = ({ t, localeTag, deviceTimeZone, clock }) =>
   return {
     getLocalDay,
     formatSiteDate,
+    formatSiteDateWithYear: (isoTime) => dateWithYearFormat.format(parseDay(isoTime)),
     formatSiteTime,
     formatSiteDateTime,
     formatShortSiteDateTime: (isoTime) =>

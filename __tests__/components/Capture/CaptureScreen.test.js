@@ -203,6 +203,16 @@ it('copies the whole SHA-256 from the evidence', async () => {
   await waitFor(() => expect(phone.controls.getClipboardText()).toBe(capture.sha256));
 });
 
+it('includes the current year in the dates of the evidence', async () => {
+  const year = new Date().getFullYear();
+  const { openScreen } = await startCapturePhone({ takenAt: `${year}-01-01T00:12:00+09:00` });
+  const { user } = openScreen();
+
+  await user.press(await findButton(/^Uploaded and verified/));
+
+  expect(await screen.findByText(`Jan 1, ${year} 12:12 AM`)).toBeOnTheScreen();
+});
+
 it('streams a video once it is started', async () => {
   const { capture, setServerFields, openScreen } = await startCapturePhone();
   await setServerFields({ kind: 'video', durationS: 42 });
@@ -230,6 +240,17 @@ it('opens the camera for the after photo', async () => {
   const { user, navigation } = openScreen();
 
   await user.press(await findButton(/^Take the after photo/));
+
+  expect(navigation.getCurrentRoute().params.beforeCaptureId).toBe(capture.id);
+});
+
+it('offers the camera when there is no photo to pair with', async () => {
+  const { capture, openScreen } = await startCapturePhone();
+  const { user, navigation } = openScreen();
+  await user.press(await findButton('Pair with another photo'));
+  await screen.findByText('No photos to choose from yet');
+
+  await user.press(screen.getByLabelText('Take the after photo'));
 
   expect(navigation.getCurrentRoute().params.beforeCaptureId).toBe(capture.id);
 });

@@ -76,7 +76,9 @@ const VoiceCaptionRow = ({
           canDelete && <DeleteRecordingButton captureId={captureId} voiceCaptionId={id} />
         }
       >
-        {Boolean(detail) && <AppText variant="detail">{detail}</AppText>}
+        {Boolean(detail) && (
+          <AppText variant={isSuperseded ? 'subtitle' : 'detail'}>{detail}</AppText>
+        )}
         {explanationKey && (
           <AppText
             variant="detail"

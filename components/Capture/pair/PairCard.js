@@ -21,6 +21,11 @@ const PairCard = ({ capture }) => {
   const { id: captureId, projectId } = capture;
   const { data: pair, isLoading } = useDatabaseQuery(findCapturePair, { captureId });
 
+  const openCamera = () => {
+    setIsPickerVisible(false);
+    navigation.navigate('ProjectCamera', { projectId, beforeCaptureId: captureId });
+  };
+
   if (pair) {
     return (
       <Card>
@@ -46,12 +51,10 @@ const PairCard = ({ capture }) => {
           icon="camera-outline"
           title={t('camera.after.title')}
           subtitle={t('capture.pair.takeHint')}
-          onPress={() =>
-            navigation.navigate('ProjectCamera', { projectId, beforeCaptureId: captureId })
-          }
+          onPress={openCamera}
         />
         <ListRow
-          icon="git-compare-outline"
+          icon="images-outline"
           title={t('capture.pair.pick')}
           onPress={() => setIsPickerVisible(true)}
         />
@@ -59,6 +62,7 @@ const PairCard = ({ capture }) => {
       <PairPickerSheet
         capture={capture}
         isVisible={isPickerVisible}
+        onTakePhoto={openCamera}
         onClose={() => setIsPickerVisible(false)}
       />
     </>

@@ -13,7 +13,7 @@ import GridSkeleton from '../../Grid/GridSkeleton';
 
 const PAGE_SIZE = 120;
 
-const CandidateGrid = ({ capture, onClose }) => {
+const CandidateGrid = ({ capture, onTakePhoto, onClose }) => {
   const session = useSession();
   const { t } = useTranslation();
   const { limit, loadMore } = usePageLimit(PAGE_SIZE);
@@ -30,7 +30,15 @@ const CandidateGrid = ({ capture, onClose }) => {
   if (!data) return <GridSkeleton />;
   const photos = data.filter(({ id, kind }) => kind === 'photo' && id !== capture.id);
   if (photos.length === 0) {
-    return <EmptyState icon="images-outline" title={t('grid.nothingToPick')} />;
+    return (
+      <EmptyState
+        icon="images-outline"
+        title={t('grid.nothingToPick')}
+        actionLabel={t('camera.after.title')}
+        actionIcon="camera"
+        onAction={onTakePhoto}
+      />
+    );
   }
   return (
     <CaptureGrid
@@ -41,7 +49,7 @@ const CandidateGrid = ({ capture, onClose }) => {
   );
 };
 
-const PairPickerSheet = ({ capture, isVisible, onClose }) => {
+const PairPickerSheet = ({ capture, isVisible, onTakePhoto, onClose }) => {
   const { t } = useTranslation();
 
   return (
@@ -54,7 +62,7 @@ const PairPickerSheet = ({ capture, isVisible, onClose }) => {
       isScrollable={false}
       onClose={onClose}
     >
-      <CandidateGrid capture={capture} onClose={onClose} />
+      <CandidateGrid capture={capture} onTakePhoto={onTakePhoto} onClose={onClose} />
     </Sheet>
   );
 };
