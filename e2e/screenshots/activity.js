@@ -56,7 +56,16 @@ test('activity of a new project', async ({ team, openPhone }) => {
   await createProject(team.admin);
   const phone = await openPhone({ account: team.viewer });
   await openProject(phone);
+  await phone.stallDatabaseReads('FROM activities');
   await phone.openTab('Activity');
+  await captureState(phone, 'feed-loading');
+
+  await phone.failDatabaseReads('FROM activities');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'feed-error');
+
+  await phone.restoreDatabaseReads();
+  await phone.getButton('Try again').click();
   await expect(phone.getText('Nothing has happened yet')).toBeVisible();
   await captureState(phone, 'feed-empty');
 });

@@ -46,3 +46,16 @@ test('annotate', async ({ team, openPhone }) => {
   await phone.getButton('Back').click();
   await captureState(phone, 'thumbnail');
 });
+
+test('slow and failing phone database', async ({ team, project, openPhone }) => {
+  await uploadCapture(team.member, { projectId: project.id, scene: 'ceiling-stain' });
+  const phone = await openPhone({ account: team.member });
+  await openCapture(phone);
+  await phone.stallDatabaseReads('captures.id IN');
+  await phone.getButton('Mark up').click();
+  await captureState(phone, 'loading');
+
+  await phone.failDatabaseReads('captures.id IN');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'error');
+});

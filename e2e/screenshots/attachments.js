@@ -66,3 +66,12 @@ test('project files that are not on the phone yet', async ({ team, openPhone }) 
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureState(phone, 'error');
 });
+
+test('failing phone database', async ({ team, openPhone }) => {
+  await createRoofProject(team.admin);
+  const phone = await openPhone({ account: team.member });
+  await phone.failDatabaseReads('FROM attachments LEFT JOIN');
+  await openProjectFiles(phone);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'database-error');
+});

@@ -8,8 +8,15 @@ import { VIDEO_PATH } from '../../dev/scenes/sceneFiles';
 import { seedAnnotations } from '../../dev/seed/steps/seedAnnotations';
 import { seedComments } from '../../dev/seed/steps/seedComments';
 import { seedVoiceCaptions } from '../../dev/seed/steps/seedVoiceCaptions';
-import { dragAcross, getViewer, openCapture, recordCaption } from '../support/captureSteps';
+import {
+  dragAcross,
+  getGridCaptures,
+  getViewer,
+  openCapture,
+  recordCaption,
+} from '../support/captureSteps';
 import { expect, test } from '../support/fixtures';
+import { openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
 
 const SITE = { lat: 41.87811, lng: -87.6298 };
@@ -34,6 +41,7 @@ const seedProject = async (team) => {
 const captureSheet = async (phone, buttonName, state) => {
   await phone.getButton(buttonName).click();
   await expect(phone.page.getByRole('dialog')).toBeVisible();
+  await expect(phone.page.getByRole('progressbar')).toBeHidden();
   await captureState(phone, state);
   await phone.getButton('Close').click();
 };
@@ -164,4 +172,38 @@ test('long text', async ({ team, openPhone }) => {
   await openCapture(phone, { title: address });
   await captureState(phone, 'long-text');
   await captureSheet(phone, 'Pair with another photo', 'pair-picker');
+
+  await phone.getButton('Comment').click();
+  await phone.getField('Write a comment').fill(capture.caption);
+  await captureState(phone, 'long-comment');
+});
+
+test('slow and failing phone database', async ({ team, project, openPhone }) => {
+  await uploadCapture(team.member, { projectId: project.id, scene: 'gutter' });
+  const phone = await openPhone({ account: team.member });
+  await openProject(phone);
+  await expect(getGridCaptures(phone)).toBeVisible();
+  await phone.stallDatabaseReads('captures.id IN');
+  await getGridCaptures(phone).click();
+  await captureState(phone, 'loading');
+
+  await phone.failDatabaseReads('captures.id IN');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'error');
+  await phone.restoreDatabaseReads();
+  await phone.getButton('Try again').click();
+
+  await expect(phone.getButton('Pair with another photo')).toBeVisible();
+  await phone.stallDatabaseReads('captures.id DESC LIMIT');
+  await phone.getButton('Pair with another photo').click();
+  await captureState(phone, 'pair-picker-loading');
+
+  await phone.failDatabaseReads('captures.id DESC LIMIT');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'pair-picker-error');
+
+  await phone.restoreDatabaseReads();
+  await phone.getButton('Try again').click();
+  await expect(phone.getText(phone.t('grid.nothingToPick'))).toBeVisible();
+  await captureState(phone, 'pair-picker-empty');
 });
