@@ -44,7 +44,7 @@ test('photos of a deleted project are kept and can be moved', async ({ team }) =
   await expect(phone.getText('Its project was deleted.')).toHaveCount(2);
 
   await phone.getText('Its project was deleted.').first().click();
-  await phone.getButton('Move all 2 to another project').click();
+  await phone.getButton('Move these 2 to another project').click();
   await phone.page.getByRole('radio', { name: 'Nguyen kitchen' }).click();
 
   await waitForUploadedCaptures(team.admin, { projectId: otherProject.id, count: 2 });
