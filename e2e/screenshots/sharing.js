@@ -116,21 +116,25 @@ test('links that do not load', async ({ team, openPhone }) => {
   await captureState(phone, 'tab-offline');
 });
 
-test('link editors that do not load', async ({ team, openPhone }) => {
-  const project = await createProject(team.member);
-  const link = await createLink(team.member, { projectId: project.id, label: 'For the owner' });
-  const phone = await openPhone({ account: team.member });
-  await openLinksTab(phone, project);
+test.describe('database fault', () => {
+  test.use({ expectedErrorPattern: /failDatabaseReads/ });
 
-  await phone.stallRequests(`/links/${link.id}`);
-  await phone.getText('For the owner').click();
-  await captureState(phone, 'saved-loading');
-  await phone.getButton('Back').click();
+  test('link editors that do not load', async ({ team, openPhone }) => {
+    const project = await createProject(team.member);
+    const link = await createLink(team.member, { projectId: project.id, label: 'For the owner' });
+    const phone = await openPhone({ account: team.member });
+    await openLinksTab(phone, project);
 
-  await phone.stallDatabaseReads('FROM captures');
-  await phone.getButton('New link').click();
-  await captureState(phone, 'new-loading');
-  await phone.failDatabaseReads('FROM captures');
-  await phone.getButton('Try again').waitFor();
-  await captureState(phone, 'new-database-error');
+    await phone.stallRequests(`/links/${link.id}`);
+    await phone.getText('For the owner').click();
+    await captureState(phone, 'saved-loading');
+    await phone.getButton('Back').click();
+
+    await phone.stallDatabaseReads('FROM captures');
+    await phone.getButton('New link').click();
+    await captureState(phone, 'new-loading');
+    await phone.failDatabaseReads('FROM captures');
+    await phone.getButton('Try again').waitFor();
+    await captureState(phone, 'new-database-error');
+  });
 });
