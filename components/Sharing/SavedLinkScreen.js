@@ -57,7 +57,14 @@ const SavedLinkScreen = ({ linkId, onReplace }) => {
         <Banner icon="time-outline" message={t('sharing.expiredNotice')} />
       )}
       {isEditable && link.isFrozen && (
-        <Banner icon="person-remove-outline" message={t('sharing.errors.link_frozen')} />
+        <Banner icon="person-remove-outline" message={t('sharing.errors.link_frozen')}>
+          <OnlineButton
+            variant="outline"
+            label={t('sharing.newLink')}
+            icon="add"
+            onPress={onReplace}
+          />
+        </Banner>
       )}
       {isEditable && <ExcludedCapturesBanner link={link} />}
       <LinkCounts link={link} />

@@ -102,6 +102,15 @@ it('does not let a frozen link gain photos', async () => {
   expect(await findButton(/Whole project|chosen photos/)).toBeDisabled();
 });
 
+it('starts a new link from a frozen one', async () => {
+  server.state.teams.get(team.id).updateEntity('link', link.id, { isFrozen: true });
+  const { user } = renderEditor();
+
+  await user.press(await findButton('New link'));
+
+  expect(await findButton('Create and share')).toBeOnTheScreen();
+});
+
 it('shows a viewer no address and no control', async () => {
   renderEditor(await startPhone({ account: team.viewer }));
 
