@@ -36,6 +36,7 @@ const TeamScreen = () => {
   const [isInviting, setIsInviting] = useState(false);
   const [visibleLink, setVisibleLink] = useState(null);
   const { team, members } = query.data ?? {};
+  const canInvite = canManageTeam && Boolean(team);
 
   return (
     <Screen
@@ -44,9 +45,9 @@ const TeamScreen = () => {
       isScrollable
       banner={<OfflineBanner message={t('team.offline')} />}
       footer={
-        canManageTeam && (
+        canInvite && (
           <OnlineButton
-            icon="person-add"
+            icon="person-add-outline"
             label={t('team.invite.title')}
             onPress={() => setIsInviting(true)}
           />

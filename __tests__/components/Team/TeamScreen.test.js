@@ -22,6 +22,17 @@ const reportUnsentCaptures = async (team, counts) => {
   await team.member.api.put('/me/unsent-captures', { deviceId: 'field-phone', projects });
 };
 
+it('hides the invite button when the team cannot be read', async () => {
+  const { team } = await createTestTeam();
+  const phone = await startScreenPhone({ account: team.admin });
+  jest.spyOn(phone.session.database, 'selectRows').mockRejectedValue(new Error('SQLITE_IOERR'));
+
+  renderScreen(phone, 'Team');
+
+  await screen.findByRole('button', { name: 'Try again' });
+  expect(screen.queryByRole('button', { name: 'Invite people' })).toBeNull();
+});
+
 describe('members', () => {
   it('shows a changed role', async () => {
     const { team } = await createTestTeam();
