@@ -28,7 +28,7 @@ const SettingsScreen = ({ navigation }) => {
       <SectionLabel label={t('account.sections.phone')} />
       <Card hasDividers>
         <SwitchRow
-          icon="wifi"
+          icon="wifi-outline"
           title={t('account.wifiOnly')}
           subtitle={wifiOnly ? t('account.wifiOnlyOn') : t('account.wifiOnlyOff')}
           value={wifiOnly}

@@ -25,7 +25,7 @@ const MemberRow = ({ member, isCurrentUser, onPress }) => {
       </AppText>
       {unsent && (
         <View style={styles.unsent}>
-          <Icon name="time-outline" size={15} color="warning" />
+          <Icon name="time-outline" size={18} color="warning" />
           <AppText variant="detail" color="warning" style={styles.unsentText}>
             {t('team.unsent', { count: unsent.count, time: formatRelativeTime(unsent.sinceMs) })}
           </AppText>
@@ -36,7 +36,7 @@ const MemberRow = ({ member, isCurrentUser, onPress }) => {
 };
 
 const styles = StyleSheet.create({
-  unsent: { flexDirection: 'row', gap: spacing.xs, paddingTop: 2 },
+  unsent: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: 2 },
   unsentText: { flex: 1 },
 });
 

@@ -40,7 +40,7 @@
   overflow-y: auto;
   /* The half line shows that a longer caption scrolls. */
   max-height: calc(3.5 * 1.45em);
-  margin-bottom: 2px;
+  margin-bottom: 6px;
   color: #ffffff;
   white-space: pre-line;
 }
