@@ -1,4 +1,4 @@
-import { useCallback } from 'react';
+import { useCallback, useLayoutEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { GUTTER, spacing } from '../../constants/theme';
@@ -37,6 +37,11 @@ const LibraryScreen = ({ navigation, route }) => {
   const library = useLibrary(search, filters);
   const { captures } = library;
   const canStartSelecting = canEdit && captures.length > 0 && !selection.isSelecting;
+
+  // The selection bar replaces the tab bar.
+  useLayoutEffect(() => {
+    navigation.setOptions({ tabBarStyle: { display: selection.isSelecting ? 'none' : 'flex' } });
+  }, [navigation, selection.isSelecting]);
 
   const openCapture = useCallback(
     ({ id: captureId, projectId }) => {

@@ -5,9 +5,11 @@ import { ThemeContext, useTheme } from '../../tools/hooks/useTheme';
 import TabButton from './TabButton';
 import { TAB_APPEARANCES } from './tabs';
 
-const TabBar = ({ state, navigation, insets, unsentCount }) => {
+const TabBar = ({ state, descriptors, navigation, insets, unsentCount }) => {
   const appTheme = useTheme();
-  const theme = TAB_APPEARANCES[state.routes[state.index].name].isAlwaysDark ? darkTheme : appTheme;
+  const focusedRoute = state.routes[state.index];
+  const { tabBarStyle } = descriptors[focusedRoute.key].options;
+  const theme = TAB_APPEARANCES[focusedRoute.name].isAlwaysDark ? darkTheme : appTheme;
 
   if (state.routes.length === 1) return <View style={{ height: insets.bottom }} />;
 
@@ -24,7 +26,7 @@ const TabBar = ({ state, navigation, insets, unsentCount }) => {
 
   return (
     <ThemeContext value={theme}>
-      <View style={[styles.bar, barStyle]}>
+      <View style={[styles.bar, barStyle, tabBarStyle]}>
         <View role="tablist" style={styles.tabs}>
           {state.routes.map((route, index) => {
             const { icon, labelKey, hasUnsentBadge } = TAB_APPEARANCES[route.name];

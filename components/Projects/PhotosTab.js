@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTROL_HEIGHT, GUTTER, radius, spacing } from '../../constants/theme';
 import { countCapturesByDate, listCaptures } from '../../tools/database/captures';
@@ -27,7 +26,6 @@ const PAGE_SIZE = 120;
 
 const PhotosTab = ({ project, selection, onImport, onScroll }) => {
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const { database, teamId } = useSession();
   const canEdit = usePermission('edit');
@@ -111,11 +109,7 @@ const PhotosTab = ({ project, selection, onImport, onScroll }) => {
       <PhotoFilters projectId={projectId} filters={filters} onChange={setFilters} />
       {renderContent()}
       {selection.isSelecting && (
-        <SelectionBar
-          selection={selection}
-          onSelectAll={() => selectMatching(null)}
-          style={{ paddingBottom: insets.bottom }}
-        />
+        <SelectionBar selection={selection} onSelectAll={() => selectMatching(null)} />
       )}
       {canCapture && !selection.isSelecting && (
         <Button

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, spacing } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
@@ -17,8 +18,9 @@ import SelectionShareSheet from './SelectionShareSheet';
 import { useBulkActions } from './useBulkActions';
 
 /** The bottom bar of a grid in selection mode. `selection` comes from useCaptureSelection. */
-const SelectionBar = ({ selection, onSelectAll, style }) => {
+const SelectionBar = ({ selection, onSelectAll }) => {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const { openSheet, getSheetProps } = useSheets();
   const { selectedCaptures: captures, stopSelecting } = selection;
@@ -36,7 +38,7 @@ const SelectionBar = ({ selection, onSelectAll, style }) => {
   });
 
   return (
-    <View style={[styles.bar, style]}>
+    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View style={styles.summary}>
         <IconButton icon="close" label={t('selection.stop')} onPress={stopSelecting} />
         <AppText variant="strong" aria-live="polite" style={styles.count}>

@@ -103,6 +103,14 @@ describe('with two photos', () => {
     expect(screen.queryByRole('button', { name: 'Select' })).toBeNull();
   });
 
+  it('hides the tab bar in selection mode', async () => {
+    const { user } = renderLibrary(phone);
+
+    await user.press(await findButton('Select'));
+
+    expect(screen.queryByRole('tab', { name: 'Account' })).toBeNull();
+  });
+
   it('offers a retry when the tag sheet cannot read the database', async () => {
     const { user } = renderLibrary(phone);
     await user.press(await findButton('Select'));
