@@ -3,6 +3,8 @@ import { createEmail, createTestAccount } from '../support/accounts';
 import { expect, test } from '../support/fixtures';
 import { captureState } from '../support/screenshots/capture';
 
+const UNKNOWN_JOIN_PATH = `/join/${'a'.repeat(32)}`;
+
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
   await captureState(phone, 'sign-in');
@@ -20,7 +22,7 @@ test('sign-in', async ({ openPhone }) => {
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureState(phone, 'timeout');
 
-  await phone.openPath(`/join/${'a'.repeat(32)}`);
+  await phone.openPath(UNKNOWN_JOIN_PATH);
   await phone.setConnectionType('none');
   await captureState(phone, 'offline with invite');
 });
@@ -46,7 +48,7 @@ test('sign-up', async ({ openPhone, server }) => {
   await captureState(phone, 'create team');
   await phone.getButton('Close').click();
 
-  await submitJoinLink(phone, `https://example.com/join/${'a'.repeat(32)}`);
+  await submitJoinLink(phone, `https://example.com${UNKNOWN_JOIN_PATH}`);
   await expect(phone.page.getByRole('alert')).toBeVisible();
   await captureState(phone, 'unknown join link');
 
@@ -86,6 +88,26 @@ test('opened invite', async ({ openPhone, server, team: { admin } }) => {
   await captureState(phone, 'invite revoked');
 });
 
+test('invite that is loading', async ({ openPhone, server }) => {
+  const phone = await openPhone({
+    account: await createTestAccount(server),
+    path: UNKNOWN_JOIN_PATH,
+    beforeLaunch: ({ stallRequests }) => stallRequests('/invites/preview'),
+  });
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await captureState(phone, 'invite loading');
+});
+
+test('invite that failed to load', async ({ openPhone, server }) => {
+  const phone = await openPhone({
+    account: await createTestAccount(server),
+    path: UNKNOWN_JOIN_PATH,
+    beforeLaunch: ({ failRequests }) => failRequests('/invites/preview'),
+  });
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'invite error');
+});
+
 test('locked phone', async ({ openPhone, server }) => {
   const phone = await openPhone({ account: await createTestAccount(server) });
   await phone.setSecureStorageLocked(true);
@@ -98,4 +120,38 @@ test('expired session', async ({ openPhone, team: { viewer } }) => {
   const phone = await openPhone({ account: viewer });
   await expect(phone.getField('Work email')).toBeVisible();
   await captureState(phone, 'session expired');
+});
+
+test.describe(() => {
+  test.use({ expectedErrorPattern: /failDatabaseReads/ });
+
+  test('start-up failure', async ({ openPhone, server }) => {
+    const phone = await openPhone({ account: await createTestAccount(server) });
+    await phone.failDatabaseReads();
+    await phone.restartApp();
+    await expect(phone.getText('Something went wrong')).toBeVisible();
+    await captureState(phone, 'start-up failure');
+
+    await phone.restoreDatabaseReads();
+    await phone.getButton('Try again').click();
+    await expect(phone.getButton('Create a team')).toBeVisible();
+  });
+});
+
+test.describe(() => {
+  test.use({ expectedErrorPattern: /TypeError|React error/ });
+
+  test('render error', async ({ openPhone, server }) => {
+    const malformedInvite = { teamName: {} };
+    const phone = await openPhone({
+      account: await createTestAccount(server),
+      path: UNKNOWN_JOIN_PATH,
+      beforeLaunch: ({ page }) =>
+        page
+          .context()
+          .route('**/invites/preview', (route) => route.fulfill({ json: malformedInvite })),
+    });
+    await expect(phone.getText('Something went wrong')).toBeVisible();
+    await captureState(phone, 'render error');
+  });
 });

@@ -2,12 +2,14 @@ import { createProject } from '../../dev/apiClient/projects';
 import { seedTeam } from '../../dev/seed/seedTeam';
 import {
   chooseRowAction,
+  createProjectChecklist,
   getItemRow,
   openChecklist,
   openChecklistsTab,
   openTemplates,
 } from '../support/checklistSteps';
 import { expect, test } from '../support/fixtures';
+import { openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
 import { closeSheet } from '../support/sheets';
 
@@ -94,10 +96,42 @@ test('a new checklist', async ({ team, openPhone }) => {
   await captureState(phone, 'add-items');
 });
 
-test('templates that are loading', async ({ team, openPhone }) => {
-  const beforeLaunch = (phone) => phone.stallRequests('/sync');
-  const phone = await openPhone({ account: team.member, beforeLaunch });
-  await openTemplates(phone);
+test('checklists that the phone cannot read', async ({ team, openPhone }) => {
+  await createProjectChecklist(team.member);
+  const phone = await openPhone({ account: team.member });
+  await openProject(phone);
+  await expect(phone.getText('No photos yet')).toBeVisible();
+
+  await phone.stallDatabaseReads('SELECT body FROM checklists');
+  await phone.openTab('Checklists');
+  await captureState(phone, 'tab-loading');
+  await phone.failDatabaseReads('SELECT body FROM checklists');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'tab-error');
+  await phone.restoreDatabaseReads();
+  await phone.getButton('Try again').click();
+  await expect(phone.getText('Roof inspection')).toBeVisible();
+
+  await phone.failDatabaseReads('FROM checklist_templates');
+  await phone.getButton('Add a checklist').click();
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'add-error');
+  await closeSheet(phone);
+
+  await phone.stallDatabaseReads('FROM checklists');
+  await phone.getText('Roof inspection').click();
+  await captureState(phone, 'checklist-loading');
+  await phone.failDatabaseReads('FROM checklists');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureState(phone, 'checklist-error');
+});
+
+test('templates that the phone cannot read yet', async ({ team, openPhone }) => {
+  const phone = await openPhone({ account: team.member });
+  await phone.openTab('Account');
+  await expect(phone.getText('4 checklists')).toBeVisible();
+  await phone.stallDatabaseReads('FROM checklist_templates');
+  await phone.getButton(/^Templates/).click();
   await captureState(phone, 'templates-loading');
 });
 
