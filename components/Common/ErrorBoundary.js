@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import { Component } from 'react';
 
 import { useTheme } from '../../tools/hooks/useTheme';
@@ -5,18 +6,21 @@ import { useTranslation } from '../../tools/hooks/useTranslation';
 import EmptyState from './EmptyState';
 
 const CrashScreen = ({ onRetry }) => {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { t } = useTranslation();
 
   return (
-    <EmptyState
-      icon="construct-outline"
-      title={t('common.crash.title')}
-      message={t('common.crash.message')}
-      actionLabel={t('common.retry')}
-      onAction={onRetry}
-      style={{ backgroundColor: colors.background }}
-    />
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      <EmptyState
+        icon="construct-outline"
+        title={t('common.crash.title')}
+        message={t('common.crash.message')}
+        actionLabel={t('common.retry')}
+        onAction={onRetry}
+        style={{ backgroundColor: colors.background }}
+      />
+    </>
   );
 };
 

@@ -1,3 +1,6 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../constants/theme';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from './Button';
 import EmptyState from './EmptyState';
@@ -20,10 +23,15 @@ const ErrorState = ({ error, area, onRetry, style }) => {
           icon="refresh"
           label={t('common.retry')}
           onPress={() => onRetry()}
+          style={styles.button}
         />
       )}
     </EmptyState>
   );
 };
+
+const styles = StyleSheet.create({
+  button: { paddingHorizontal: spacing.xl },
+});
 
 export default ErrorState;
