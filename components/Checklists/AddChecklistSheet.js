@@ -36,6 +36,14 @@ const AddChecklistSheet = ({ projectId, onClose }) => {
       <Sheet
         isVisible={!isNaming && !isLoading}
         title={t('checklists.add.title')}
+        footer={
+          <Button
+            variant="outline"
+            icon="add"
+            label={t('checklists.add.blank')}
+            onPress={() => setIsNaming(true)}
+          />
+        }
         onClose={onClose}
       >
         <ErrorBanner error={error} onRetry={retry} />
@@ -50,12 +58,6 @@ const AddChecklistSheet = ({ projectId, onClose }) => {
             ))}
           </Card>
         )}
-        <Button
-          variant="outline"
-          icon="add"
-          label={t('checklists.add.blank')}
-          onPress={() => setIsNaming(true)}
-        />
       </Sheet>
       <PromptSheet
         isVisible={isNaming}

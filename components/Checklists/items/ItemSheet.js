@@ -1,6 +1,8 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ITEM_TYPE_ICONS, MAX_TITLE_LENGTH } from '../../../constants/checklists';
+import { TOUCH_TARGET } from '../../../constants/theme';
 import { saveItemScan, updateItem } from '../../../tools/actions/editChecklists';
 import { usePermission } from '../../../tools/hooks/usePermission';
 import { useSession } from '../../../tools/hooks/useSession';
@@ -8,6 +10,7 @@ import { useTranslation } from '../../../tools/hooks/useTranslation';
 import ListRow from '../../Common/ListRow';
 import PromptSheet from '../../Common/PromptSheet';
 import Sheet from '../../Common/Sheet';
+import { useIsShortWindow } from '../../Common/useIsShortWindow';
 import TypedCodeSheet from '../TypedCodeSheet';
 import { describeItemState } from './describeItem';
 import ItemPhotos from './ItemPhotos';
@@ -20,6 +23,7 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
   const translator = useTranslation();
   const { t } = translator;
   const canEdit = usePermission('edit');
+  const isCompact = useIsShortWindow();
   const actions = useItemActions({ item, checklistId, projectId });
   const [visibleSheet, setVisibleSheet] = useState('details');
   const { isNotApplicable } = item;
@@ -89,7 +93,13 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
         {item.scanValue && <ScanValue value={item.scanValue} format={item.scanFormat} />}
         {canEdit &&
           rows.map((row) => (
-            <ListRow key={row.title} iconColor="body" hasChevron={false} {...row} />
+            <ListRow
+              key={row.title}
+              iconColor="body"
+              hasChevron={false}
+              style={isCompact && styles.compactRow}
+              {...row}
+            />
           ))}
       </Sheet>
       <PromptSheet
@@ -110,5 +120,9 @@ const ItemSheet = ({ item, checklistId, projectId, onClose }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  compactRow: { minHeight: TOUCH_TARGET },
+});
 
 export default ItemSheet;
