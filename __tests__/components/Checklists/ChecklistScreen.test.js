@@ -171,6 +171,16 @@ it('says so when the checklist is deleted while it is open', async () => {
   expect(await screen.findByText('This checklist was deleted')).toBeOnTheScreen();
 });
 
+it('disables typing a code when the checklist is deleted during a scan', async () => {
+  const { user, phone, checklistId } = await openChecklist();
+  await user.press(await findButton('Panel label, Scan a code'));
+  await findButton('Type the code');
+
+  await deleteChecklist(phone.session, { checklistId });
+
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Type the code' })).toBeDisabled());
+});
+
 it('gives a viewer no control that edits', async () => {
   const { team, checklistId } = await startChecklistPhone(ITEMS);
 

@@ -45,6 +45,7 @@ const ChecklistScannerScreen = ({ route }) => {
         variant="outline"
         icon="keypad-outline"
         label={t('checklists.scan.type')}
+        isDisabled={!item}
         onPress={() => setIsTyping(true)}
       />
       {item && (
