@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from django.utils.translation import gettext
-from reportlab.platypus import Flowable, Spacer
+from reportlab.platypus import Flowable, Spacer, Table
 
 from reports.pdf import theme
 from reports.pdf.appendix import format_exclusion_reason
@@ -14,11 +14,18 @@ from reports.pdf.text import TextBlock
 
 BLOCK_GAP = 22
 FACT_GAP = 11
+FOOTER_GAP = 12
 FACT_COLUMN_COUNT = 3
 SIDE_IMAGE_WIDTH_RATIO = 0.62
 SIDE_IMAGE_HEIGHT = 240
 # In the appendix, a list this short could leave the last page nearly blank.
 MAX_COVER_EXCLUDED_COUNT = 8
+# Without its background, the note would read as the cover image's caption.
+NOTE_PANEL_STYLE = [
+    ("BACKGROUND", (0, 0), (-1, -1), theme.PANEL_COLOR),
+    ("FONTNAME", (0, 0), (-1, -1), theme.BODY_STYLE.font_name),
+    *((f"{side}PADDING", (0, 0), (-1, -1), 7) for side in ("LEFT", "RIGHT", "TOP", "BOTTOM")),
+]
 
 
 def build_cover(
@@ -26,11 +33,11 @@ def build_cover(
 ) -> list[Flowable]:
     title = _build_title(content)
     closing_blocks = [
-        *_build_excluded_note(content.excluded_captures),
+        *_build_excluded_note(content.excluded_captures, width),
         *_build_summary(content.summary),
         *_build_contents(bookmarks, width),
     ]
-    free_height = height - measure_height([*title, *closing_blocks], width)
+    free_height = height - measure_height([*title, *closing_blocks], width) - FOOTER_GAP
     return [*title, *_build_overview(content, width, free_height), *closing_blocks]
 
 
@@ -86,14 +93,14 @@ def _build_fact_grid(facts: list[list[Flowable]], width: float) -> list[Flowable
     return [build_columns(row, [column_width] * len(row)) for row in rows]
 
 
-def _build_excluded_note(descriptions: Sequence[str]) -> list[Flowable]:
+def _build_excluded_note(descriptions: Sequence[str], width: float) -> list[Flowable]:
     if not descriptions or len(descriptions) > MAX_COVER_EXCLUDED_COUNT:
         return []
-    return [
-        Spacer(0, FACT_GAP),
+    texts = [
         TextBlock(format_exclusion_reason(len(descriptions)), theme.CAPTION_STYLE),
         TextBlock(" · ".join(descriptions), theme.DETAIL_STYLE),
     ]
+    return [Spacer(0, FACT_GAP), Table([[texts]], colWidths=[width], style=NOTE_PANEL_STYLE)]
 
 
 def _build_summary(summary: str) -> list[Flowable]:
