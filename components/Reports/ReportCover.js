@@ -6,7 +6,7 @@ import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import AppText from '../Common/AppText';
 import CaptureImage from '../Grid/CaptureImage';
 
-const PAPER_ASPECT_RATIO = 8.5 / 11;
+export const PAPER_ASPECT_RATIO = 8.5 / 11;
 const TEXT_LINE_WIDTHS = ['100%', '100%', '60%'];
 // A narrower page draws its title as a bar, because the text would be too small to read.
 const MIN_TITLED_WIDTH = 168;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../constants/theme';
 import { postReportRetry } from '../../tools/api/reports';
@@ -18,23 +18,18 @@ import JobProgress from '../FileJobs/JobProgress';
 import DeleteReportSheet from './DeleteReportSheet';
 import ReportCover from './ReportCover';
 import ReportFileButtons from './ReportFileButtons';
+import { useCoverWidth } from './useCoverWidth';
 import { useReportTexts } from './useReportTexts';
-
-// The cover's width is this share of the window height that the texts and buttons leave.
-const COVER_WIDTH_RATIO = 0.45;
-const RESERVED_HEIGHT = 360;
-const MIN_COVER_WIDTH = 72;
 
 const ReportDetails = ({ report }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { client } = useSession();
-  const { height } = useWindowDimensions();
+  const coverWidth = useCoverWidth();
   const canReport = usePermission('report');
   const { contents, byline } = useReportTexts(report);
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
 
-  const coverWidth = Math.max(MIN_COVER_WIDTH, (height - RESERVED_HEIGHT) * COVER_WIDTH_RATIO);
   const openBuilder = () =>
     navigation.replace('ReportBuilder', {
       projectId: report.projectId,

@@ -8,11 +8,14 @@ import QueryFallback from '../Common/QueryFallback';
 import Screen from '../Common/Screen';
 import Skeleton from '../Common/Skeleton';
 import { useJobQuery } from '../FileJobs/useJobQuery';
+import { PAPER_ASPECT_RATIO } from './ReportCover';
 import ReportDetails from './ReportDetails';
+import { useCoverWidth } from './useCoverWidth';
 
 const ReportScreen = ({ navigation, route }) => {
   const { reportId } = route.params;
   const { t } = useTranslation();
+  const coverWidth = useCoverWidth();
   const { data: report, error, refetch } = useJobQuery('report', fetchReport, reportId);
   const isDeleted = error?.code === 'not_found';
 
@@ -20,7 +23,7 @@ const ReportScreen = ({ navigation, route }) => {
 
   const skeleton = (
     <View role="progressbar" aria-label={t('common.loading')} style={styles.skeleton}>
-      <Skeleton width={190} height={246} />
+      <Skeleton width={coverWidth} height={coverWidth / PAPER_ASPECT_RATIO} />
       <Skeleton width="60%" height={22} />
       <Skeleton width="44%" height={14} />
     </View>

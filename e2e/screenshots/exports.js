@@ -60,6 +60,7 @@ test('all projects', async ({ team, openPhone }) => {
   await phone.failRequests('/exports');
   await openAllExports(phone);
   await phone.getButton('Try again').waitFor();
+  await phone.getText('All projects').waitFor();
   await captureState(phone, 'error');
   await phone.stallRequests('/exports');
   await phone.getButton('Try again').click();
