@@ -17,6 +17,7 @@ test('annotate', async ({ team, openPhone }) => {
   const phone = await openPhone({ account: team.member });
   await openCapture(phone);
   await phone.getButton('Mark up').click();
+  await expect(getCanvas(phone)).toBeVisible();
   await captureState(phone, 'empty');
 
   await drawShape(phone, 'Circle', [-30, -110], [110, 0]);
