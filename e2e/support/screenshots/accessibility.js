@@ -15,6 +15,7 @@ const BROWSER_ONLY_RULES = [
 const checkAccessibility = async (page, state, disabledRules) => {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .withTags(WCAG_TAGS)
     .disableRules(disabledRules)
     .analyze();

@@ -3,9 +3,15 @@
 const TEXT_SELECTOR = ':is([dir="auto"], input, textarea)';
 const FIXED_SIZE_SELECTOR = '[style*="ionicons"], [role="tab"]:has([style*="ionicons"]) *';
 
-export const setTextScale = (page, scale) =>
-  page.evaluate((rule) => {
+const adoptRules = (rules) => {
+  document.adoptedStyleSheets = rules.map((rule) => {
     const styleSheet = new CSSStyleSheet();
     styleSheet.replaceSync(rule);
-    document.adoptedStyleSheets = [styleSheet];
-  }, `${TEXT_SELECTOR}:not(${FIXED_SIZE_SELECTOR}) { zoom: ${scale} }`);
+    return styleSheet;
+  });
+};
+
+export const setTextScale = (page, scale) => {
+  const rule = `${TEXT_SELECTOR}:not(${FIXED_SIZE_SELECTOR}) { zoom: ${scale} }`;
+  return page.evaluate(adoptRules, scale === 1 ? [] : [rule]);
+};
