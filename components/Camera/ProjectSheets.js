@@ -1,19 +1,13 @@
 import { useState } from 'react';
 
-import maxLengths from '../../constants/maxLengths.json';
-import { createProject } from '../../tools/actions/editProjects';
 import { isAccuratePosition } from '../../tools/domain/distance';
-import { buildProjectFormValues, parseProjectFormValues } from '../../tools/domain/projectForm';
-import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
-import PromptSheet from '../Common/PromptSheet';
-import DuplicateAddressBanner from '../Projects/DuplicateAddressBanner';
+import NewProjectSheet from '../Projects/NewProjectSheet';
 import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 
 /** visibleSheet is 'picker', 'address' or null. */
 const ProjectSheets = ({ visibleSheet, suggestion, position, onChangeSheet }) => {
-  const session = useSession();
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
 
@@ -22,25 +16,10 @@ const ProjectSheets = ({ visibleSheet, suggestion, position, onChangeSheet }) =>
     onChangeSheet(null);
   };
 
-  const createProjectAtAddress = async (address) => {
-    const pin = isAccuratePosition(position) ? position : null;
-    const fields = parseProjectFormValues({ ...buildProjectFormValues(), address, pin });
-    suggestion.chooseProject(await createProject(session, fields));
-  };
-
   const chooseExistingProject = (projectId) => {
     closeSheet();
     suggestion.chooseProject(projectId);
   };
-
-  const renderDuplicateBanner = (address) =>
-    address.trim() !== '' && (
-      <DuplicateAddressBanner
-        address={address}
-        actionLabel={t('camera.newProject.useExisting')}
-        onSelectProject={chooseExistingProject}
-      />
-    );
 
   return (
     <>
@@ -61,19 +40,18 @@ const ProjectSheets = ({ visibleSheet, suggestion, position, onChangeSheet }) =>
         onSelect={(project) => suggestion.chooseProject(project.id)}
         onClose={closeSheet}
       />
-      <PromptSheet
+      <NewProjectSheet
         isVisible={visibleSheet === 'address'}
         title={t('camera.newProject.title')}
         subtitle={t('camera.newProject.subtitle')}
-        label={t('camera.newProject.address')}
         initialValue={searchText}
         submitLabel={t('camera.newProject.submit')}
-        autoCapitalize="words"
-        autoComplete="street-address"
-        enterKeyHint="done"
-        maxLength={maxLengths.ProjectCreateRequest.address}
-        renderNotice={renderDuplicateBanner}
-        onSubmit={createProjectAtAddress}
+        pin={isAccuratePosition(position) ? position : null}
+        duplicateProps={{
+          actionLabel: t('camera.newProject.useExisting'),
+          onSelectProject: chooseExistingProject,
+        }}
+        onCreated={(project) => suggestion.chooseProject(project.id)}
         onClose={closeSheet}
       />
     </>

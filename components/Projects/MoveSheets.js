@@ -1,28 +1,14 @@
 import { useState } from 'react';
 
-import { createProject } from '../../tools/actions/editProjects';
-import {
-  PROJECT_MAX_LENGTHS,
-  buildProjectFormValues,
-  parseProjectFormValues,
-} from '../../tools/domain/projectForm';
-import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import Button from '../Common/Button';
-import PromptSheet from '../Common/PromptSheet';
-import DuplicateAddressBanner from './DuplicateAddressBanner';
+import NewProjectSheet from './NewProjectSheet';
 import ProjectPickerSheet from './ProjectPickerSheet';
 
 const OpenMoveSheets = ({ onSelect, onClose, ...pickerProps }) => {
-  const session = useSession();
   const { t } = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
   const [search, setSearch] = useState('');
-
-  const selectNewProject = async (address) => {
-    const fields = parseProjectFormValues({ ...buildProjectFormValues(), address });
-    await onSelect({ id: await createProject(session, fields), ...fields });
-  };
 
   return (
     <>
@@ -41,21 +27,12 @@ const OpenMoveSheets = ({ onSelect, onClose, ...pickerProps }) => {
         onSelect={onSelect}
         onClose={onClose}
       />
-      <PromptSheet
+      <NewProjectSheet
         isVisible={isCreating}
         title={t('projects.newProject')}
-        label={t('projects.fields.address')}
-        placeholder={t('projects.form.addressPlaceholder')}
         initialValue={search}
         submitLabel={t('projects.createAndMove')}
-        autoCapitalize="words"
-        autoComplete="street-address"
-        enterKeyHint="done"
-        maxLength={PROJECT_MAX_LENGTHS.address}
-        renderNotice={(address) =>
-          address.trim() !== '' && <DuplicateAddressBanner address={address} />
-        }
-        onSubmit={selectNewProject}
+        onCreated={onSelect}
         onClose={onClose}
       />
     </>
