@@ -15,16 +15,17 @@ const FittedPicture = ({ capture, variant = 'preview', isZoomed = false, ...imag
   const { t } = useTranslation();
   const { isOnline } = useConnectivity();
   const hasLocalFile = capture.originalPath || Object.keys(capture.renditionFiles).length > 0;
+  const isRemotePhoto = capture.kind === 'photo' && !hasLocalFile;
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.frame]}>
-      {capture.kind === 'photo' && !isOnline && !hasLocalFile && (
-        <>
-          <Icon name="cloud-offline-outline" size={32} color="muted" />
-          <AppText variant="detail" isCentered style={styles.notice}>
-            {t('common.notDownloaded.title')}
-          </AppText>
-        </>
+      {isRemotePhoto && (
+        <Icon name={isOnline ? 'image-outline' : 'cloud-offline-outline'} size={32} color="muted" />
+      )}
+      {isRemotePhoto && !isOnline && (
+        <AppText variant="detail" isCentered style={styles.notice}>
+          {t('common.notDownloaded.title')}
+        </AppText>
       )}
       <CaptureRendition capture={capture} variant="thumbnail" contentFit="contain" />
       <CaptureRendition
