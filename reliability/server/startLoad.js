@@ -6,7 +6,7 @@ import { uploadCapture } from '../../dev/apiClient/captures';
 import { createProject } from '../../dev/apiClient/projects';
 import { uploadVoiceCaption } from '../../dev/apiClient/voiceCaptions';
 import { createPhone } from '../../__tests__/support/createPhone';
-import { countUnsentUploads } from '../../tools/database/uploadQueue';
+import { countUnsentItems } from '../../tools/database/uploadQueue';
 import { computeSha256, createJpeg } from '../support/media';
 
 const PHONE_COUNT = 4;
@@ -66,7 +66,7 @@ export const startLoad = async (team) => {
     const phone = await createPhone({ account: member });
     phone.interceptRequests(recordResponse);
     const isBusy = async () =>
-      Date.now() < endMs || (await countUnsentUploads(phone.session.database)) > 0;
+      Date.now() < endMs || (await countUnsentItems(phone.session.database)) > 0;
     while (Date.now() < endMs + MAX_DURATION_MS && (await isBusy())) {
       if (Date.now() < endMs) await takePhoto(phone);
       await phone.session.sync.flushQueues();

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../constants/durations';
-import { countUnsentUploads } from '../../tools/database/uploadQueue';
+import { countUnsentItems } from '../../tools/database/uploadQueue';
 
 const TICK_MS = 5_000;
 const MAX_WAIT_MS = DAY_MS;
@@ -9,7 +9,7 @@ export const sendUntilEmpty = async ({ session, controls }, { onTick } = {}) => 
   for (let waitMs = 0; waitMs < MAX_WAIT_MS; waitMs += TICK_MS) {
     if (!session.stores.network.getState().isServerReachable) await session.sync.probeServer();
     await session.sync.flushQueues();
-    if ((await countUnsentUploads(session.database)) === 0) return waitMs;
+    if ((await countUnsentItems(session.database)) === 0) return waitMs;
     onTick?.();
     controls.advanceClock(TICK_MS);
   }

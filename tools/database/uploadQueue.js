@@ -53,13 +53,6 @@ export const listUnsentUploads = (database) =>
 export const getQueueItem = (database, { id }) =>
   database.selectRow(`${QUEUE_ITEMS_SQL} WHERE uploads.id = ? AND uploads.state != 'saving'`, [id]);
 
-export const countUnsentUploads = async (database) => {
-  const row = await database.selectRow(
-    `SELECT count(*) AS count FROM uploads WHERE ${IS_UNSENT_SQL}`,
-  );
-  return row.count;
-};
-
 /** Counts the rows of the Uploads screen: the unsent files and the refused creates. */
 export const countUnsentItems = async (database) => {
   const row = await database.selectRow(

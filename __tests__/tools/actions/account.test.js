@@ -3,7 +3,7 @@ import { closeAccount } from '../../../tools/actions/closeAccount';
 import { completeSignIn } from '../../../tools/actions/openAccount';
 import { runBackgroundSync } from '../../../tools/actions/runBackgroundSync';
 import { loadSavedAccount } from '../../../tools/actions/savedAccount';
-import { countUnsentUploads } from '../../../tools/database/uploadQueue';
+import { countUnsentItems } from '../../../tools/database/uploadQueue';
 import { answerMatching, buildErrorResponse, dropConnection } from '../../support/interceptors';
 import { startMemberPhone } from '../../support/startMemberPhone';
 
@@ -85,7 +85,7 @@ it('keeps one account’s queue from the next account', async () => {
 
   await completeSignIn(phone.runtime, team.admin);
 
-  expect(await phone.runQuery(countUnsentUploads)).toBe(0);
+  expect(await phone.runQuery(countUnsentItems)).toBe(0);
 });
 
 it('empties the queue in a background run', async () => {
@@ -96,5 +96,5 @@ it('empties the queue in a background run', async () => {
 
   await runBackgroundSync(phone.runtime.services);
 
-  expect(await phone.runQuery(countUnsentUploads)).toBe(0);
+  expect(await phone.runQuery(countUnsentItems)).toBe(0);
 });

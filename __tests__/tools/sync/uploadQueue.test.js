@@ -2,7 +2,7 @@ import { HOUR_MS } from '../../../constants/durations';
 import { deleteCaptures } from '../../../tools/actions/editCaptures';
 import { createProject } from '../../../tools/actions/editProjects';
 import { retryUploads, sendQueuedUploadsOnCellular } from '../../../tools/actions/manageUploads';
-import { countUnsentUploads, listUnsentUploads } from '../../../tools/database/uploadQueue';
+import { countUnsentItems, listUnsentUploads } from '../../../tools/database/uploadQueue';
 import {
   answerMatching,
   buildErrorResponse,
@@ -69,7 +69,7 @@ describe('under Wi-Fi only on cellular', () => {
     await sendQueuedUploadsOnCellular(phone.session);
     await phone.finishSync();
 
-    expect(await phone.runQuery(countUnsentUploads)).toBe(0);
+    expect(await phone.runQuery(countUnsentItems)).toBe(0);
   });
 
   it('holds a photo taken after the user allowed mobile data once', async () => {
@@ -88,7 +88,7 @@ describe('under Wi-Fi only on cellular', () => {
     phone.runtime.stores.settings.setState({ wifiOnly: false });
     await phone.finishSync();
 
-    expect(await phone.runQuery(countUnsentUploads)).toBe(0);
+    expect(await phone.runQuery(countUnsentItems)).toBe(0);
   });
 });
 
@@ -147,7 +147,7 @@ describe('back-off', () => {
     await retryUploads(phone.session, { uploads: await phone.runQuery(listUnsentUploads) });
     await phone.finishSync();
 
-    expect(await phone.runQuery(countUnsentUploads)).toBe(0);
+    expect(await phone.runQuery(countUnsentItems)).toBe(0);
   });
 
   it('sends a later photo while an earlier one waits', async () => {
@@ -184,7 +184,7 @@ describe('acknowledgement', () => {
     await phone.takePhoto({ projectId, content });
     await phone.finishSync();
 
-    expect(await phone.runQuery(countUnsentUploads)).toBe(1);
+    expect(await phone.runQuery(countUnsentItems)).toBe(1);
   });
 
   it.each([
@@ -198,7 +198,7 @@ describe('acknowledgement', () => {
 
     await advanceAndSync(30_000);
 
-    expect(await phone.runQuery(countUnsentUploads)).toBe(0);
+    expect(await phone.runQuery(countUnsentItems)).toBe(0);
   });
 });
 
@@ -219,7 +219,7 @@ describe('behind a captive portal', () => {
     await phone.session.sync.probeServer();
     await phone.finishSync();
 
-    expect(await phone.runQuery(countUnsentUploads)).toBe(0);
+    expect(await phone.runQuery(countUnsentItems)).toBe(0);
   });
 });
 
