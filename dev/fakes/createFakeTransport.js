@@ -1,6 +1,6 @@
 import { getAdapter } from 'axios';
 
-import { subscribeToKey } from './deviceState';
+import { subscribeToKey, waitForStateChange } from './deviceState';
 
 const ABNORMAL_CLOSE_CODE = 1006;
 
@@ -38,10 +38,15 @@ export const createFakeTransport = ({ deviceState, fetch, createSocket }) => {
     signal.throwIfAborted();
     // An injected `fetch` may ignore `signal`, so the abort also settles the promise here.
     return new Promise((resolve, reject) => {
-      const rejectWithReason = () => reject(signal.reason);
+      const rejectWithReason = async () => {
+        while (deviceState.getState().defersAborts) await waitForStateChange(deviceState);
+        reject(signal.reason);
+      };
       signal.addEventListener('abort', rejectWithReason);
       Promise.resolve(fetch(url, { ...options, signal }))
-        .then(resolve, reject)
+        .then(resolve, (error) => {
+          if (!signal.aborted) reject(error);
+        })
         .finally(() => signal.removeEventListener('abort', rejectWithReason));
     });
   };

@@ -1,5 +1,6 @@
 export const DEFAULT_DEVICE_STATE = {
   connectionType: 'wifi',
+  defersAborts: false,
   position: null,
   tilt: { rollDegrees: 0, pitchDegrees: 0 },
   permissions: { camera: 'granted', microphone: 'granted', location: 'granted' },
@@ -21,12 +22,22 @@ export const subscribeToKey = (deviceState, key, listener) =>
     if (state[key] !== previousState[key]) listener(state[key]);
   });
 
+export const waitForStateChange = (deviceState) =>
+  new Promise((resolve) => {
+    const unsubscribe = deviceState.subscribe(() => {
+      unsubscribe();
+      resolve();
+    });
+  });
+
 export const appendToKey = (deviceState, key, item) =>
   deviceState.setState((state) => ({ [key]: [...state[key], item] }));
 
 /** The switches that tests and the dev panel use to change the fake phone's surroundings. */
 export const createDeviceControls = ({ getState, setState }) => ({
   setConnectionType: (connectionType) => setState({ connectionType }),
+  /** While true, a request that times out or is aborted stays pending. */
+  setAbortsDeferred: (defersAborts) => setState({ defersAborts }),
   setPosition: (position) => setState({ position }),
   setTilt: (tilt) => setState({ tilt: { ...getState().tilt, ...tilt } }),
   setPermission: (name, status) =>

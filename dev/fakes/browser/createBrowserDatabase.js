@@ -1,12 +1,5 @@
 import { database } from '../../../tools/device/database';
-
-const waitForStateChange = (deviceState) =>
-  new Promise((resolve) => {
-    const unsubscribe = deviceState.subscribe(() => {
-      unsubscribe();
-      resolve();
-    });
-  });
+import { waitForStateChange } from '../deviceState';
 
 /** The real expo-sqlite, with reads that stall or fail as deviceState's `readFault` says. */
 export const createBrowserDatabase = (deviceState) => {

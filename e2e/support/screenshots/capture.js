@@ -28,6 +28,8 @@ const getArea = () => path.parse(test.info().file).name;
 export const captureState = async (phone, state) => {
   const { page, theme, language } = phone;
   const originalAppearance = { theme, language, viewport: page.viewportSize() };
+  // A stalled request would otherwise time out before the last variant of its loading state.
+  await phone.setAbortsDeferred(true);
   for (const variant of VARIANTS) {
     const group = `${variant.theme}-${variant.language}-${variant.size}`;
     await applyAppearance(phone, { ...variant, ...SCREENSHOT_SIZES[variant.size] });
@@ -37,6 +39,7 @@ export const captureState = async (phone, state) => {
     }
   }
   await applyAppearance(phone, originalAppearance);
+  await phone.setAbortsDeferred(false);
 };
 
 /** Saves a web page, such as the gallery or an email, at each width under its own language. */
