@@ -11,7 +11,10 @@ const TabBar = ({ state, descriptors, navigation, insets, unsentCount }) => {
   const { tabBarStyle } = descriptors[focusedRoute.key].options;
   const theme = TAB_APPEARANCES[focusedRoute.name].isAlwaysDark ? darkTheme : appTheme;
 
-  if (state.routes.length === 1) return <View style={{ height: insets.bottom }} />;
+  if (state.routes.length === 1) {
+    // The screen's footer has spacing.lg of padding, which covers that much of the inset.
+    return <View style={{ height: Math.max(insets.bottom - spacing.lg, 0) }} />;
+  }
 
   const selectTab = (route) => {
     const event = navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
