@@ -17,7 +17,12 @@ def render_join_page(request: HttpRequest, token: str) -> HttpResponse:
     except Http404:
         return render(request, "teams/join_unavailable.html", status=404)
     if invite.state != InviteState.OPEN:
-        return render(request, "teams/join_unavailable.html", {"state": invite.state}, status=410)
+        return render(
+            request,
+            "teams/join_unavailable.html",
+            {"state": invite.state, "app_url": f"{settings.APP_URL_SCHEME}://"},
+            status=410,
+        )
     context = {
         "invite": invite,
         "team_name": invite.team.name,

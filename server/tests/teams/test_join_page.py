@@ -55,6 +55,14 @@ def test_unavailable_invite_has_its_own_message(client, fields, expected_text):
     assert expected_text in response.text
 
 
+def test_used_invite_links_to_the_app_without_its_token(client):
+    invite = InviteFactory(email="ana@example.com", used_count=1)
+
+    response = client.get(f"/join/{invite.token}")
+
+    assert 'href="fieldjobphoto://"' in response.text
+
+
 def test_revoked_invite_hides_the_team_name(client):
     invite = InviteFactory(revoked=True)
 

@@ -5,6 +5,7 @@
   {% if state == "used" %}
     <h1>{% translate "This invite was already used" %}</h1>
     <p>{% translate "If you accepted it, open the app and sign in to see your team." %}</p>
+    <a class="button" href="{{ app_url }}">{% translate "Open in the app" %}</a>
   {% elif state == "expired" %}
     <h1>{% translate "This invite has expired" %}</h1>
     <p>{% translate "Ask your team’s admin to send you a new one." %}</p>
