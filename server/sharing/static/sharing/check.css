@@ -8,7 +8,7 @@
 .check .field {
   margin-top: 8px;
 }
-.check code {
+.check :is(code, .timestamp) {
   white-space: nowrap;
 }
 .field-row {

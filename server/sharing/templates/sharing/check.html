@@ -22,7 +22,7 @@
         <svg class="icon" aria-hidden="true"><use href="#icon-shield"/></svg>
         <h2>{% translate "This file is one of the originals" %}</h2>
         <img src="{{ match.thumbnail_url }}" alt="{{ match.description }}">
-        <p>{% blocktranslate with time=received_at|format_date_time %}It is unchanged since it was received on {{ time }} UTC.{% endblocktranslate %}</p>
+        <p>{% blocktranslate with time=received_at|format_date_time %}It is unchanged since it was received on <span class="timestamp">{{ time }} UTC</span>.{% endblocktranslate %}</p>
       </div>
     {% elif form.is_valid %}
       <div class="result result-mismatch" role="status">
