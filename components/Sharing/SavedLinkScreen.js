@@ -7,6 +7,7 @@ import OnlineButton from '../Common/OnlineButton';
 import QueryFallback from '../Common/QueryFallback';
 import Screen from '../Common/Screen';
 import ExcludedCapturesBanner from './ExcludedCapturesBanner';
+import ExtendLinkButton from './ExtendLinkButton';
 import LinkCounts from './LinkCounts';
 import LinkOptions from './LinkOptions';
 import LinkPreviewCard from './LinkPreviewCard';
@@ -32,19 +33,25 @@ const SavedLinkScreen = ({ linkId, onReplace }) => {
 
   const isEditable = canShare && link.state !== 'revoked';
   const isShareable = canShare && link.state === 'active' && link.url !== null;
-  const shareButton = isShareable && (
-    <OnlineButton
-      label={t('sharing.share')}
-      icon="share-outline"
-      onPress={() => shareText(link.url)}
-    />
-  );
-  const replaceButton = canShare && link.state === 'revoked' && (
-    <OnlineButton label={t('sharing.newLink')} icon="add" onPress={onReplace} />
-  );
+  const saveFields = (fields) => saveChanges({ linkId, fields });
+  const mainButtonsByState = {
+    active: isShareable && (
+      <OnlineButton
+        label={t('sharing.share')}
+        icon="share-outline"
+        onPress={() => shareText(link.url)}
+      />
+    ),
+    expired: <ExtendLinkButton link={link} onChange={saveFields} />,
+    revoked: <OnlineButton label={t('sharing.newLink')} icon="add" onPress={onReplace} />,
+  };
 
   return (
-    <Screen title={t('sharing.title')} isScrollable footer={shareButton || replaceButton}>
+    <Screen
+      title={t('sharing.title')}
+      isScrollable
+      footer={canShare && mainButtonsByState[link.state]}
+    >
       <LinkPreviewCard link={link} />
       {link.state === 'revoked' && (
         <Banner
@@ -71,11 +78,7 @@ const SavedLinkScreen = ({ linkId, onReplace }) => {
       {isShareable && <CopyField text={link.url} />}
       {isEditable && (
         <>
-          <LinkOptions
-            link={link}
-            needsNetwork
-            onChange={(fields) => saveChanges({ linkId, fields })}
-          />
+          <LinkOptions link={link} needsNetwork onChange={saveFields} />
           <RevokeLinkButton linkId={linkId} />
         </>
       )}

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { addDays, endOfDay, formatISO } from 'date-fns';
 
 import { createLink, revokeLink } from '../../../dev/apiClient/links';
 import { answerMatching, buildErrorResponse } from '../../support/interceptors';
@@ -72,6 +73,19 @@ it('removes the password from its menu', async () => {
 
   await findSwitch('Password', false);
   expect(await fetchStoredLink()).toMatchObject({ hasPassword: false });
+});
+
+it('extends an expired link from its main button', async () => {
+  server.state.teams
+    .get(team.id)
+    .updateEntity('link', link.id, { state: 'expired', expiresAt: '2020-01-15T23:59:59Z' });
+  const { user } = renderEditor();
+
+  await user.press(await findButton('Choose a new date'));
+  await user.press(await screen.findByRole('radio', { name: '7 days' }));
+
+  const expiresAt = formatISO(endOfDay(addDays(phone.runtime.services.clock.getNowMs(), 7)));
+  await waitFor(async () => expect(await fetchStoredLink()).toMatchObject({ expiresAt }));
 });
 
 it('stops offering a link once it is revoked', async () => {
