@@ -35,7 +35,11 @@ const ActivityPreview = ({ entry }) => {
 
   const isQuote = type === 'caption_added' || type === 'comment_added';
   const text = isQuote && getQuotedText(entry, captures[0]);
-  if (!text) return <ThumbnailStrip captures={captures} totalCount={captureIds.length} />;
+  if (!text) {
+    return (
+      <ThumbnailStrip captures={captures} totalCount={captureIds.length} style={styles.strip} />
+    );
+  }
   return (
     <Card style={styles.quote}>
       <CaptureImage capture={captures[0]} style={styles.thumbnail} />
@@ -47,6 +51,7 @@ const ActivityPreview = ({ entry }) => {
 };
 
 const styles = StyleSheet.create({
+  strip: { maxWidth: 440 },
   quote: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.sm },
   thumbnail: { width: 48, height: 48, borderRadius: radius.sm },
   text: { flex: 1 },

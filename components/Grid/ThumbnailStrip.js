@@ -8,12 +8,12 @@ import CaptureImage from './CaptureImage';
 const SLOT_COUNT = 4;
 
 /** The first of totalCount captures, with the number of the others in the last slot. */
-const ThumbnailStrip = ({ captures, totalCount }) => {
+const ThumbnailStrip = ({ captures, totalCount, style }) => {
   const styles = useStyles();
   const shownCaptures = captures.slice(0, totalCount > SLOT_COUNT ? SLOT_COUNT - 1 : SLOT_COUNT);
 
   return (
-    <View style={[styles.strip, captures.length >= SLOT_COUNT && styles.fullStrip]}>
+    <View style={[styles.strip, captures.length >= SLOT_COUNT && styles.fullStrip, style]}>
       {shownCaptures.map((capture) => (
         <CaptureImage key={capture.id} capture={capture} style={styles.slot} />
       ))}
@@ -29,7 +29,7 @@ const ThumbnailStrip = ({ captures, totalCount }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { maxWidth: 440, flexDirection: 'row', gap: spacing.xs },
+  strip: { flexDirection: 'row', gap: spacing.xs },
   fullStrip: { justifyContent: 'space-between' },
   slot: { width: '23.5%', aspectRatio: 1, borderRadius: radius.sm },
   remainder: {

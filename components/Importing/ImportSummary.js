@@ -59,7 +59,7 @@ const ImportSummary = ({ summary }) => {
 
 const styles = StyleSheet.create({
   notes: { gap: spacing.sm },
-  note: { flexDirection: 'row', gap: spacing.md },
+  note: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   noteText: { flex: 1 },
 });
 
