@@ -15,7 +15,10 @@ const RECORDINGS_BY_STATE = {
     { transcribeState: 'pending', uploadState: 'pending' },
   ],
   'silent and damaged': [buildFailure('silence'), buildFailure('damaged_audio')],
-  'too long and server error': [buildFailure('too_long'), buildFailure('server_error')],
+  'too long and server error': [
+    { ...buildFailure('too_long'), durationS: 135 },
+    buildFailure('server_error'),
+  ],
 };
 
 // The worker leaves these states too soon, or reaches them too slowly, so the pull is rewritten.
