@@ -10,25 +10,26 @@ import Calendar from '../Common/Calendar';
 import Chip from '../Common/Chip';
 import ChipRow from '../Common/ChipRow';
 import Sheet from '../Common/Sheet';
+import { formatDateFilter } from './formatDateFilter';
 
 const PRESET_DAY_COUNTS = [1, 7, 30, 90];
 
 const DateRangeForm = ({ onSelect }) => {
-  const { t, formatSiteDate, getLocalDay } = useTranslation();
+  const translator = useTranslation();
+  const { t, formatSiteDate, getLocalDay } = translator;
   const { clock } = useServices();
   const [firstDay, setFirstDay] = useState(null);
 
   const selectRange = (secondDay) => {
     const [takenFrom, takenTo] = [firstDay, secondDay].sort();
-    const name = [...new Set([takenFrom, takenTo])].map((day) => formatSiteDate(day)).join(' – ');
-    onSelect({ name, takenFrom, takenTo });
+    onSelect({ takenFrom, takenTo });
   };
 
   const renderPreset = (dayCount) => {
-    const name = dayCount === 1 ? t('common.today') : t('library.dates.days', { dayCount });
+    const label = formatDateFilter({ dayCount }, translator);
     const selectPreset = () =>
-      onSelect({ name, takenFrom: getLocalDay(subDays(clock.getNowMs(), dayCount - 1)) });
-    return <Chip key={dayCount} label={name} onPress={selectPreset} />;
+      onSelect({ dayCount, takenFrom: getLocalDay(subDays(clock.getNowMs(), dayCount - 1)) });
+    return <Chip key={dayCount} label={label} onPress={selectPreset} />;
   };
 
   return (
@@ -49,7 +50,7 @@ const DateRangeForm = ({ onSelect }) => {
   );
 };
 
-/** Picks a range of site dates, {name, takenFrom, takenTo}. It closes itself on a choice. */
+/** Picks site dates, {dayCount, takenFrom} or {takenFrom, takenTo}. It closes itself on a choice. */
 const DateFilterSheet = ({ onClose, onSelect, ...sheetProps }) => (
   <Sheet isPadded={false} onClose={onClose} {...sheetProps}>
     <DateRangeForm

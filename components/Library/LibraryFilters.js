@@ -14,22 +14,27 @@ import { useSheets } from '../Common/useSheets';
 import ProjectPickerSheet from '../Projects/ProjectPickerSheet';
 import TagPickerSheet from '../Tags/TagPickerSheet';
 import DateFilterSheet from './DateFilterSheet';
+import { formatDateFilter } from './formatDateFilter';
 
 const PROJECT_STATUSES = ['active', 'archived'];
 
 /** A chip for each filter. A tap opens its picker, or clears it when it is set. */
 const LibraryFilters = ({ filters, onChange }) => {
-  const { t } = useTranslation();
+  const translator = useTranslation();
+  const { t } = translator;
   const { openSheet, getSheetProps } = useSheets();
   const [projectStatus, setProjectStatus] = useState('active');
   const { data: members = [] } = useDatabaseQuery(listMembers);
+
+  const formatFilter = (name, value) =>
+    name === 'dates' ? formatDateFilter(value, translator) : value.name;
 
   const renderChip = ([name, value]) =>
     value ? (
       <Chip
         key={name}
-        label={value.name}
-        aria-label={t('library.clearFilter', { name: value.name })}
+        label={formatFilter(name, value)}
+        aria-label={t('library.clearFilter', { name: formatFilter(name, value) })}
         trailingIcon="close"
         isSelected
         onPress={() => onChange(name, null)}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createProject } from '../../../dev/apiClient/projects';
 import { addTag } from '../../../dev/apiClient/tags';
@@ -61,6 +61,16 @@ describe('with two photos', () => {
     await user.press(await findButton(/Leak/));
 
     await waitFor(() => expect(countPhotos()).toBe(1));
+  });
+
+  it('translates the date filter after a language change', async () => {
+    const { user } = renderLibrary(phone);
+    await user.press(await findButton('Date'));
+    await user.press(await findButton('30 days'));
+
+    await act(async () => phone.runtime.stores.settings.setState({ language: 'fr' }));
+
+    expect(await findButton('Retirer le filtre 30 jours')).toBeOnTheScreen();
   });
 
   it('adds a photo that a teammate uploads', async () => {
