@@ -32,6 +32,7 @@ const ActivityEntry = ({ entry }) => {
   const { t, formatTime } = useTranslation();
   const canShare = usePermission('share');
   const actorName = entry.actorName ?? t('common.formerMember');
+  const targetName = entry.details.checklistName ?? entry.details.linkLabel;
 
   return (
     <Touchable
@@ -49,7 +50,7 @@ const ActivityEntry = ({ entry }) => {
             })}
           </AppText>
           <AppText variant="detail">
-            {[formatTime(entry.at), entry.details.checklistName].filter(Boolean).join(' · ')}
+            {[formatTime(entry.at), targetName].filter(Boolean).join(' · ')}
           </AppText>
         </View>
         <ActivityPreview entry={entry} />

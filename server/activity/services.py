@@ -19,7 +19,7 @@ def record_activity(
     at: datetime | None = None,
     details: dict[str, Any] | None = None,
 ) -> Activity:
-    """Add a feed entry. Viewers read `details`, and it outlives accounts: no slugs or names."""
+    """Add a feed entry. Viewers read `details`, which outlives accounts: no slug or user name."""
     with lock_team(team_id):
         activity = Activity.objects.create(
             team_id=team_id,

@@ -37,6 +37,7 @@ def create_share_link(
             actor_id=membership.user_id,
             type=ActivityType.LINK_CREATED,
             ref_id=link.id,
+            details={"linkLabel": link.label},
         )
     return True
 

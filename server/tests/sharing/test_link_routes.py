@@ -51,6 +51,12 @@ def test_create_records_link_created_activity(post_link):
     assert Activity.objects.get(ref_id=link_id).type == "link_created"
 
 
+def test_link_created_activity_has_the_label(post_link):
+    link_id = post_link(all=True, label="For the adjuster").json()["id"]
+
+    assert Activity.objects.get(ref_id=link_id).details == {"linkLabel": "For the adjuster"}
+
+
 def test_password_is_stored_hashed(post_link):
     post_link(all=True, password="secret1")
 
