@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useCaptureSource } from '../../tools/hooks/useCaptureSource';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import OfflineBanner from '../Common/OfflineBanner';
@@ -14,8 +16,13 @@ const SourceNotice = ({ capture }) => {
       message={
         showsOldMarkup ? t('annotation.offline.oldMarkup') : t('annotation.offline.smallCopy')
       }
+      style={styles.banner}
     />
   );
 };
+
+const styles = StyleSheet.create({
+  banner: { marginHorizontal: 0, marginBottom: 0, borderRadius: 0 },
+});
 
 export default SourceNotice;
