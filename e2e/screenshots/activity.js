@@ -19,6 +19,10 @@ test('activity, selection and trash', async ({ team, openPhone }) => {
   await expect(phone.getText(/added \d+ photo/).first()).toBeVisible();
   await captureState(phone, 'feed');
 
+  await phone.getText('Completion report').hover();
+  await phone.page.mouse.wheel(0, 1500);
+  await captureState(phone, 'feed-scrolled');
+
   await phone.openTab('Photos');
   await expect(getGridPhotos(phone).first()).toBeVisible();
   await chooseProjectAction(phone, 'Select photos');
