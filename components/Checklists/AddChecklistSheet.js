@@ -14,6 +14,7 @@ import PromptSheet from '../Common/PromptSheet';
 import Sheet from '../Common/Sheet';
 import { useAsyncAction } from '../Common/useAsyncAction';
 import TemplateRow from './templates/TemplateRow';
+import TemplatesEmptyState from './templates/TemplatesEmptyState';
 
 const AddChecklistSheet = ({ projectId, onClose }) => {
   const navigation = useNavigation();
@@ -47,6 +48,7 @@ const AddChecklistSheet = ({ projectId, onClose }) => {
         onClose={onClose}
       >
         <ErrorBanner error={error} onRetry={retry} />
+        {templates.length === 0 && !error && <TemplatesEmptyState />}
         {templates.length > 0 && (
           <Card hasDividers>
             {templates.map((template) => (

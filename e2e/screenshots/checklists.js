@@ -13,6 +13,11 @@ import { openProject } from '../support/projects';
 import { captureState } from '../support/screenshots/capture';
 import { closeSheet } from '../support/sheets';
 
+const deleteTemplates = async ({ api }) => {
+  const { results } = await api.get('/checklist-templates');
+  for (const { id } of results) await api.delete(`/checklist-templates/${id}`);
+};
+
 test('a checklist in progress', async ({ team, openPhone }) => {
   const { projects, checklists } = await seedTeam(team);
   const phone = await openPhone({ account: team.member });
@@ -157,11 +162,20 @@ test('templates', async ({ team, openPhone }) => {
   await closeSheet(phone);
   await phone.getButton('Back').click();
 
-  const { results } = await team.admin.api.get('/checklist-templates');
-  for (const { id } of results) await team.admin.api.delete(`/checklist-templates/${id}`);
+  await deleteTemplates(team.admin);
   await expect(phone.getText('No templates yet')).toBeVisible();
   await captureState(phone, 'templates-empty');
 
   await phone.getButton('New template').click();
   await captureState(phone, 'editor-new');
+});
+
+test('a new checklist in a team without templates', async ({ team, openPhone }) => {
+  await createProject(team.member);
+  await deleteTemplates(team.admin);
+  const phone = await openPhone({ account: team.member });
+  await openChecklistsTab(phone);
+  await phone.getButton('Add a checklist').click();
+  await expect(phone.getText('No templates yet')).toBeVisible();
+  await captureState(phone, 'add-empty');
 });

@@ -113,6 +113,15 @@ it('shows the progress of a checklist added from a template', async () => {
   expect(await findButton(/^Solar/)).toHaveTextContent(/Next: Array.*0 of 2 done/);
 });
 
+it('says that there is no template to add a checklist from', async () => {
+  await deleteTemplate(phone.session, { templateId });
+  const { user } = renderScreen(phone, 'Project', { projectId, screen: 'Checklists' });
+
+  await user.press(await findButton('Add a checklist'));
+
+  expect(await screen.findByText('No templates yet')).toBeOnTheScreen();
+});
+
 it('adds a checklist from scratch', async () => {
   const { user } = renderScreen(phone, 'Project', { projectId, screen: 'Checklists' });
   await user.press(await findButton('Add a checklist'));

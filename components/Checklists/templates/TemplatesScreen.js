@@ -8,9 +8,7 @@ import { useTranslation } from '../../../tools/hooks/useTranslation';
 import AppText from '../../Common/AppText';
 import Button from '../../Common/Button';
 import CardSegment from '../../Common/CardSegment';
-import EmptyState from '../../Common/EmptyState';
 import ErrorState from '../../Common/ErrorState';
-import FirstPullGate from '../../Common/FirstPullGate';
 import OfflineBanner from '../../Common/OfflineBanner';
 import Screen from '../../Common/Screen';
 import SkeletonList from '../../Common/SkeletonList';
@@ -19,6 +17,7 @@ import { usePullToRefresh } from '../../Common/usePullToRefresh';
 import RowMenuButton from '../RowMenuButton';
 import TemplateMenu from './TemplateMenu';
 import TemplateRow from './TemplateRow';
+import TemplatesEmptyState from './TemplatesEmptyState';
 
 const TemplatesScreen = ({ navigation }) => {
   const { t } = useTranslation();
@@ -44,18 +43,8 @@ const TemplatesScreen = ({ navigation }) => {
   );
 
   const renderEmptyList = () => {
-    const skeleton = <SkeletonList rowCount={4} />;
     if (error) return <ErrorState error={error} onRetry={retry} />;
-    if (isLoading) return skeleton;
-    return (
-      <FirstPullGate skeleton={skeleton}>
-        <EmptyState
-          icon="checkbox-outline"
-          title={t('checklists.templates.empty.title')}
-          message={t('checklists.templates.empty.message')}
-        />
-      </FirstPullGate>
-    );
+    return isLoading ? <SkeletonList rowCount={4} /> : <TemplatesEmptyState />;
   };
 
   return (
