@@ -5,13 +5,17 @@ import { useDatabaseQuery } from '../../tools/hooks/useDatabaseQuery';
 import { useTranslation } from '../../tools/hooks/useTranslation';
 import FallbackScreen from '../Common/FallbackScreen';
 
-/** Calls renderProject with the live project, and shows a screen of its own while there is none. */
-const ProjectLoader = ({ projectId, renderProject }) => {
+/**
+ * Calls renderProject with the live project, and shows a screen of its own while there is none.
+ * `skeleton` replaces that screen while the project loads.
+ */
+const ProjectLoader = ({ projectId, skeleton, renderProject }) => {
   const navigation = useNavigation();
   const { t } = useTranslation();
   const query = useDatabaseQuery(getProject, { projectId });
 
   if (query.data) return renderProject(query.data);
+  if (query.isLoading && skeleton) return skeleton;
   return (
     <FallbackScreen
       query={query}

@@ -17,6 +17,7 @@ import LinksTab from '../Sharing/LinksTab';
 import PhotosTab from './PhotosTab';
 import ProjectHeader from './ProjectHeader';
 import ProjectLoader from './ProjectLoader';
+import ProjectScreenSkeleton from './ProjectScreenSkeleton';
 import ProjectTabBar from './ProjectTabBar';
 import { useCollapsingHero } from './useCollapsingHero';
 
@@ -97,7 +98,13 @@ const ProjectScreen = ({ route }) => {
     </View>
   );
 
-  return <ProjectLoader projectId={projectId} renderProject={renderProject} />;
+  return (
+    <ProjectLoader
+      projectId={projectId}
+      skeleton={<ProjectScreenSkeleton />}
+      renderProject={renderProject}
+    />
+  );
 };
 
 const useStyles = createThemedStyles((colors) => ({
