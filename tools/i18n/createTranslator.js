@@ -32,10 +32,10 @@ export const createTranslator = ({ languageSetting, deviceLocale, timeZone, cloc
       name === 'count' ? unitFormatters.formatNumber(values.count) : (values[name] ?? ''),
     );
 
-  const getErrorMessage = (errorOrCode, area) => {
+  const getErrorMessage = (errorOrCode, area, unknownErrorKey = 'errors.unknown') => {
     const code = typeof errorOrCode === 'string' ? errorOrCode : errorOrCode?.code;
     const [fieldCode] = Object.values(errorOrCode?.fields ?? {}).flat();
-    const fallbackKeys = [`${area}.errors.${code}`, `errors.${code}`, 'errors.unknown'];
+    const fallbackKeys = [`${area}.errors.${code}`, `errors.${code}`, unknownErrorKey];
     return t(`${area}.errors.${fieldCode}`, { defaults: fallbackKeys.map((scope) => ({ scope })) });
   };
 

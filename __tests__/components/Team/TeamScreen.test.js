@@ -149,6 +149,20 @@ describe('invites', () => {
     expect(await screen.findByText('No open invites')).toBeOnTheScreen();
   });
 
+  it('says "Try again" once when the invites cannot be fetched', async () => {
+    const { team } = await createTestTeam();
+    const phone = await startScreenPhone({ account: team.admin });
+    const isInviteList = ({ path }) => path === '/invites';
+    phone.interceptRequests(
+      answerMatching(isInviteList, () => buildErrorResponse(500, 'internal_error')),
+    );
+
+    renderScreen(phone, 'Team');
+
+    await screen.findByRole('button', { name: 'Try again' });
+    expect(screen.getAllByText(/Try\sagain/)).toHaveLength(1);
+  });
+
   it('disables inviting offline', async () => {
     const { team } = await createTestTeam();
     const { phone } = await renderTeamScreen(team.admin);
