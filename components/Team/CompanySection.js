@@ -44,6 +44,7 @@ const CompanySection = ({ team }) => {
             icon={field.icon}
             title={t(`team.fields.${field.name}`)}
             subtitle={team[field.name] || t('account.notSet')}
+            needsNetwork={canManageTeam}
             onPress={canManageTeam ? () => setEditedField(field) : undefined}
           />
         ))}

@@ -190,3 +190,12 @@ it.each([
   await screen.findAllByText(text);
   expect(await team.admin.api.get('/team')).toMatchObject({ [fieldName]: text });
 });
+
+it('disables editing the company details offline', async () => {
+  const { team } = await createTestTeam();
+  const { phone } = await renderTeamScreen(team.admin);
+
+  phone.controls.setConnectionType('none');
+
+  await waitFor(() => expect(screen.getByRole('button', { name: /^Team name/ })).toBeDisabled());
+});
