@@ -61,7 +61,8 @@ const CameraContent = ({
     return (
       <CameraMessage
         icon="trash-outline"
-        title={getErrorMessage('project_deleted')}
+        title={t('projects.gone.title')}
+        message={t('projects.gone.message')}
         actionLabel={t('common.goBack')}
         onAction={onClose}
         onClose={onClose}

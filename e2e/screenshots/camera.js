@@ -119,7 +119,7 @@ test('deleted project', async ({ openPhone, team }) => {
   await phone.getButton('Take photo').click();
   await expect(phone.getButton('Area')).toBeVisible();
   await team.admin.api.delete(`/projects/${project.id}`);
-  await expect(phone.getText('This project was deleted.')).toBeVisible();
+  await expect(phone.getText('This project is no longer here')).toBeVisible();
   await captureState(phone, 'project deleted');
 });
 

@@ -67,7 +67,7 @@ it('says so when its project was deleted', async () => {
 
   renderScreen(phone, 'ProjectCamera', { projectId });
 
-  expect(await screen.findByText('This project was deleted.')).toBeOnTheScreen();
+  expect(await screen.findByText('This project is no longer here')).toBeOnTheScreen();
 });
 
 it('gives a viewer no shutter', async () => {
