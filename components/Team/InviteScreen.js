@@ -11,7 +11,7 @@ import EmptyState from '../Common/EmptyState';
 import ErrorBanner from '../Common/ErrorBanner';
 import OnlineButton from '../Common/OnlineButton';
 import QueryFallback from '../Common/QueryFallback';
-import SkeletonList from '../Common/SkeletonList';
+import InviteSkeleton from './InviteSkeleton';
 import InviteSummary from './InviteSummary';
 import { useJoinTeam } from './useJoinTeam';
 
@@ -46,9 +46,13 @@ const InviteScreen = ({ navigation, route }) => {
       );
     }
     if (invite) return <InviteSummary invite={invite} />;
-    const skeleton = <SkeletonList rowCount={2} hasThumbnail />;
     return (
-      <QueryFallback area="team.received" error={error} onRetry={refetch} skeleton={skeleton} />
+      <QueryFallback
+        area="team.received"
+        error={error}
+        onRetry={refetch}
+        skeleton={<InviteSkeleton />}
+      />
     );
   };
 
