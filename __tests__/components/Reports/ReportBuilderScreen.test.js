@@ -1,10 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { createChecklist } from '../../../dev/apiClient/checklists';
 import { createReportFixture } from '../../support/createReportFixture';
 import { failDatabaseReads } from '../../support/failDatabaseReads';
 import { answerMatching, buildErrorResponse } from '../../support/interceptors';
 import { writePickedDocument } from '../../support/pickedFiles';
 import { renderScreen, startScreenPhone } from '../../support/renderScreen';
+import { uploadPhoto } from '../../support/uploadPhoto';
 
 const findButton = (name) => screen.findByRole('button', { name });
 
@@ -49,6 +51,18 @@ it('does not call a project empty when its photos fail to load', async () => {
   await findButton('Try again');
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
   expect(screen.queryByText('No photos to include yet')).toBeNull();
+});
+
+it('lists an uncaptioned photo under the title of its checklist item', async () => {
+  const { team, projectId } = await createReportFixture([]);
+  const checklist = await createChecklist(team.member, { projectId, items: ['Chimney flashing'] });
+  await uploadPhoto(team.member, { projectId, checklistItemId: checklist.items[0].id });
+  const phone = await startScreenPhone({ account: team.member });
+  const { user } = renderScreen(phone, 'ReportBuilder', { projectId });
+
+  await user.press(await findButton('Choose and order'));
+
+  expect(await screen.findByText('Chimney flashing')).toBeOnTheScreen();
 });
 
 it('sends the chosen layout', async () => {

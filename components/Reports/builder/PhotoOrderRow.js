@@ -3,16 +3,13 @@ import { View } from 'react-native';
 import { GUTTER, radius, spacing } from '../../../constants/theme';
 import { createThemedStyles } from '../../../tools/hooks/useTheme';
 import { useTranslation } from '../../../tools/hooks/useTranslation';
-import { useItemTitle } from '../../Checklists/useItemTitle';
 import AppText from '../../Common/AppText';
 import Touchable from '../../Common/Touchable';
 import CaptureImage from '../../Grid/CaptureImage';
 import PhotoBadge from '../../Grid/PhotoBadge';
 
-const PrintedCaption = ({ photo }) => {
+const PrintedCaption = ({ caption }) => {
   const { t } = useTranslation();
-  const itemTitle = useItemTitle(photo);
-  const caption = photo.caption || itemTitle;
 
   return (
     <AppText variant="subtitle" color={caption ? 'text' : 'accent'} numberOfLines={2}>
@@ -22,7 +19,15 @@ const PrintedCaption = ({ photo }) => {
 };
 
 /** One photo, or a before and after pair. */
-const PhotoOrderRow = ({ group, firstNumber, handle, isDragged, onStartDrag, onEditCaption }) => {
+const PhotoOrderRow = ({
+  group,
+  firstNumber,
+  itemTitles,
+  handle,
+  isDragged,
+  onStartDrag,
+  onEditCaption,
+}) => {
   const styles = useStyles();
   const { t, formatSiteDateTime } = useTranslation();
 
@@ -46,7 +51,7 @@ const PhotoOrderRow = ({ group, firstNumber, handle, isDragged, onStartDrag, onE
               <PhotoBadge label={String(firstNumber + index)} style={styles.number} />
             </CaptureImage>
             <View style={styles.texts}>
-              <PrintedCaption photo={photo} />
+              <PrintedCaption caption={photo.caption || itemTitles[photo.checklistItemId]} />
               <AppText variant="detail" numberOfLines={1}>
                 {describePhoto(photo)}
               </AppText>

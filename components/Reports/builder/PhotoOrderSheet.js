@@ -20,7 +20,7 @@ const PhotoOrderSheet = ({
 }) => {
   const { t } = useTranslation();
   const showToast = useToast();
-  const { groups, photos, withSections } = draft;
+  const { groups, photos, itemTitles, withSections } = draft;
 
   const handleMove = (fromIndex, toIndex) => {
     const changes = moveGroup(groups, { fromIndex, toIndex, withSections });
@@ -54,6 +54,7 @@ const PhotoOrderSheet = ({
       {...rowProps}
       group={group}
       firstNumber={getFirstNumber(group)}
+      itemTitles={itemTitles}
       onEditCaption={onEditCaption}
     />
   );

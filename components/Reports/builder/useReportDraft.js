@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { requestReport } from '../../../tools/actions/requestFileJobs';
 import { listCaptures } from '../../../tools/database/captures';
+import { getItemTitles } from '../../../tools/database/checklists';
 import { listPendingCaptures } from '../../../tools/database/fileJobInputs';
 import { getProjectSubtitle } from '../../../tools/domain/projectDisplay';
 import { MAX_REPORT_PHOTO_COUNT, summarizeReportDraft } from '../../../tools/domain/reportDraft';
@@ -28,6 +29,7 @@ export const useReportDraft = ({ project, initialCaptureIds = null }) => {
   const capturesQuery = useDatabaseQuery(listCaptures, { projectId });
   const firstPull = useFirstPull(projectId);
   const { data: pendingCaptures } = useDatabaseQuery(listPendingCaptures, { projectId });
+  const { data: itemTitles } = useDatabaseQuery(getItemTitles, { projectId });
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: {
       ...DEFAULT_OPTIONS,
@@ -57,7 +59,12 @@ export const useReportDraft = ({ project, initialCaptureIds = null }) => {
   };
 
   return {
-    draft: { ...summary, withSections, pendingCaptures: pendingCaptures ?? [] },
+    draft: {
+      ...summary,
+      withSections,
+      pendingCaptures: pendingCaptures ?? [],
+      itemTitles: itemTitles ?? {},
+    },
     // Until the first pull ends, the phone holds only some of the project's photos.
     loadState: {
       isLoading: capturesQuery.isLoading || firstPull.status === 'loading',
