@@ -16,6 +16,9 @@ const DEFAULT_ICONS = {
 
 // The action wraps below a text that it would make narrower than this.
 const MIN_TEXT_WIDTH = 150;
+// A short message still fits two lines at this width.
+const MIN_SHORT_TEXT_WIDTH = 120;
+const MAX_SHORT_MESSAGE_LENGTH = 30;
 
 const Banner = ({
   tone = 'warning',
@@ -29,6 +32,8 @@ const Banner = ({
 }) => {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isShortText = !title && message?.length <= MAX_SHORT_MESSAGE_LENGTH;
+  const minTextWidth = isShortText ? MIN_SHORT_TEXT_WIDTH : MIN_TEXT_WIDTH;
   const toneStyle = {
     backgroundColor: colors[`${tone}Tint`],
     borderColor: colors[`${tone}Border`],
@@ -45,7 +50,7 @@ const Banner = ({
       <View style={styles.row}>
         <Icon name={icon ?? DEFAULT_ICONS[tone]} size={title ? 28 : 20} color={tone} />
         <View style={styles.content}>
-          <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <View style={[styles.texts, { flexBasis: minTextWidth * fontScale }]}>
             {Boolean(title) && <AppText variant="heading">{title}</AppText>}
             {Boolean(message) && (
               <AppText variant="subtitle" color={title ? 'body' : 'text'}>
