@@ -97,6 +97,7 @@ test('outdated and incomplete', async ({ team, openPhone }) => {
   await overrideJobs(phone, [{ hasWithdrawnContent: true, url: null, missingFileCount: 2 }]);
   await openAllExports(phone);
   await phone.getButton('Download').waitFor();
+  await phone.getText('All projects').waitFor();
   await captureState(phone, 'outdated-long-text');
   await phone.restoreRequests();
 });
