@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { radius, spacing } from '../../constants/theme';
+import { radius } from '../../constants/theme';
 import { createThemedStyles } from '../../tools/hooks/useTheme';
 import AppText from '../Common/AppText';
 import CaptureImage from './CaptureImage';
@@ -13,7 +13,7 @@ const ThumbnailStrip = ({ captures, totalCount, style }) => {
   const shownCaptures = captures.slice(0, totalCount > SLOT_COUNT ? SLOT_COUNT - 1 : SLOT_COUNT);
 
   return (
-    <View style={[styles.strip, captures.length >= SLOT_COUNT && styles.fullStrip, style]}>
+    <View style={[styles.strip, style]}>
       {shownCaptures.map((capture) => (
         <CaptureImage key={capture.id} capture={capture} style={styles.slot} />
       ))}
@@ -29,8 +29,8 @@ const ThumbnailStrip = ({ captures, totalCount, style }) => {
 };
 
 const useStyles = createThemedStyles((colors) => ({
-  strip: { flexDirection: 'row', gap: spacing.xs },
-  fullStrip: { justifyContent: 'space-between' },
+  // Four slots and three gaps add up to 100% of the width.
+  strip: { flexDirection: 'row', columnGap: '2%' },
   slot: { width: '23.5%', aspectRatio: 1, borderRadius: radius.sm },
   remainder: {
     alignItems: 'center',
