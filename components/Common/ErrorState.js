@@ -14,7 +14,7 @@ const ErrorState = ({ error, area, onRetry, style }) => {
       icon={isUnreachable ? 'cloud-offline-outline' : 'alert-circle-outline'}
       iconColor={isUnreachable ? 'warning' : 'danger'}
       title={t('common.loadFailed')}
-      message={getErrorMessage(error, area)}
+      message={getErrorMessage(error, area, { hasRetryButton: Boolean(onRetry) })}
       style={style}
     >
       {onRetry && (

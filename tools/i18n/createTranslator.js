@@ -32,7 +32,9 @@ export const createTranslator = ({ languageSetting, deviceLocale, timeZone, cloc
       name === 'count' ? unitFormatters.formatNumber(values.count) : (values[name] ?? ''),
     );
 
-  const getErrorMessage = (errorOrCode, area, unknownErrorKey = 'errors.unknown') => {
+  const getErrorMessage = (errorOrCode, area, { hasRetryButton = false } = {}) => {
+    // errors.unknown ends with the same words as a retry button's label.
+    const unknownErrorKey = hasRetryButton ? 'errors.unknownShort' : 'errors.unknown';
     const code = typeof errorOrCode === 'string' ? errorOrCode : errorOrCode?.code;
     const [fieldCode] = Object.values(errorOrCode?.fields ?? {}).flat();
     const fallbackKeys = [`${area}.errors.${code}`, `errors.${code}`, unknownErrorKey];
