@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import maxLengths from '../../constants/maxLengths.json';
 import { updateTeam } from '../../tools/actions/manageTeam';
+import { useConnectivity } from '../../tools/hooks/useConnectivity';
 import { usePermission } from '../../tools/hooks/usePermission';
 import { useSession } from '../../tools/hooks/useSession';
 import { useTranslation } from '../../tools/hooks/useTranslation';
@@ -32,6 +33,7 @@ const CompanySection = ({ team }) => {
   const session = useSession();
   const { t } = useTranslation();
   const canManageTeam = usePermission('manageTeam');
+  const { isOnline } = useConnectivity();
   const [editedField, setEditedField] = useState(null);
 
   return (
@@ -44,7 +46,7 @@ const CompanySection = ({ team }) => {
             icon={field.icon}
             title={t(`team.fields.${field.name}`)}
             subtitle={team[field.name] || t('account.notSet')}
-            needsNetwork={canManageTeam}
+            isDisabled={canManageTeam && !isOnline}
             onPress={canManageTeam ? () => setEditedField(field) : undefined}
           />
         ))}
