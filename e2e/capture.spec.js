@@ -88,7 +88,7 @@ test('the evidence shows what the phone reported and the server recorded', async
   const sheet = phone.page.getByRole('dialog');
   await expect(sheet).toContainText(createHash('sha256').update(content).digest('hex'));
   await expect(sheet).toContainText(/Phone’s timeMar 4, 2025\s9:12\sAM/);
-  await expect(sheet).toContainText(/Server received it\w{3} \d+\s\d+:\d\d/);
+  await expect(sheet).toContainText(/Server received it\w{3} \d+, \d{4}\s\d+:\d\d/);
   await expect(sheet).toContainText(/simulated location.*Accuracy±20.ft.*SourceImported/s);
 });
 
