@@ -50,7 +50,7 @@ test('acceptance check 9: a report holds 4 photos and the logo, and lists the pe
 
   expect(pdf.photoCount).toBe(4);
   expect(pdf.cover.logoCount).toBe(1);
-  expect(pdf.text).toContain('1 photo is excluded because it had not been uploaded');
+  expect(pdf.cover.text).toContain('1 photo is excluded because it had not been uploaded');
   await expect(phone.getText('1 photo left out: not uploaded yet')).toBeVisible();
 });
 
