@@ -8,6 +8,8 @@ const SHARED_OPTIONS = {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker with a larger heap takes longer to exit than the 500 ms after which Jest warns.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     {
       // Rules, database, sync and actions import neither React nor Expo, so they run in plain Node.
